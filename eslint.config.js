@@ -1,0 +1,99 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.js', 'tests/**', 'e2e/**'];
+const APP_FILES = ['App.js', 'screens/**', 'components/**', 'hooks/**', 'localization/**'];
+
+/** Libraries that only the adapters in services/ may import. */
+const BOUNDARY_LIBRARIES = [
+  '@react-native-async-storage/*',
+  'axios',
+  'expo-camera',
+  'expo-constants',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-keep-awake',
+  'expo-location',
+  'expo-media-library',
+  'expo-sensors',
+  'expo-sharing',
+  'expo-speech',
+  'react-native-share',
+  'react-native-view-shot',
+];
+
+/** Directories that each layer must not import from. */
+const FORBIDDEN_IMPORTS = {
+  'index.js': ['dev'],
+  'App.js': ['services', 'dev'],
+  screens: ['services', 'dev'],
+  components: ['screens', 'services', 'dev'],
+  hooks: ['screens', 'components', 'services', 'dev'],
+  services: ['screens', 'components', 'hooks', 'dev'],
+  localization: ['screens', 'components', 'hooks', 'services', 'dev'],
+  utils: ['screens', 'components', 'hooks', 'services', 'localization', 'dev'],
+};
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'dev/public/', '**/.expo/', 'android/', 'ios/'] },
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // The worklet compiler turns function declarations into constants, which are not hoisted.
+      'no-use-before-define': ['error', { functions: true, variables: false }],
+    },
+  },
+  {
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })) },
+      ],
+    },
+  },
+  {
+    files: [...APP_FILES, 'index.js', 'services/**', 'utils/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'Browser-only code belongs in dev/.',
+        },
+      ],
+    },
+  },
+  {
+    files: [...APP_FILES, 'utils/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: BOUNDARY_LIBRARIES }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Use the clock service.' },
+      ],
+    },
+  },
+  {
+    files: ['utils/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...BOUNDARY_LIBRARIES, 'react', 'react-*', 'expo', 'expo-*', '@shopify/*'] },
+      ],
+    },
+  },
+  {
+    files: ['scripts/**', 'plugins/**', '**/*.config.js', ...TEST_FILES],
+    languageOptions: { globals: globals.node },
+  },
+  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,25 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Converts degrees to radians. */
+export function toRadians(angleDeg) {
+  'worklet';
+  return angleDeg * RADIANS_PER_DEGREE;
+}
+
+/** Converts radians to degrees. */
+export function toDegrees(angleRad) {
+  'worklet';
+  return angleRad / RADIANS_PER_DEGREE;
+}
+
+/** Wraps `angleDeg` into [0, 360). */
+export function wrapDegrees(angleDeg) {
+  'worklet';
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Wraps `angleDeg` into [-180, 180). */
+export function wrapSignedDegrees(angleDeg) {
+  'worklet';
+  return wrapDegrees(angleDeg + 180) - 180;
+}
