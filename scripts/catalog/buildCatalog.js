@@ -1,0 +1,23 @@
+// Regenerates assets/data/. Each builder returns `{ '<file name>': value }`.
+const fs = require('node:fs');
+const path = require('node:path');
+const { buildConstellations } = require('./buildConstellations');
+const { buildLandOutline } = require('./buildLandOutline');
+const { buildStars } = require('./buildStars');
+const { buildTables } = require('./buildTables');
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/data');
+const BUILDERS = [buildStars, buildConstellations, buildTables, buildLandOutline];
+
+async function buildCatalog() {
+  fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const buildFiles of BUILDERS) {
+    for (const [fileName, value] of Object.entries(await buildFiles())) {
+      const text = JSON.stringify(value) + '\n';
+      fs.writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), text);
+      console.log(`${fileName}: ${Buffer.byteLength(text)} bytes`);
+    }
+  }
+}
+
+buildCatalog();

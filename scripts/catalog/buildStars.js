@@ -1,0 +1,61 @@
+const sourceNames = require('d3-celestial/data/starnames.json');
+const { CONSTELLATION_NAMES, findConstellationName } = require('./constellationNames');
+const { readTable } = require('./readTable');
+const { findBrightestStarIndex, readStars } = require('./sourceStars');
+
+/** Stars closer together than this are one point on the screen, and share one label. */
+const CLOSE_PAIR_SEPARATION_DEG = 0.1;
+/** Matches source names that are descriptions, such as "Bidelman's Helium Variable Star". */
+const DESCRIPTIVE_NAME_PATTERN = / Star$| of the |Galacticus/;
+const BAYER_PATTERN = /^([α-ωa-zA-Z])(\d)?$/;
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/** Returns the Bayer designation, else the Flamsteed designation, else ''. */
+function formatDesignation(hipNumber) {
+  const { bayer = '', flam: flamsteedNumber, c: constellationId } = sourceNames[hipNumber] ?? {};
+  const [, letter, digit] = BAYER_PATTERN.exec(bayer) ?? [];
+  const prefix = letter ? letter + (SUPERSCRIPT_DIGITS[digit] ?? '') : flamsteedNumber;
+  return prefix && constellationId in CONSTELLATION_NAMES ? `${prefix} ${constellationId}` : '';
+}
+
+/** Returns `[name, ...aliases]` by star index. A name that repeats goes to the brightest star. */
+function collectProperNames(stars) {
+  const overrides = new Map(readTable('star-names.csv').map((row) => [row.hipNumber, row]));
+  const usedNames = new Set();
+  const properNames = {};
+  stars.forEach(({ hipNumber }, starIndex) => {
+    const { name, aliases = [] } = overrides.get(hipNumber) ?? sourceNames[hipNumber] ?? {};
+    if (!name || usedNames.has(name) || DESCRIPTIVE_NAME_PATTERN.test(name)) return;
+    usedNames.add(name);
+    properNames[starIndex] = [name, ...aliases];
+  });
+  return properNames;
+}
+
+/** Builds the star table as parallel arrays, which Hermes loads without creating objects. */
+function buildStars() {
+  const stars = readStars();
+  const properNames = collectProperNames(stars);
+  const constellationNames = Object.values(CONSTELLATION_NAMES);
+  const labels = stars.map((star, starIndex) => {
+    if (findBrightestStarIndex(stars, star, CLOSE_PAIR_SEPARATION_DEG) !== starIndex) return '';
+    return properNames[starIndex]?.[0] ?? formatDesignation(star.hipNumber);
+  });
+  return {
+    'stars.json': {
+      hipNumbers: stars.map((star) => star.hipNumber),
+      rightAscensionsDeg: stars.map((star) => star.raDeg),
+      declinationsDeg: stars.map((star) => star.decDeg),
+      magnitudes: stars.map((star) => star.magnitude),
+      colorIndices: stars.map((star) => star.colorIndex),
+      constellationIndices: stars.map((star) =>
+        constellationNames.indexOf(findConstellationName(star))
+      ),
+      labels,
+      constellationNames,
+      properNames,
+    },
+  };
+}
+
+module.exports = { buildStars };

@@ -1,0 +1,31 @@
+/**
+ * Anything that the app can name, draw or guide to. A field that does not apply is null.
+ *
+ * @typedef {object} SkyObject
+ * @property {string} id Stored in Finds, so it never changes between releases.
+ * @property {'star'|'planet'|'moon'|'sun'|'deepsky'|'probe'|'marker'|'satellite'} kind
+ * @property {string} name
+ * @property {boolean} hasArticle Whether `name` takes "the" in a sentence.
+ * @property {string[]} aliases Other names that the search accepts.
+ * @property {?number} raDeg J2000 right ascension.
+ * @property {?number} decDeg J2000 declination.
+ * @property {?number} mag Catalogue magnitude. A magnitude that varies is part of the position.
+ * @property {?number} distanceLy
+ * @property {?('eye'|'binoculars'|'telescope')} viewClass Null if the object cannot be seen.
+ * @property {?string} constellation Full name.
+ */
+
+/** Returns a SkyObject with `fields`, and defaults for the fields that are omitted. */
+export function createSkyObject(fields) {
+  return {
+    hasArticle: false,
+    aliases: [],
+    raDeg: null,
+    decDeg: null,
+    mag: null,
+    distanceLy: null,
+    viewClass: null,
+    constellation: null,
+    ...fields,
+  };
+}
