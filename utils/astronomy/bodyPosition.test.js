@@ -1,0 +1,83 @@
+import positions from '../../tests/fixtures/positions.json';
+import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
+import { toEnuDirection } from '../math/direction';
+import { computeCrossProduct, computeLength, subtractVectors } from '../math/vector';
+import { BODY_IDS, computeBodyPosition, computeBodyPositions, PLANET_IDS } from './bodyPosition';
+
+const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
+const TIME_MS = Date.parse('2027-01-07T22:00Z');
+
+function compareWithReference(bodyId) {
+  const referenceName = bodyId[0].toUpperCase() + bodyId.slice(1);
+  return positions.cases.map((row) => ({
+    actual: computeBodyPosition(bodyId, toObserver(row), Date.parse(row.timeUtc)),
+    expected: row.bodies[referenceName],
+  }));
+}
+
+function computeMaxErrorArcsec(bodyId) {
+  const pairs = compareWithReference(bodyId);
+  return Math.max(...pairs.map(({ actual, expected }) => computeErrorArcsec(actual, expected)));
+}
+
+describe('computeBodyPosition', () => {
+  test.each(['sun', ...PLANET_IDS])('%s is within 20″ of DE431 over 1900–2100', (bodyId) => {
+    expect(computeMaxErrorArcsec(bodyId)).toBeLessThan(20);
+  });
+
+  test('moon is within 1′ of DE431 over 1900–2100', () => {
+    expect(computeMaxErrorArcsec('moon')).toBeLessThan(60);
+  });
+
+  test.each(BODY_IDS)('the magnitude of %s is within 0.3 of the reference', (bodyId) => {
+    const errors = compareWithReference(bodyId)
+      .filter(({ expected }) => expected.magnitude !== null)
+      .map(({ actual, expected }) => Math.abs(actual.magnitude - expected.magnitude));
+    expect(Math.max(...errors)).toBeLessThan(0.3);
+  });
+
+  test('directionEnu is the unit vector of altitudeDeg and azimuthDeg', () => {
+    const moon = computeBodyPosition('moon', LONDON, TIME_MS);
+    expect(computeLength(subtractVectors(moon.directionEnu, toEnuDirection(moon)))).toBeLessThan(
+      1e-12
+    );
+  });
+
+  test('parallax puts the Moon below Venus on 2026-06-17 at 50° N, 10° E', () => {
+    const observer = { lat: 50, lon: 10, elevationM: 0 };
+    const timeMs = Date.parse('2026-06-17T20:30Z');
+    expect(computeBodyPosition('moon', observer, timeMs).altitudeDeg).toBeCloseTo(11.69, 2);
+    expect(computeBodyPosition('venus', observer, timeMs).altitudeDeg).toBeCloseTo(12.42, 2);
+  });
+
+  test('the Sun has an angular radius of 16′16″ near perihelion', () => {
+    const sun = computeBodyPosition('sun', LONDON, TIME_MS);
+    expect(sun.angularRadiusDeg * 3600).toBeCloseTo(16 * 60 + 16, 0);
+  });
+
+  describe('the Moon from Sydney at 2024-09-23T20:00Z', () => {
+    const observer = { lat: -33.9, lon: 151.2, elevationM: 0 };
+    const [sun, moon] = computeBodyPositions(observer, Date.parse('2024-09-23T20:00Z'));
+
+    test('is at altitude 25.3° and azimuth 344.0°', () => {
+      expect(moon.altitudeDeg).toBeCloseTo(25.3, 1);
+      expect(moon.azimuthDeg).toBeCloseTo(344, 1);
+    });
+
+    test('is 60% illuminated', () => {
+      expect(Math.abs(moon.illuminatedFraction - 0.6)).toBeLessThan(0.01);
+    });
+
+    test('is illuminated from the right', () => {
+      // A turn to the right is clockwise about the up axis.
+      expect(computeCrossProduct(moon.directionEnu, sun.directionEnu).z).toBeLessThan(0);
+    });
+  });
+});
+
+describe('computeBodyPositions', () => {
+  test('equals computeBodyPosition for each of BODY_IDS', () => {
+    const expected = BODY_IDS.map((bodyId) => computeBodyPosition(bodyId, LONDON, TIME_MS));
+    expect(computeBodyPositions(LONDON, TIME_MS)).toEqual(expected);
+  });
+});

@@ -1,0 +1,11 @@
+import { toEquatorialDirection, toHorizontalCoordinates } from '../math/direction';
+import { transformVector } from '../math/matrix';
+import { computeJ2000ToEnu } from './skyRotation';
+
+/** Returns the airless `{ directionEnu, altitudeDeg, azimuthDeg }` of J2000 `{ raDeg, decDeg }`. */
+export function computeFixedPosition(coordinates, observer, timeMs) {
+  const j2000ToEnu = computeJ2000ToEnu(observer, timeMs);
+  const directionEnu = transformVector(j2000ToEnu, toEquatorialDirection(coordinates));
+  const { altitudeDeg, azimuthDeg } = toHorizontalCoordinates(directionEnu);
+  return { directionEnu, altitudeDeg, azimuthDeg };
+}

@@ -1,0 +1,62 @@
+// Apparent positions from Earth's center, in AU: corrected for light time and annual aberration.
+import { toRadians } from '../math/angle';
+import { SECOND_MS } from '../math/duration';
+import { transformVector } from '../math/matrix';
+import { addVectors, computeLength, scaleVector, subtractVectors } from '../math/vector';
+import { computeEclipticPosition } from './ephemeris';
+import { computeEclipticToEquatorial } from './skyRotation';
+import { JULIAN_CENTURY_MS, toJulianCenturies } from './timeScales';
+
+export const LIGHT_TIME_CENTURIES_PER_AU = (499.004784 * SECOND_MS) / JULIAN_CENTURY_MS;
+
+/** Earth's mean orbital speed as a fraction of the speed of light. */
+const ABERRATION_CONSTANT_RAD = toRadians(20.49552 / 3600);
+
+/** Three terms give the distance within 1%, which as a light time is an error under 0.5″. */
+const LIGHT_TIME_TERM_COUNT = 3;
+
+const ORIGIN = { x: 0, y: 0, z: 0 };
+
+/** Returns the values at `timeMs` that the positions of all bodies share. */
+export function computeEarthState(timeMs) {
+  const centuries = toJulianCenturies(timeMs);
+  const heliocentricEcliptic = computeEclipticPosition('earth', centuries);
+  // The velocity of a circular orbit gives the aberration within 0.4″.
+  const tangent = { x: -heliocentricEcliptic.y, y: heliocentricEcliptic.x, z: 0 };
+  return {
+    centuries,
+    heliocentricEcliptic,
+    aberrationEcliptic: scaleVector(tangent, ABERRATION_CONSTANT_RAD / computeLength(tangent)),
+    eclipticToEquatorial: computeEclipticToEquatorial(centuries),
+  };
+}
+
+/** Returns the heliocentric position from which a planet emitted the light now reaching Earth. */
+function computeEmissionPosition(planetId, earthState) {
+  const estimate = computeEclipticPosition(planetId, earthState.centuries, LIGHT_TIME_TERM_COUNT);
+  const distanceAu = computeLength(subtractVectors(estimate, earthState.heliocentricEcliptic));
+  const emissionCenturies = earthState.centuries - distanceAu * LIGHT_TIME_CENTURIES_PER_AU;
+  return computeEclipticPosition(planetId, emissionCenturies);
+}
+
+/** Returns a body's `{ geocentricEcliptic, heliocentricEcliptic }` in the ecliptic of date. */
+export function computeApparentVectors(bodyId, earthState) {
+  if (bodyId === 'moon') {
+    // The Moon shares Earth's orbital velocity, and its own light time moves it by only 0.7″.
+    const geocentricEcliptic = computeEclipticPosition('moon', earthState.centuries);
+    const heliocentricEcliptic = addVectors(earthState.heliocentricEcliptic, geocentricEcliptic);
+    return { geocentricEcliptic, heliocentricEcliptic };
+  }
+  const heliocentricEcliptic =
+    bodyId === 'sun' ? ORIGIN : computeEmissionPosition(bodyId, earthState);
+  const astrometric = subtractVectors(heliocentricEcliptic, earthState.heliocentricEcliptic);
+  const aberration = scaleVector(earthState.aberrationEcliptic, computeLength(astrometric));
+  return { geocentricEcliptic: addVectors(astrometric, aberration), heliocentricEcliptic };
+}
+
+/** Returns a body's apparent geocentric position in the equatorial frame of date. */
+export function computeGeocentricEquatorial(bodyId, timeMs) {
+  const earthState = computeEarthState(timeMs);
+  const { geocentricEcliptic } = computeApparentVectors(bodyId, earthState);
+  return transformVector(earthState.eclipticToEquatorial, geocentricEcliptic);
+}

@@ -1,0 +1,43 @@
+// Visual magnitudes without extinction. The planets follow Mallama and Hilton (2018).
+import { computeDotProduct, computeLength } from '../math/vector';
+
+const SUN_MAGNITUDE_AT_1_AU = -26.74;
+
+/** The magnitude at 1 AU from both Sun and observer, by power of the phase angle in degrees. */
+const PHASE_POLYNOMIALS = {
+  moon: [0.23, 0.026, 0, 0, 4e-9],
+  mercury: [-0.613, 6.328e-2, -1.6336e-3, 3.3644e-5, -3.4265e-7, 1.6893e-9, -3.0334e-12],
+  venus: [-4.384, -1.044e-3, 3.687e-4, -2.814e-6, 8.938e-9],
+  mars: [-1.601, 2.267e-2, -1.302e-4],
+  jupiter: [-9.395, -3.7e-4, 6.16e-4],
+  saturn: [-8.914, 0.026],
+  uranus: [-7.11, 6.587e-3, 1.045e-4],
+  neptune: [-7],
+};
+
+/** The J2000 direction. A century of precession changes the magnitude by about 0.02. */
+const SATURN_POLE_ECLIPTIC = { x: 0.08548, y: 0.46244, z: 0.88252 };
+
+function evaluatePolynomial(coefficients, argument) {
+  return coefficients.reduceRight((sum, coefficient) => sum * argument + coefficient, 0);
+}
+
+function computeRingMagnitude(geocentricEcliptic, phaseAngleDeg) {
+  const poleComponentAu = computeDotProduct(SATURN_POLE_ECLIPTIC, geocentricEcliptic);
+  const sinRingTilt = Math.abs(poleComponentAu) / computeLength(geocentricEcliptic);
+  return -sinRingTilt * (1.825 + 0.378 * Math.exp(-2.25 * phaseAngleDeg));
+}
+
+/** Returns the visual magnitude of a body from the `vectors` of `computeApparentVectors`. */
+export function computeMagnitude(bodyId, vectors, phaseAngleDeg) {
+  const earthDistanceAu = computeLength(vectors.geocentricEcliptic);
+  if (bodyId === 'sun') {
+    return SUN_MAGNITUDE_AT_1_AU + 5 * Math.log10(earthDistanceAu);
+  }
+  const sunDistanceAu = computeLength(vectors.heliocentricEcliptic);
+  return (
+    evaluatePolynomial(PHASE_POLYNOMIALS[bodyId], phaseAngleDeg) +
+    5 * Math.log10(sunDistanceAu * earthDistanceAu) +
+    (bodyId === 'saturn' ? computeRingMagnitude(vectors.geocentricEcliptic, phaseAngleDeg) : 0)
+  );
+}

@@ -1,0 +1,7 @@
+import { normalizeVector } from '../math/vector';
+import { computeGeocentricEquatorial } from './geocentricPosition';
+
+/** Returns the geocentric unit vector to the Sun in SGP4's frame: true equator, mean equinox. */
+export function computeSunDirectionOfDate(timeMs) {
+  return normalizeVector(computeGeocentricEquatorial('sun', timeMs));
+}
