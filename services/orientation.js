@@ -1,0 +1,87 @@
+import {
+  subscribeToCompass,
+  subscribeToDeviceMotion,
+  subscribeToMagneticField,
+} from './orientationSources';
+
+/** A source that is silent for this long counts as missing until it resumes. */
+const SILENCE_TIMEOUT_MS = 2000;
+const WATCHDOG_INTERVAL_MS = 250;
+
+function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticField }) {
+  let currentSource = null;
+  let isFallbackActive = false;
+  let lastActivityTimeMs = clock.getElapsedMs();
+  // Stops the field stream or, while the fallback is active, the compass.
+  let unsubscribeSecondary = subscribeToMagneticField(onMagneticField);
+
+  function setSource(source) {
+    if (source === currentSource) return;
+    currentSource = source;
+    onSourceChange(source);
+  }
+
+  function emitSample(deviceToMagneticEnu, source) {
+    const timeMs = clock.getElapsedMs();
+    lastActivityTimeMs = timeMs;
+    setSource(source);
+    onSample({ deviceToMagneticEnu, source, timeMs });
+  }
+
+  function startFallback() {
+    if (isFallbackActive) return;
+    isFallbackActive = true;
+    lastActivityTimeMs = clock.getElapsedMs();
+    unsubscribeSecondary();
+    unsubscribeSecondary = subscribeToCompass({
+      clock,
+      onMagneticField,
+      onUnavailable: () => setSource('none'),
+      onOrientation(deviceToMagneticEnu) {
+        if (deviceToMagneticEnu) emitSample(deviceToMagneticEnu, 'compass');
+      },
+    });
+  }
+
+  function stopFallback() {
+    if (!isFallbackActive) return;
+    isFallbackActive = false;
+    unsubscribeSecondary();
+    unsubscribeSecondary = subscribeToMagneticField(onMagneticField);
+  }
+
+  const unsubscribeDeviceMotion = subscribeToDeviceMotion({
+    onUnavailable: startFallback,
+    onOrientation(deviceToMagneticEnu) {
+      if (deviceToMagneticEnu) {
+        stopFallback();
+        emitSample(deviceToMagneticEnu, 'deviceMotion');
+      } else if (currentSource === 'deviceMotion' && !isFallbackActive) {
+        // A working Android sensor reports NaN while the phone is exactly upright.
+        lastActivityTimeMs = clock.getElapsedMs();
+      }
+    },
+  });
+
+  const watchdogId = setInterval(() => {
+    if (clock.getElapsedMs() - lastActivityTimeMs < SILENCE_TIMEOUT_MS) return;
+    if (isFallbackActive) setSource('none');
+    else startFallback();
+  }, WATCHDOG_INTERVAL_MS);
+
+  return function unsubscribe() {
+    clearInterval(watchdogId);
+    unsubscribeDeviceMotion();
+    unsubscribeSecondary();
+  };
+}
+
+/**
+ * Creates the orientation service. `subscribe(listeners)` returns an unsubscribe function.
+ * - `onSample({ deviceToMagneticEnu, source, timeMs })`: each new, valid orientation
+ * - `onSourceChange(source)`: 'deviceMotion', else 'compass', else 'none'
+ * - `onMagneticField({ x, y, z })`: in µT and device axes, at about 5 Hz
+ */
+export function createOrientationService({ clock }) {
+  return { subscribe: (listeners) => subscribeToOrientation(clock, listeners) };
+}

@@ -1,0 +1,82 @@
+// The sensor streams behind the orientation service. Each function returns its unsubscribe
+// function. `onOrientation` receives a device → magnetic ENU quaternion, or null for a new
+// measurement that is invalid.
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import { convertCompass, convertDeviceMotion } from '../utils/orientation/sensorConversion';
+import { subscribeToSensor } from './sensorSubscription';
+
+/** Android emits when more than this many whole ms have passed: 16 would skip 60 Hz frames. */
+const ORIENTATION_INTERVAL_MS = 15;
+
+const FIELD_INTERVAL_MS = 200;
+
+/** An older acceleration does not describe the current tilt. It spans two samples at 5 Hz. */
+const MAX_ACCELERATION_AGE_MS = 500;
+
+/** Streams the platform's fusion of gyroscope, accelerometer and magnetometer. */
+export function subscribeToDeviceMotion({ onOrientation, onUnavailable }) {
+  let lastTimestampS = null;
+  return subscribeToSensor(DeviceMotion, {
+    intervalMs: ORIENTATION_INTERVAL_MS,
+    onUnavailable,
+    onMeasurement({ rotation }) {
+      // Android repeats its latest rotation every frame, and keeps it between subscriptions, so
+      // its first one can be minutes old.
+      if (!rotation || rotation.timestamp === lastTimestampS) return;
+      const mayBeStale = Platform.OS === 'android' && lastTimestampS === null;
+      lastTimestampS = rotation.timestamp;
+      if (!mayBeStale) onOrientation(convertDeviceMotion(rotation, Platform.OS));
+    },
+  });
+}
+
+/** Streams the magnetic field at 5 Hz. Without a magnetometer it streams nothing. */
+export function subscribeToMagneticField(onMagneticField) {
+  return subscribeToSensor(Magnetometer, {
+    intervalMs: FIELD_INTERVAL_MS,
+    onUnavailable() {},
+    onMeasurement: ({ x, y, z }) => onMagneticField({ x, y, z }),
+  });
+}
+
+/**
+ * Streams the orientation from accelerometer and magnetometer, and the magnetic field at 5 Hz.
+ * It replaces `subscribeToMagneticField`, because a sensor has one interval for all its listeners.
+ */
+export function subscribeToCompass({ clock, onOrientation, onMagneticField, onUnavailable }) {
+  let accelerationDevice = null;
+  let accelerationTimeMs = -Infinity;
+  let fieldReportTimeMs = -Infinity;
+
+  const unsubscribeAccelerometer = subscribeToSensor(Accelerometer, {
+    intervalMs: ORIENTATION_INTERVAL_MS,
+    onUnavailable,
+    onMeasurement(measurement) {
+      accelerationDevice = measurement;
+      accelerationTimeMs = clock.getElapsedMs();
+    },
+  });
+
+  const unsubscribeMagnetometer = subscribeToSensor(Magnetometer, {
+    intervalMs: ORIENTATION_INTERVAL_MS,
+    onUnavailable,
+    onMeasurement({ x, y, z }) {
+      const fieldDevice = { x, y, z };
+      const timeMs = clock.getElapsedMs();
+      if (timeMs - accelerationTimeMs <= MAX_ACCELERATION_AGE_MS) {
+        onOrientation(convertCompass({ accelerationDevice, fieldDevice }, Platform.OS));
+      }
+      if (timeMs - fieldReportTimeMs >= FIELD_INTERVAL_MS) {
+        fieldReportTimeMs = timeMs;
+        onMagneticField(fieldDevice);
+      }
+    },
+  });
+
+  return function unsubscribe() {
+    unsubscribeAccelerometer();
+    unsubscribeMagnetometer();
+  };
+}

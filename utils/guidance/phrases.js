@@ -1,0 +1,131 @@
+// Chooses the instruction for a route. Every threshold has hysteresis that favors the previous
+// instruction, so that sensor noise does not change the words.
+import { toDegrees, wrapSignedDegrees } from '../math/angle';
+import { toHorizontalCoordinates } from '../math/direction';
+import { transformVector } from '../math/matrix';
+import {
+  SECTOR_WIDTH_DEG,
+  toBearingDeg,
+  toDirectionName,
+  toScreenAngleRad,
+  toTangentEnu,
+} from './bearing';
+import { HOLD_RADIUS_DEG } from './hold';
+import { SOLAR_CLEARANCE_DEG } from './solarZone';
+
+const HOLD_STILL = { type: 'holdStill' };
+const TURN_AROUND = { type: 'turnAround' };
+
+const LARGE_MIN_DISTANCE_DEG = 40;
+const MEDIUM_MIN_DISTANCE_DEG = 8;
+const TURN_AROUND_MIN_AZIMUTH_DEG = 120;
+const TURN_AROUND_MIN_DISTANCE_DEG = 45;
+
+/** Beyond these camera altitudes gravity defines no usable "up", so words follow the screen. */
+const OVERHEAD_ALTITUDE_DEG = 75;
+const FLAT_ALTITUDE_DEG = -80;
+
+const THRESHOLD_HYSTERESIS_DEG = 1;
+const SECTOR_HYSTERESIS_DEG = 2;
+
+/** Peak noise of the filtered aim. The nearer the target, the more it changes the bearing. */
+const AIM_NOISE_DEG = 0.5;
+
+/** "Hold still" outlasts a slip this short. A longer one needs a direction, or the user waits. */
+const HOLD_STILL_GRACE_MS = 700;
+
+export const INITIAL_PHRASING = {
+  instruction: null,
+  isOverhead: false,
+  isFlat: false,
+  lastCenteredTimeMs: null,
+};
+
+function isAboveThreshold(valueDeg, thresholdDeg, wasAbove) {
+  return valueDeg > thresholdDeg - (wasAbove ? THRESHOLD_HYSTERESIS_DEG : 0);
+}
+
+function selectSize(distanceDeg, previousSize) {
+  if (isAboveThreshold(distanceDeg, LARGE_MIN_DISTANCE_DEG, previousSize === 'large')) {
+    return 'large';
+  }
+  const wasMedium = previousSize === 'medium';
+  return isAboveThreshold(distanceDeg, MEDIUM_MIN_DISTANCE_DEG, wasMedium) ? 'medium' : 'small';
+}
+
+function selectDirection(angleDeg, distanceDeg, previousDirection) {
+  if (!previousDirection) return toDirectionName(angleDeg);
+  const hysteresisDeg = SECTOR_HYSTERESIS_DEG + toDegrees(Math.atan2(AIM_NOISE_DEG, distanceDeg));
+  const errorDeg = Math.abs(wrapSignedDegrees(angleDeg - toBearingDeg(previousDirection)));
+  const isInSector = errorDeg <= SECTOR_WIDTH_DEG / 2 + hysteresisDeg;
+  return isInSector ? previousDirection : toDirectionName(angleDeg);
+}
+
+function selectMove({ route, deviceToEnu }, usesScreenAxes, previousInstruction) {
+  const angleDeg = usesScreenAxes
+    ? toDegrees(toScreenAngleRad(toTangentEnu(route.aim, route.bearingDeg), deviceToEnu))
+    : route.bearingDeg;
+  const direction = selectDirection(angleDeg, route.distanceDeg, previousInstruction?.direction);
+  const size = selectSize(route.distanceDeg, previousInstruction?.size);
+  const isUnchanged =
+    direction === previousInstruction?.direction && size === previousInstruction.size;
+  return isUnchanged ? previousInstruction : { type: 'move', direction, size };
+}
+
+/** The user faces along the top edge of a flat phone, and along the bottom edge of one overhead. */
+function computeFacingAzimuthDeg(aim, deviceToEnu) {
+  const forwardDevice = { x: 0, y: aim.altitudeDeg < 0 ? 1 : -1, z: 0 };
+  return toHorizontalCoordinates(transformVector(deviceToEnu, forwardDevice)).azimuthDeg;
+}
+
+function isTargetBehind({ route, deviceToEnu }, usesScreenAxes, wasBehind) {
+  const { aim, target, distanceDeg } = route;
+  const facingDeg = usesScreenAxes ? computeFacingAzimuthDeg(aim, deviceToEnu) : aim.azimuthDeg;
+  const differenceDeg = Math.abs(wrapSignedDegrees(target.azimuthDeg - facingDeg));
+  return (
+    isAboveThreshold(differenceDeg, TURN_AROUND_MIN_AZIMUTH_DEG, wasBehind) &&
+    isAboveThreshold(distanceDeg, TURN_AROUND_MIN_DISTANCE_DEG, wasBehind)
+  );
+}
+
+/**
+ * "Turn around" names no side, and people look either at the phone or level while they turn.
+ * By day it is therefore safe only if the Sun's zone is above both lines of sight.
+ */
+function isTurnAroundSafe({ route, sun }, wasSafe) {
+  if (!sun.isUp) return true;
+  const sunAltitudeDeg = toHorizontalCoordinates(sun.directionEnu).altitudeDeg;
+  const clearanceDeg = sunAltitudeDeg - Math.max(route.aim.altitudeDeg, 0);
+  return isAboveThreshold(clearanceDeg, SOLAR_CLEARANCE_DEG, wasSafe);
+}
+
+function selectMovement(input, usesScreenAxes, previousInstruction) {
+  const wasTurnAround = previousInstruction === TURN_AROUND;
+  const isTurnAround =
+    isTargetBehind(input, usesScreenAxes, wasTurnAround) && isTurnAroundSafe(input, wasTurnAround);
+  return isTurnAround ? TURN_AROUND : selectMove(input, usesScreenAxes, previousInstruction);
+}
+
+/**
+ * Returns the phrasing after `input`, `{ route, targetDistanceDeg, deviceToEnu, sun }`. Its
+ * `instruction` is the same object until the words change. `route` ends ahead of a moving target,
+ * and "Hold still" also applies there, because the target is about to arrive.
+ */
+export function advancePhrasing(phrasing, input) {
+  const { aim, distanceDeg, timeMs } = input.route;
+  const isOverhead = isAboveThreshold(aim.altitudeDeg, OVERHEAD_ALTITUDE_DEG, phrasing.isOverhead);
+  const isFlat = isAboveThreshold(-aim.altitudeDeg, -FLAT_ALTITUDE_DEG, phrasing.isFlat);
+
+  const excessDeg = Math.min(distanceDeg, input.targetDistanceDeg) - HOLD_RADIUS_DEG;
+  const lastCenteredTimeMs = excessDeg <= 0 ? timeMs : phrasing.lastCenteredTimeMs;
+  const isBriefSlip =
+    phrasing.instruction === HOLD_STILL &&
+    excessDeg <= THRESHOLD_HYSTERESIS_DEG &&
+    timeMs - lastCenteredTimeMs <= HOLD_STILL_GRACE_MS;
+
+  const instruction =
+    excessDeg <= 0 || isBriefSlip
+      ? HOLD_STILL
+      : selectMovement(input, isOverhead || isFlat, phrasing.instruction);
+  return { instruction, isOverhead, isFlat, lastCenteredTimeMs };
+}

@@ -1,0 +1,33 @@
+import { interpolateValue } from '../math/scalar';
+
+/** The Sun's center is at this geometric altitude at sunrise and sunset. */
+const SUNSET_ALTITUDE_DEG = -0.833;
+
+/**
+ * Approximate naked-eye limits under a clear sky, by descending solar altitude: Venus shows at
+ * sunset, first-magnitude stars at the end of civil twilight, and most stars after nautical.
+ */
+const LIMITS = [
+  { sunAltitudeDeg: SUNSET_ALTITUDE_DEG, magnitude: -3.5 },
+  { sunAltitudeDeg: -6, magnitude: 1.5 },
+  { sunAltitudeDeg: -12, magnitude: 4.5 },
+  { sunAltitudeDeg: -18, magnitude: 6 },
+];
+
+/** Returns whether the Sun is up at the geometric altitude `sunAltitudeDeg`. */
+export function isDaylight(sunAltitudeDeg) {
+  return sunAltitudeDeg > SUNSET_ALTITUDE_DEG;
+}
+
+/** Estimates the magnitude of the faintest point of light that the unaided eye can see. */
+export function computeLimitingMagnitude(sunAltitudeDeg) {
+  const darkerIndex = LIMITS.findIndex((limit) => limit.sunAltitudeDeg < sunAltitudeDeg);
+  if (darkerIndex === 0) return LIMITS[0].magnitude;
+  if (darkerIndex === -1) return LIMITS[LIMITS.length - 1].magnitude;
+
+  const brighter = LIMITS[darkerIndex - 1];
+  const darker = LIMITS[darkerIndex];
+  const fraction =
+    (sunAltitudeDeg - brighter.sunAltitudeDeg) / (darker.sunAltitudeDeg - brighter.sunAltitudeDeg);
+  return interpolateValue(brighter.magnitude, darker.magnitude, fraction);
+}

@@ -1,0 +1,74 @@
+// Eye safety. `sun` is the real Sun, `{ directionEnu, isUp }`, whatever time the sky shows.
+import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
+import { toHorizontalCoordinates } from '../math/direction';
+import { clampValue, interpolateValue } from '../math/scalar';
+import { computeSeparationDeg } from '../math/vector';
+import { computeBearingDeg } from './bearing';
+
+export const SOLAR_EXCLUSION_RADIUS_DEG = 30;
+
+/** Routes keep this far from the Sun, so that an unsteady hand stays outside the exclusion zone. */
+export const SOLAR_CLEARANCE_DEG = 35;
+
+/** The aim counts as near the Sun until it is this far outside the zone. */
+const EXIT_HYSTERESIS_DEG = 2;
+
+/** This far inside the clearance, the route leads directly away from the Sun. */
+const RADIAL_EXIT_DEPTH_DEG = 10;
+
+/** A route bends only for an obstruction within this distance. */
+const LOOKAHEAD_DEG = 60;
+
+/** A detour changes side only when the unobstructed bearing is this far on the other side. */
+const SIDE_HYSTERESIS_DEG = 20;
+
+/** Returns whether a direction is in the exclusion zone, with hysteresis if `wasInside`. */
+export function isInSolarZone(directionEnu, sun, wasInside = false) {
+  const radiusDeg = SOLAR_EXCLUSION_RADIUS_DEG + (wasInside ? EXIT_HYSTERESIS_DEG : 0);
+  return sun.isUp && computeSeparationDeg(directionEnu, sun.directionEnu) <= radiusDeg;
+}
+
+/**
+ * Returns the half-width of the sector of bearings, centered on the Sun's, in which travelling
+ * `travelDeg` comes within `clearanceDeg` of the Sun. It is continuous in all three arguments.
+ */
+function computeBlockedHalfAngleDeg({ sunDistanceDeg, clearanceDeg, travelDeg }) {
+  const depthDeg = clearanceDeg - sunDistanceDeg;
+  if (depthDeg >= 0) {
+    return interpolateValue(90, 180, Math.min(depthDeg / RADIAL_EXIT_DEPTH_DEG, 1));
+  }
+  if (travelDeg <= -depthDeg) return 0;
+
+  // Spherical law of cosines in the triangle of aim, Sun and widest reachable boundary point.
+  const sunDistanceRad = toRadians(sunDistanceDeg);
+  const clearanceCosine = Math.cos(toRadians(clearanceDeg));
+  const tangentLengthRad = Math.acos(Math.cos(sunDistanceRad) / clearanceCosine);
+  const reachRad = Math.min(toRadians(travelDeg), tangentLengthRad);
+  if (reachRad === 0) return 90;
+  const halfAngleCosine =
+    (clearanceCosine - Math.cos(sunDistanceRad) * Math.cos(reachRad)) /
+    (Math.sin(sunDistanceRad) * Math.sin(reachRad));
+  return toDegrees(Math.acos(clampValue(halfAngleCosine, -1, 1)));
+}
+
+/**
+ * Returns the angle to add to `bearingDeg` so that it leads around, or out of, the Sun's zone:
+ * positive to pass on the right, 0 if nothing obstructs it. `previousDeflectionDeg` keeps the side.
+ */
+export function computeSolarDeflectionDeg({ aim, target, sun, bearingDeg }, previousDeflectionDeg) {
+  if (!sun.isUp) return 0;
+  const targetElongationDeg = computeSeparationDeg(target.directionEnu, sun.directionEnu);
+  const halfAngleDeg = computeBlockedHalfAngleDeg({
+    sunDistanceDeg: computeSeparationDeg(aim.directionEnu, sun.directionEnu),
+    // A target between the exclusion radius and the clearance must stay reachable.
+    clearanceDeg: clampValue(targetElongationDeg, SOLAR_EXCLUSION_RADIUS_DEG, SOLAR_CLEARANCE_DEG),
+    travelDeg: Math.min(computeSeparationDeg(aim.directionEnu, target.directionEnu), LOOKAHEAD_DEG),
+  });
+
+  const sunBearingDeg = computeBearingDeg(aim, toHorizontalCoordinates(sun.directionEnu));
+  const offsetDeg = wrapSignedDegrees(bearingDeg - sunBearingDeg);
+  if (Math.abs(offsetDeg) >= halfAngleDeg) return 0;
+
+  const isRightSide = offsetDeg + Math.sign(previousDeflectionDeg) * SIDE_HYSTERESIS_DEG >= 0;
+  return (isRightSide ? halfAngleDeg : -halfAngleDeg) - offsetDeg;
+}
