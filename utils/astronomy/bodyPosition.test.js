@@ -50,6 +50,13 @@ describe('computeBodyPosition', () => {
     expect(computeBodyPosition('venus', observer, timeMs).altitudeDeg).toBeCloseTo(12.42, 2);
   });
 
+  test('the position is independent of the device time zone', () => {
+    const losAngeles = { lat: 34.1, lon: -118.2, elevationM: 0 };
+    const jupiter = computeBodyPosition('jupiter', losAngeles, Date.parse('2023-08-19T08:00Z'));
+    expect(jupiter.altitudeDeg).toBeCloseTo(21.7, 1);
+    expect(jupiter.azimuthDeg).toBeCloseTo(85.9, 1);
+  });
+
   test('the Sun has an angular radius of 16′16″ near perihelion', () => {
     const sun = computeBodyPosition('sun', LONDON, TIME_MS);
     expect(sun.angularRadiusDeg * 3600).toBeCloseTo(16 * 60 + 16, 0);

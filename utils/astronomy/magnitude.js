@@ -15,11 +15,17 @@ const PHASE_POLYNOMIALS = {
   neptune: [-7],
 };
 
+/** Beyond this phase angle, forward scattering in its clouds brightens Venus. */
+const VENUS_SCATTERING_PHASE_DEG = 163.7;
+const VENUS_SCATTERING_POLYNOMIAL = [236.05828, -2.81914, 8.39034e-3];
+
 /** The J2000 direction. A century of precession changes the magnitude by about 0.02. */
 const SATURN_POLE_ECLIPTIC = { x: 0.08548, y: 0.46244, z: 0.88252 };
 
-function evaluatePolynomial(coefficients, argument) {
-  return coefficients.reduceRight((sum, coefficient) => sum * argument + coefficient, 0);
+function computePhaseMagnitude(bodyId, phaseAngleDeg) {
+  const isScattering = bodyId === 'venus' && phaseAngleDeg > VENUS_SCATTERING_PHASE_DEG;
+  const coefficients = isScattering ? VENUS_SCATTERING_POLYNOMIAL : PHASE_POLYNOMIALS[bodyId];
+  return coefficients.reduceRight((sum, coefficient) => sum * phaseAngleDeg + coefficient, 0);
 }
 
 function computeRingMagnitude(geocentricEcliptic, phaseAngleDeg) {
@@ -36,7 +42,7 @@ export function computeMagnitude(bodyId, vectors, phaseAngleDeg) {
   }
   const sunDistanceAu = computeLength(vectors.heliocentricEcliptic);
   return (
-    evaluatePolynomial(PHASE_POLYNOMIALS[bodyId], phaseAngleDeg) +
+    computePhaseMagnitude(bodyId, phaseAngleDeg) +
     5 * Math.log10(sunDistanceAu * earthDistanceAu) +
     (bodyId === 'saturn' ? computeRingMagnitude(vectors.geocentricEcliptic, phaseAngleDeg) : 0)
   );

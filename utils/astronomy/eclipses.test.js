@@ -1,0 +1,105 @@
+import reference from '../../tests/fixtures/eclipses.json';
+import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
+import { computeBodyPosition } from './bodyPosition';
+import { findNextLunarEclipse, findNextSolarEclipse } from './eclipses';
+import { isAboveHorizon } from './horizon';
+
+const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
+const SINGAPORE = { lat: 1.3, lon: 103.8, elevationM: 0 };
+const CAPE_TOWN = { lat: -33.9, lon: 18.4, elevationM: 0 };
+
+const PEAK_TOLERANCE_SECONDS = 120;
+const CONTACT_TOLERANCE_SECONDS = 300;
+const OBSCURATION_TOLERANCE = 0.02;
+
+function findPeakDate(findNextEclipse, observer, timeUtc) {
+  const { peakTimeMs } = findNextEclipse(observer, Date.parse(timeUtc));
+  return new Date(peakTimeMs).toISOString().slice(0, 10);
+}
+
+describe.each([
+  { findNextEclipse: findNextLunarEclipse, referenceKey: 'nextLunar', bodyId: 'moon' },
+  { findNextEclipse: findNextSolarEclipse, referenceKey: 'nextSolar', bodyId: 'sun' },
+])('the next eclipse of the $bodyId', ({ findNextEclipse, referenceKey, bodyId }) => {
+  test.each(reference.cases)('matches the reference at $site after $timeUtc', (row) => {
+    const expected = row[referenceKey];
+    const { type, startTimeMs, peakTimeMs, endTimeMs, obscuration } = findNextEclipse(
+      toObserver(row),
+      Date.parse(row.timeUtc)
+    );
+    expect(type).toBe(expected.type);
+    expect(computeErrorSeconds(peakTimeMs, expected.peakUtc)).toBeLessThan(PEAK_TOLERANCE_SECONDS);
+    expect(computeErrorSeconds(startTimeMs, expected.startUtc)).toBeLessThan(
+      CONTACT_TOLERANCE_SECONDS
+    );
+    expect(computeErrorSeconds(endTimeMs, expected.endUtc)).toBeLessThan(CONTACT_TOLERANCE_SECONDS);
+    expect(Math.abs(obscuration - expected.obscuration)).toBeLessThan(OBSCURATION_TOLERANCE);
+  });
+
+  test('is above the horizon at visiblePeakTimeMs', () => {
+    const failedRows = reference.cases.filter((row) => {
+      const { visiblePeakTimeMs } = findNextEclipse(toObserver(row), Date.parse(row.timeUtc));
+      return !isAboveHorizon(computeBodyPosition(bodyId, toObserver(row), visiblePeakTimeMs));
+    });
+    expect(failedRows).toEqual([]);
+  });
+
+  test('is null after the last eclipse of 2100', () => {
+    expect(findNextEclipse(LONDON, Date.parse('2100-12-31T00:00Z'))).toBeNull();
+  });
+});
+
+describe('findNextSolarEclipse', () => {
+  test('skips the eclipse of 2027-02-06, whose shadow misses London in daytime', () => {
+    expect(findPeakDate(findNextSolarEclipse, LONDON, '2027-01-07T00:00Z')).toBe('2027-08-02');
+  });
+
+  test('returns an eclipse in progress until its last contact', () => {
+    expect(findPeakDate(findNextSolarEclipse, LONDON, '2030-06-01T06:20Z')).toBe('2030-06-01');
+    expect(findPeakDate(findNextSolarEclipse, LONDON, '2030-06-01T06:24Z')).not.toBe('2030-06-01');
+  });
+
+  test('returns an eclipse in progress only until sunset', () => {
+    expect(findPeakDate(findNextSolarEclipse, SINGAPORE, '2027-08-02T11:14Z')).toBe('2027-08-02');
+    expect(findPeakDate(findNextSolarEclipse, SINGAPORE, '2027-08-02T11:18Z')).not.toBe(
+      '2027-08-02'
+    );
+  });
+
+  describe.each(reference.cases.filter((row) => row.nextSolar.visiblePeakUtc))(
+    'with the peak below the horizon at $site after $timeUtc',
+    (row) => {
+      const { horizonEvent, visiblePeakUtc, visibleObscuration } = row.nextSolar;
+      const actual = findNextSolarEclipse(toObserver(row), Date.parse(row.timeUtc));
+
+      test(`the visible peak is the phase at ${horizonEvent}`, () => {
+        expect(computeErrorSeconds(actual.visiblePeakTimeMs, visiblePeakUtc)).toBeLessThan(
+          PEAK_TOLERANCE_SECONDS
+        );
+        expect(Math.abs(actual.visibleObscuration - visibleObscuration)).toBeLessThan(
+          OBSCURATION_TOLERANCE
+        );
+      });
+
+      test(`the visible interval is bounded by ${horizonEvent}`, () => {
+        const boundTimeMs =
+          horizonEvent === 'sunrise' ? actual.visibleStartTimeMs : actual.visibleEndTimeMs;
+        expect(computeErrorSeconds(boundTimeMs, visiblePeakUtc)).toBeLessThan(
+          PEAK_TOLERANCE_SECONDS
+        );
+      });
+    }
+  );
+});
+
+describe('findNextLunarEclipse', () => {
+  test('returns an eclipse in progress until its last contact', () => {
+    expect(findPeakDate(findNextLunarEclipse, LONDON, '2029-12-21T01:39Z')).toBe('2029-12-20');
+    expect(findPeakDate(findNextLunarEclipse, LONDON, '2029-12-21T01:43Z')).not.toBe('2029-12-20');
+  });
+
+  test('visibleType is partial when the Moon rises after totality', () => {
+    const eclipse = findNextLunarEclipse(CAPE_TOWN, Date.parse('2032-04-25T00:00Z'));
+    expect(eclipse).toMatchObject({ type: 'total', visibleType: 'partial' });
+  });
+});
