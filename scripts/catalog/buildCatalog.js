@@ -2,12 +2,21 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { buildConstellations } = require('./buildConstellations');
+const { buildEclipses } = require('./buildEclipses');
+const { buildEphemeris } = require('./buildEphemeris');
 const { buildLandOutline } = require('./buildLandOutline');
 const { buildStars } = require('./buildStars');
 const { buildTables } = require('./buildTables');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/data');
-const BUILDERS = [buildStars, buildConstellations, buildTables, buildLandOutline];
+const BUILDERS = [
+  buildStars,
+  buildConstellations,
+  buildTables,
+  buildLandOutline,
+  buildEphemeris,
+  buildEclipses,
+];
 
 async function buildCatalog() {
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

@@ -1,0 +1,73 @@
+import axios from 'axios';
+import { SECOND_MS } from '../utils/math/duration';
+
+const TIMEOUT_MS = 8 * SECOND_MS;
+const MAX_BODY_BYTES = 1024 * 1024;
+/** MET Norway answers 203, with valid data, from an API version that is deprecated. */
+const ACCEPTED_STATUSES = [200, 203];
+
+/**
+ * A failed request. `code` is 'network', 'timeout', 'tooLarge' or 'badStatus'. `status` is the HTTP
+ * status, or null if none is known.
+ */
+export class HttpError extends Error {
+  constructor(message, { code, status = null }) {
+    super(message);
+    this.name = 'HttpError';
+    this.code = code;
+    this.status = status;
+  }
+}
+
+function createSizeError(url) {
+  return new HttpError(`GET ${url}: body exceeds ${MAX_BODY_BYTES} bytes`, { code: 'tooLarge' });
+}
+
+/**
+ * On a phone axios uses XHR, which ignores `maxContentLength` and on iOS treats `timeout` as idle
+ * time. Both limits therefore abort the request by signal.
+ */
+async function sendRequest(url, params, headers) {
+  const controller = new AbortController();
+  let abortError = null;
+  function abortRequest(error) {
+    abortError = error;
+    controller.abort();
+  }
+  const timeoutId = setTimeout(() => {
+    abortRequest(new HttpError(`GET ${url}: timeout after ${TIMEOUT_MS} ms`, { code: 'timeout' }));
+  }, TIMEOUT_MS);
+
+  try {
+    return await axios.get(url, {
+      params,
+      headers,
+      responseType: 'text',
+      withCredentials: false,
+      validateStatus: null,
+      signal: controller.signal,
+      onDownloadProgress: ({ loaded }) => {
+        if (loaded > MAX_BODY_BYTES) abortRequest(createSizeError(url));
+      },
+    });
+  } catch (error) {
+    const details = { code: 'network', status: error.response?.status };
+    throw abortError ?? new HttpError(`GET ${url}: ${error.message}`, details);
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
+/**
+ * Resolves to the body of a GET request that is sent without cookies. Rejects with an HttpError
+ * unless a response of status 200 or 203 and at most 1 MB is complete within 8 s.
+ */
+export async function fetchText(url, { params, headers } = {}) {
+  const { status, data: text } = await sendRequest(url, params, headers);
+  if (!ACCEPTED_STATUSES.includes(status)) {
+    throw new HttpError(`GET ${url}: status ${status}`, { code: 'badStatus', status });
+  }
+  // Progress events can count compressed bytes.
+  if (text.length > MAX_BODY_BYTES) throw createSizeError(url);
+  return text;
+}

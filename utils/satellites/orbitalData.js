@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
+import { getValidityInterval } from './orbit';
+import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
+
+const GROUPS = ['stations', 'visual'];
+
+/** The time until a group is requested again, by the outcome of its last request. */
+const REQUEST_INTERVAL_MS = {
+  succeeded: DAY_MS,
+  // CelesTrak blocks an address after repeated errors within 2 h, and phones share addresses.
+  refused: 2 * HOUR_MS,
+  unreachable: 5 * MINUTE_MS,
+};
+
+const TIMESTAMP_SCHEMA = v.pipe(v.string(), v.isoTimestamp());
+
+const LAST_REQUEST_SCHEMA = v.nullable(
+  v.object({ timeMs: v.number(), outcome: v.picklist(Object.keys(REQUEST_INTERVAL_MS)) })
+);
+
+/** The stored value: the element sets of both groups, and the last request for each group. */
+export const ORBITAL_DATA_SCHEMA = v.object({
+  elements: v.array(
+    v.object({
+      noradId: v.number(),
+      name: v.string(),
+      epoch: TIMESTAMP_SCHEMA,
+      line1: v.string(),
+      line2: v.string(),
+      group: v.picklist(GROUPS),
+      fetchedAt: TIMESTAMP_SCHEMA,
+    })
+  ),
+  lastRequests: v.object({ stations: LAST_REQUEST_SCHEMA, visual: LAST_REQUEST_SCHEMA }),
+});
+
+export const EMPTY_ORBITAL_DATA = { elements: [], lastRequests: { stations: null, visual: null } };
+
+/** Returns 'missing', 'current' if any element set is valid at `realTimeMs`, or 'outOfDate'. */
+export function getOrbitalDataStatus(orbitalElements, realTimeMs) {
+  if (orbitalElements.length === 0) return 'missing';
+  const hasValidElement = orbitalElements.some((element) => {
+    const { startTimeMs, endTimeMs } = getValidityInterval(element);
+    return realTimeMs >= startTimeMs && realTimeMs <= endTimeMs;
+  });
+  return hasValidElement ? 'current' : 'outOfDate';
+}
+
+function findDueGroups({ lastRequests }, timeMs) {
+  return GROUPS.filter((group) => {
+    const request = lastRequests[group];
+    // The absolute difference stops a change of the device clock from blocking requests for ever.
+    return !request || Math.abs(timeMs - request.timeMs) >= REQUEST_INTERVAL_MS[request.outcome];
+  });
+}
+
+/** Tests whether `refreshOrbitalData` would make a request at `timeMs`. */
+export function isOrbitalRefreshDue(orbitalData, timeMs) {
+  return findDueGroups(orbitalData, timeMs).length > 0;
+}
+
+/** CelesTrak reports some errors as plain text with status 200, so those are refusals too. */
+function parseGroupResponse(text, group, timeMs) {
+  try {
+    const elements = parseOrbitalElements(text, group, new Date(timeMs).toISOString());
+    return hasCompleteLastRecord(text)
+      ? { outcome: 'succeeded', elements }
+      : { outcome: 'refused' };
+  } catch {
+    return { outcome: 'refused' };
+  }
+}
+
+async function requestGroup(orbitalDataSource, group, timeMs) {
+  try {
+    return parseGroupResponse(await orbitalDataSource.get(group), group, timeMs);
+  } catch (error) {
+    const hasResponse = Boolean(error?.status) || error?.code === 'tooLarge';
+    return { outcome: hasResponse ? 'refused' : 'unreachable' };
+  }
+}
+
+/**
+ * Requests each group that is due from `orbitalDataSource.get(group)`, and resolves to the value to
+ * store. A group that fails keeps its elements, and `elements` keeps its identity unless a group
+ * succeeds. Never rejects.
+ */
+export async function refreshOrbitalData(orbitalData, orbitalDataSource, timeMs) {
+  const dueGroups = findDueGroups(orbitalData, timeMs);
+  if (dueGroups.length === 0) return orbitalData;
+
+  const results = await Promise.all(
+    dueGroups.map((group) => requestGroup(orbitalDataSource, group, timeMs))
+  );
+  let { elements } = orbitalData;
+  const lastRequests = { ...orbitalData.lastRequests };
+  dueGroups.forEach((group, index) => {
+    const result = results[index];
+    lastRequests[group] = { timeMs, outcome: result.outcome };
+    if (result.elements) {
+      elements = [...elements.filter((element) => element.group !== group), ...result.elements];
+    }
+  });
+  return { elements, lastRequests };
+}

@@ -1,0 +1,60 @@
+// A satellite is visible while it is sunlit, at least 10° high, and the Sun is below -6°. Each
+// condition changes at a bounded rate, so a search can skip the time in which it cannot be met.
+import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
+import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
+import { toDegrees, toRadians } from '../math/angle';
+import { toHorizontalCoordinates } from '../math/direction';
+import { HOUR_MS, SECOND_MS } from '../math/duration';
+import { transformVector } from '../math/matrix';
+import { computeSeparationDeg } from '../math/vector';
+import { computeShadowDepthKm } from './illumination';
+import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
+import { computeOrbitExtremes, propagateOrbit } from './orbit';
+
+const MIN_ALTITUDE_DEG = 10;
+const MAX_SUN_ALTITUDE_DEG = -6;
+const POLAR_RADIUS_KM = 6356.752;
+/** Covers Earth's flattening, and the perturbations and decay that change the apogee. */
+const FOOTPRINT_MARGIN_DEG = 1.5;
+/** The escape speed, which no satellite reaches. */
+const MAX_SPEED_KM_PER_MS = 11.2 / SECOND_MS;
+
+/** Returns the geocentric angle from the observer within which the satellite can be 10° high. */
+function computeFootprintRadiusDeg(apogeeRadiusKm) {
+  const cosine = (POLAR_RADIUS_KM / apogeeRadiusKm) * Math.cos(toRadians(MIN_ALTITUDE_DEG));
+  return toDegrees(Math.acos(cosine)) - MIN_ALTITUDE_DEG + FOOTPRINT_MARGIN_DEG;
+}
+
+function computeIlluminationDelayMs(positionKm, frame, timeMs) {
+  const sunDirection = computeSunDirectionOfDate(timeMs);
+  const sun = toHorizontalCoordinates(transformVector(frame.equatorialToEnu, sunDirection));
+  const duskDelayMs = (sun.altitudeDeg - MAX_SUN_ALTITUDE_DEG) / SIDEREAL_RATE_DEG_PER_MS;
+  const shadowExitDelayMs = computeShadowDepthKm(positionKm, sunDirection) / MAX_SPEED_KM_PER_MS;
+  return Math.max(duskDelayMs, shadowExitDelayMs);
+}
+
+/**
+ * Returns `estimateDelayMs(timeMs)`, which is 0 if the satellite is visible at `timeMs`, and
+ * otherwise a positive duration for which it stays invisible.
+ */
+export function createVisibilityDelayEstimator(orbitalElement, observer) {
+  const { apogeeRadiusKm, perigeeRateDegPerMs } = computeOrbitExtremes(orbitalElement);
+  const footprintRadiusDeg = computeFootprintRadiusDeg(apogeeRadiusKm);
+  const maxApproachRateDegPerMs = perigeeRateDegPerMs + SIDEREAL_RATE_DEG_PER_MS;
+
+  return function estimateDelayMs(timeMs) {
+    const state = propagateOrbit(orbitalElement, timeMs);
+    if (!state) return HOUR_MS;
+
+    const frame = computeObserverFrame(observer, timeMs);
+    const geocentricEnuKm = transformVector(frame.equatorialToEnu, state.position);
+    const gapDeg = computeSeparationDeg(geocentricEnuKm, frame.offsetEnuKm) - footprintRadiusDeg;
+    if (gapDeg > 0) return gapDeg / maxApproachRateDegPerMs;
+
+    const illuminationDelayMs = computeIlluminationDelayMs(state.position, frame, timeMs);
+    if (illuminationDelayMs > 0) return illuminationDelayMs;
+
+    const { altitudeDeg } = toHorizontalCoordinates(toTopocentricEnuKm(state.position, frame));
+    return altitudeDeg >= MIN_ALTITUDE_DEG ? 0 : SECOND_MS;
+  };
+}
