@@ -1,0 +1,64 @@
+import { computeBodyPosition } from '../astronomy/bodyPosition';
+import { computeFixedPosition } from '../astronomy/fixedPosition';
+import { isAboveHorizon } from '../astronomy/horizon';
+import { findBodyRiseSet, findFixedRiseSet } from '../astronomy/riseSet';
+import { JULIAN_YEAR_MS } from '../math/duration';
+import { computeSatellitePosition } from '../satellites/satellitePositions';
+
+/** Further than this from its epoch, a probe's linear motion is wrong by degrees. */
+const PROBE_VALIDITY_YEARS = 15;
+
+const BODY_KINDS = ['sun', 'moon', 'planet'];
+
+/** Returns a probe's `{ raDeg, decDeg, distanceAu }` at `timeMs`, or null if it is unknown. */
+export function computeProbeCoordinates(probe, timeMs) {
+  const elapsedYears = (timeMs - Date.parse(probe.epoch)) / JULIAN_YEAR_MS;
+  if (Math.abs(elapsedYears) > PROBE_VALIDITY_YEARS) return null;
+  return {
+    raDeg: probe.raDeg + probe.raRateDegPerYear * elapsedYears,
+    decDeg: probe.decDeg + probe.decRateDegPerYear * elapsedYears,
+    distanceAu: probe.distanceAu + probe.distanceRateAuPerYear * elapsedYears,
+  };
+}
+
+function computeProbePosition(probe, observer, timeMs) {
+  const coordinates = computeProbeCoordinates(probe, timeMs);
+  if (!coordinates) return null;
+  const position = computeFixedPosition(coordinates, observer, timeMs);
+  return { ...position, distanceAu: coordinates.distanceAu };
+}
+
+function computePositionByKind(skyObject, observer, timeMs) {
+  const { id, kind, orbitalElement } = skyObject;
+  if (BODY_KINDS.includes(kind)) return computeBodyPosition(id, observer, timeMs);
+  if (kind === 'probe') return computeProbePosition(skyObject, observer, timeMs);
+  if (kind === 'satellite') {
+    return orbitalElement && computeSatellitePosition(orbitalElement, observer, timeMs);
+  }
+  return computeFixedPosition(skyObject, observer, timeMs);
+}
+
+/**
+ * Returns the airless `{ directionEnu, altitudeDeg, azimuthDeg, magnitude, isUp }` of any sky
+ * object. A body adds the fields of `computeBodyPosition`, a satellite those of
+ * `computeSatellitePosition`, and a probe `distanceAu`.
+ *
+ * Returns null for a probe more than 15 years from its epoch, and for a satellite that has no
+ * element set, is more than 14 days from its epoch, or has decayed.
+ */
+export function computeObjectPosition(skyObject, observer, timeMs) {
+  const position = computePositionByKind(skyObject, observer, timeMs);
+  return position && { magnitude: skyObject.mag, isUp: isAboveHorizon(position), ...position };
+}
+
+/**
+ * Returns the next `{ riseTimeMs, settingTimeMs }`. Each is null if there is none or the position
+ * is unknown. Both are null for a satellite, which has passes instead.
+ */
+export function findObjectRiseSet(skyObject, observer, timeMs) {
+  const { id, kind } = skyObject;
+  if (BODY_KINDS.includes(kind)) return findBodyRiseSet(id, observer, timeMs);
+  const coordinates = kind === 'probe' ? computeProbeCoordinates(skyObject, timeMs) : skyObject;
+  if (kind === 'satellite' || !coordinates) return { riseTimeMs: null, settingTimeMs: null };
+  return findFixedRiseSet(coordinates, observer, timeMs);
+}

@@ -1,0 +1,41 @@
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+/** White space and ASCII punctuation, then typographic spaces, dashes and quotation marks. */
+const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u02bc\u2000-\u206f]+/g;
+const LEADING_ARTICLE_PATTERN = /^ ?the /;
+const LEADING_ZERO_PATTERN = /([a-z] ?)0+(?=\d)/;
+
+/** A shorter query matches only from the start of a word, so that "iss" does not find Meissa. */
+const MIN_INFIX_QUERY_LENGTH = 4;
+
+export const MATCH_RANK = { exact: 0, prefix: 1, infix: 2, none: 3 };
+
+function toWords(text) {
+  return text.toLowerCase().replace(SEPARATOR_PATTERN, ' ');
+}
+
+/** `words` has a space before each word, and `letters` has no spaces. */
+function createTerm(words) {
+  return { words: ` ${words.trim()}`, letters: words.split(' ').join('') };
+}
+
+/** Returns the search term of a catalogue name, which must be ASCII. */
+export function toNameTerm(name) {
+  return createTerm(toWords(name));
+}
+
+/** Returns the search term of typed text, without accents, a leading "the" or zero padding. */
+export function toQueryTerm(query) {
+  const words = toWords(query.normalize('NFKD').replace(COMBINING_MARK_PATTERN, ''));
+  return createTerm(words.replace(LEADING_ARTICLE_PATTERN, '').replace(LEADING_ZERO_PATTERN, '$1'));
+}
+
+/** Returns the MATCH_RANK of `queryTerm` against `nameTerm`. */
+export function rankMatch(nameTerm, queryTerm) {
+  const matchIndex = nameTerm.letters.indexOf(queryTerm.letters);
+  if (matchIndex === -1) return MATCH_RANK.none;
+  if (nameTerm.letters === queryTerm.letters) return MATCH_RANK.exact;
+  if (matchIndex === 0) return MATCH_RANK.prefix;
+  const isSpecific =
+    queryTerm.letters.length >= MIN_INFIX_QUERY_LENGTH || nameTerm.words.includes(queryTerm.words);
+  return isSpecific ? MATCH_RANK.infix : MATCH_RANK.none;
+}
