@@ -31,14 +31,19 @@ const SECTOR_HYSTERESIS_DEG = 2;
 /** Peak noise of the filtered aim. The nearer the target, the more it changes the bearing. */
 const AIM_NOISE_DEG = 0.5;
 
-/** "Hold still" outlasts a slip this short. A longer one needs a direction, or the user waits. */
-const HOLD_STILL_GRACE_MS = 700;
+// An aim on the edge of the hold radius crosses it with every tremor and never completes the hold.
+// "Hold still" tolerates that for the grace period. Directions then resume until the aim is within
+// the smaller radius, or the user would hold still indefinitely.
+const HOLD_STILL_GRACE_MS = 2000;
+const HOLD_STILL_EXIT_RADIUS_DEG = 3;
+const HOLD_STILL_REENTRY_RADIUS_DEG = 1.5;
 
 export const INITIAL_PHRASING = {
   instruction: null,
   isOverhead: false,
   isFlat: false,
-  lastCenteredTimeMs: null,
+  /** Null once the aim has clearly left the hold radius. */
+  holdStillStartTimeMs: null,
 };
 
 function isAboveThreshold(valueDeg, thresholdDeg, wasAbove) {
@@ -106,6 +111,15 @@ function selectMovement(input, usesScreenAxes, previousInstruction) {
   return isTurnAround ? TURN_AROUND : selectMove(input, usesScreenAxes, previousInstruction);
 }
 
+function isCentered({ instruction, holdStillStartTimeMs }, distanceDeg, timeMs) {
+  if (instruction === HOLD_STILL) {
+    const isInGracePeriod = timeMs - holdStillStartTimeMs <= HOLD_STILL_GRACE_MS;
+    return distanceDeg <= (isInGracePeriod ? HOLD_STILL_EXIT_RADIUS_DEG : HOLD_RADIUS_DEG);
+  }
+  const isOnEdge = holdStillStartTimeMs !== null;
+  return distanceDeg <= (isOnEdge ? HOLD_STILL_REENTRY_RADIUS_DEG : HOLD_RADIUS_DEG);
+}
+
 /**
  * Returns the phrasing after `input`, `{ route, targetDistanceDeg, deviceToEnu, sun }`. Its
  * `instruction` is the same object until the words change. `route` ends ahead of a moving target,
@@ -116,16 +130,18 @@ export function advancePhrasing(phrasing, input) {
   const isOverhead = isAboveThreshold(aim.altitudeDeg, OVERHEAD_ALTITUDE_DEG, phrasing.isOverhead);
   const isFlat = isAboveThreshold(-aim.altitudeDeg, -FLAT_ALTITUDE_DEG, phrasing.isFlat);
 
-  const excessDeg = Math.min(distanceDeg, input.targetDistanceDeg) - HOLD_RADIUS_DEG;
-  const lastCenteredTimeMs = excessDeg <= 0 ? timeMs : phrasing.lastCenteredTimeMs;
-  const isBriefSlip =
-    phrasing.instruction === HOLD_STILL &&
-    excessDeg <= THRESHOLD_HYSTERESIS_DEG &&
-    timeMs - lastCenteredTimeMs <= HOLD_STILL_GRACE_MS;
+  const nearestDeg = Math.min(distanceDeg, input.targetDistanceDeg);
 
-  const instruction =
-    excessDeg <= 0 || isBriefSlip
-      ? HOLD_STILL
-      : selectMovement(input, isOverhead || isFlat, phrasing.instruction);
-  return { instruction, isOverhead, isFlat, lastCenteredTimeMs };
+  if (isCentered(phrasing, nearestDeg, timeMs)) {
+    const holdStillStartTimeMs =
+      phrasing.instruction === HOLD_STILL ? phrasing.holdStillStartTimeMs : timeMs;
+    return { instruction: HOLD_STILL, isOverhead, isFlat, holdStillStartTimeMs };
+  }
+  return {
+    instruction: selectMovement(input, isOverhead || isFlat, phrasing.instruction),
+    isOverhead,
+    isFlat,
+    holdStillStartTimeMs:
+      nearestDeg > HOLD_STILL_EXIT_RADIUS_DEG ? null : phrasing.holdStillStartTimeMs,
+  };
 }

@@ -1,4 +1,5 @@
 // Chooses the line that follows "You found …". It must be true despite compass error.
+import { isAboveHorizon } from '../astronomy/horizon';
 import { toHorizontalCoordinates } from '../math/direction';
 import { computeSeparationDeg } from '../math/vector';
 import { computeBearingDeg, toDirectionName } from './bearing';
@@ -34,6 +35,9 @@ const LOW_ALTITUDE_DEG = 5;
 const NEW_MOON_MAX_FRACTION = 0.02;
 const CRESCENT_MAX_FRACTION = 0.35;
 
+/** A fuller Moon hides diffuse objects from the unaided eye. */
+const BRIGHT_MOON_MIN_FRACTION = 0.6;
+
 function selectMoonKey({ illuminatedFraction, altitudeDeg }, sunPosition) {
   if (illuminatedFraction < NEW_MOON_MAX_FRACTION) return 'moonNew';
   if (altitudeDeg < LOW_ALTITUDE_DEG) return 'lowOnHorizon';
@@ -59,13 +63,29 @@ function selectObstacleKey({ kind, viewClass }, position, sunPosition) {
   return position.altitudeDeg < LOW_ALTITUDE_DEG ? 'lowOnHorizon' : null;
 }
 
+function isBrightMoon({ skyObject, position }) {
+  return (
+    skyObject.kind === 'moon' &&
+    isAboveHorizon(position) &&
+    position.illuminatedFraction > BRIGHT_MOON_MIN_FRACTION
+  );
+}
+
+function selectDeepSkyKey(deepSkyType, position, neighbors) {
+  const isBright = (position.magnitude ?? DEFAULT_MAGNITUDE) <= BRIGHT_MAX_MAGNITUDE;
+  // The eye resolves only the brightest clusters into stars.
+  if (deepSkyType === 'openCluster' && isBright) return 'starCluster';
+  if (neighbors.some(isBrightMoon)) return 'moonlight';
+  return deepSkyType === 'darkNebula' ? 'darkPatch' : 'faintPatch';
+}
+
 /** Returns the nearby neighbors that are up and not clearly fainter, brightest first. */
 function findCompetingNeighbors({ skyObject, position, neighbors }) {
   return neighbors
     .filter(
       (neighbor) =>
         neighbor.skyObject.id !== skyObject.id &&
-        neighbor.position.altitudeDeg > 0 &&
+        isAboveHorizon(neighbor.position) &&
         neighbor.position.magnitude < position.magnitude + MIN_MAGNITUDE_DIFFERENCE &&
         computeSeparationDeg(neighbor.position.directionEnu, position.directionEnu) <=
           NEIGHBOR_RADIUS_DEG
@@ -103,8 +123,7 @@ export function selectSuccessHint({ skyObject, position, sunPosition, neighbors 
   const obstacleKey = selectObstacleKey(skyObject, position, sunPosition);
   if (obstacleKey) return { key: obstacleKey };
   if (kind === 'satellite') return { key: 'movingLight' };
-  if (kind === 'deepsky')
-    return { key: deepSkyType === 'openCluster' ? 'starCluster' : 'faintPatch' };
+  if (kind === 'deepsky') return { key: selectDeepSkyKey(deepSkyType, position, neighbors) };
 
   const [neighbor] = findCompetingNeighbors({ skyObject, position, neighbors });
   if (neighbor) return createNeighborHint(position, neighbor);

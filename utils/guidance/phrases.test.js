@@ -1,0 +1,167 @@
+import { assert, pre, property } from 'fast-check';
+
+import { startGuidanceRun } from '../../tests/support/guidanceRun';
+import { POSE_ARBITRARY, SKY_POINT_ARBITRARY } from '../../tests/support/skyArbitraries';
+import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
+
+const CLOCKWISE_DIRECTIONS = 'up upRight right downRight down downLeft left upLeft'.split(' ');
+const LEVEL_POSE = { azimuthDeg: 0, altitudeDeg: 0 };
+
+function getInstruction(conditions) {
+  return startGuidanceRun(conditions).session.instruction;
+}
+
+test.each([
+  ['up', 0, 30],
+  ['upRight', 10, 30],
+  ['right', 10, 20],
+  ['downRight', 10, 10],
+  ['down', 0, 10],
+  ['downLeft', 350, 10],
+  ['left', 350, 20],
+  ['upLeft', 350, 30],
+])(
+  'says %s for a target at azimuth %d°, altitude %d°, at any roll',
+  (direction, azimuthDeg, altitudeDeg) => {
+    for (const rollDeg of [0, 90, 180, -35]) {
+      const pose = { azimuthDeg: 0, altitudeDeg: 20, rollDeg };
+      expect(getInstruction({ pose, target: { azimuthDeg, altitudeDeg } }).direction).toBe(
+        direction
+      );
+    }
+  }
+);
+
+test.each([
+  [40.1, 'large'],
+  [39.9, 'medium'],
+  [8.1, 'medium'],
+  [7.9, 'small'],
+  [2.1, 'small'],
+])('a distance of %d° is %s', (altitudeDeg, size) => {
+  expect(getInstruction({ pose: LEVEL_POSE, target: { azimuthDeg: 0, altitudeDeg } }).size).toBe(
+    size
+  );
+});
+
+test.each([
+  ['turnAround', 121, 20],
+  ['move', 119, 20],
+  ['turnAround', 180, 67],
+  ['move', 180, 68],
+])('says %s for an azimuth difference of %d° at altitude %d°', (type, azimuthDeg, altitudeDeg) => {
+  const pose = { azimuthDeg: 0, altitudeDeg };
+  expect(getInstruction({ pose, target: { azimuthDeg, altitudeDeg } }).type).toBe(type);
+});
+
+test.each([
+  [74, 'down', false],
+  [76, 'right', true],
+])(
+  'at altitude %d° in landscape, a lower target is %s',
+  (altitudeDeg, direction, isScreenRelative) => {
+    const run = startGuidanceRun({
+      pose: { azimuthDeg: 0, altitudeDeg, rollDeg: 90 },
+      target: { azimuthDeg: 0, altitudeDeg: 60 },
+    });
+    expect(run.session).toMatchObject({ instruction: { direction }, isScreenRelative });
+  }
+);
+
+test.each([-88, -92])(
+  'a flat phone at pitch %d° is told to go up to a target ahead',
+  (altitudeDeg) => {
+    const instruction = getInstruction({
+      pose: { azimuthDeg: 0, altitudeDeg },
+      target: { azimuthDeg: 0, altitudeDeg: 30 },
+    });
+    expect(instruction).toEqual({ type: 'move', direction: 'up', size: 'large' });
+  }
+);
+
+test('the direction is the nearest of the eight to the arrow, by day and by night', () => {
+  assert(
+    property(POSE_ARBITRARY, SKY_POINT_ARBITRARY, POSE_ARBITRARY, (pose, target, sun) => {
+      const { instruction, arrowAngleRad, isScreenRelative } = startGuidanceRun({
+        pose,
+        target,
+        sun,
+      }).session;
+      pre(instruction?.type === 'move');
+      const rollDeg = isScreenRelative || pose.altitudeDeg < -80 ? 0 : pose.rollDeg;
+      const spokenDeg = 45 * CLOCKWISE_DIRECTIONS.indexOf(instruction.direction);
+      const errorDeg = wrapSignedDegrees(toDegrees(arrowAngleRad) + rollDeg - spokenDeg);
+      expect(Math.abs(errorDeg)).toBeLessThan(22.501);
+    }),
+    { numRuns: 1000 }
+  );
+});
+
+test.each([
+  ['sector', { azimuthDeg: 0, altitudeDeg: 0 }, { azimuthDeg: 2, altitudeDeg: 4.83 }],
+  ['8°', { azimuthDeg: 0, altitudeDeg: 0 }, { azimuthDeg: 0, altitudeDeg: 8 }],
+  ['40°', { azimuthDeg: 0, altitudeDeg: 0 }, { azimuthDeg: 0, altitudeDeg: 40 }],
+  ['turn-around', { azimuthDeg: 0, altitudeDeg: 0 }, { azimuthDeg: 120, altitudeDeg: 10 }],
+  ['overhead', { azimuthDeg: 0, altitudeDeg: 75, rollDeg: 90 }, { azimuthDeg: 0, altitudeDeg: 50 }],
+])('noise at the %s boundary keeps the same instruction object', (_, pose, target) => {
+  const run = startGuidanceRun({ pose, target });
+  const instructions = [0.2, -0.2, 0.2, -0.2, 0.2].map((noiseDeg) => {
+    run.sendSample({
+      pose: { ...pose, azimuthDeg: noiseDeg, altitudeDeg: pose.altitudeDeg - noiseDeg },
+    });
+    return run.session.instruction;
+  });
+  expect(new Set(instructions.slice(1)).size).toBe(1);
+});
+
+describe('by day, with the target behind', () => {
+  const conditions = {
+    pose: { azimuthDeg: 0, altitudeDeg: 10 },
+    target: { azimuthDeg: 150, altitudeDeg: 10 },
+  };
+
+  test('names the side when a turn the other way would cross the Sun', () => {
+    const sun = { azimuthDeg: 270, altitudeDeg: 20 };
+    expect(getInstruction({ ...conditions, sun })).toEqual({
+      type: 'move',
+      direction: 'right',
+      size: 'large',
+    });
+  });
+
+  test('names the side when the phone is lowered but the eyes would cross the Sun', () => {
+    const pose = { azimuthDeg: 0, altitudeDeg: -50 };
+    expect(
+      getInstruction({ ...conditions, pose, sun: { azimuthDeg: 270, altitudeDeg: 10 } }).type
+    ).toBe('move');
+  });
+
+  test('says turnAround when the Sun is far above the turn', () => {
+    expect(getInstruction({ ...conditions, sun: { azimuthDeg: 270, altitudeDeg: 60 } }).type).toBe(
+      'turnAround'
+    );
+  });
+});
+
+describe('for a target in the north that moves right at 1°/s', () => {
+  const directionRateEnuPerS = { x: toRadians(1), y: 0, z: 0 };
+
+  test('the words lead the target while the arrow points at it', () => {
+    const run = startGuidanceRun({
+      pose: LEVEL_POSE,
+      target: { azimuthDeg: 0, altitudeDeg: 3, directionRateEnuPerS },
+    });
+    expect(run.session).toMatchObject({
+      instruction: { direction: 'upRight' },
+      arrowAngleRad: expect.closeTo(0),
+    });
+  });
+
+  test('says holdStill when the target is about to enter the reticle', () => {
+    const run = startGuidanceRun({
+      pose: LEVEL_POSE,
+      target: { azimuthDeg: 357, altitudeDeg: 0, directionRateEnuPerS },
+    });
+    expect(run.session).toMatchObject({ state: 'guiding', instruction: { type: 'holdStill' } });
+  });
+});

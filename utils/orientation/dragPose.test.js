@@ -1,0 +1,38 @@
+import { toEnuDirection } from '../math/direction';
+import { transformVector, transposeMatrix } from '../math/matrix';
+import { applyDrag } from './dragPose';
+import { createPoseMatrix } from './pose';
+
+const FOCAL_LENGTH_PT = 634;
+
+test.each([-30, 0, 60])(
+  'the point at the center follows the finger at altitude %d°',
+  (altitudeDeg) => {
+    const startPose = { azimuthDeg: 100, altitudeDeg };
+    const pose = applyDrag(startPose, { deltaXPt: 8, deltaYPt: -5 }, FOCAL_LENGTH_PT);
+    const { x, y, z } = transformVector(
+      transposeMatrix(createPoseMatrix(pose)),
+      toEnuDirection(startPose)
+    );
+    expect((FOCAL_LENGTH_PT * x) / -z).toBeCloseTo(8, 0);
+    expect((FOCAL_LENGTH_PT * y) / z).toBeCloseTo(-5, 0);
+  }
+);
+
+test('the altitude stops at the zenith', () => {
+  const pose = applyDrag(
+    { azimuthDeg: 0, altitudeDeg: 80 },
+    { deltaXPt: 0, deltaYPt: 500 },
+    FOCAL_LENGTH_PT
+  );
+  expect(pose).toEqual({ azimuthDeg: 0, altitudeDeg: 90 });
+});
+
+test('a small drag at the zenith turns the sky by a few degrees, across north', () => {
+  const pose = applyDrag(
+    { azimuthDeg: 0, altitudeDeg: 90 },
+    { deltaXPt: 10, deltaYPt: 0 },
+    FOCAL_LENGTH_PT
+  );
+  expect(pose.azimuthDeg).toBeGreaterThan(355);
+});
