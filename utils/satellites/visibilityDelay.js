@@ -4,9 +4,9 @@ import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
 import { toDegrees, toRadians } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
-import { HOUR_MS, SECOND_MS } from '../math/duration';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
-import { computeSeparationDeg } from '../math/vector';
+import { computeCrossProduct, computeSeparationDeg } from '../math/vector';
 import { computeShadowDepthKm } from './illumination';
 import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
 import { computeOrbitExtremes, propagateOrbit } from './orbit';
@@ -16,6 +16,8 @@ const MAX_SUN_ALTITUDE_DEG = -6;
 const POLAR_RADIUS_KM = 6356.752;
 /** Covers Earth's flattening, and the perturbations and decay that change the apogee. */
 const FOOTPRINT_MARGIN_DEG = 1.5;
+/** Earth's rotation, plus the precession of the orbital plane by at most 10° a day. */
+const MAX_PLANE_RATE_DEG_PER_MS = SIDEREAL_RATE_DEG_PER_MS + 10 / DAY_MS;
 /** The escape speed, which no satellite reaches. */
 const MAX_SPEED_KM_PER_MS = 11.2 / SECOND_MS;
 
@@ -23,6 +25,11 @@ const MAX_SPEED_KM_PER_MS = 11.2 / SECOND_MS;
 function computeFootprintRadiusDeg(apogeeRadiusKm) {
   const cosine = (POLAR_RADIUS_KM / apogeeRadiusKm) * Math.cos(toRadians(MIN_ALTITUDE_DEG));
   return toDegrees(Math.acos(cosine)) - MIN_ALTITUDE_DEG + FOOTPRINT_MARGIN_DEG;
+}
+
+/** Returns the angle at Earth's center between the observer and an equatorial vector. */
+function computeObserverAngleDeg(vector, { equatorialToEnu, offsetEnuKm }) {
+  return computeSeparationDeg(transformVector(equatorialToEnu, vector), offsetEnuKm);
 }
 
 function computeIlluminationDelayMs(positionKm, frame, timeMs) {
@@ -47,9 +54,16 @@ export function createVisibilityDelayEstimator(orbitalElement, observer) {
     if (!state) return HOUR_MS;
 
     const frame = computeObserverFrame(observer, timeMs);
-    const geocentricEnuKm = transformVector(frame.equatorialToEnu, state.position);
-    const gapDeg = computeSeparationDeg(geocentricEnuKm, frame.offsetEnuKm) - footprintRadiusDeg;
-    if (gapDeg > 0) return gapDeg / maxApproachRateDegPerMs;
+    const planeNormal = computeCrossProduct(state.position, state.velocity);
+    const planeGapDeg =
+      Math.abs(90 - computeObserverAngleDeg(planeNormal, frame)) - footprintRadiusDeg;
+    const satelliteGapDeg = computeObserverAngleDeg(state.position, frame) - footprintRadiusDeg;
+    if (satelliteGapDeg > 0) {
+      return Math.max(
+        satelliteGapDeg / maxApproachRateDegPerMs,
+        planeGapDeg / MAX_PLANE_RATE_DEG_PER_MS
+      );
+    }
 
     const illuminationDelayMs = computeIlluminationDelayMs(state.position, frame, timeMs);
     if (illuminationDelayMs > 0) return illuminationDelayMs;
