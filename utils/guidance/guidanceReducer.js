@@ -15,8 +15,8 @@ import {
 
 export const FOUND_DURATION_MS = 3000;
 
-/** Words lead a moving target by the time it takes to hear a direction and follow it. */
-const LEAD_TIME_S = 2;
+/** Words lead to where a moving target will be when the next direction is spoken. */
+const LEAD_TIME_S = 3;
 
 const STOP_SPEECH = { type: 'stopSpeech' };
 
@@ -32,7 +32,6 @@ const NO_GUIDANCE = {
   isInShadow: false,
   // Internal state of route.js, phrases.js and hold.js.
   route: null,
-  leadRoute: null,
   phrasing: INITIAL_PHRASING,
   hold: null,
 };
@@ -62,8 +61,9 @@ function trackTarget(session, { timeMs, deviceToEnu, target, sun }) {
     { aimEnu, targetEnu: target.directionEnu, sun, timeMs },
     session.route
   );
+  // Continuing from `route` keeps the words on the arrow's side of a turn or a detour.
   const leadRoute = target.directionRateEnuPerS
-    ? computeRoute({ aimEnu, targetEnu: predictDirection(target), sun, timeMs }, session.leadRoute)
+    ? computeRoute({ aimEnu, targetEnu: predictDirection(target), sun, timeMs }, route)
     : route;
   const phrasing = advancePhrasing(session.phrasing, {
     route: leadRoute,
@@ -85,7 +85,6 @@ function trackTarget(session, { timeMs, deviceToEnu, target, sun }) {
     isScreenRelative: phrasing.isOverhead,
     isInShadow: target.isSunlit === false,
     route,
-    leadRoute,
     phrasing,
     hold,
     speech: session.speech,

@@ -17,7 +17,7 @@ const EXIT_HYSTERESIS_DEG = 2;
 const RADIAL_EXIT_DEPTH_DEG = 10;
 
 /** A route bends only for an obstruction within this distance. */
-const LOOKAHEAD_DEG = 60;
+const LOOKAHEAD_DEG = 90;
 
 /** A detour changes side only when the unobstructed bearing is this far on the other side. */
 const SIDE_HYSTERESIS_DEG = 20;
