@@ -19,13 +19,13 @@ test.each([-30, 0, 60])(
   }
 );
 
-test('the altitude stops at the zenith', () => {
+test('the altitude stops short of the zenith', () => {
   const pose = applyDrag(
     { azimuthDeg: 0, altitudeDeg: 80 },
     { deltaXPt: 0, deltaYPt: 500 },
     FOCAL_LENGTH_PT
   );
-  expect(pose).toEqual({ azimuthDeg: 0, altitudeDeg: 90 });
+  expect(pose).toEqual({ azimuthDeg: 0, altitudeDeg: 89.9 });
 });
 
 test('a small drag at the zenith turns the sky by a few degrees, across north', () => {
