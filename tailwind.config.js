@@ -1,0 +1,19 @@
+const { DAY_PALETTE } = require('./utils/palettes');
+
+module.exports = {
+  content: ['./App.js', './screens/**/*.js', './components/**/*.js'],
+  darkMode: 'class',
+  presets: [require('nativewind/preset')],
+  theme: {
+    // Replaces Tailwind's own colours, so that no class can bypass night mode.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(DAY_PALETTE).map((name) => [name, `var(--${name})`])),
+    },
+    fontFamily: { regular: ['Inter_400Regular'], strong: ['Inter_600SemiBold'] },
+    extend: {
+      borderRadius: { card: '16px', sheet: '20px' },
+      borderWidth: { hairline: '0.5px' },
+    },
+  },
+};

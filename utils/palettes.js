@@ -1,0 +1,80 @@
+/**
+ * Every colour of the app. Each key is also a Tailwind colour (`bg-surface`, `text-secondary`).
+ * Text colours keep a contrast of 4.5 on `background`, `surface` and `raised`.
+ */
+export const DAY_PALETTE = {
+  background: '#000000',
+  surface: '#18181b',
+  raised: '#27272a',
+  toolbar: 'rgba(12, 12, 14, 0.82)',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  line: 'rgba(255, 255, 255, 0.14)',
+  track: '#52525b',
+  primary: '#fafafa',
+  secondary: '#a1a1aa',
+  accent: '#34d399',
+  accentFill: '#10b981',
+  accentSoft: '#06281e',
+  onAccent: '#021a12',
+  warning: '#fbbf24',
+  warningSoft: '#261d06',
+  danger: '#f87171',
+
+  blueStar: '#bcd2ff',
+  whiteStar: '#ffffff',
+  yellowStar: '#fff0cf',
+  orangeStar: '#ffc896',
+  skyLabel: '#e4e4e7',
+  constellation: '#8aa4c8',
+  deepSky: '#c4b5fd',
+  satellite: '#7dd3fc',
+  sun: '#fde68a',
+  moonLit: '#f4f4f5',
+  moonDark: '#27272a',
+  ground: 'rgba(9, 14, 12, 0.66)',
+};
+
+/**
+ * Green and blue are zero. Pure red on black has a contrast of only 5.25, so all text is close to
+ * full red, and size and weight carry the hierarchy.
+ */
+export const NIGHT_PALETTE = {
+  background: '#000000',
+  surface: '#140000',
+  raised: '#240000',
+  toolbar: 'rgba(12, 0, 0, 0.86)',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  line: 'rgba(255, 0, 0, 0.28)',
+  track: '#5c0000',
+  primary: '#ff0000',
+  secondary: '#f40000',
+  accent: '#ff0000',
+  accentFill: '#330000',
+  accentSoft: '#2b0000',
+  onAccent: '#ff0000',
+  warning: '#ff0000',
+  warningSoft: '#240000',
+  danger: '#ff0000',
+
+  blueStar: '#f00000',
+  whiteStar: '#f00000',
+  yellowStar: '#f00000',
+  orangeStar: '#f00000',
+  skyLabel: '#f00000',
+  constellation: '#ec0000',
+  deepSky: '#ec0000',
+  satellite: '#f00000',
+  sun: '#f00000',
+  moonLit: '#e00000',
+  moonDark: '#300000',
+  ground: 'rgba(14, 0, 0, 0.66)',
+};
+
+/** Covers the camera feed in night mode. At this opacity, 22% of its green and blue passes. */
+export const NIGHT_TINT_COLOR = 'rgba(40, 0, 0, 0.78)';
+
+/**
+ * By Brighten step. The camera has no exposure control, so one of these greys is blended over its
+ * image with color-dodge, for a gain of 1, 1.37, 1.88 or 2.57: about one stop a step at gamma 2.2.
+ */
+export const GAIN_COLORS = ['#000000', '#454545', '#777777', '#9c9c9c'];
