@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+export const COORDINATE_LIMITS_DEG = { lat: 90, lon: 180 };
+
+function createCoordinateSchema(limitDeg) {
+  return v.pipe(v.number(), v.minValue(-limitDeg), v.maxValue(limitDeg));
+}
+
+export const LATITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lat);
+export const LONGITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lon);
+
+/** Rounds to 0.1°, about 10 km. Adding 0 turns a negative zero into zero. */
+export function roundCoordinate(coordinateDeg) {
+  return Math.round(coordinateDeg * 10) / 10 + 0;
+}
+
+/**
+ * Returns the observer at `lat` and `lon`. `source` is 'gps' or 'manual'. Elevation is sea level: a
+ * coarse fix has none, and 1 km moves the Moon by less than 1″ and the station by about 0.1°.
+ */
+export function createObserver({ lat, lon, source, fixTime = null }) {
+  return {
+    lat,
+    lon,
+    roundedLat: roundCoordinate(lat),
+    roundedLon: roundCoordinate(lon),
+    elevationM: 0,
+    source,
+    fixTime,
+  };
+}

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+
+import { recoverListItems } from './storedFormat';
+
+const FIND_SCHEMA = v.object({
+  id: v.string(),
+  objectId: v.string(),
+  foundAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+/** The Finds, oldest first. */
+export const FINDS_STORE = {
+  name: 'finds',
+  schema: v.array(FIND_SCHEMA),
+  defaultValue: [],
+  recoverValue: (text) => recoverListItems(text, FIND_SCHEMA),
+};
+
+/** Returns the Find of `objectId` at `timeMs`. */
+export function createFind(objectId, timeMs) {
+  return { id: `${timeMs}-${objectId}`, objectId, foundAt: new Date(timeMs).toISOString() };
+}
