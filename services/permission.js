@@ -1,0 +1,17 @@
+import { Linking } from 'react-native';
+
+function toPermissionStatus({ status, canAskAgain }) {
+  return status === 'denied' && !canAskAgain ? 'blocked' : status;
+}
+
+/**
+ * Adapts a pair of Expo permission functions. A status is 'undetermined', 'granted', 'denied', or
+ * 'blocked' when only the system settings can grant the permission.
+ */
+export function createPermissionMethods(getResponse, requestResponse) {
+  return {
+    getPermission: async () => toPermissionStatus(await getResponse()),
+    requestPermission: async () => toPermissionStatus(await requestResponse()),
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
