@@ -8,7 +8,8 @@ import { computeSatellitePosition } from '../satellites/satellitePositions';
 /** Further than this from its epoch, a probe's linear motion is wrong by degrees. */
 const PROBE_VALIDITY_YEARS = 15;
 
-const BODY_KINDS = ['sun', 'moon', 'planet'];
+/** The kinds whose positions come from the ephemeris. */
+export const BODY_KINDS = ['sun', 'moon', 'planet'];
 
 /** Returns a probe's `{ raDeg, decDeg, distanceAu }` at `timeMs`, or null if it is unknown. */
 export function computeProbeCoordinates(probe, timeMs) {

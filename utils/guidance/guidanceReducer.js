@@ -151,8 +151,6 @@ function setVoice(session, voice) {
  */
 export function reduceGuidance(session, event) {
   const isIdle = session.state === 'idle';
-  if (isIdle && event.type !== 'start') return { session, effects: [] };
-
   switch (event.type) {
     case 'start':
       return {
@@ -165,9 +163,10 @@ export function reduceGuidance(session, event) {
         effects: isIdle ? [] : [STOP_SPEECH],
       };
     case 'sample':
-      return reduceSample(session, event);
+      return isIdle ? { session, effects: [] } : reduceSample(session, event);
     case 'setVoice':
       return setVoice(session, event.voice);
+    // These two stop speech even when idle, because the success line can outlast `found`.
     case 'pause':
       return { session: pauseSession(session), effects: [STOP_SPEECH] };
     case 'cancel':

@@ -17,7 +17,7 @@ const MIN_REFERENCE_ALTITUDE_DEG = 8;
 const MAX_REFERENCE_ALTITUDE_DEG = 70;
 
 /** A fainter object cannot be told from the stars around it without a correct overlay. */
-const MAX_REFERENCE_MAGNITUDE = 1.5;
+export const MAX_REFERENCE_MAGNITUDE = 1.5;
 
 /** An object stands out only if it is this much brighter than the limiting magnitude. */
 const CONTRAST_MARGIN_MAGNITUDES = 1;

@@ -1,0 +1,98 @@
+import { toDegrees } from '../../../utils/math/angle';
+import { computeSmoothstep } from '../../../utils/math/scalar';
+import { drawBadge } from '../../sky/draw/drawBadge';
+import { drawLabels } from '../../sky/draw/labels';
+import { createCenteredRect, setOpacity } from '../../sky/draw/primitives';
+import { drawSuccess } from './drawSuccess';
+
+/** The marker's ticks start outside the reticle, so that the two nest when the target is centered. */
+const TICK_GAP_PT = 5;
+const TICK_LENGTH_PT = 8;
+const TARGET_DOT_RADIUS_PT = 2;
+
+const TRAIL_SPACING_PT = 13;
+const TRAIL_DOT_RADIUS_PT = 1.8;
+
+function drawReticle({ canvas, viewport, style }, radiusPt, holdFraction) {
+  'worklet';
+  const { centerX, centerY } = viewport;
+  canvas.drawCircle(centerX, centerY, radiusPt, style.paints.textOutline);
+  canvas.drawCircle(centerX, centerY, radiusPt, style.paints.reticle);
+  if (holdFraction === 0) return;
+  const bounds = createCenteredRect(centerX, centerY, radiusPt, radiusPt);
+  canvas.drawArc(bounds, -90, 360 * holdFraction, false, setOpacity(style.paints.holdRing, 1));
+}
+
+function drawMarker({ canvas, style }, point, ringRadiusPt, opacity) {
+  'worklet';
+  const paint = setOpacity(style.paints.marker, opacity);
+  const innerPt = ringRadiusPt + TICK_GAP_PT;
+  canvas.save();
+  canvas.translate(point.x, point.y);
+  canvas.rotate(45, 0, 0);
+  for (let tickIndex = 0; tickIndex < 4; tickIndex++) {
+    canvas.drawLine(innerPt, 0, innerPt + TICK_LENGTH_PT, 0, paint);
+    canvas.rotate(90, 0, 0);
+  }
+  canvas.restore();
+}
+
+/** Draws dots from the marker to the reticle. They are fixed to the marker, so they move with the sky. */
+function drawTrail({ canvas, viewport, style }, point, ringRadiusPt, opacity) {
+  'worklet';
+  const deltaX = viewport.centerX - point.x;
+  const deltaY = viewport.centerY - point.y;
+  const lengthPt = Math.hypot(deltaX, deltaY);
+  const endPt = lengthPt - ringRadiusPt;
+  for (
+    let offsetPt = ringRadiusPt + TRAIL_SPACING_PT;
+    offsetPt < endPt;
+    offsetPt += TRAIL_SPACING_PT
+  ) {
+    const dotOpacity = opacity * computeSmoothstep(endPt, endPt - TRAIL_SPACING_PT, offsetPt);
+    const fraction = offsetPt / lengthPt;
+    const paint = setOpacity(style.paints.accent, dotOpacity);
+    canvas.drawCircle(
+      point.x + deltaX * fraction,
+      point.y + deltaY * fraction,
+      TRAIL_DOT_RADIUS_PT,
+      paint
+    );
+  }
+}
+
+function drawArrow(frame, { angleRad, isWarning }, { x, y, opacity, badge }) {
+  'worklet';
+  const { canvas, style } = frame;
+  const { paints } = style;
+  canvas.save();
+  canvas.translate(x, y);
+  canvas.rotate(toDegrees(angleRad), 0, 0);
+  canvas.drawPath(style.arrowPath, setOpacity(paints.arrowOutline, 0.6 * opacity));
+  canvas.drawPath(style.arrowPath, setOpacity(isWarning ? paints.warning : paints.accent, opacity));
+  canvas.restore();
+  drawBadge(frame, badge, style.textStyles.distance, opacity);
+}
+
+/** Draws `overlay` with the geometry from `layoutGuidance`. */
+export function drawGuidance(frame, overlay, { ringRadiusPt, targetPoint, arrow, labels }) {
+  'worklet';
+  const markerOpacity = 1 - (arrow?.opacity ?? 0);
+  if (overlay.successAgeMs !== null)
+    drawSuccess(frame, targetPoint, ringRadiusPt, overlay.successAgeMs);
+  if (overlay.hasReticle) drawReticle(frame, ringRadiusPt, overlay.holdFraction);
+  if (targetPoint && markerOpacity > 0) {
+    if (arrow) drawTrail(frame, targetPoint, ringRadiusPt, markerOpacity);
+    drawMarker(frame, targetPoint, ringRadiusPt, markerOpacity);
+  }
+  if (targetPoint && overlay.target.hasDot) {
+    frame.canvas.drawCircle(
+      targetPoint.x,
+      targetPoint.y,
+      TARGET_DOT_RADIUS_PT,
+      setOpacity(frame.style.paints.accent, 1)
+    );
+  }
+  drawLabels(frame, labels);
+  if (arrow?.opacity > 0) drawArrow(frame, overlay.arrow, arrow);
+}

@@ -1,0 +1,59 @@
+// Draw functions receive Skia objects through `style` and import none, so the benchmark can run them.
+import { multiplyMatrices, transposeMatrix } from '../../../utils/math/matrix';
+import { layoutLabels } from '../../../utils/projection/labelLayout';
+import { drawGuidance } from '../../guidance/draw/drawGuidance';
+import { layoutGuidance } from '../../guidance/draw/layoutGuidance';
+import { drawFixedSky } from './drawFixedSky';
+import { drawHorizon, listCompassBadges } from './drawHorizon';
+import { drawSceneObjects } from './drawSceneObjects';
+import { FIXED_SKY } from './fixedSky';
+import { drawLabels } from './labels';
+
+/**
+ * Draws one frame of the sky and returns its labels.
+ *
+ * @param input.style the result of `createSkyStyle`
+ * @param input.viewport the result of `createViewport`
+ * @param input.clearArea the box that no control covers, which holds the labels and the arrow
+ * @param input.scene the result of `computeScene`, which is `input.sceneAgeMs` old
+ * @param input.deviceToEnu the orientation
+ * @param input.overlay the guidance overlay (see utils/guidance/overlay.js), or null
+ * @param input.previousLabels the result for the previous frame
+ */
+export function drawSky(canvas, input) {
+  'worklet';
+  const { style, viewport, clearArea, scene, sceneAgeMs, deviceToEnu, overlay, previousLabels } =
+    input;
+  const enuToDevice = transposeMatrix(deviceToEnu);
+  const j2000ToDevice = multiplyMatrices(enuToDevice, scene.j2000ToEnu);
+  const frame = {
+    canvas,
+    style,
+    viewport,
+    clearArea,
+    scene,
+    sceneAgeMs,
+    deviceToEnu,
+    enuToDevice,
+    j2000ToDevice,
+  };
+
+  const fixedCandidates = drawFixedSky(frame, FIXED_SKY);
+  let candidates = drawSceneObjects(frame).concat(fixedCandidates);
+  const compassBadges = listCompassBadges(frame);
+  let obstacles = compassBadges.map((badge) => badge.box);
+
+  const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
+  if (guidance) {
+    // The target has its own label, which the horizon does not dim.
+    candidates = candidates.filter((candidate) => candidate.id !== overlay.target?.id);
+    obstacles = obstacles.concat(guidance.obstacles, guidance.labels);
+  }
+
+  const labels = layoutLabels({ candidates, area: clearArea, obstacles, previousLabels });
+  drawLabels(frame, labels);
+  drawHorizon(frame, compassBadges);
+  if (!guidance) return labels;
+  drawGuidance(frame, overlay, guidance);
+  return guidance.labels.concat(labels);
+}

@@ -1,0 +1,41 @@
+// The fixed objects in the form that a frame reads. It is built once and copied to the UI thread once.
+import { CONSTELLATION_LINES, CONSTELLATIONS } from '../../../utils/catalog/constellations';
+import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
+import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
+import { toEquatorialDirection } from '../../../utils/math/direction';
+import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
+
+function packDirections(objects) {
+  return new Float64Array(
+    objects.flatMap((object) => {
+      const { x, y, z } = toEquatorialDirection(object);
+      return [x, y, z];
+    })
+  );
+}
+
+const { directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
+
+const DEEP_SKY_BY_MAGNITUDE = [...DEEP_SKY_OBJECTS].sort((first, second) => first.mag - second.mag);
+
+export const FIXED_SKY = {
+  stars: {
+    directionsJ2000,
+    magnitudes,
+    labels,
+    ids: labels.map((_label, index) => getStarId(index)),
+    radiiPt: magnitudes.map(computeStarRadiusPt),
+    paintIndices: Uint8Array.from(magnitudes, (magnitude, index) =>
+      getStarPaintIndex(magnitude, colorIndices[index])
+    ),
+  },
+  constellations: {
+    lineStarIndices: CONSTELLATION_LINES,
+    directionsJ2000: packDirections(CONSTELLATIONS),
+    names: CONSTELLATIONS.map(({ name }) => name.toUpperCase()),
+  },
+  deepSky: {
+    directionsJ2000: packDirections(DEEP_SKY_BY_MAGNITUDE),
+    objects: DEEP_SKY_BY_MAGNITUDE.map(({ id, name, viewClass }) => ({ id, name, viewClass })),
+  },
+};

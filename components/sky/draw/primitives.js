@@ -1,0 +1,47 @@
+import { transformVector } from '../../../utils/math/matrix';
+import { projectDirection } from '../../../utils/projection/projectDirections';
+
+/** Returns the screen `{ x, y }` of `directionEnu` in `frame`, or null if it is not in front. */
+export function projectEnuDirection(frame, directionEnu) {
+  'worklet';
+  return projectDirection(transformVector(frame.enuToDevice, directionEnu), frame.viewport);
+}
+
+/** Returns the box that extends `halfWidthPt` and `halfHeightPt` from (`x`, `y`). */
+export function createCenteredBox(x, y, halfWidthPt, halfHeightPt) {
+  'worklet';
+  return {
+    left: x - halfWidthPt,
+    top: y - halfHeightPt,
+    right: x + halfWidthPt,
+    bottom: y + halfHeightPt,
+  };
+}
+
+/** Returns the Skia rectangle that extends `halfWidthPt` and `halfHeightPt` from (`x`, `y`). */
+export function createCenteredRect(x, y, halfWidthPt, halfHeightPt) {
+  'worklet';
+  return {
+    x: x - halfWidthPt,
+    y: y - halfHeightPt,
+    width: 2 * halfWidthPt,
+    height: 2 * halfHeightPt,
+  };
+}
+
+/** Sets the opacity of `paint` and returns it. Every use of such a paint must set its opacity. */
+export function setOpacity(paint, opacity) {
+  'worklet';
+  paint.setAlphaf(opacity);
+  return paint;
+}
+
+/** Draws a radial gradient of `radiusPt`. `paint` has a gradient of radius 1 about the origin. */
+export function drawGlow(canvas, point, radiusPt, paint) {
+  'worklet';
+  canvas.save();
+  canvas.translate(point.x, point.y);
+  canvas.scale(radiusPt, radiusPt);
+  canvas.drawCircle(0, 0, 1, paint);
+  canvas.restore();
+}

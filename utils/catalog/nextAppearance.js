@@ -1,0 +1,39 @@
+import { MINUTE_MS } from '../math/duration';
+import { findNextVisiblePass } from '../satellites/passes';
+import { BODY_KINDS, computeObjectPosition, findObjectRiseSet } from './objectPosition';
+
+/** Rounds a rise time up, so that the object is up at the minute that is displayed. */
+export function roundUpToMinute(timeMs) {
+  return Math.ceil(timeMs / MINUTE_MS) * MINUTE_MS;
+}
+
+function findAppearanceTimeMs(skyObject, observer, timeMs) {
+  if (skyObject.kind === 'satellite') {
+    const { orbitalElement } = skyObject;
+    return (
+      (orbitalElement && findNextVisiblePass(orbitalElement, observer, timeMs))?.startTimeMs ?? null
+    );
+  }
+  const { riseTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
+  return riseTimeMs === null ? null : roundUpToMinute(riseTimeMs);
+}
+
+/**
+ * Returns `{ timeMs, position }` of the next rise or, for a satellite, of the start of its next
+ * visible pass. Returns null if the search finds none.
+ */
+export function findNextAppearance(skyObject, observer, timeMs) {
+  const appearanceTimeMs = findAppearanceTimeMs(skyObject, observer, timeMs);
+  if (appearanceTimeMs === null) return null;
+  const position = computeObjectPosition(skyObject, observer, appearanceTimeMs);
+  return position && { timeMs: appearanceTimeMs, position };
+}
+
+/**
+ * Returns what it means that `findNextAppearance` found none: 'neverRises' for a fixed object, and
+ * 'staysDown' or 'noPass' for a moving one, whose search covers only the next days.
+ */
+export function getAbsenceReason({ kind }) {
+  if (kind === 'satellite') return 'noPass';
+  return BODY_KINDS.includes(kind) ? 'staysDown' : 'neverRises';
+}

@@ -1,0 +1,41 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { set } from 'date-fns/set';
+
+import { FIRST_YEAR, LAST_YEAR } from './skyTime';
+
+/** The picker asks for these in turn, so any date takes at most four choices. */
+const DATE_PARTS = ['decade', 'year', 'month', 'day'];
+
+function listIntegers(first, last, step = 1) {
+  return Array.from({ length: (last - first) / step + 1 }, (_value, index) => first + index * step);
+}
+
+/** Returns `{ decade, year, month, day }` of `timeMs` in the device's zone. January is month 0. */
+export function getDateParts(timeMs) {
+  const date = new Date(timeMs);
+  const year = date.getFullYear();
+  return { decade: year - (year % 10), year, month: date.getMonth(), day: date.getDate() };
+}
+
+/** Returns the part to ask for after `part`, or null after the day. */
+export function getNextDatePart(part) {
+  return DATE_PARTS[DATE_PARTS.indexOf(part) + 1] ?? null;
+}
+
+/** Returns the values that `part` of `timeMs` can take. */
+export function listDatePartValues(timeMs, part) {
+  const { decade } = getDateParts(timeMs);
+  if (part === 'decade') return listIntegers(FIRST_YEAR, LAST_YEAR, 10);
+  if (part === 'year') return listIntegers(decade, Math.min(decade + 9, LAST_YEAR));
+  return part === 'month' ? listIntegers(0, 11) : listIntegers(1, getDaysInMonth(timeMs));
+}
+
+/** Returns `timeMs` with `part` set to `value`. It keeps the time of day, and the day if it exists. */
+export function setDatePart(timeMs, part, value) {
+  const { year, month, day } = {
+    ...getDateParts(timeMs),
+    [part === 'decade' ? 'year' : part]: value,
+  };
+  const date = Math.min(day, getDaysInMonth(new Date(year, month)));
+  return set(timeMs, { year, month, date }).getTime();
+}

@@ -1,0 +1,25 @@
+import { wrapDegrees } from '../math/angle';
+
+/** Translation keys of the compass points, clockwise from north in steps of 45°. */
+export const COMPASS_POINTS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+];
+
+/** Returns the entry of COMPASS_POINTS that is nearest to `azimuthDeg`. */
+export function getCompassPoint(azimuthDeg) {
+  return COMPASS_POINTS[Math.round(wrapDegrees(azimuthDeg) / 45) % COMPASS_POINTS.length];
+}
+
+/** Returns the translation key of the altitude range that contains `altitudeDeg`. */
+export function getAltitudeBand(altitudeDeg) {
+  if (altitudeDeg < 25) return 'low';
+  if (altitudeDeg < 55) return 'middle';
+  return altitudeDeg < 78 ? 'high' : 'overhead';
+}

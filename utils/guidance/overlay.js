@@ -1,0 +1,48 @@
+// An overlay is the plain data from which a frame draws guidance.
+
+/** Only the reticle, as while aligning. */
+export const RETICLE_OVERLAY = {
+  hasReticle: true,
+  /** The marker's `{ id, name, noteKey, directionEnu, hasDot }`, or null. */
+  target: null,
+  /** `{ angleRad, distanceDeg, isWarning }`, or null. */
+  arrow: null,
+  holdFraction: 0,
+  /** Time since the hold completed, or null before then. */
+  successAgeMs: null,
+};
+
+/** The layer of these kinds can be off, so their marker draws the object as a dot. */
+const OPTIONAL_LAYER_KINDS = ['deepsky', 'satellite'];
+
+function createTarget({ id, name, kind, viewClass }, { directionEnu, isSunlit }) {
+  const viewNoteKey = viewClass === 'eye' ? null : (viewClass ?? 'notVisible');
+  const noteKey = isSunlit === false ? 'inShadow' : viewNoteKey;
+  return { id, name, noteKey, directionEnu, hasDot: OPTIONAL_LAYER_KINDS.includes(kind) };
+}
+
+function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }) {
+  return arrowAngleRad === null
+    ? null
+    : { angleRad: arrowAngleRad, distanceDeg, isWarning: isAimNearSun };
+}
+
+/**
+ * Returns the overlay for `skyObject` at `position`, or null if there is nothing to draw.
+ * `appearance` is its next rise or pass, and `successAgeMs` is null before success.
+ */
+export function createOverlay({ skyObject, position, session, appearance, successAgeMs }) {
+  if (!position) return null;
+  const target = createTarget(skyObject, position);
+  if (successAgeMs !== null) return { ...RETICLE_OVERLAY, hasReticle: false, target, successAgeMs };
+
+  const { state, holdFraction } = session;
+  if (state === 'guiding' || state === 'onTarget') {
+    return { ...RETICLE_OVERLAY, target, arrow: createArrow(session), holdFraction };
+  }
+  if (state === 'belowHorizon' && appearance && skyObject.kind === 'satellite') {
+    const passStart = { ...createTarget(skyObject, appearance.position), noteKey: 'appearsHere' };
+    return { ...RETICLE_OVERLAY, hasReticle: false, target: passStart };
+  }
+  return null;
+}

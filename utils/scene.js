@@ -1,0 +1,75 @@
+import { computeBodyPositions } from './astronomy/bodyPosition';
+import { computeJ2000ToEnu } from './astronomy/skyRotation';
+import { computeObjectPosition } from './catalog/objectPosition';
+import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
+import { SECOND_MS } from './math/duration';
+import { clampValue } from './math/scalar';
+import { addVectors, normalizeVector, scaleVector } from './math/vector';
+import { computeSatellitePositions } from './satellites/satellitePositions';
+
+export const SCENE_INTERVAL_MS = SECOND_MS;
+
+/** Limits extrapolation when a scene is stale, as in the first frame after a clock change. */
+const MAX_SCENE_AGE_MS = 2 * SCENE_INTERVAL_MS;
+
+function listBodies(observer, timeMs) {
+  return computeBodyPositions(observer, timeMs)
+    .map(({ id, directionEnu, magnitude, illuminatedFraction }) => {
+      const { kind, name, viewClass } = getSkyObject(id);
+      const noteKey = viewClass === 'eye' ? null : viewClass;
+      return { id, kind, name, noteKey, directionEnu, magnitude, illuminatedFraction };
+    })
+    .sort((first, second) => first.magnitude - second.magnitude);
+}
+
+function listSatellites(satellites, observer, timeMs) {
+  return computeSatellitePositions(satellites, observer, timeMs)
+    .map((position) => ({
+      ...position,
+      kind: 'satellite',
+      noteKey: position.isSunlit ? null : 'inShadow',
+    }))
+    .sort((first, second) => Number(second.isStation) - Number(first.isStation));
+}
+
+function listInvisibleObjects(observer, timeMs) {
+  return INVISIBLE_OBJECTS.flatMap((skyObject) => {
+    const { id, kind, name } = skyObject;
+    const position = computeObjectPosition(skyObject, observer, timeMs);
+    return position
+      ? { id, kind, name, noteKey: 'notVisible', directionEnu: position.directionEnu }
+      : [];
+  });
+}
+
+/**
+ * Returns all that a frame needs besides the orientation, as plain data: the rotation of the fixed
+ * sky, and the `objects` that are not in it, in order of label priority.
+ */
+export function computeScene({ observer, timeMs, satellites }) {
+  const bodies = listBodies(observer, timeMs);
+  return {
+    timeMs,
+    j2000ToEnu: computeJ2000ToEnu(observer, timeMs),
+    sunDirectionEnu: bodies.find((body) => body.kind === 'sun').directionEnu,
+    objects: [
+      ...bodies,
+      ...listSatellites(satellites, observer, timeMs),
+      ...listInvisibleObjects(observer, timeMs),
+    ],
+  };
+}
+
+/** Returns the direction of `position` at `ageMs` after its scene. Only satellites have a rate. */
+export function extrapolateDirection({ directionEnu, directionRateEnuPerS }, ageMs) {
+  'worklet';
+  if (!directionRateEnuPerS) return directionEnu;
+  const ageS = clampValue(ageMs, 0, MAX_SCENE_AGE_MS) / SECOND_MS;
+  return normalizeVector(addVectors(directionEnu, scaleVector(directionRateEnuPerS, ageS)));
+}
+
+/** Returns the age of `scene` at the monotonic time `elapsedMs`. A chosen time does not advance. */
+export function getSceneAgeMs(scene, elapsedMs) {
+  'worklet';
+  return scene.isLive ? elapsedMs - scene.elapsedMs : 0;
+}

@@ -1,0 +1,14 @@
+import { clampValue } from './math/scalar';
+
+/** The years for which the ephemeris is tested. */
+export const FIRST_YEAR = 1900;
+export const LAST_YEAR = 2100;
+
+/** Limits `timeMs` to FIRST_YEAR through LAST_YEAR in the device's time zone. */
+export function clampSkyTime(timeMs) {
+  return clampValue(
+    timeMs,
+    new Date(FIRST_YEAR, 0, 1).getTime(),
+    new Date(LAST_YEAR, 11, 31, 23, 59).getTime()
+  );
+}
