@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useBackButton } from '../hooks/useBackButton';
+import { AppText } from './AppText';
+import { FadeInView } from './FadeInView';
+import { TOOLBAR_CLASSES } from './theme';
+import { ToolbarButton } from './ToolbarButton';
+
+const SHRINK_STYLE = { flexShrink: 1 };
+
+/** A longer title would wrap at the display size on a 320 pt screen. */
+const MAX_DISPLAY_TITLE_LENGTH = 14;
+
+/**
+ * A non-modal panel over the sky. It shrinks to its parent's height limit and scrolls its children.
+ * Its close button, Android's back button and VoiceOver's escape gesture call `onClose`.
+ *
+ * @param overline small text above the title
+ * @param controls elements beside the close button
+ * @param isEmphasized enlarges the title and colours the border
+ * @param footer an element below the children that does not scroll
+ */
+export function BottomSheet({
+  overline,
+  title,
+  controls,
+  footer,
+  isEmphasized = false,
+  closeLabel,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  useBackButton(onClose);
+  const surfaceClasses = isEmphasized
+    ? 'border-hairline border-accent bg-toolbar'
+    : TOOLBAR_CLASSES;
+  return (
+    <FadeInView style={SHRINK_STYLE}>
+      <View
+        className={`shrink gap-2.5 rounded-sheet p-3 ${surfaceClasses}`}
+        onAccessibilityEscape={onClose}
+      >
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 pl-1">
+            {overline && (
+              <AppText variant="overline" tone="accent" numberOfLines={1}>
+                {overline}
+              </AppText>
+            )}
+            <AppText
+              variant={
+                isEmphasized && title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'
+              }
+              role="heading"
+              numberOfLines={2}
+            >
+              {title}
+            </AppText>
+          </View>
+          {controls}
+          <ToolbarButton icon="close" label={closeLabel ?? t('close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          className="shrink grow-0"
+          contentContainerClassName="gap-2.5 px-1"
+          alwaysBounceVertical={false}
+          showsVerticalScrollIndicator={false}
+        >
+          {children}
+        </ScrollView>
+        {footer}
+      </View>
+    </FadeInView>
+  );
+}

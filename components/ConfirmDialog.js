@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
+
+/** A `Dialog` that asks before an action that loses something. */
+export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} onCancel={onCancel}>
+      <AppText tone="secondary">{message}</AppText>
+      <ButtonRow>
+        <Button variant="secondary" label={t('cancel')} onPress={onCancel} />
+        <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { FADE_DURATION_MS } from './theme';
+
+/** Fades its children in on mount. A fade is not motion, so Reduce Motion keeps it. */
+export function FadeInView({ durationMs = FADE_DURATION_MS, style, ...viewProps }) {
+  const opacity = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: durationMs, reduceMotion: ReduceMotion.Never }));
+  }, [durationMs, opacity]);
+
+  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+}

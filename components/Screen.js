@@ -1,0 +1,40 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader } from './ScreenHeader';
+
+const FILL_STYLE = { flex: 1 };
+
+/**
+ * A route's frame: inside the safe area, above the keyboard, with a header if it has a `title`. An
+ * open `dialog` element covers it and hides it from screen readers.
+ */
+export function Screen({ title, dialog, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <KeyboardAvoidingView behavior="padding" style={FILL_STYLE} aria-hidden={Boolean(dialog)}>
+        {title && <ScreenHeader title={title} />}
+        {children}
+      </KeyboardAvoidingView>
+      {dialog}
+    </View>
+  );
+}
+
+/** The scrolling, padded content of a `Screen`. */
+export function ScreenContent({ children }) {
+  return (
+    <ScrollView
+      contentContainerClassName="grow gap-6 px-4 pb-6 pt-2"
+      keyboardShouldPersistTaps="handled"
+      // Scroll indicators cannot be tinted for night mode.
+      showsVerticalScrollIndicator={false}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,41 @@
+import { useContext } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { usePalette } from '../hooks/usePalette';
+import { AppText, MaxFontScaleContext } from './AppText';
+
+/** A borderless text input in the palette's colours. */
+export function ThemedTextInput({ className = '', ...inputProps }) {
+  const palette = usePalette();
+  return (
+    <TextInput
+      className={`min-h-12 min-w-0 font-regular text-[16px] text-primary ${className}`}
+      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      keyboardAppearance="dark"
+      placeholderTextColor={palette.secondary}
+      selectionColor={palette.accent}
+      {...inputProps}
+    />
+  );
+}
+
+/** A text input with its `label` above it and any `error` below it. */
+export function TextField({ label, error, ...inputProps }) {
+  return (
+    <View className="gap-1.5">
+      <AppText variant="label" tone="secondary" className="px-1">
+        {label}
+      </AppText>
+      <ThemedTextInput
+        aria-label={label}
+        className={`rounded-card border bg-raised px-4 py-3 ${error ? 'border-warning' : 'border-line'}`}
+        {...inputProps}
+      />
+      {error && (
+        <AppText variant="caption" tone="warning" role="alert" aria-live="polite" className="px-1">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}

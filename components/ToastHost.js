@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useToast } from '../hooks/useToast';
+import { Banner } from './Banner';
+import { FadeInView } from './FadeInView';
+
+/** Clears the top row of buttons on every screen. */
+const TOP_OFFSET_PT = 64;
+
+/** Displays the current toast above every screen. Touches pass through it. */
+export function ToastHost() {
+  const toast = useToast();
+  const insets = useSafeAreaInsets();
+  if (!toast) return null;
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute left-3 right-3"
+      style={{ top: insets.top + TOP_OFFSET_PT }}
+    >
+      <FadeInView>
+        <Banner
+          {...toast}
+          icon={toast.tone === 'accent' ? 'checkmark-circle-outline' : undefined}
+        />
+      </FadeInView>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function JupiterMoons() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { SpringPressable } from '../SpringPressable';
+import { ThemedTextInput } from '../TextField';
+import { CARD_CLASSES } from '../theme';
+
+/** Longer than any name in the catalogue. */
+const MAX_QUERY_LENGTH = 60;
+
+/** The filter of the target list. It never takes focus by itself, because a keyboard is bright. */
+export function SearchField({ query, onChange }) {
+  const { t } = useTranslation('targets');
+  return (
+    <View className={`mx-4 mb-1 flex-row items-center pl-3.5 ${CARD_CLASSES}`}>
+      <Icon name="search" tone="secondary" sizePt={18} />
+      <ThemedTextInput
+        aria-label={t('searchLabel')}
+        placeholder={t('searchLabel')}
+        className="flex-1 px-2.5"
+        value={query}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {query !== '' && (
+        <SpringPressable
+          aria-label={t('clearSearch')}
+          className="h-11 w-11 items-center justify-center"
+          onPress={() => onChange('')}
+        >
+          <Icon name="close-circle" tone="secondary" sizePt={18} />
+        </SpringPressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSatellites } from '../../hooks/useSatellites';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import {
+  formatDirection,
+  formatUnavailableReason,
+  formatViewClass,
+} from '../../localization/objectText';
+import { findNextAppearance, getAbsenceReason } from '../../utils/catalog/nextAppearance';
+import { isInSolarZone } from '../../utils/guidance/solarZone';
+import { AppText } from '../AppText';
+import { ObjectIcon } from '../ObjectIcon';
+import { SpringPressable } from '../SpringPressable';
+
+function useLocationText({ skyObject, position }, { observer, timeMs, realSun }) {
+  const { t } = useTranslation('targets');
+  const { orbitalDataStatus } = useSatellites();
+  const { formatEventTime } = useTimeFormat();
+
+  if (!position) return formatUnavailableReason(t, skyObject, orbitalDataStatus);
+  if (position.isUp) {
+    if (isInSolarZone(position.directionEnu, realSun)) return t('nearSun');
+    return t(position.isSunlit === false ? 'inShadow' : 'direction', {
+      direction: formatDirection(t, position),
+    });
+  }
+  const appearance = findNextAppearance(skyObject, observer, timeMs);
+  if (!appearance) return t(getAbsenceReason(skyObject));
+  return t(skyObject.kind === 'satellite' ? 'nextPass' : 'rises', {
+    time: formatEventTime(appearance.timeMs, timeMs),
+  });
+}
+
+/** One `row` of the target list. It computes its own rise time, so only rendered rows pay for one. */
+export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) {
+  const { t } = useTranslation();
+  const { skyObject, position } = row;
+  const { name, designation } = skyObject;
+  const locationText = useLocationText(row, conditions);
+  const viewClassText = formatViewClass(t, skyObject);
+  return (
+    <SpringPressable
+      aria-label={`${name}. ${locationText}. ${viewClassText}`}
+      pressedScale={0.985}
+      className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
+      onPress={() => onSelect(skyObject)}
+    >
+      <ObjectIcon kind={skyObject.kind} isMuted={!position?.isUp} />
+      <View className="flex-1 gap-0.5">
+        <AppText variant="heading">
+          {name}
+          {designation && designation !== name && (
+            <AppText variant="caption" tone="secondary">
+              {`  ${designation}`}
+            </AppText>
+          )}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {locationText}
+        </AppText>
+      </View>
+      <View className="rounded-full bg-surface px-2.5 py-1">
+        <AppText variant="footnote" tone="secondary" maxFontSizeMultiplier={1.3}>
+          {viewClassText}
+        </AppText>
+      </View>
+    </SpringPressable>
+  );
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { GAIN_COLORS, NIGHT_TINT_COLOR } from '../../utils/palettes';
+
+const ISOLATED_STYLE = [StyleSheet.absoluteFill, { isolation: 'isolate' }];
+
+/** The camera preview under its Brighten gain and its night tint. `camera` is from `useSkyCamera`. */
+export function CameraFeed({ camera: { previewRef, reportFailure } }) {
+  const { Preview, isGainAvailable } = useServices().camera;
+  const { brighten, nightMode } = useSettings();
+  return (
+    <View style={ISOLATED_STYLE} collapsable={false}>
+      <Preview ref={previewRef} onError={reportFailure} />
+      {isGainAvailable && brighten > 0 && (
+        <View
+          testID="camera-gain"
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: GAIN_COLORS[brighten], mixBlendMode: 'color-dodge' },
+          ]}
+        />
+      )}
+      {nightMode && (
+        <View
+          testID="camera-tint"
+          style={[StyleSheet.absoluteFill, { backgroundColor: NIGHT_TINT_COLOR }]}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useObserver } from '../../hooks/useObserver';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useSatellites } from '../../hooks/useSatellites';
+import { useSettings } from '../../hooks/useSettings';
+import { Banner } from '../Banner';
+
+/**
+ * The notices that apply to the sky, most urgent first, and at most `maxCount` of them. A dismissed
+ * one does not return until the app restarts.
+ */
+export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
+  const { t } = useTranslation('sky', { keyPrefix: 'banners' });
+  const navigation = useNavigation();
+  const { cameraPermission } = usePermissions();
+  const { locationStatus } = useObserver();
+  const { orbitalDataStatus } = useSatellites();
+  const { showSatellites } = useSettings();
+  const [dismissedIds, setDismissedIds] = useState([]);
+
+  const banners = [
+    { id: 'noSensors', icon: 'hand-left-outline', applies: sky.isDragMode },
+    {
+      id: 'calibration',
+      icon: 'infinite',
+      applies: sky.needsCalibration && !sky.isDragMode,
+      action: { label: t('align'), onPress: onAlign },
+    },
+    {
+      id: 'staleLocation',
+      icon: 'location-outline',
+      applies: locationStatus === 'stale',
+      action: { label: t('setLocation'), onPress: () => navigation.navigate('Location') },
+    },
+    {
+      id: 'cameraOff',
+      icon: 'videocam-off-outline',
+      applies: !sky.isDragMode && !['loading', 'granted'].includes(cameraPermission.status),
+      action: { label: t('allow'), onPress: cameraPermission.requestAccess },
+    },
+    { id: 'cameraFailed', icon: 'videocam-off-outline', applies: hasCameraFailed },
+    {
+      id: 'satellitesOutOfDate',
+      icon: 'cloud-offline-outline',
+      applies: showSatellites && orbitalDataStatus === 'outOfDate',
+    },
+    { id: 'basicCompass', icon: 'compass-outline', applies: sky.sensorSource === 'compass' },
+  ];
+
+  return banners
+    .filter(({ id, applies }) => applies && !dismissedIds.includes(id))
+    .slice(0, maxCount)
+    .map(({ id, icon, action }) => (
+      <Banner
+        key={id}
+        icon={icon}
+        message={t(id)}
+        action={action}
+        onDismiss={() => setDismissedIds([...dismissedIds, id])}
+      />
+    ));
+}

@@ -1,0 +1,108 @@
+import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
+import { memo, useEffect, useImperativeHandle, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+
+import { getSceneAgeMs } from '../../utils/scene';
+import { drawSky } from './draw/drawSky';
+import { useSkyStyle } from './useSkyStyle';
+
+/** Returns a shared value that follows `value`. */
+function useSharedCopy(value) {
+  const sharedValue = useSharedValue(null);
+  useEffect(() => sharedValue.set(value), [sharedValue, value]);
+  return sharedValue;
+}
+
+/** Returns a shared value that follows `observable` without a React render. */
+function useSharedObservable(observable) {
+  const sharedValue = useSharedValue(null);
+  useEffect(() => {
+    sharedValue.set(observable.getValue());
+    return observable.subscribe((value) => sharedValue.set(value));
+  }, [observable, sharedValue]);
+  return sharedValue;
+}
+
+/** Returns the input of `drawSky`, less `previousLabels`, or null while any part is missing. */
+function readFrameInput(sharedInputs) {
+  'worklet';
+  const style = sharedInputs.style.get();
+  const viewport = sharedInputs.viewport.get();
+  const scene = sharedInputs.scene.get();
+  const orientation = sharedInputs.orientation.get();
+  if (!style || !viewport || !scene || !orientation) return null;
+  return {
+    style,
+    viewport,
+    scene,
+    sceneAgeMs: getSceneAgeMs(scene, orientation.timeMs),
+    deviceToEnu: orientation.deviceToEnu,
+    overlay: sharedInputs.overlay.get(),
+    clearArea: {
+      left: 0,
+      top: sharedInputs.topInsetPt.get(),
+      right: viewport.width,
+      bottom: viewport.height - sharedInputs.bottomInsetPt.get(),
+    },
+  };
+}
+
+/**
+ * Draws the sky on the UI thread whenever an input changes. `scene`, `orientation` and `overlay` are
+ * observables, and `topInsetPt` and `bottomInsetPt` are shared values.
+ *
+ * `ref.getLabels()` returns the labels on screen, and `ref.getFrameInput()` the current input of
+ * `drawSky`, or null before the first frame.
+ */
+export const SkyCanvas = memo(function SkyCanvas({
+  ref,
+  viewport,
+  scene,
+  orientation,
+  overlay,
+  topInsetPt,
+  bottomInsetPt,
+}) {
+  // Every input is a shared value, so the worklets below, and the catalogue that `drawSky`
+  // captures, are copied to the UI thread only once.
+  const [sharedInputs] = useState({
+    style: useSharedCopy(useSkyStyle()),
+    viewport: useSharedCopy(viewport),
+    scene: useSharedObservable(scene),
+    orientation: useSharedObservable(orientation),
+    overlay: useSharedObservable(overlay),
+    topInsetPt,
+    bottomInsetPt,
+  });
+  const [recorder] = useState(() => Skia.PictureRecorder());
+  const picture = useSharedValue(() => createPicture(() => {}));
+  const labels = useSharedValue([]);
+
+  useAnimatedReaction(
+    () => readFrameInput(sharedInputs),
+    (input) => {
+      if (!input) return;
+      const { width, height } = input.viewport;
+      const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
+      labels.set(drawSky(canvas, { ...input, previousLabels: labels.get() }));
+      picture.set(recorder.finishRecordingAsPicture());
+    },
+    []
+  );
+
+  useImperativeHandle(ref, () => ({
+    getLabels: () => labels.get(),
+    getFrameInput() {
+      const input = readFrameInput(sharedInputs);
+      return input && { ...input, previousLabels: labels.get() };
+    },
+  }));
+
+  return (
+    // In the default Display P3 space, pure sRGB red has green and blue components.
+    <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
+      <Picture picture={picture} />
+    </Canvas>
+  );
+});

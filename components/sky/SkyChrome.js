@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MaxFontScaleContext } from '../AppText';
+import { EDGE_MARGIN_PT, FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
+
+/** Returns an `onLayout` handler that animates `insetPt` to the view's height plus `marginPt`. */
+function createInsetHandler(insetPt, marginPt) {
+  return ({ nativeEvent }) => {
+    insetPt.set(withTiming(marginPt + nativeEvent.layout.height, { duration: FADE_DURATION_MS }));
+  };
+}
+
+/**
+ * Lays out the controls over the sky, inside the safe area. It writes the heights that `top` and
+ * `bottom` cover to the shared values `topInsetPt` and `bottomInsetPt`.
+ *
+ * @param maxBottomInsetPt the limit on `bottomInsetPt`, beyond which a sheet scrolls
+ * @param aboveBottom controls above `bottom` that do not count toward its inset
+ */
+export function SkyChrome({
+  top,
+  aboveBottom,
+  bottom,
+  maxBottomInsetPt,
+  topInsetPt,
+  bottomInsetPt,
+}) {
+  const insets = useSafeAreaInsets();
+  // A safe-area inset already leaves a margin.
+  const paddingTop = Math.max(insets.top + 4, EDGE_MARGIN_PT);
+  const paddingBottom = Math.max(insets.bottom + 4, EDGE_MARGIN_PT);
+  return (
+    <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
+      <View
+        pointerEvents="box-none"
+        style={[
+          StyleSheet.absoluteFill,
+          { paddingTop, paddingBottom, paddingHorizontal: EDGE_MARGIN_PT },
+        ]}
+      >
+        <View
+          pointerEvents="box-none"
+          className="gap-2"
+          onLayout={createInsetHandler(topInsetPt, paddingTop)}
+        >
+          {top}
+        </View>
+        <View pointerEvents="none" className="flex-1" />
+        {aboveBottom}
+        <View
+          pointerEvents="box-none"
+          className="shrink"
+          style={{ maxHeight: maxBottomInsetPt - paddingBottom }}
+          onLayout={createInsetHandler(bottomInsetPt, paddingBottom)}
+        >
+          {bottom}
+        </View>
+      </View>
+    </MaxFontScaleContext>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** Fills the screen and reports taps on the sky and, if `isDragEnabled`, drags. */
+export function SkyGestureArea({ isDragEnabled, onTap, onDrag }) {
+  const { t } = useTranslation('sky');
+  const tap = Gesture.Tap()
+    .withTestId('sky-tap')
+    .runOnJS(true)
+    .maxDistance(12)
+    .onStart(({ x, y }) => onTap({ x, y }));
+  const pan = Gesture.Pan()
+    .withTestId('sky-drag')
+    .runOnJS(true)
+    .enabled(isDragEnabled)
+    .onChange(({ changeX, changeY }) => onDrag({ deltaXPt: changeX, deltaYPt: changeY }));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pan, tap)}>
+      <View
+        style={StyleSheet.absoluteFill}
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label={t('canvasLabel')}
+      />
+    </GestureDetector>
+  );
+}

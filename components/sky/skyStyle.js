@@ -1,0 +1,153 @@
+// The Skia objects that the draw functions use. They are created on a change of settings, never per frame.
+import { PaintStyle, Skia, StrokeCap, StrokeJoin, TileMode } from '@shopify/react-native-skia';
+
+import { STAR_PAINT_CLASSES } from './draw/starAppearance';
+
+/** Points to the top edge, and fits in a circle of radius 24 about the origin. */
+const ARROW_SVG_PATH =
+  'M -2.4 -21 Q 0 -26 2.4 -21 L 17.6 12.4 Q 20 18 14.6 15.4 L 0 8 L -14.6 15.4 Q -20 18 -17.6 12.4 Z';
+
+/** For each step of Brighten. */
+const STAR_SCALE_STEP = 0.14;
+const OPACITY_STEP = 0.18;
+
+function createFillPaint(color, opacity) {
+  const paint = Skia.Paint();
+  paint.setAntiAlias(true);
+  paint.setColor(Skia.Color(color));
+  if (opacity !== undefined) paint.setAlphaf(Math.min(opacity, 1));
+  return paint;
+}
+
+function createStrokePaint(color, widthPt, opacity) {
+  const paint = createFillPaint(color, opacity);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(widthPt);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  return paint;
+}
+
+/** Returns a paint of `color` whose `opacities` are evenly spaced from the origin to `radius`. */
+function createRadialPaint(color, radius, opacities) {
+  const [red, green, blue] = Skia.Color(color);
+  const colors = opacities.map((opacity) => Float32Array.of(red, green, blue, opacity));
+  const paint = createFillPaint(color);
+  paint.setShader(
+    Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, radius, colors, null, TileMode.Clamp)
+  );
+  return paint;
+}
+
+function createPaints(palette, brighten) {
+  return {
+    starGlow: createRadialPaint(palette.whiteStar, 1, [0.4, 0.14, 0.04, 0]),
+    constellationLine: createStrokePaint(
+      palette.constellation,
+      1,
+      0.36 + (brighten * OPACITY_STEP) / 2
+    ),
+    deepSky: createStrokePaint(palette.deepSky, 1, 0.75),
+    sun: createFillPaint(palette.sun),
+    planet: createFillPaint(palette.yellowStar),
+    moonLit: createFillPaint(palette.moonLit),
+    moonDark: createFillPaint(palette.moonDark),
+    satellite: createFillPaint(palette.satellite),
+    shadowedSatellite: createFillPaint(palette.satellite, 0.35),
+    invisibleObject: createStrokePaint(palette.secondary, 1.25),
+    ground: createFillPaint(palette.ground),
+    horizon: createStrokePaint(palette.secondary, 1, 0.7),
+    textOutline: createStrokePaint(palette.background, 3, 0.7),
+    badge: createFillPaint(palette.surface),
+
+    reticle: createStrokePaint(palette.primary, 1.5, 0.7),
+    holdRing: createStrokePaint(palette.accent, 4),
+    marker: createStrokePaint(palette.accent, 2.5),
+    accent: createFillPaint(palette.accent),
+    warning: createFillPaint(palette.warning),
+    arrowOutline: createStrokePaint(palette.background, 5),
+    successGlow: createRadialPaint(palette.accent, 1, [0.1, 0.3, 0.12, 0.03, 0]),
+    dimming: createRadialPaint(palette.background, 120, [0, 0, 0.5, 0.7]),
+  };
+}
+
+function createTextStyles(palette, { regular, strong }, fontScale) {
+  function createTextStyle({ typeface, advancesEm }, baseSizePt, color) {
+    const sizePt = baseSizePt * fontScale;
+    const font = Skia.Font(typeface, sizePt);
+    // Unrounded glyph positions let a label move smoothly. The native binding of setSubpixel
+    // reads a number and throws on a boolean.
+    font.setSubpixel(1);
+    font.setLinearMetrics(true);
+    return { font, sizePt, advancesEm, paint: createFillPaint(color) };
+  }
+
+  const body = createTextStyle(strong, 15, palette.primary);
+  const invisibleObject = createTextStyle(regular, 12, palette.skyLabel);
+  return {
+    sun: body,
+    moon: body,
+    planet: body,
+    probe: invisibleObject,
+    marker: invisibleObject,
+    star: createTextStyle(regular, 13, palette.skyLabel),
+    deepsky: createTextStyle(regular, 12, palette.deepSky),
+    satellite: createTextStyle(regular, 13, palette.satellite),
+    constellation: createTextStyle(strong, 11, palette.constellation),
+    note: createTextStyle(regular, 11, palette.secondary),
+    compass: createTextStyle(strong, 13, palette.primary),
+    target: createTextStyle(strong, 15, palette.accent),
+    distance: createTextStyle(strong, 15 / fontScale, palette.primary),
+  };
+}
+
+/**
+ * Returns the `style` input of `drawSky`.
+ *
+ * @param faces `{ regular, strong }`, each the result of `measureTypeface`
+ * @param layers `{ magLimit, showLines, showDeepSky }`
+ * @param notes the second lines of labels, by `noteKey`
+ * @param compassLabels the compass points, clockwise from north
+ */
+export function createSkyStyle({
+  palette,
+  faces,
+  fontScale,
+  brighten,
+  layers,
+  notes,
+  compassLabels,
+  isMotionReduced,
+}) {
+  return {
+    paints: createPaints(palette, brighten),
+    starPaints: STAR_PAINT_CLASSES.map(({ colorName, opacity }) =>
+      createFillPaint(palette[colorName], opacity + brighten * OPACITY_STEP)
+    ),
+    starScale: 1 + brighten * STAR_SCALE_STEP,
+    textStyles: createTextStyles(palette, faces, fontScale),
+    arrowPath: Skia.Path.MakeFromSVGString(ARROW_SVG_PATH),
+    layers,
+    notes,
+    compassLabels,
+    isMotionReduced,
+  };
+}
+
+/** Character codes below this cover Latin and Greek, which is every character of a label. */
+const CHARACTER_CODE_COUNT = 0x3d0;
+const SPACE_CODE = 0x20;
+const MEASUREMENT_SIZE_PT = 100;
+
+/** Returns `{ typeface, advancesEm }`, with which a frame measures text without calling Skia. */
+export function measureTypeface(typeface) {
+  const font = Skia.Font(typeface, MEASUREMENT_SIZE_PT);
+  const codes = Array.from({ length: CHARACTER_CODE_COUNT }, (_value, code) =>
+    Math.max(code, SPACE_CODE)
+  );
+  const widthsPt = font.getGlyphWidths(font.getGlyphIDs(String.fromCharCode(...codes)));
+  return {
+    typeface,
+    advancesEm: Float32Array.from(widthsPt, (widthPt) => widthPt / MEASUREMENT_SIZE_PT),
+  };
+}

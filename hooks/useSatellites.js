@@ -1,0 +1,61 @@
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+
+import { getSkyObject } from '../utils/catalog/skyObjects';
+import { MINUTE_MS } from '../utils/math/duration';
+import {
+  getOrbitalDataStatus,
+  isOrbitalRefreshDue,
+  refreshOrbitalData,
+} from '../utils/satellites/orbitalData';
+import { createSatellites } from '../utils/satellites/satellites';
+import { ORBITAL_DATA_STORE } from '../utils/storage/orbitalData';
+import { useClockTimeMs } from './useClockTimeMs';
+import { useIsForeground } from './useIsForeground';
+import { useServices } from './useServices';
+import { useSettings } from './useSettings';
+import { useStoredValue } from './useStore';
+
+const SatellitesContext = createContext(null);
+
+/** Loads the stored orbital data, and refreshes it when due while the app is in use. */
+export function SatellitesProvider({ children }) {
+  const { orbitalDataSource } = useServices();
+  const { hasCompletedFirstRun } = useSettings();
+  const isForeground = useIsForeground();
+  const timeMs = useClockTimeMs(MINUTE_MS);
+  const { value: orbitalData, status, store } = useStoredValue(ORBITAL_DATA_STORE);
+  const isRefreshing = useRef(false);
+  const canRefresh = hasCompletedFirstRun && isForeground && status !== 'loading';
+
+  useEffect(() => {
+    if (!canRefresh || isRefreshing.current || !isOrbitalRefreshDue(orbitalData, timeMs)) return;
+    isRefreshing.current = true;
+    refreshOrbitalData(orbitalData, orbitalDataSource, timeMs).then((refreshedData) => {
+      isRefreshing.current = false;
+      // The stored data is a cache: after a failed write, the value in memory is still used.
+      store.updateValue(() => refreshedData).catch(() => {});
+    });
+  }, [canRefresh, orbitalData, orbitalDataSource, store, timeMs]);
+
+  const { elements } = orbitalData;
+  const orbitalDataStatus = getOrbitalDataStatus(elements, timeMs);
+  const value = useMemo(
+    () => ({
+      satellites: orbitalDataStatus === 'current' ? createSatellites(elements) : [],
+      orbitalDataStatus,
+    }),
+    [elements, orbitalDataStatus]
+  );
+  return <SatellitesContext value={value}>{children}</SatellitesContext>;
+}
+
+/** Returns `{ satellites, orbitalDataStatus }`. The status is 'missing', 'outOfDate' or 'current'. */
+export function useSatellites() {
+  return useContext(SatellitesContext);
+}
+
+/** Returns `findSkyObject(id)`, which also knows the satellites. It returns null for an unknown id. */
+export function useFindSkyObject() {
+  const { satellites } = useSatellites();
+  return (objectId) => satellites.find(({ id }) => id === objectId) ?? getSkyObject(objectId);
+}

@@ -1,0 +1,39 @@
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+
+import { createPersistentStore } from '../utils/storage/persistentStore';
+import { useServices } from './useServices';
+
+const StoreRegistryContext = createContext(null);
+
+function createStoreRegistry(storage) {
+  const storesByName = new Map();
+  return {
+    getStore(definition) {
+      if (!storesByName.has(definition.name)) {
+        storesByName.set(definition.name, createPersistentStore(storage, definition));
+      }
+      return storesByName.get(definition.name);
+    },
+  };
+}
+
+/** Holds one persistent store for each definition, so that all writes to a key share a queue. */
+export function StoreProvider({ children }) {
+  const { storage } = useServices();
+  const [registry] = useState(() => createStoreRegistry(storage));
+  return <StoreRegistryContext value={registry}>{children}</StoreRegistryContext>;
+}
+
+/** Returns the store of `definition` (see utils/storage/) without loading it or subscribing. */
+export function useStore(definition) {
+  return useContext(StoreRegistryContext).getStore(definition);
+}
+
+/** Loads the store of `definition` and returns `{ value, status, wasCorrupt, store }`. */
+export function useStoredValue(definition) {
+  const store = useStore(definition);
+  useEffect(() => {
+    store.loadValue();
+  }, [store]);
+  return { ...useSyncExternalStore(store.subscribe, store.getSnapshot), store };
+}

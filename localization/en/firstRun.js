@@ -1,0 +1,23 @@
+export const firstRun = {
+  continue: 'Continue',
+  progress: 'Step {{number}} of {{count}}',
+  camera: {
+    title: 'See the sky with its names on',
+    message:
+      'Upyonder lays the names of stars and planets over your camera view, so it needs the camera. The picture stays on your phone.',
+  },
+  location: {
+    title: 'Your sky depends on where you are',
+    message:
+      'A rough location is all it takes to work out what’s above you. Upyonder never asks for your exact position.',
+  },
+  manualLocation: {
+    title: 'Where are you?',
+    skip: 'Skip for now',
+  },
+  forecast: {
+    title: 'Know when it’s worth going out',
+    message: 'There is no account, no advertising and no analytics.',
+    finish: 'Open the sky',
+  },
+};

@@ -1,0 +1,101 @@
+const CC_BY_URL = 'https://creativecommons.org/licenses/by/4.0/';
+const CC_BY_SA_URL = 'https://creativecommons.org/licenses/by-sa/4.0/';
+
+export const help = {
+  title: 'Help',
+  groups: [
+    {
+      title: 'Using Upyonder',
+      notes: [
+        {
+          title: 'Name what you see',
+          text: 'Hold your phone up to the sky. Tap any name to learn more about it.',
+        },
+        {
+          title: 'Take me to',
+          text: 'Pick something, then follow the arrow or the voice. Hold it inside the ring for a second and it’s found.',
+        },
+        {
+          title: 'If the names are off',
+          text: 'Phone compasses drift. Step away from cars and magnetic cases, and wave your phone in a figure-8. Then tap Align in Take me to and centre the Moon or a bright star.',
+        },
+        {
+          title: 'If you hear nothing',
+          text: 'Turn up the volume. On an iPhone, also turn off silent mode.',
+        },
+        {
+          title: 'Other nights',
+          text: 'Tap Now at the top to drag through tonight, or pick any date from 1900 to 2100.',
+        },
+        {
+          title: 'Night mode',
+          text: 'It turns the whole app red. It can’t tint your keyboard, the share sheet or permission prompts, so expect those to be bright.',
+        },
+      ],
+    },
+    {
+      title: 'Safety and accuracy',
+      notes: [
+        {
+          title: 'Never look at the Sun',
+          text: 'It can blind you, above all through binoculars. Take me to steers around it, but a compass can be wrong, so check for yourself.',
+        },
+        {
+          title: 'Not for navigation',
+          text: 'Upyonder is for learning what is in the sky. Don’t use it to find your way.',
+        },
+        {
+          title: 'Satellites',
+          text: 'Positions come from public orbital data. They are good enough to find a satellite, but pass times are not exact to the second.',
+        },
+      ],
+    },
+    {
+      title: 'Privacy',
+      notes: [
+        {
+          title: 'No account, no tracking',
+          text: 'There is no advertising, analytics or identifier. Upyonder never uploads your finds or photos.',
+        },
+        {
+          title: 'What leaves your phone',
+          text: 'For the cloud forecast, your area rounded to about 10 km goes to MET Norway, which logs it with your internet address. You can turn this off in Settings. Satellite data is downloaded from CelesTrak without your location.',
+        },
+      ],
+    },
+  ],
+  creditsTitle: 'Data credits',
+  creditsFooter: 'The data is selected and rounded, and the planet maps are resized.',
+  credits: [
+    {
+      title: 'Stars',
+      text: 'Hipparcos data, ESA. d3-celestial, © 2015 Olaf Frohn, BSD 3-Clause licence.',
+      url: 'https://github.com/ofrohn/d3-celestial/blob/master/LICENSE',
+    },
+    {
+      title: 'Constellations',
+      text: 'After the charts of the IAU and Sky & Telescope, CC BY 4.0.',
+      url: CC_BY_URL,
+    },
+    { title: 'Star distances', text: 'HYG v4.1, David Nash, CC BY-SA 4.0.', url: CC_BY_SA_URL },
+    {
+      title: 'Galaxies, clusters and nebulae',
+      text: 'OpenNGC, Mattia Verga, CC BY-SA 4.0.',
+      url: CC_BY_SA_URL,
+    },
+    { title: 'Planet maps', text: 'Solar System Scope, CC BY 4.0.', url: CC_BY_URL },
+    { title: 'Cloud forecast', text: 'Based on data from MET Norway, CC BY 4.0.', url: CC_BY_URL },
+    {
+      title: 'Sun, Moon and planets',
+      text: 'VSOP87, Bretagnon and Francou, and ELP/MPP02, Chapront and Francou, from astronomia. Eclipse dates from Astronomy Engine, Don Cross. Both MIT licence.',
+    },
+    {
+      title: 'Satellites',
+      text: 'Orbital data: CelesTrak, from US Space Command / Space-Track.org. Brightness: Mike McCants.',
+    },
+    {
+      title: 'Also',
+      text: 'Voyagers: NASA/JPL Horizons. Meteor showers: International Meteor Organization. Magnetic north: World Magnetic Model, NOAA and BGS. World map: Natural Earth.',
+    },
+  ],
+};

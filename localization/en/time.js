@@ -1,0 +1,15 @@
+export const time = {
+  title: 'The sky at',
+  sliderLabel: 'Time, 12 hours either way',
+  earliest: '−12 h',
+  latest: '+12 h',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  decade: '{{year}}s',
+  change: {
+    day: 'Change day: {{value}}',
+    month: 'Change month: {{value}}',
+    year: 'Change year: {{value}}',
+  },
+  months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+};

@@ -1,0 +1,89 @@
+import { getLightAgeYears } from '../utils/catalog/lightAge';
+import { getAbsenceReason, roundUpToMinute } from '../utils/catalog/nextAppearance';
+import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
+import { getCompassPoint } from '../utils/format/skyDirection';
+import { DAY_MS, HOUR_MS } from '../utils/math/duration';
+import { findNextVisiblePass } from '../utils/satellites/passes';
+import { formatViewClass } from './objectText';
+
+/** Formats to one decimal, with a true minus sign and without a negative zero. */
+function formatDecimal(value) {
+  return (Math.round(value * 10) / 10).toFixed(1).replace('-', '−');
+}
+
+function formatMagnitude(t, { magnitude, isSunlit }) {
+  if (isSunlit === false) return t('details:inShadow');
+  return magnitude === null ? t('details:unknown') : formatDecimal(magnitude);
+}
+
+function formatAppearanceFacts(t, { skyObject, position }) {
+  const { kind, name, designation, constellation, viewClass } = skyObject;
+  const facts = {};
+  if (viewClass) facts.magnitude = formatMagnitude(t, position);
+  if (kind === 'star') {
+    const years = getLightAgeYears(skyObject);
+    facts.lightAge = years === null ? t('details:distanceUnknown') : t('details:years', { years });
+  }
+  if (kind === 'deepsky' || viewClass !== 'eye') facts.viewClass = formatViewClass(t, skyObject);
+  if (constellation) facts.constellation = constellation;
+  if (designation && designation !== name) facts.designation = designation;
+  return facts;
+}
+
+function formatPositionFacts(t, { altitudeDeg, azimuthDeg }) {
+  return {
+    altitude: `${formatDecimal(altitudeDeg)}°`,
+    azimuth: t('details:azimuth', {
+      degrees: formatDecimal(azimuthDeg),
+      compassLetters: t(`sky:compassLetters.${getCompassPoint(azimuthDeg)}`),
+    }),
+  };
+}
+
+function formatRiseSetFacts(t, { skyObject, observer, timeMs, position, formatEventTime }) {
+  const { riseTimeMs, settingTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
+  if (riseTimeMs === null && settingTimeMs === null) {
+    const upKey = BODY_KINDS.includes(skyObject.kind) ? 'details:staysUp' : 'details:alwaysUp';
+    return { riseAndSet: t(position.isUp ? upKey : `targets:${getAbsenceReason(skyObject)}`) };
+  }
+  return {
+    ...(riseTimeMs !== null && { rises: formatEventTime(roundUpToMinute(riseTimeMs), timeMs) }),
+    ...(settingTimeMs !== null && { sets: formatEventTime(settingTimeMs, timeMs) }),
+  };
+}
+
+function formatNextPass(t, { skyObject, observer, timeMs, formatEventTime }) {
+  const pass = findNextVisiblePass(skyObject.orbitalElement, observer, timeMs);
+  if (!pass) return t('targets:noPass');
+  return pass.startTimeMs <= timeMs
+    ? t('details:passInProgress')
+    : formatEventTime(pass.startTimeMs, timeMs);
+}
+
+function formatDataAge(t, { epoch }, realTimeMs) {
+  const ageMs = Math.max(realTimeMs - Date.parse(epoch), 0);
+  return ageMs < DAY_MS
+    ? t('details:hoursOld', { count: Math.floor(ageMs / HOUR_MS) })
+    : t('details:daysOld', { count: Math.floor(ageMs / DAY_MS) });
+}
+
+/**
+ * Returns the facts of the detail sheet, as `{ labelKey: text }` in display order.
+ *
+ * @param context `{ skyObject, position, observer, timeMs, realTimeMs, formatEventTime }`
+ */
+export function formatObjectFacts(t, context) {
+  const { skyObject, position, realTimeMs } = context;
+  const eventFacts =
+    skyObject.kind === 'satellite'
+      ? {
+          nextPass: formatNextPass(t, context),
+          dataAge: formatDataAge(t, skyObject.orbitalElement, realTimeMs),
+        }
+      : formatRiseSetFacts(t, context);
+  return {
+    ...formatPositionFacts(t, position),
+    ...eventFacts,
+    ...formatAppearanceFacts(t, context),
+  };
+}

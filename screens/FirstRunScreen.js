@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components/Button';
+import { CardGroup } from '../components/CardGroup';
+import { FirstRunStep } from '../components/firstRun/FirstRunStep';
+import { LocationForm } from '../components/location/LocationForm';
+import { CloudSharingRow } from '../components/settings/CloudSharingRow';
+import { useLocationForm } from '../hooks/useLocationForm';
+import { usePermissions } from '../hooks/usePermissions';
+import { useUpdateSettings } from '../hooks/useSettings';
+
+/** Prompts only if the user has never answered, and resolves to whether access is granted. */
+async function requestOnce({ status, requestAccess }) {
+  return (status === 'undetermined' ? await requestAccess() : status) === 'granted';
+}
+
+/** Explains and requests the camera and the location, then shows the forecast-sharing switch. */
+export function FirstRunScreen() {
+  const { t } = useTranslation('firstRun');
+  const { cameraPermission, locationPermission } = usePermissions();
+  const updateSettings = useUpdateSettings();
+  const locationForm = useLocationForm();
+  const [step, setStep] = useState('camera');
+
+  async function requestCamera() {
+    await requestOnce(cameraPermission);
+    setStep('location');
+  }
+
+  async function requestLocation() {
+    setStep((await requestOnce(locationPermission)) ? 'forecast' : 'manualLocation');
+  }
+
+  switch (step) {
+    case 'camera':
+      return (
+        <FirstRunStep
+          stepNumber={1}
+          icon="camera-outline"
+          title={t('camera.title')}
+          message={t('camera.message')}
+        >
+          <Button label={t('continue')} onPress={requestCamera} />
+        </FirstRunStep>
+      );
+    case 'location':
+      return (
+        <FirstRunStep
+          stepNumber={2}
+          icon="location-outline"
+          title={t('location.title')}
+          message={t('location.message')}
+        >
+          <Button label={t('continue')} onPress={requestLocation} />
+        </FirstRunStep>
+      );
+    case 'manualLocation':
+      return (
+        <FirstRunStep stepNumber={2} title={t('manualLocation.title')}>
+          <LocationForm form={locationForm} onSaved={() => setStep('forecast')} />
+          <Button
+            variant="text"
+            isCompact
+            label={t('manualLocation.skip')}
+            onPress={() => setStep('forecast')}
+          />
+        </FirstRunStep>
+      );
+    default:
+      return (
+        <FirstRunStep
+          stepNumber={3}
+          icon="cloudy-night-outline"
+          title={t('forecast.title')}
+          message={t('forecast.message')}
+        >
+          <CardGroup>
+            <CloudSharingRow />
+          </CardGroup>
+          <Button
+            label={t('forecast.finish')}
+            onPress={() => updateSettings({ hasCompletedFirstRun: true })}
+          />
+        </FirstRunStep>
+      );
+  }
+}

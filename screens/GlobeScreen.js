@@ -1,0 +1,5 @@
+import { Screen } from '../components/Screen';
+
+export function GlobeScreen() {
+  return <Screen title="Globe" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/Screen';
+
+export function PhotoScreen() {
+  return <Screen title="Photo" />;
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components/Button';
+import { Screen, ScreenContent } from '../components/Screen';
+import { StatusMessage } from '../components/StatusMessage';
+
+/** Replaces the app after a render error. Trying again mounts it anew on the Sky screen. */
+export function RecoveryScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenContent>
+        <StatusMessage
+          icon="alert-circle-outline"
+          title={t('renderError.title')}
+          message={t('renderError.message')}
+        >
+          <Button label={t('retry')} onPress={() => resetErrorBoundary()} />
+        </StatusMessage>
+      </ScreenContent>
+    </Screen>
+  );
+}
