@@ -1,0 +1,25 @@
+const {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  ios,
+  android,
+  extra,
+} = require('../app.config');
+
+// Native projects are generated from the root configuration, so this one needs no plugins or icons.
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  extra,
+  // The URL scheme that expo-dev-client registers in a development build.
+  scheme: `exp+${slug}`,
+  platforms: ['ios', 'android', 'web'],
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
+};

@@ -1,0 +1,61 @@
+import { toRadians } from '../../utils/math/angle';
+import { toEnuDirection } from '../../utils/math/direction';
+import { transformVector, transposeMatrix } from '../../utils/math/matrix';
+import { rotateQuaternion } from '../../utils/math/quaternion';
+import { scaleVector } from '../../utils/math/vector';
+import { computeMagneticField } from '../../utils/orientation/magneticField';
+import { createPoseMatrix, createPoseQuaternion } from '../../utils/orientation/pose';
+
+const SAMPLE_INTERVAL_MS = 1000 / 60;
+const FIELD_INTERVAL_MS = 200;
+
+const TILT_NOISE_DEG = 0.15;
+const YAW_NOISE_DEG_BY_SOURCE = { deviceMotion: 0.5, compass: 3 };
+
+/** Returns uniform noise whose RMS is `rmsDeg`. */
+function sampleNoiseRad(rmsDeg) {
+  return toRadians(rmsDeg) * Math.sqrt(12) * (Math.random() - 0.5);
+}
+
+/** Returns `{ getPose, setPose, orientation }`: a phone's true pose, and the service that senses it. */
+export function createSimulatedPhone(scenario, clock) {
+  const source = scenario.sensors;
+  const field = computeMagneticField({ ...scenario, elevationM: 0 }, clock.getTimeMs());
+  let pose = { azimuthDeg: 170, altitudeDeg: 35, rollDeg: 0 };
+
+  function createSample() {
+    const azimuthDeg = pose.azimuthDeg - field.declinationDeg + scenario.compassBiasDeg;
+    const deviceToMagneticEnu = rotateQuaternion(createPoseQuaternion({ ...pose, azimuthDeg }), {
+      x: sampleNoiseRad(TILT_NOISE_DEG),
+      y: sampleNoiseRad(TILT_NOISE_DEG),
+      z: sampleNoiseRad(YAW_NOISE_DEG_BY_SOURCE[source]),
+    });
+    return { deviceToMagneticEnu, source, timeMs: clock.getElapsedMs() };
+  }
+
+  function measureField() {
+    const fieldEnu = scaleVector(
+      toEnuDirection({ azimuthDeg: field.declinationDeg, altitudeDeg: -field.inclinationDeg }),
+      field.intensityMicrotesla * (scenario.compassDisturbed ? 2 : 1)
+    );
+    return transformVector(transposeMatrix(createPoseMatrix(pose)), fieldEnu);
+  }
+
+  function subscribe({ onSample, onSourceChange, onMagneticField }) {
+    onSourceChange(source);
+    if (source === 'none') return () => {};
+    const timers = [
+      setInterval(() => onSample(createSample()), SAMPLE_INTERVAL_MS),
+      setInterval(() => onMagneticField(measureField()), FIELD_INTERVAL_MS),
+    ];
+    return () => timers.forEach((timer) => clearInterval(timer));
+  }
+
+  return {
+    getPose: () => pose,
+    setPose({ azimuthDeg, altitudeDeg, rollDeg = 0 }) {
+      pose = { azimuthDeg, altitudeDeg, rollDeg };
+    },
+    orientation: { subscribe },
+  };
+}

@@ -1,0 +1,44 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../App';
+import { createFakeClock } from '../fakes/clock';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { readStoredSettings, writeStoredSettings } from '../fakes/storage';
+import { parseScenario } from '../scenario';
+import { attachKeyboardControl } from './keyboardControl';
+import { createSimulatedPhone } from './simulatedPhone';
+
+const scenario = parseScenario(window.location.search);
+if (scenario.skipFirstRun) writeStoredSettings(localStorage, { hasCompletedFirstRun: true });
+if (scenario.nightMode) writeStoredSettings(localStorage, { nightMode: true });
+// A reload is a restart of the app, so prompts that were answered stay answered.
+scenario.skipFirstRun = readStoredSettings(localStorage)?.hasCompletedFirstRun ?? false;
+
+const outputs = [];
+
+function recordOutput({ type, text }) {
+  outputs.push({ type, text });
+  const item = document.createElement('li');
+  item.textContent = type === 'speech' ? `“${text}”` : `[${type}] ${text ?? ''}`;
+  document.getElementById('outputs').prepend(item);
+  if (type === 'speech') {
+    speechSynthesis.cancel();
+    speechSynthesis.speak(new SpeechSynthesisUtterance(text));
+  }
+}
+
+const clock = createFakeClock(scenario);
+const phone = createSimulatedPhone(scenario, clock);
+const services = {
+  ...createFakeServices({ scenario, clock, textsByKey: localStorage, onOutput: recordOutput }),
+  orientation: phone.orientation,
+};
+
+attachKeyboardControl(phone);
+globalThis.simulator = {
+  setOrientation: phone.setPose,
+  getOutputs: () => outputs,
+  getSpokenPhrases: () => outputs.filter(({ type }) => type === 'speech').map(({ text }) => text),
+};
+
+registerRootComponent(() => <App services={services} />);

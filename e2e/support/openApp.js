@@ -1,0 +1,114 @@
+const { findText, recordDrawnTexts } = require('../../tests/support/drawnTexts');
+const { getBrowser } = require('./browser');
+
+const PHONES = {
+  large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+
+const TIMEOUT_MS = 60000;
+const POLL_INTERVAL_MS = 100;
+
+/** Messages of uncaught errors in any page. A test that leaves one here fails. */
+const pageErrors = [];
+
+/** Polls `getValue` until it resolves to a truthy value, and resolves to that. */
+async function waitUntil(getValue) {
+  for (const deadlineMs = Date.now() + TIMEOUT_MS; Date.now() < deadlineMs;) {
+    const value = await getValue();
+    if (value) return value;
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  throw new Error(`Timeout after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
+}
+
+/** Runs in the page. Resolves after enough frames for the filter to accept a new pose. */
+function waitForFrames() {
+  return new Promise((resolve) => {
+    const countDown = (frameCount) =>
+      frameCount === 0 ? resolve() : requestAnimationFrame(() => countDown(frameCount - 1));
+    countDown(6);
+  });
+}
+
+async function createPage({
+  phone = 'large',
+  timezoneId = 'Europe/London',
+  deviceScaleFactor = 1,
+}) {
+  const { viewport, insets } = PHONES[phone];
+  const browser = await getBrowser();
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor,
+    timezoneId,
+    locale: 'en-GB',
+  });
+  context.setDefaultTimeout(TIMEOUT_MS);
+  const page = await context.newPage();
+  page.on('pageerror', (error) => pageErrors.push(error.stack));
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return page;
+}
+
+/**
+ * Opens the phone simulator and resolves to a driver for it.
+ *
+ * @param scenario query parameters; see dev/scenario.js. `skipFirstRun` defaults to true.
+ * @param device `{ phone: 'large' | 'small', timezoneId, deviceScaleFactor }`
+ */
+async function openApp(scenario = {}, device = {}) {
+  const page = await createPage(device);
+  await page.goto(
+    `${process.env.PREVIEW_URL}/?${new URLSearchParams({ skipFirstRun: true, ...scenario })}`
+  );
+  await page.getByRole('button').first().waitFor();
+  await page.evaluate(recordDrawnTexts);
+
+  const app = {
+    page,
+    aimAt: (pose) => page.evaluate((newPose) => globalThis.simulator.setOrientation(newPose), pose),
+    getSpokenPhrases: () => page.evaluate(() => globalThis.simulator.getSpokenPhrases()),
+    pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
+    typeText: (label, text) => page.getByLabel(label, { exact: true }).fill(text),
+
+    /** Waits for a visible element that contains `text`, and resolves to its whole text. */
+    readText: (text) =>
+      page.locator('#root').getByText(text).filter({ visible: true }).first().textContent(),
+
+    findDrawnText: async (expected) =>
+      findText(await page.evaluate(() => globalThis.drawnTexts), expected),
+
+    /** Waits until the drawn text `expected` has stopped moving, and resolves to `{ text, x, y }`. */
+    waitForDrawnText: (expected) =>
+      waitUntil(async () => {
+        const earlier = await app.findDrawnText(expected);
+        await page.evaluate(waitForFrames);
+        const later = await app.findDrawnText(expected);
+        return (
+          earlier && later && Math.hypot(later.x - earlier.x, later.y - earlier.y) < 4 && later
+        );
+      }),
+
+    async tapLabel(text) {
+      const { x, y } = await app.waitForDrawnText(text);
+      await page.mouse.click(x, y);
+    },
+
+    /** Opens Take me to and picks the target called `name`. */
+    async pickTarget(name) {
+      await app.pressControl('Take me to');
+      await app.typeText('Search by name', name);
+      await app.pressControl(new RegExp(`^${name}\\.`));
+    },
+
+    async readStoredValue(name) {
+      const text = await page.evaluate((key) => localStorage.getItem(key), `upyonder:${name}`);
+      return JSON.parse(text ?? '{}').value;
+    },
+  };
+  return app;
+}
+
+module.exports = { openApp, pageErrors, waitUntil };

@@ -1,0 +1,150 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AppState } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { App } from '../../../App';
+import { createFakeClock } from '../../../dev/fakes/clock';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { writeStoredSettings } from '../../../dev/fakes/storage';
+import { DEFAULT_SCENARIO } from '../../../dev/scenario';
+import { createOrientationService } from '../../../services/orientation';
+import { findText, recordDrawnTexts } from '../drawnTexts';
+import { SCREEN_SIZE } from '../skyReference';
+import { createSensorEmitter, resetSensors } from './sensors';
+
+/** 20 Hz: a third of the frames of a phone, which keeps the tests quick. */
+const SAMPLE_INTERVAL_MS = 50;
+
+const measuredViews = new WeakSet();
+
+/** Jest has no layout engine, so each new view that measures itself is told that it fills the screen. */
+function reportLayouts() {
+  const views = screen.UNSAFE_root.findAll(
+    // The controls over the sky let touches through. They get no layout, so they cover no label.
+    ({ type, props }) => type === 'View' && props.onLayout && props.pointerEvents !== 'box-none'
+  );
+  for (const view of views.filter((candidate) => !measuredViews.has(candidate))) {
+    measuredViews.add(view);
+    view.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...SCREEN_SIZE } }, persist() {} });
+  }
+}
+
+function mockAppState() {
+  const listeners = new Set();
+  AppState.currentState = 'active';
+  AppState.addEventListener = (_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  return (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      listeners.forEach((listener) => listener(state));
+    });
+}
+
+/**
+ * Renders the whole app on fake timers. Its orientation service is the real adapter over raw sensor
+ * events, and the other services are the fakes of dev/.
+ *
+ * @param options.scenario overrides of DEFAULT_SCENARIO. `skipFirstRun` defaults to true.
+ * @param options.settings stored settings
+ * @param options.textsByKey the contents of storage; pass an earlier app's to restart it
+ * @param options.missingSensors names of sensors that the phone lacks
+ * @param options.editServices called with the services before the first render
+ */
+export async function launchApp(options = {}) {
+  const { settings, textsByKey = {}, missingSensors = [], editServices } = options;
+  const scenario = { ...DEFAULT_SCENARIO, skipFirstRun: true, ...options.scenario };
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  recordDrawnTexts();
+  resetSensors(missingSensors);
+  if (!options.textsByKey || settings) {
+    writeStoredSettings(textsByKey, { hasCompletedFirstRun: scenario.skipFirstRun, ...settings });
+  }
+
+  const outputs = [];
+  const clock = createFakeClock(scenario);
+  const services = {
+    ...createFakeServices({
+      scenario,
+      clock,
+      textsByKey,
+      onOutput: (output) => outputs.push(output),
+    }),
+    orientation: createOrientationService({ clock }),
+  };
+  editServices?.(services);
+  const emitSensorEvents = createSensorEmitter(scenario);
+  let pose = { azimuthDeg: 180, altitudeDeg: 30 };
+
+  const app = {
+    /** The fakes read it on every call, so a test can change it while the app runs. */
+    scenario,
+    services,
+    textsByKey,
+    renderCount: 0,
+    setAppState: mockAppState(),
+
+    /** Lets time pass while the sensors report the current pose. */
+    async advanceTime(durationMs) {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {
+        await act(async () => {
+          reportLayouts();
+          emitSensorEvents(pose, scenario);
+          await jest.advanceTimersByTimeAsync(SAMPLE_INTERVAL_MS);
+        });
+      }
+    },
+
+    /** Points the camera at `newPose`, and holds it there for `durationMs`. */
+    async aimAt(newPose, durationMs = 400) {
+      pose = newPose;
+      await app.advanceTime(durationMs);
+    },
+
+    /** Presses the control with the accessible `name`, a string or a pattern. */
+    async pressControl(name, role = 'button') {
+      await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+      await app.advanceTime(200);
+    },
+
+    async typeText(label, text) {
+      await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+    },
+
+    /** Performs the gesture with `testId`, whose handlers receive `events`. */
+    async performGesture(testId, events) {
+      await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+      await app.advanceTime(200);
+    },
+
+    tapLabel(text) {
+      const { x, y } = app.findDrawnText(text);
+      return app.performGesture('sky-tap', [{ x, y }]);
+    },
+
+    /** Opens Take me to and picks the target called `name`. */
+    async pickTarget(name) {
+      await app.pressControl('Take me to');
+      await app.typeText('Search by name', name);
+      await app.pressControl(new RegExp(`^${name}\\.`));
+    },
+
+    /** Returns `{ text, x, y }` of the drawn text that equals or matches `expected`, if any. */
+    findDrawnText: (expected) => findText(globalThis.drawnTexts, expected),
+
+    /** Returns the texts of the outputs of `type`; see `createFakeServices`. */
+    getOutputs: (type) => outputs.filter((output) => output.type === type).map(({ text }) => text),
+    readStoredValue: (name) => JSON.parse(textsByKey[`upyonder:${name}`] ?? '{}').value,
+  };
+
+  render(
+    <Profiler id="app" onRender={() => app.renderCount++}>
+      <App services={services} />
+    </Profiler>
+  );
+  await app.advanceTime(600);
+  return app;
+}

@@ -1,0 +1,96 @@
+// Replaces expo-sensors, and models each platform's raw events without any of the app's code.
+import geomagnetism from 'geomagnetism';
+import { Platform } from 'react-native';
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+const NANOTESLA_PER_MICROTESLA = 1000;
+
+function createSensor() {
+  const sensor = {
+    listeners: new Set(),
+    isAvailable: true,
+    isSilent: false,
+    isAvailableAsync: async () => sensor.isAvailable,
+    setUpdateInterval() {},
+    addListener(listener) {
+      sensor.listeners.add(listener);
+      return { remove: () => sensor.listeners.delete(listener) };
+    },
+    emitMeasurement(measurement) {
+      if (!sensor.isSilent) sensor.listeners.forEach((listener) => listener(measurement));
+    },
+  };
+  return sensor;
+}
+
+export const SENSORS = {
+  DeviceMotion: createSensor(),
+  Accelerometer: createSensor(),
+  Magnetometer: createSensor(),
+};
+
+/** Makes every sensor work, except those named in `missingSensors`. */
+export function resetSensors(missingSensors) {
+  for (const [name, sensor] of Object.entries(SENSORS)) {
+    Object.assign(sensor, { isAvailable: !missingSensors.includes(name), isSilent: false });
+  }
+}
+
+/** Returns the number of listeners on all sensors. */
+export function countSensorListeners() {
+  return Object.values(SENSORS).reduce((count, sensor) => count + sensor.listeners.size, 0);
+}
+
+/** Returns the device's axes as `[east, north, up]` arrays, for a camera at a magnetic azimuth. */
+function computeDeviceAxes(azimuthDeg, altitudeDeg, rollDeg) {
+  const { sin, cos } = Math;
+  const [azimuth, altitude, roll] = [azimuthDeg, altitudeDeg, rollDeg].map(
+    (angleDeg) => angleDeg * RADIANS_PER_DEGREE
+  );
+  const right = [cos(azimuth), -sin(azimuth), 0];
+  const up = [-sin(altitude) * sin(azimuth), -sin(altitude) * cos(azimuth), cos(altitude)];
+  return {
+    x: right.map((component, index) => component * cos(roll) - up[index] * sin(roll)),
+    y: right.map((component, index) => component * sin(roll) + up[index] * cos(roll)),
+    z: [-cos(altitude) * sin(azimuth), -cos(altitude) * cos(azimuth), -sin(altitude)],
+  };
+}
+
+function toDeviceVector(axes, vector) {
+  const project = (axis) =>
+    axis.reduce((sum, component, index) => sum + component * vector[index], 0);
+  return { x: project(axes.x), y: project(axes.y), z: project(axes.z) };
+}
+
+/** Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's site. */
+export function createSensorEmitter({ lat, lon, timeUtc }) {
+  const field = geomagnetism
+    .model(new Date(timeUtc), { allowOutOfBoundsModel: true })
+    .point([lat, lon]);
+  const isIos = Platform.OS === 'ios';
+
+  return function emitEvents(
+    { azimuthDeg, altitudeDeg, rollDeg = 0 },
+    { compassBiasDeg, compassDisturbed }
+  ) {
+    const axes = computeDeviceAxes(azimuthDeg - field.decl + compassBiasDeg, altitudeDeg, rollDeg);
+    const timestamp = performance.now() / 1000;
+    // Intrinsic Z-X-Y angles. The top edge of a flat phone at alpha 0 points west on iOS, north on Android.
+    const rotation = {
+      alpha: Math.atan2(-axes.y[0], axes.y[1]) - (isIos ? Math.PI / 2 : 0),
+      beta: Math.asin(axes.y[2]),
+      gamma: Math.atan2(-axes.x[2], axes.z[2]),
+      timestamp,
+    };
+    const fieldScale = (compassDisturbed ? 2 : 1) / NANOTESLA_PER_MICROTESLA;
+    SENSORS.DeviceMotion.emitMeasurement({ rotation });
+    SENSORS.Accelerometer.emitMeasurement({
+      ...toDeviceVector(axes, [0, 0, isIos ? -1 : 1]),
+      timestamp,
+    });
+    SENSORS.Magnetometer.emitMeasurement({
+      ...toDeviceVector(axes, [0, field.h * fieldScale, -field.z * fieldScale]),
+      timestamp,
+    });
+  };
+}

@@ -1,0 +1,14 @@
+jest.mock('@shopify/react-native-skia', () => require('./skiaMock').createSkiaMock());
+jest.mock('expo-sensors', () => require('./sensors').SENSORS);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+// The device's locale is British English, whatever the computer's is.
+const { DateTimeFormat } = Intl;
+Intl.DateTimeFormat = function createFormatter(locale = 'en-GB', options) {
+  return new DateTimeFormat(locale, options);
+};
+
+afterEach(() => jest.restoreAllMocks());

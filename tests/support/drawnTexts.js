@@ -1,0 +1,42 @@
+/**
+ * Makes `globalThis.drawnTexts` hold `{ text, x, y }` (center and baseline, in pt) for each text of
+ * the latest sky picture. It has no free variables, so that Playwright can evaluate it in a page.
+ */
+function recordDrawnTexts() {
+  const isInstalled = Boolean(globalThis.drawnTexts);
+  globalThis.drawnTexts = [];
+  if (isInstalled) return;
+
+  const canvasPrototype = globalThis.CanvasKit.Canvas.prototype;
+  const drawText = canvasPrototype.drawText;
+  const drawRect = canvasPrototype.drawRect;
+  const recorderPrototype = globalThis.CanvasKit.PictureRecorder.prototype;
+  const beginRecording = recorderPrototype.beginRecording;
+  let texts = [];
+
+  recorderPrototype.beginRecording = function () {
+    texts = [];
+    return beginRecording.apply(this, arguments);
+  };
+  // Every sky picture draws the ground, whether or not it has a label.
+  canvasPrototype.drawRect = function () {
+    globalThis.drawnTexts = texts;
+    return drawRect.apply(this, arguments);
+  };
+  canvasPrototype.drawText = function (text, left, y, _paint, font) {
+    const widthPt = font
+      .getGlyphWidths(font.getGlyphIDs(text))
+      .reduce((sum, width) => sum + width, 0);
+    texts.push({ text, x: left + widthPt / 2, y });
+    return drawText.apply(this, arguments);
+  };
+}
+
+/** Returns the first of `drawnTexts` whose text equals or matches `expected`, if any. */
+function findText(drawnTexts, expected) {
+  return drawnTexts.find(({ text }) =>
+    typeof expected === 'string' ? text === expected : expected.test(text)
+  );
+}
+
+module.exports = { findText, recordDrawnTexts };
