@@ -22,7 +22,7 @@ export function Banner({
       className={`min-h-11 flex-row items-center pl-3 ${onDismiss ? '' : 'pr-3'} ${CARD_CLASSES}`}
     >
       <Icon name={icon} tone={tone} sizePt={19} />
-      <AppText variant="caption" role="alert" className="flex-1 py-2 pl-2.5 pr-2">
+      <AppText variant="caption" role="alert" className="flex-1 py-2 pl-2.5 pr-1">
         {message}
       </AppText>
       {action && (

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { useBackButton } from '../hooks/useBackButton';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
-import { TOOLBAR_CLASSES } from './theme';
 import { ToolbarButton } from './ToolbarButton';
 
 const SHRINK_STYLE = { flexShrink: 1 };
@@ -33,13 +32,11 @@ export function BottomSheet({
 }) {
   const { t } = useTranslation();
   useBackButton(onClose);
-  const surfaceClasses = isEmphasized
-    ? 'border-hairline border-accent bg-toolbar'
-    : TOOLBAR_CLASSES;
+  const borderClass = isEmphasized ? 'border-accent' : 'border-line';
   return (
     <FadeInView style={SHRINK_STYLE}>
       <View
-        className={`shrink gap-2.5 rounded-sheet p-3 ${surfaceClasses}`}
+        className={`shrink gap-2.5 rounded-sheet border-hairline bg-sheet p-3 ${borderClass}`}
         onAccessibilityEscape={onClose}
       >
         <View className="flex-row items-center gap-2">

@@ -95,15 +95,14 @@ export function useGuidance({ skyObject, sky, isPaused }) {
     onSample(sample) {
       const currentSession = session.applySample(sample);
       const successAgeMs = successRef.current && sample.timeMs - successRef.current.timeMs;
-      overlay.setValue(
-        createOverlay({
-          skyObject,
-          position: sample.target,
-          session: currentSession,
-          appearance,
-          successAgeMs,
-        })
-      );
+      const state = {
+        skyObject,
+        position: sample.target,
+        session: currentSession,
+        appearance,
+        successAgeMs,
+      };
+      overlay.setValue(createOverlay(state, overlay.getValue()));
     },
   });
   useEffect(() => () => overlay.setValue(null), [overlay]);

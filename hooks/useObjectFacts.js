@@ -12,7 +12,7 @@ import { useTimeFormat } from './useTimeFormat';
 export function useObjectFacts(skyObject, observer, timeMs) {
   const { t } = useTranslation();
   const { orbitalDataStatus } = useSatellites();
-  const { formatEventTime } = useTimeFormat();
+  const { formatShortEventTime } = useTimeFormat();
   const realTimeMs = useClockTimeMs(MINUTE_MS);
   const position = computeObjectPosition(skyObject, observer, timeMs);
   if (!position) return { position: formatUnavailableReason(t, skyObject, orbitalDataStatus) };
@@ -22,6 +22,6 @@ export function useObjectFacts(skyObject, observer, timeMs) {
     observer,
     timeMs,
     realTimeMs,
-    formatEventTime,
+    formatShortEventTime,
   });
 }

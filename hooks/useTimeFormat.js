@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +9,11 @@ import { useSettings } from './useSettings';
 /** Within this time, a time of day is clear without its date, even after midnight. */
 const UNAMBIGUOUS_OFFSET_MS = 12 * HOUR_MS;
 
-function selectEventKey(timeMs, referenceTimeMs) {
-  const dayCount = differenceInCalendarDays(timeMs, referenceTimeMs);
-  const isClear = dayCount === 0 || Math.abs(timeMs - referenceTimeMs) < UNAMBIGUOUS_OFFSET_MS;
-  return isClear ? 'atTime' : 'onDayAtTime';
+function needsDate(timeMs, referenceTimeMs) {
+  return (
+    !isSameDay(timeMs, referenceTimeMs) &&
+    Math.abs(timeMs - referenceTimeMs) >= UNAMBIGUOUS_OFFSET_MS
+  );
 }
 
 /**
@@ -24,15 +25,21 @@ export function useTimeFormat() {
   const hasZoneName = useSettings().locationMode === 'manual';
   return useMemo(() => {
     const formatTime = (timeMs) => formatDateTime(timeMs, 'time', hasZoneName);
+    const formatParts = (timeMs) => ({
+      time: formatTime(timeMs),
+      day: formatDateTime(timeMs, 'day'),
+    });
     return {
       formatTime,
       formatFullTime: (timeMs) => formatDateTime(timeMs, 'dateTime', hasZoneName),
       /** Returns "at 04:35", or "on 9 Jan at 04:35" for an event far from `referenceTimeMs`. */
       formatEventTime: (timeMs, referenceTimeMs) =>
-        t(selectEventKey(timeMs, referenceTimeMs), {
-          time: formatTime(timeMs),
-          day: formatDateTime(timeMs, 'day'),
-        }),
+        t(needsDate(timeMs, referenceTimeMs) ? 'onDayAtTime' : 'atTime', formatParts(timeMs)),
+      /** Returns "04:35", or "9 Jan, 04:35" for an event far from `referenceTimeMs`. */
+      formatShortEventTime: (timeMs, referenceTimeMs) =>
+        needsDate(timeMs, referenceTimeMs)
+          ? t('dayAndTime', formatParts(timeMs))
+          : formatTime(timeMs),
     };
   }, [hasZoneName, t]);
 }

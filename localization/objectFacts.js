@@ -40,24 +40,25 @@ function formatPositionFacts(t, { altitudeDeg, azimuthDeg }) {
   };
 }
 
-function formatRiseSetFacts(t, { skyObject, observer, timeMs, position, formatEventTime }) {
+function formatRiseSetFacts(t, { skyObject, observer, timeMs, position, formatShortEventTime }) {
   const { riseTimeMs, settingTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
   if (riseTimeMs === null && settingTimeMs === null) {
     const upKey = BODY_KINDS.includes(skyObject.kind) ? 'details:staysUp' : 'details:alwaysUp';
     return { riseAndSet: t(position.isUp ? upKey : `targets:${getAbsenceReason(skyObject)}`) };
   }
-  return {
-    ...(riseTimeMs !== null && { rises: formatEventTime(roundUpToMinute(riseTimeMs), timeMs) }),
-    ...(settingTimeMs !== null && { sets: formatEventTime(settingTimeMs, timeMs) }),
+  const rise = riseTimeMs !== null && {
+    rises: formatShortEventTime(roundUpToMinute(riseTimeMs), timeMs),
   };
+  const setting = settingTimeMs !== null && { sets: formatShortEventTime(settingTimeMs, timeMs) };
+  return position.isUp ? { ...setting, ...rise } : { ...rise, ...setting };
 }
 
-function formatNextPass(t, { skyObject, observer, timeMs, formatEventTime }) {
+function formatNextPass(t, { skyObject, observer, timeMs, formatShortEventTime }) {
   const pass = findNextVisiblePass(skyObject.orbitalElement, observer, timeMs);
   if (!pass) return t('targets:noPass');
   return pass.startTimeMs <= timeMs
     ? t('details:passInProgress')
-    : formatEventTime(pass.startTimeMs, timeMs);
+    : formatShortEventTime(pass.startTimeMs, timeMs);
 }
 
 function formatDataAge(t, { epoch }, realTimeMs) {
@@ -70,7 +71,7 @@ function formatDataAge(t, { epoch }, realTimeMs) {
 /**
  * Returns the facts of the detail sheet, as `{ labelKey: text }` in display order.
  *
- * @param context `{ skyObject, position, observer, timeMs, realTimeMs, formatEventTime }`
+ * @param context `{ skyObject, position, observer, timeMs, realTimeMs, formatShortEventTime }`
  */
 export function formatObjectFacts(t, context) {
   const { skyObject, position, realTimeMs } = context;

@@ -70,6 +70,8 @@ export function GuidanceCard({ target, sky, isCovered, onAlign }) {
     };
     return (
       <BottomSheet
+        // A new instance, so that the card fades in.
+        key="success"
         overline={t('foundOverline')}
         title={skyObject.name}
         isEmphasized

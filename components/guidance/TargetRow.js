@@ -39,6 +39,7 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
   const { t } = useTranslation();
   const { skyObject, position } = row;
   const { name, designation } = skyObject;
+  const messierNumber = designation !== name && /^M\d+$/.exec(designation)?.[0];
   const locationText = useLocationText(row, conditions);
   const viewClassText = formatViewClass(t, skyObject);
   return (
@@ -50,21 +51,16 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
     >
       <ObjectIcon kind={skyObject.kind} isMuted={!position?.isUp} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="heading">
-          {name}
-          {designation && designation !== name && (
-            <AppText variant="caption" tone="secondary">
-              {`  ${designation}`}
-            </AppText>
-          )}
-        </AppText>
+        <View className="flex-row items-baseline gap-2">
+          <AppText variant="heading" className="flex-1">
+            {name}
+          </AppText>
+          <AppText variant="footnote" tone="secondary" maxFontSizeMultiplier={1.3}>
+            {viewClassText}
+          </AppText>
+        </View>
         <AppText variant="caption" tone="secondary">
-          {locationText}
-        </AppText>
-      </View>
-      <View className="rounded-full bg-surface px-2.5 py-1">
-        <AppText variant="footnote" tone="secondary" maxFontSizeMultiplier={1.3}>
-          {viewClassText}
+          {messierNumber ? `${locationText} · ${messierNumber}` : locationText}
         </AppText>
       </View>
     </SpringPressable>

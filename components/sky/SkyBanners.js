@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useObserver } from '../../hooks/useObserver';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useSatellites } from '../../hooks/useSatellites';
 import { useSettings } from '../../hooks/useSettings';
+import { useToast } from '../../hooks/useToast';
 import { Banner } from '../Banner';
 
 /**
@@ -19,7 +21,11 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   const { locationStatus } = useObserver();
   const { orbitalDataStatus } = useSatellites();
   const { showSatellites } = useSettings();
+  const toast = useToast();
   const [dismissedIds, setDismissedIds] = useState([]);
+
+  // A toast appears where the banners are, so they give it their space.
+  if (toast) return <View pointerEvents="none" className="h-11" />;
 
   const banners = [
     { id: 'noSensors', icon: 'hand-left-outline', applies: sky.isDragMode },

@@ -11,7 +11,9 @@ import { Button } from '../Button';
 import { ThemedSlider } from '../ThemedSlider';
 import { DatePicker } from './DatePicker';
 
-const OFFSET_RANGE_MINUTES = { minimum: -12 * 60, maximum: 12 * 60 };
+/** The slider treats a `value` of 0 as unset, so its range starts at 0 instead of being centered on it. */
+const CENTER_MINUTES = 12 * 60;
+const SLIDER_RANGE_MINUTES = { minimum: 0, maximum: 2 * CENTER_MINUTES };
 
 /** Chooses the sky's time: ±12 h around a base time with the slider, and any date with the picker. */
 export function TimeSheet({ onClose }) {
@@ -53,11 +55,13 @@ export function TimeSheet({ onClose }) {
             <ThemedSlider
               key={baseTimeMs}
               label={t('sliderLabel')}
-              range={OFFSET_RANGE_MINUTES}
-              value={0}
+              range={SLIDER_RANGE_MINUTES}
+              value={CENTER_MINUTES}
               hasFill={false}
               captions={[t('earliest'), formatTime(baseTimeMs), t('latest')]}
-              onValueChange={(offsetMinutes) => chooseTime(baseTimeMs + offsetMinutes * MINUTE_MS)}
+              onValueChange={(minutes) =>
+                chooseTime(baseTimeMs + (minutes - CENTER_MINUTES) * MINUTE_MS)
+              }
             />
           </View>
         )

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Upyonder',
   atTime: 'at {{time}}',
   onDayAtTime: 'on {{day}} at {{time}}',
+  dayAndTime: '{{day}}, {{time}}',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

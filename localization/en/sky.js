@@ -29,10 +29,10 @@ export const sky = {
   },
   banners: {
     noSensors: 'No motion sensors. Drag to look around.',
-    calibration: 'Compass unsure. Wave your phone in a figure-8.',
+    calibration: 'Compass unsure. Wave the phone in a figure-8.',
     basicCompass: 'Using the basic compass, so the sky may wobble.',
-    cameraOff: 'The camera is off, so the sky is drawn on black.',
-    cameraFailed: 'The camera couldn’t start, so the sky is drawn on black.',
+    cameraOff: 'The camera is off, so this is a drawn sky.',
+    cameraFailed: 'The camera couldn’t start, so this is a drawn sky.',
     staleLocation: 'Couldn’t update your location. Using the last one.',
     satellitesOutOfDate: 'Satellite data out of date',
     allow: 'Allow',

@@ -1,4 +1,5 @@
-const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' };
+/** Two digits, because on a 24-hour clock "4:15" reads as either morning or afternoon. */
+const TIME_FIELDS = { hour: '2-digit', minute: '2-digit' };
 const DAY_FIELDS = { day: 'numeric', month: 'short' };
 const DATE_FIELDS = { ...DAY_FIELDS, year: 'numeric' };
 

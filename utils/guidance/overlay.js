@@ -5,7 +5,7 @@ export const RETICLE_OVERLAY = {
   hasReticle: true,
   /** The marker's `{ id, name, noteKey, directionEnu, hasDot }`, or null. */
   target: null,
-  /** `{ angleRad, distanceDeg, isWarning }`, or null. */
+  /** `{ angleRad, roundedDistanceDeg, isWarning }`, or null. */
   arrow: null,
   holdFraction: 0,
   /** Time since the hold completed, or null before then. */
@@ -15,30 +15,46 @@ export const RETICLE_OVERLAY = {
 /** The layer of these kinds can be off, so their marker draws the object as a dot. */
 const OPTIONAL_LAYER_KINDS = ['deepsky', 'satellite'];
 
+/** The displayed distance changes only when it is this far off, so that noise cannot flicker it. */
+const DISTANCE_HYSTERESIS_DEG = 0.9;
+
 function createTarget({ id, name, kind, viewClass }, { directionEnu, isSunlit }) {
   const viewNoteKey = viewClass === 'eye' ? null : (viewClass ?? 'notVisible');
   const noteKey = isSunlit === false ? 'inShadow' : viewNoteKey;
   return { id, name, noteKey, directionEnu, hasDot: OPTIONAL_LAYER_KINDS.includes(kind) };
 }
 
-function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }) {
-  return arrowAngleRad === null
-    ? null
-    : { angleRad: arrowAngleRad, distanceDeg, isWarning: isAimNearSun };
+function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow) {
+  if (arrowAngleRad === null) return null;
+  const isUnchanged =
+    previousArrow &&
+    Math.abs(distanceDeg - previousArrow.roundedDistanceDeg) < DISTANCE_HYSTERESIS_DEG;
+  const roundedDistanceDeg = isUnchanged
+    ? previousArrow.roundedDistanceDeg
+    : Math.round(distanceDeg);
+  return { angleRad: arrowAngleRad, roundedDistanceDeg, isWarning: isAimNearSun };
 }
 
 /**
  * Returns the overlay for `skyObject` at `position`, or null if there is nothing to draw.
  * `appearance` is its next rise or pass, and `successAgeMs` is null before success.
  */
-export function createOverlay({ skyObject, position, session, appearance, successAgeMs }) {
+export function createOverlay(
+  { skyObject, position, session, appearance, successAgeMs },
+  previousOverlay
+) {
   if (!position) return null;
   const target = createTarget(skyObject, position);
   if (successAgeMs !== null) return { ...RETICLE_OVERLAY, hasReticle: false, target, successAgeMs };
 
   const { state, holdFraction } = session;
   if (state === 'guiding' || state === 'onTarget') {
-    return { ...RETICLE_OVERLAY, target, arrow: createArrow(session), holdFraction };
+    return {
+      ...RETICLE_OVERLAY,
+      target,
+      arrow: createArrow(session, previousOverlay?.arrow),
+      holdFraction,
+    };
   }
   if (state === 'belowHorizon' && appearance && skyObject.kind === 'satellite') {
     const passStart = { ...createTarget(skyObject, appearance.position), noteKey: 'appearsHere' };

@@ -7,8 +7,12 @@ const ARROW_INSET_PT = 36;
 /** Distance from the arrow's center back to the center of its distance label. */
 const LABEL_SETBACK_PT = 52;
 
-/** Keeps the distance label outside the reticle when controls cover much of the screen. */
-const MIN_RADIUS_PT = 86;
+/** Keeps the arrow outside the reticle when controls cover much of the screen. */
+const MIN_RADIUS_PT = 44;
+
+/** Between these radii the label swings from behind the arrow to its side, clear of the reticle. */
+const SWING_START_RADIUS_PT = 100;
+const SWING_END_RADIUS_PT = 55;
 
 /** The arrow fades out while the target closes from the first distance beyond it to the second. */
 const FADE_START_PT = 110;
@@ -55,11 +59,15 @@ export function computeArrowPlacement({ angleRad, targetPoint, viewport, area })
   const unitX = Math.sin(angleRad);
   const unitY = -Math.cos(angleRad);
   const radiusPt = computeEdgeRadiusPt(unitX, unitY, viewport, area);
+  const x = viewport.centerX + unitX * radiusPt;
+  const y = viewport.centerY + unitY * radiusPt;
+  const swingRad =
+    (Math.PI / 2) * computeSmoothstep(SWING_START_RADIUS_PT, SWING_END_RADIUS_PT, radiusPt);
   return {
-    x: viewport.centerX + unitX * radiusPt,
-    y: viewport.centerY + unitY * radiusPt,
-    labelX: viewport.centerX + unitX * (radiusPt - LABEL_SETBACK_PT),
-    labelY: viewport.centerY + unitY * (radiusPt - LABEL_SETBACK_PT),
+    x,
+    y,
+    labelX: x - Math.sin(angleRad + swingRad) * LABEL_SETBACK_PT,
+    labelY: y + Math.cos(angleRad + swingRad) * LABEL_SETBACK_PT,
     opacity: computeOpacity(angleRad, radiusPt, targetPoint, viewport),
   };
 }

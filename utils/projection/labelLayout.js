@@ -65,11 +65,12 @@ export function layoutLabels({ candidates, area, obstacles, previousLabels }) {
   return boxes.slice(obstacles.length);
 }
 
-/** Returns the distance from `point` to the box that spans a label and its anchor. */
-function computeTapDistancePt({ left, right, bottom, candidate }, point) {
+/** Returns the distance from `point` to a box, which is 0 inside it. */
+export function computeBoxDistancePt({ left, top, right, bottom }, point) {
+  'worklet';
   return Math.hypot(
     point.x - clampValue(point.x, left, right),
-    point.y - clampValue(point.y, candidate.y, bottom)
+    point.y - clampValue(point.y, top, bottom)
   );
 }
 
@@ -77,7 +78,11 @@ function computeTapDistancePt({ left, right, bottom, candidate }, point) {
 export function findTappedObjectId(labels, point) {
   const [nearest] = labels
     .filter((label) => label.candidate.isSelectable)
-    .map((label) => ({ id: label.candidate.id, distancePt: computeTapDistancePt(label, point) }))
+    .map((label) => ({
+      id: label.candidate.id,
+      // The touch target spans the label and its object.
+      distancePt: computeBoxDistancePt({ ...label, top: label.candidate.y }, point),
+    }))
     .sort((first, second) => first.distancePt - second.distancePt);
   return nearest?.distancePt <= TAP_TOLERANCE_PT ? nearest.id : null;
 }

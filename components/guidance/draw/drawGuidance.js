@@ -1,9 +1,10 @@
 import { toDegrees } from '../../../utils/math/angle';
 import { computeSmoothstep } from '../../../utils/math/scalar';
+import { computeBoxDistancePt } from '../../../utils/projection/labelLayout';
 import { drawBadge } from '../../sky/draw/drawBadge';
 import { drawLabels } from '../../sky/draw/labels';
 import { createCenteredRect, setOpacity } from '../../sky/draw/primitives';
-import { drawSuccess } from './drawSuccess';
+import { CLOSE_DURATION_MS, drawSuccess } from './drawSuccess';
 
 /** The marker's ticks start outside the reticle, so that the two nest when the target is centered. */
 const TICK_GAP_PT = 5;
@@ -38,7 +39,11 @@ function drawMarker({ canvas, style }, point, ringRadiusPt, opacity) {
 }
 
 /** Draws dots from the marker to the reticle. They are fixed to the marker, so they move with the sky. */
-function drawTrail({ canvas, viewport, style }, point, ringRadiusPt, opacity) {
+function drawTrail(
+  { canvas, viewport, style },
+  { targetPoint: point, ringRadiusPt, labels },
+  opacity
+) {
   'worklet';
   const deltaX = viewport.centerX - point.x;
   const deltaY = viewport.centerY - point.y;
@@ -49,14 +54,17 @@ function drawTrail({ canvas, viewport, style }, point, ringRadiusPt, opacity) {
     offsetPt < endPt;
     offsetPt += TRAIL_SPACING_PT
   ) {
-    const dotOpacity = opacity * computeSmoothstep(endPt, endPt - TRAIL_SPACING_PT, offsetPt);
     const fraction = offsetPt / lengthPt;
-    const paint = setOpacity(style.paints.accent, dotOpacity);
+    const dot = { x: point.x + deltaX * fraction, y: point.y + deltaY * fraction };
+    // A dot fades out as it nears the reticle or the target's label.
+    const labelDistancePt = labels.length > 0 ? computeBoxDistancePt(labels[0], dot) : Infinity;
+    const clearancePt = Math.min(endPt - offsetPt, labelDistancePt);
+    const dotOpacity = opacity * computeSmoothstep(0, TRAIL_SPACING_PT, clearancePt);
     canvas.drawCircle(
-      point.x + deltaX * fraction,
-      point.y + deltaY * fraction,
+      dot.x,
+      dot.y,
       TRAIL_DOT_RADIUS_PT,
-      paint
+      setOpacity(style.paints.accent, dotOpacity)
     );
   }
 }
@@ -75,14 +83,18 @@ function drawArrow(frame, { angleRad, isWarning }, { x, y, opacity, badge }) {
 }
 
 /** Draws `overlay` with the geometry from `layoutGuidance`. */
-export function drawGuidance(frame, overlay, { ringRadiusPt, targetPoint, arrow, labels }) {
+export function drawGuidance(frame, overlay, layout) {
   'worklet';
-  const markerOpacity = 1 - (arrow?.opacity ?? 0);
+  const { ringRadiusPt, targetPoint, arrow, labels } = layout;
+  // The ticks replace the arrow, and the success ring replaces the ticks.
+  const markerOpacity =
+    (1 - (arrow?.opacity ?? 0)) *
+    computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.successAgeMs ?? 0);
   if (overlay.successAgeMs !== null)
     drawSuccess(frame, targetPoint, ringRadiusPt, overlay.successAgeMs);
   if (overlay.hasReticle) drawReticle(frame, ringRadiusPt, overlay.holdFraction);
   if (targetPoint && markerOpacity > 0) {
-    if (arrow) drawTrail(frame, targetPoint, ringRadiusPt, markerOpacity);
+    if (arrow) drawTrail(frame, layout, markerOpacity);
     drawMarker(frame, targetPoint, ringRadiusPt, markerOpacity);
   }
   if (targetPoint && overlay.target.hasDot) {

@@ -3,7 +3,7 @@ import { clampValue, computeSmoothstep, interpolateValue } from '../../../utils/
 import { drawGlow, setOpacity } from '../../sky/draw/primitives';
 
 /** The full hold ring moves from the screen center to the target in this time. */
-const CLOSE_DURATION_MS = 220;
+export const CLOSE_DURATION_MS = 220;
 const FADE_IN_MS = 350;
 const FADE_OUT_MS = 900;
 

@@ -13,21 +13,27 @@ const TARGET_LABEL_GAP_PT = 6;
 
 function layoutArrow({ viewport, clearArea, style }, arrow, targetPoint) {
   'worklet';
-  const { angleRad, distanceDeg } = arrow;
+  const { angleRad, roundedDistanceDeg } = arrow;
   const { x, y, labelX, labelY, opacity } = computeArrowPlacement({
     angleRad,
     targetPoint,
     viewport,
     area: clearArea,
   });
-  const text = `${Math.round(distanceDeg)}°`;
+  const text = `${roundedDistanceDeg}°`;
   const box = getBadgeBox(text, { x: labelX, y: labelY }, style.textStyles.distance);
   return { x, y, opacity, badge: { text, box } };
 }
 
-function layoutTargetLabel({ style, clearArea }, target, point, radiusPt, previousLabels) {
+function layoutTargetLabel(
+  { style, viewport, clearArea },
+  overlay,
+  point,
+  radiusPt,
+  previousLabels
+) {
   'worklet';
-  const { id, name, noteKey } = target;
+  const { id, name, noteKey } = overlay.target;
   const candidate = createLabelCandidate(style, {
     id,
     text: name,
@@ -36,7 +42,10 @@ function layoutTargetLabel({ style, clearArea }, target, point, radiusPt, previo
     point,
     radiusPt,
   });
-  return layoutLabels({ candidates: [candidate], area: clearArea, obstacles: [], previousLabels });
+  // The label would cross the reticle, so it is hidden wherever the target is during a hold.
+  const holdBox = createCenteredBox(viewport.centerX, viewport.centerY, radiusPt, 2 * radiusPt);
+  const obstacles = overlay.hasReticle ? [holdBox] : [];
+  return layoutLabels({ candidates: [candidate], area: clearArea, obstacles, previousLabels });
 }
 
 /**
@@ -51,7 +60,7 @@ export function layoutGuidance(frame, overlay, previousLabels) {
   const targetPoint = overlay.target && projectEnuDirection(frame, overlay.target.directionEnu);
   const arrow = overlay.arrow && layoutArrow(frame, overlay.arrow, targetPoint);
   const labels = targetPoint
-    ? layoutTargetLabel(frame, overlay.target, targetPoint, markerRadiusPt, previousLabels)
+    ? layoutTargetLabel(frame, overlay, targetPoint, markerRadiusPt, previousLabels)
     : [];
 
   const obstacles = [];
