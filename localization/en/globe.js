@@ -1,1 +1,31 @@
-export const globe = {};
+export const globe = {
+  gestureHint: 'Drag to turn, pinch to zoom',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  loadFailedTitle: 'Couldn’t show the globe',
+  loadFailedMessage: 'Go back and open it again.',
+  venusNote: 'A radar map of the surface, in false colour. To the eye, Venus is all white cloud.',
+  descriptions: {
+    mercury: 'Globe of Mercury: grey and covered in craters',
+    venus: 'Globe of Venus: the plains and highlands beneath its clouds',
+    mars: 'Globe of Mars: rust red, with dark markings and white polar caps',
+    jupiter: 'Globe of Jupiter: bands of cloud and the Great Red Spot',
+    saturn: 'Globe of Saturn: pale gold, with broad rings',
+    uranus: 'Globe of Uranus: smooth and pale blue-green',
+    neptune: 'Globe of Neptune: blue, with a dark storm',
+  },
+  moons: {
+    title: 'Moons',
+    unit: 'Offsets in Jupiter radii',
+    names: { io: 'Io', europa: 'Europa', ganymede: 'Ganymede', callisto: 'Callisto' },
+    initials: { io: 'I', europa: 'E', ganymede: 'G', callisto: 'C' },
+    east: 'East',
+    west: 'West',
+    offsetLabel: '{{name}}, {{radii}} Jupiter radii {{side}}',
+    hiddenReasons: {
+      occulted: '{{name}} is hidden behind Jupiter',
+      eclipsed: '{{name}} is hidden in Jupiter’s shadow',
+      inTransit: '{{name}} is hard to see in front of Jupiter',
+    },
+  },
+};

@@ -1,0 +1,51 @@
+import { Canvas, Picture, Skia } from '@shopify/react-native-skia';
+import { memo, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useIsMotionReduced } from '../../hooks/useAccessibility';
+import { FadeInView } from '../FadeInView';
+import { drawGlobe } from './drawGlobe';
+
+const FLY_IN_TIMING = { duration: 1400, easing: Easing.out(Easing.cubic) };
+
+/** The fly-in starts from a dot, as the planet looks in the sky, and turns it on the way. */
+const FLY_IN_START_SCALE = 0.02;
+const FLY_IN_ROTATION_DEG = 70;
+
+const FADE_IN_DURATION_MS = 400;
+
+/**
+ * Flies in to a globe, then draws it on the UI thread whenever one of the shared values `radiusPt`,
+ * `latitudeDeg` and `longitudeDeg` changes. Under Reduce Motion the globe only fades in.
+ */
+export const GlobeCanvas = memo(function GlobeCanvas({
+  globeStyle,
+  size,
+  radiusPt,
+  latitudeDeg,
+  longitudeDeg,
+}) {
+  const remainingFraction = useSharedValue(useIsMotionReduced() ? 0 : 1);
+  useEffect(() => remainingFraction.set(withTiming(0, FLY_IN_TIMING)), [remainingFraction]);
+
+  const [recorder] = useState(() => Skia.PictureRecorder());
+  const picture = useDerivedValue(() => {
+    drawGlobe(recorder.beginRecording({ x: 0, y: 0, ...size }), {
+      style: globeStyle,
+      size,
+      radiusPt: radiusPt.get() * FLY_IN_START_SCALE ** remainingFraction.get(),
+      latitudeDeg: latitudeDeg.get(),
+      longitudeDeg: longitudeDeg.get() + FLY_IN_ROTATION_DEG * remainingFraction.get(),
+    });
+    return recorder.finishRecordingAsPicture();
+  });
+
+  return (
+    <FadeInView durationMs={FADE_IN_DURATION_MS} style={StyleSheet.absoluteFill}>
+      <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
+        <Picture picture={picture} />
+      </Canvas>
+    </FadeInView>
+  );
+});

@@ -1,0 +1,74 @@
+import {
+  CatmullRomCubicSampling,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
+
+import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
+import { createPlanetToView } from '../../utils/globe/globeView';
+import { GLOBE_SHADER_SOURCE } from './globeShader';
+
+const NO_RINGS = { innerRadii: 0, outerRadii: 0 };
+
+function createUnitSquareMatrix(image) {
+  return Skia.Matrix([1 / image.width(), 0, 0, 0, 1 / image.height(), 0, 0, 0, 1]);
+}
+
+/** Repeats in longitude and has no mipmaps: otherwise the ±180° meridian would show as a line. */
+function createSurfaceShader(image) {
+  const { B, C } = CatmullRomCubicSampling;
+  const matrix = createUnitSquareMatrix(image);
+  return image.makeShaderCubic(TileMode.Repeat, TileMode.Clamp, B, C, matrix);
+}
+
+function createRingShader(image) {
+  if (!image) return Skia.Shader.MakeColor(Skia.Color('transparent'));
+  return image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    createUnitSquareMatrix(image)
+  );
+}
+
+/** Returns the part of the input of `drawGlobe` that is the same in every frame. */
+export function createGlobeStyle({ globe, surfaceImage, ringImage, isNightMode, pixelRatio }) {
+  const paint = Skia.Paint();
+  if (isNightMode) paint.setColorFilter(Skia.ColorFilter.MakeMatrix(NIGHT_COLOR_MATRIX));
+  return {
+    globe,
+    paint,
+    pixelRatio,
+    effect: Skia.RuntimeEffect.Make(GLOBE_SHADER_SOURCE),
+    textureShaders: [createSurfaceShader(surfaceImage), createRingShader(ringImage)],
+  };
+}
+
+/**
+ * Draws a globe of equatorial radius `radiusPt` in the middle of a canvas of `size`, with the point
+ * at `latitudeDeg` and `longitudeDeg` facing the viewer.
+ */
+export function drawGlobe(canvas, { style, size, radiusPt, latitudeDeg, longitudeDeg }) {
+  'worklet';
+  const { globe, paint, pixelRatio, effect, textureShaders } = style;
+  const { innerRadii, outerRadii } = globe.rings ?? NO_RINGS;
+  // In the order of their declarations. SkSL reads a matrix by columns, which inverts a rotation.
+  const uniforms = [
+    ...createPlanetToView(latitudeDeg, longitudeDeg),
+    1 - globe.flattening,
+    innerRadii,
+    outerRadii,
+    1 / (radiusPt * pixelRatio),
+  ];
+  paint.setShader(effect.makeShaderWithChildren(uniforms, textureShaders));
+
+  canvas.save();
+  canvas.translate(size.width / 2, size.height / 2);
+  canvas.rotate(globe.rollDeg, 0, 0);
+  canvas.scale(radiusPt, -radiusPt);
+  canvas.drawPaint(paint);
+  canvas.restore();
+}
