@@ -1,5 +1,95 @@
-import { Screen } from '../components/Screen';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-export function CaptureScreen() {
-  return <Screen title="Capture" />;
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { CaptionField } from '../components/photos/CaptionField';
+import { CapturePreview } from '../components/photos/CapturePreview';
+import { PhotoControls } from '../components/photos/PhotoControls';
+import { PhotoFrame } from '../components/photos/PhotoFrame';
+import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
+import { usePhotoPicture } from '../components/photos/usePhotoPicture';
+import { Screen } from '../components/Screen';
+import { useCaptionDraft } from '../hooks/useCaptionDraft';
+import { useCaptureSave } from '../hooks/useCaptureSave';
+
+/** The preview of a new photo. The route's parameters are described in `useShutter`. */
+export function CaptureScreen({ navigation, route }) {
+  const { t } = useTranslation('photos');
+  const { frameInput, takenAtMs } = route.params;
+  const { viewport, deviceToEnu } = frameInput;
+  const { status, picture, labels } = usePhotoPicture(route.params);
+  const { capturedViewRef, phase, saveCapture } = useCaptureSave(usePhotoLibrary());
+  const draft = useCaptionDraft();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isUnsaved = phase === 'unsaved';
+  const canSave = isUnsaved && status === 'ready' && draft.isValid;
+
+  usePreventRemove(phase === 'saving' || (isUnsaved && draft.isDirty), ({ data }) => {
+    Keyboard.dismiss();
+    if (isUnsaved) setBlockedAction(data.action);
+  });
+  useEffect(() => {
+    if (phase === 'finished') navigation.goBack();
+  }, [navigation, phase]);
+
+  function submitCapture(options) {
+    Keyboard.dismiss();
+    saveCapture({ takenAtMs, deviceToEnu, labels, caption: draft.caption }, options);
+  }
+
+  return (
+    <Screen
+      title={t('skyPhoto')}
+      dialog={
+        blockedAction && (
+          <ConfirmDialog
+            title={t('discard.photoTitle')}
+            message={t('discard.photoMessage')}
+            confirmLabel={t('discard.action')}
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onCancel={() => setBlockedAction(null)}
+          />
+        )
+      }
+    >
+      <PhotoFrame
+        status={status}
+        photoSize={viewport}
+        renderPhoto={({ width }) => (
+          <CapturePreview
+            capturedViewRef={capturedViewRef}
+            picture={picture}
+            viewport={viewport}
+            widthPt={width}
+          />
+        )}
+      />
+      <PhotoControls>
+        <CaptionField draft={draft} backgroundClass="bg-background" readOnly={!isUnsaved} />
+        <ButtonRow>
+          <Button
+            variant="danger"
+            label={t('discard.action')}
+            disabled={!isUnsaved}
+            onPress={() => navigation.goBack()}
+          />
+          <Button
+            variant="secondary"
+            label={t('share')}
+            disabled={!canSave}
+            onPress={() => submitCapture({ shouldShare: true })}
+          />
+          <Button
+            label={t('save')}
+            disabled={!canSave}
+            onPress={() => submitCapture({ shouldShare: false })}
+          />
+        </ButtonRow>
+      </PhotoControls>
+    </Screen>
+  );
 }

@@ -1,12 +1,16 @@
 import { Camera, CameraView } from 'expo-camera';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { File } from 'expo-file-system';
+import { Accelerometer } from 'expo-sensors';
 import pTimeout from 'p-timeout';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { isTilted } from '../utils/photos/stillPlacement';
 import { createPermissionMethods } from './permission';
 
 const CAPTURE_TIMEOUT_MS = 8000;
+const PICTURE_OPTIONS = { base64: true, exif: false, quality: 0.9, shutterSound: false };
 const FIRST_ANDROID_API_WITH_BLEND_MODES = 29;
 
 function createDeferred() {
@@ -18,19 +22,46 @@ function createDeferred() {
 }
 
 /**
+ * Returns a ref to the zenith in device axes, from when the phone was last not flat. Android orients
+ * a still that is taken overhead by that earlier pose. iOS does not, so there the ref stays null.
+ */
+function useLastTiltedUp() {
+  const upRef = useRef(null);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = Accelerometer.addListener(({ x, y, z }) => {
+      if (isTilted({ x, y, z })) upRef.current = { x, y, z };
+    });
+    return () => subscription.remove();
+  }, []);
+  return upRef;
+}
+
+/** The library always writes a cache file too, and never deletes it. */
+async function takeJpegBase64(cameraView) {
+  const { base64, uri } = await cameraView.takePictureAsync(PICTURE_OPTIONS);
+  // On iOS the URI is null if storage is full.
+  if (uri) new File(uri).delete();
+  return base64;
+}
+
+/**
  * Fills its parent with the back camera, which runs until this unmounts. `ref.captureStill()`
- * resolves to `{ uri }` of a temporary JPEG without EXIF data.
+ * resolves to `{ base64, lastTiltedUp }`: a JPEG without camera metadata, and the value of
+ * `useLastTiltedUp` at the shutter.
  */
 function Preview({ ref, onError }) {
   const cameraRef = useRef(null);
   const [readiness] = useState(createDeferred);
+  const lastTiltedUpRef = useLastTiltedUp();
 
   useImperativeHandle(ref, () => ({
     captureStill() {
       // On Android, a capture that starts before the camera is ready never settles.
-      const capture = readiness.promise.then(() =>
-        cameraRef.current.takePictureAsync({ quality: 0.9, shutterSound: false })
-      );
+      const capture = readiness.promise.then(async () => ({
+        lastTiltedUp: lastTiltedUpRef.current,
+        base64: await takeJpegBase64(cameraRef.current),
+      }));
       return pTimeout(capture, { milliseconds: CAPTURE_TIMEOUT_MS });
     },
   }));

@@ -6,12 +6,15 @@ import { createForecastSource } from './forecastSource';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { mediaLibrary } from './mediaLibrary';
 import { createOrbitalDataSource } from './orbitalDataSource';
 import { createOrientationService } from './orientation';
+import { createPhotoStorage } from './photoStorage';
 import { purchases } from './purchases';
 import { sharing } from './sharing';
 import { createSpeechService } from './speech';
 import { storage } from './storage';
+import { viewCapture } from './viewCapture';
 
 /** Returns the real adapter of every service. */
 export function createServices() {
@@ -25,11 +28,14 @@ export function createServices() {
     haptics,
     keepAwake,
     location,
+    mediaLibrary,
     orbitalDataSource: createOrbitalDataSource(config),
     orientation: createOrientationService({ clock }),
+    photoStorage: createPhotoStorage(),
     purchases,
     sharing,
     speech: createSpeechService(),
     storage,
+    viewCapture,
   };
 }

@@ -20,10 +20,14 @@ function useFaces() {
   );
 }
 
-/** Returns the `style` input of `drawSky` for the settings and palette, or null while fonts load. */
-export function useSkyStyle() {
+/**
+ * Returns the `style` input of `drawSky` for the settings, or null while fonts load. `fixedPalette`
+ * replaces the active palette.
+ */
+export function useSkyStyle(fixedPalette) {
   const { t } = useTranslation('sky');
-  const palette = usePalette();
+  const activePalette = usePalette();
+  const palette = fixedPalette ?? activePalette;
   const faces = useFaces();
   const isMotionReduced = useIsMotionReduced();
   const { brighten, magLimit, showLines, showDeepSky } = useSettings();

@@ -2,10 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { createFakePermission } from './permission';
-
-/** A 3:4 gradient, which is about all that a phone's preview shows of a night sky. */
-const STILL_URI =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAABgAAAAgCAIAAACHPC9vAAAASklEQVRIx2NkYeNloAZgYWBgpJJBjFQyiJFaBlHNa9Rz0SD0GtMg8xrjaIIckl6jUjoa1nltsHltMOY1apVHg9BrowmSsIuoE/0AR0AA2lFfpswAAAAASUVORK5CYII=';
+import { SKY_IMAGE_BASE64 } from './skyImage';
 
 /** Returns a camera whose preview and still are one fixed image. */
 export function createFakeCamera(scenario) {
@@ -16,7 +13,7 @@ export function createFakeCamera(scenario) {
     }),
     isGainAvailable: true,
     /** A method of the service, unlike the real one, so that a test can replace it. */
-    captureStill: async () => ({ uri: STILL_URI }),
+    captureStill: async () => ({ base64: SKY_IMAGE_BASE64, lastTiltedUp: null }),
     Preview({ ref, onError }) {
       const reportError = useEffectEvent(onError);
       useImperativeHandle(ref, () => ({ captureStill: () => camera.captureStill() }));
@@ -26,7 +23,7 @@ export function createFakeCamera(scenario) {
       return (
         <Image
           testID="camera-preview"
-          source={{ uri: STILL_URI }}
+          source={{ uri: `data:image/png;base64,${SKY_IMAGE_BASE64}` }}
           style={StyleSheet.absoluteFill}
         />
       );

@@ -3,7 +3,9 @@ import { createFakeCamera } from './camera';
 import { createFakeForecastSource } from './forecastSource';
 import { createFakeLocation } from './location';
 import { createCannedOrbitalDataSource, createFailingOrbitalDataSource } from './orbitalDataSource';
+import { createFakePhotoStorage } from './photoStorage';
 import { createFakePurchases } from './purchases';
+import { SKY_IMAGE_BASE64 } from './skyImage';
 import { createFakeStorage } from './storage';
 
 function createConstantFlag(isEnabled) {
@@ -18,7 +20,7 @@ function createConstantFlag(isEnabled) {
  *
  * @param textsByKey the contents of storage
  * @param onOutput receives `{ type, text }` for all that leaves the app: 'speech', 'announcement',
- *   'haptic', 'share' and 'link'
+ *   'haptic', 'share', 'gallery' and 'link'. One with a photo also has its `fileUri`.
  */
 export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
   const { version, extra } = appConfig;
@@ -36,13 +38,24 @@ export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
     haptics: { playSuccess: createOutput('haptic') },
     keepAwake: { async acquireLock() {}, async releaseLock() {} },
     location: createFakeLocation(scenario, clock),
+    mediaLibrary: {
+      requestWriteAccess: async () => scenario.gallery === 'granted',
+      addPhoto: async (fileUri) => onOutput({ type: 'gallery', text: 'Photo added', fileUri }),
+    },
     orbitalDataSource:
       scenario.orbitalData === 'failing'
         ? createFailingOrbitalDataSource()
         : createCannedOrbitalDataSource(),
+    photoStorage: createFakePhotoStorage(scenario, textsByKey),
     purchases: createFakePurchases(scenario),
-    sharing: { shareText: createOutput('share'), openUrl: createOutput('link') },
+    sharing: {
+      shareText: createOutput('share'),
+      sharePhoto: async ({ fileUri, message }) =>
+        onOutput({ type: 'share', text: message, fileUri }),
+      openUrl: createOutput('link'),
+    },
     speech: { speakText: createOutput('speech'), async stopSpeech() {} },
     storage: createFakeStorage(scenario, textsByKey),
+    viewCapture: { captureView: async () => SKY_IMAGE_BASE64 },
   };
 }

@@ -5,6 +5,7 @@ import { createFakeClock } from '../fakes/clock';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { readStoredSettings, writeStoredSettings } from '../fakes/storage';
 import { parseScenario } from '../scenario';
+import { createCanvasCapture } from './canvasCapture';
 import { attachKeyboardControl } from './keyboardControl';
 import { createSimulatedPhone } from './simulatedPhone';
 
@@ -16,8 +17,8 @@ scenario.skipFirstRun = readStoredSettings(localStorage)?.hasCompletedFirstRun ?
 
 const outputs = [];
 
-function recordOutput({ type, text }) {
-  outputs.push({ type, text });
+function recordOutput({ type, text, fileUri }) {
+  outputs.push({ type, text, fileUri });
   const item = document.createElement('li');
   item.textContent = type === 'speech' ? `“${text}”` : `[${type}] ${text ?? ''}`;
   document.getElementById('outputs').prepend(item);
@@ -32,6 +33,7 @@ const phone = createSimulatedPhone(scenario, clock);
 const services = {
   ...createFakeServices({ scenario, clock, textsByKey: localStorage, onOutput: recordOutput }),
   orientation: phone.orientation,
+  viewCapture: createCanvasCapture(),
 };
 
 attachKeyboardControl(phone);

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { usePalette } from '../../hooks/usePalette';
+import { StatusMessage } from '../StatusMessage';
+
+function fitSize({ width, height }, areaSize) {
+  const scale = Math.min(areaSize.width / width, areaSize.height / height);
+  return { width: width * scale, height: height * scale };
+}
+
+/**
+ * Fits a photo with the proportions of `photoSize` in the free space of a screen.
+ *
+ * @param status 'loading', 'ready' or 'unreadable'
+ * @param renderPhoto receives the frame's `{ width, height }` in pt
+ */
+export function PhotoFrame({ status, photoSize, renderPhoto }) {
+  const { t } = useTranslation('photos');
+  const palette = usePalette();
+  const [areaSize, handleLayout] = useLayoutSize();
+  const frameSize = status === 'ready' && areaSize && fitSize(photoSize, areaSize);
+  return (
+    <View
+      className="mx-4 min-h-10 flex-1 items-center justify-center overflow-hidden"
+      onLayout={handleLayout}
+    >
+      {status === 'loading' && <ActivityIndicator color={palette.accent} />}
+      {status === 'unreadable' && <StatusMessage icon="image-outline" title={t('unreadable')} />}
+      {frameSize && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('skyPhoto')}
+          className="absolute overflow-hidden rounded-card"
+          style={frameSize}
+        >
+          {renderPhoto(frameSize)}
+          <View className="absolute inset-0 rounded-card border-hairline border-line" />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { Canvas, ColorMatrix, FilterMode, Image, MipmapMode } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
+import { decodeImage } from './images';
+import { PhotoFrame } from './PhotoFrame';
+
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+/** Skia's `useImage` reports no error for a file that it cannot open. */
+function usePhotoImage(fileName) {
+  const { photoStorage } = useServices();
+  const [result, setResult] = useState({ status: 'loading' });
+  useEffect(() => {
+    photoStorage
+      .readFile(fileName)
+      .then(decodeImage)
+      .catch(() => null)
+      .then((image) => setResult({ status: image ? 'ready' : 'unreadable', image }));
+  }, [fileName, photoStorage]);
+  return result;
+}
+
+/** Displays the photo in `fileName`, in red in night mode. */
+export function SavedPhoto({ fileName }) {
+  const { nightMode } = useSettings();
+  const { status, image } = usePhotoImage(fileName);
+  return (
+    <PhotoFrame
+      status={status}
+      photoSize={image && { width: image.width(), height: image.height() }}
+      renderPhoto={(size) => (
+        <Canvas style={size} colorSpace="srgb">
+          <Image image={image} x={0} y={0} {...size} fit="cover" sampling={SAMPLING}>
+            {nightMode && <ColorMatrix matrix={NIGHT_COLOR_MATRIX} />}
+          </Image>
+        </Canvas>
+      )}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { createPicture } from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { DAY_PALETTE } from '../../utils/palettes';
+import { useSkyStyle } from '../sky/useSkyStyle';
+import { drawPhoto } from './drawPhoto';
+import { decodeImage } from './images';
+
+/** A shared photo is read in other time zones, so it names its own. */
+const IMPRINT_TIME_FIELDS = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+  timeZoneName: 'short',
+};
+
+function formatImprint(t, { scene, takenAtMs, storeUrl }) {
+  // Not the device's locale, because Skia has no fallback for a script that the font lacks.
+  const formatter = new Intl.DateTimeFormat(t('imprint.dateLocale'), IMPRINT_TIME_FIELDS);
+  return {
+    title: t('imprint.title', { time: formatter.format(takenAtMs) }),
+    note: scene.isLive ? null : t('imprint.chosenTime', { time: formatter.format(scene.timeMs) }),
+    link: storeUrl,
+  };
+}
+
+/**
+ * Records the photo of a capture (see `useShutter`) in natural colours.
+ *
+ * @returns `{ status, picture, labels }`. `status` is 'loading', 'ready' or 'unreadable'.
+ */
+export function usePhotoPicture({ frameInput, still, takenAtMs }) {
+  const { t } = useTranslation('photos');
+  const { camera, config } = useServices();
+  const style = useSkyStyle(DAY_PALETTE);
+  const settings = useSettings();
+  const brighten = camera.isGainAvailable ? settings.brighten : 0;
+
+  return useMemo(() => {
+    if (!style) return { status: 'loading' };
+    const image = still && decodeImage(still.base64);
+    if (still && !image) return { status: 'unreadable' };
+
+    let labels;
+    const picture = createPicture((canvas) => {
+      labels = drawPhoto(canvas, {
+        frameInput: { ...frameInput, style },
+        still: still && { image, lastTiltedUp: still.lastTiltedUp, brighten },
+        imprint: formatImprint(t, {
+          scene: frameInput.scene,
+          takenAtMs,
+          storeUrl: config.storeUrl,
+        }),
+      });
+    }, frameInput.viewport);
+    return { status: 'ready', picture, labels };
+  }, [brighten, config, frameInput, still, style, t, takenAtMs]);
+}
