@@ -23,13 +23,11 @@ function listBodies(observer, timeMs) {
 }
 
 function listSatellites(satellites, observer, timeMs) {
-  return computeSatellitePositions(satellites, observer, timeMs)
-    .map((position) => ({
-      ...position,
-      kind: 'satellite',
-      noteKey: position.isSunlit ? null : 'inShadow',
-    }))
-    .sort((first, second) => Number(second.isStation) - Number(first.isStation));
+  return computeSatellitePositions(satellites, observer, timeMs).map((position) => ({
+    ...position,
+    kind: 'satellite',
+    noteKey: position.isSunlit ? null : 'inShadow',
+  }));
 }
 
 function listInvisibleObjects(observer, timeMs) {
@@ -48,13 +46,15 @@ function listInvisibleObjects(observer, timeMs) {
  */
 export function computeScene({ observer, timeMs, satellites }) {
   const bodies = listBodies(observer, timeMs);
+  const drawnSatellites = listSatellites(satellites, observer, timeMs);
   return {
     timeMs,
     j2000ToEnu: computeJ2000ToEnu(observer, timeMs),
     sunDirectionEnu: bodies.find((body) => body.kind === 'sun').directionEnu,
     objects: [
+      ...drawnSatellites.filter((satellite) => satellite.isStation),
       ...bodies,
-      ...listSatellites(satellites, observer, timeMs),
+      ...drawnSatellites.filter((satellite) => !satellite.isStation),
       ...listInvisibleObjects(observer, timeMs),
     ],
   };

@@ -114,16 +114,24 @@ export async function launchApp(options = {}) {
       await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
     },
 
+    async moveSlider(label, value) {
+      await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+      await app.advanceTime(100);
+    },
+
     /** Performs the gesture with `testId`, whose handlers receive `events`. */
     async performGesture(testId, events) {
       await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
       await app.advanceTime(200);
     },
 
-    tapLabel(text) {
-      const { x, y } = app.findDrawnText(text);
-      return app.performGesture('sky-tap', [{ x, y }]);
+    /** The two events are the touch and the recognition of the tap gesture with `testId`. */
+    tapAt(testId, { x, y }) {
+      const point = { x, y };
+      return app.performGesture(testId, [point, point]);
     },
+
+    tapLabel: (text) => app.tapAt('sky-tap', app.findDrawnText(text)),
 
     /** Opens Take me to and picks the target called `name`. */
     async pickTarget(name) {

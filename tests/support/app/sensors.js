@@ -3,6 +3,10 @@ import geomagnetism from 'geomagnetism';
 import { Platform } from 'react-native';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The declination drifts by about 0.1° a year, so one date serves every scenario. */
+const FIELD_DATE = new Date('2027-01-07');
+
 const NANOTESLA_PER_MICROTESLA = 1000;
 
 function createSensor() {
@@ -63,10 +67,8 @@ function toDeviceVector(axes, vector) {
 }
 
 /** Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's site. */
-export function createSensorEmitter({ lat, lon, timeUtc }) {
-  const field = geomagnetism
-    .model(new Date(timeUtc), { allowOutOfBoundsModel: true })
-    .point([lat, lon]);
+export function createSensorEmitter({ lat, lon }) {
+  const field = geomagnetism.model(FIELD_DATE).point([lat, lon]);
   const isIos = Platform.OS === 'ios';
 
   return function emitEvents(
