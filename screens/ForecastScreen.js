@@ -1,5 +1,37 @@
-import { Screen } from '../components/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function ForecastScreen() {
-  return <Screen title="Forecast" />;
+import { Button } from '../components/Button';
+import { ForecastDetails } from '../components/forecast/ForecastDetails';
+import { LocationNeeded } from '../components/location/LocationNeeded';
+import { Screen, ScreenContent } from '../components/Screen';
+import { StatusMessage } from '../components/StatusMessage';
+import { useObserver } from '../hooks/useObserver';
+import { useSettings } from '../hooks/useSettings';
+
+/** The cloud cover of the next 24 hours, and whether tonight is worth it. */
+export function ForecastScreen({ navigation }) {
+  const { t } = useTranslation('forecast');
+  const { observer } = useObserver();
+  const { cloudSharing } = useSettings();
+  return (
+    <Screen title={t('title')}>
+      {!cloudSharing && (
+        <ScreenContent>
+          <StatusMessage
+            icon="cloud-offline-outline"
+            title={t('statuses.off')}
+            message={t('offMessage')}
+          >
+            <Button label={t('openSettings')} onPress={() => navigation.navigate('Settings')} />
+          </StatusMessage>
+        </ScreenContent>
+      )}
+      {cloudSharing && !observer && <LocationNeeded />}
+      {cloudSharing && observer && (
+        <ScreenContent>
+          <ForecastDetails observer={observer} />
+        </ScreenContent>
+      )}
+    </Screen>
+  );
 }

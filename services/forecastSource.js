@@ -1,3 +1,24 @@
-export function createForecastSource() {
-  return {};
+import { parseForecast } from '../utils/forecast/parseForecast';
+import { roundCoordinate } from '../utils/location/observer';
+import { fetchText } from './httpClient';
+
+/** Rounds again, so that no caller can send a finer location or "-0.0". */
+function formatCoordinate(coordinateDeg) {
+  return roundCoordinate(coordinateDeg).toFixed(1);
+}
+
+/**
+ * Returns `{ get(roundedLat, roundedLon) }`, which resolves to 24 hourly `{ time, cloudPct }` from
+ * MET Norway's Locationforecast 2.0, or from a proxy of it, at `config.forecastUrl`.
+ */
+export function createForecastSource({ config, clock }) {
+  // The provider refuses a generic User-Agent. This one is the same on every phone.
+  const headers = { 'User-Agent': `Upyonder/${config.version} ${config.forecastContact}`.trim() };
+  return {
+    async get(roundedLat, roundedLon) {
+      const params = { lat: formatCoordinate(roundedLat), lon: formatCoordinate(roundedLon) };
+      const responseBody = await fetchText(config.forecastUrl, { params, headers });
+      return parseForecast(responseBody, clock.getTimeMs());
+    },
+  };
 }

@@ -1,1 +1,54 @@
-export const forecast = {};
+export const forecast = {
+  title: 'Cloud forecast',
+  statuses: {
+    off: 'Cloud forecast is off',
+    loading: 'Checking the clouds',
+    failed: 'No forecast available',
+  },
+  offSubtitle: 'Turned off',
+  offMessage: 'Turn it on in Settings. Only your area, rounded to about 10 km, is sent.',
+  openSettings: 'Open Settings',
+  failedMessage: 'Couldn’t get one from the weather service. Check your connection, or try later.',
+  expired: {
+    loading: 'Updating the forecast from {{time}}…',
+    failed: 'Couldn’t update. This forecast is from {{time}}.',
+  },
+  expiredVerdict: '{{verdict}}, as of {{time}}',
+  verdicts: {
+    worthIt: 'Worth it tonight',
+    cloudy: 'Not worth it tonight',
+    tooShort: 'Not much night left',
+    midnightSun: 'No darkness tonight',
+    unknown: 'No verdict for tonight',
+  },
+  reasons: {
+    worthIt: '{{clearHourCount}} clear hours {{period}}.',
+    cloudy: 'Fewer than 2 clear hours {{period}}.',
+    tooShort: 'Fewer than 2 hours of night before sunrise at {{sunrise}}.',
+    midnightSun: 'Midnight sun: the Sun doesn’t set here, whatever the clouds do.',
+    unknown: 'This forecast doesn’t cover the whole night.',
+  },
+  periods: {
+    night: 'of night before sunrise',
+    polarNight: 'ahead in the polar night',
+  },
+  chart: {
+    title: 'Cloud cover from {{time}}',
+    percent: '{{percent}}%',
+    footer: 'An hour counts as clear with {{percent}}% cloud or less.\nUpdated {{time}}.',
+    clear: 'Clear',
+    cloudy: 'Cloudy',
+    night: 'Night',
+    missing: 'No data',
+    missingMark: '?',
+    hourLabel: '{{time}}, {{period}}: {{cover}}.',
+    periods: { day: 'day', night: 'night' },
+    covers: {
+      clear: 'clear, {{percent}}% cloud',
+      cloudy: '{{percent}}% cloud',
+      missing: 'no data',
+    },
+  },
+  credit: 'Based on data from MET Norway',
+  license: 'Licence: CC BY 4.0',
+};

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { CARD_CLASSES } from '../theme';
+
+const ICONS_BY_VERDICT = {
+  worthIt: 'sparkles',
+  cloudy: 'cloudy',
+  tooShort: 'partly-sunny',
+  midnightSun: 'sunny',
+  unknown: 'cloud-offline',
+};
+
+/** The verdict of a forecast `summary`, and the reason for it. */
+export function VerdictCard({ summary }) {
+  const { t } = useTranslation('forecast');
+  const { formatTime } = useTimeFormat();
+  const { verdict, night, clearHourCount } = summary;
+  const isWorthIt = verdict === 'worthIt';
+  const reason = t(`reasons.${verdict}`, {
+    clearHourCount,
+    period: t(night.kind === 'polarNight' ? 'periods.polarNight' : 'periods.night'),
+    sunrise: formatTime(night.endTimeMs),
+  });
+  return (
+    <View accessible className={`flex-row items-center gap-3 p-4 ${CARD_CLASSES}`}>
+      <View
+        className={`h-12 w-12 items-center justify-center rounded-full ${isWorthIt ? 'bg-accentSoft' : 'bg-raised'}`}
+      >
+        <Icon name={ICONS_BY_VERDICT[verdict]} tone={isWorthIt ? 'accent' : 'secondary'} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="title">{t(`verdicts.${verdict}`)}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {reason}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { MINUTE_MS } from '../math/duration';
+import { createForecastLoader } from './forecastLoader';
+
+const LONDON = { roundedLat: 51.5, roundedLon: -0.1 };
+const OSLO = { roundedLat: 59.9, roundedLon: 10.8 };
+const HOURS = [{ time: '1970-01-01T00:00:00Z', cloudPct: 5 }];
+
+let timeMs;
+let cache;
+let getForecast;
+let loader;
+
+beforeEach(() => {
+  timeMs = 0;
+  cache = null;
+  getForecast = jest.fn().mockRejectedValue(new Error('Simulated network failure'));
+  loader = createForecastLoader({
+    forecastSource: { get: getForecast },
+    clock: { getTimeMs: () => timeMs },
+    store: { updateValue: async (updater) => (cache = updater(cache)) },
+  });
+});
+
+test('stores only the rounded location with the hours', async () => {
+  getForecast.mockResolvedValue(HOURS);
+  await loader.requestForecast({ ...LONDON, lat: 51.5074, lon: -0.1278 });
+  expect(cache).toEqual({ ...LONDON, fetchedAt: '1970-01-01T00:00:00.000Z', hours: HOURS });
+});
+
+test('makes one request for concurrent callers', async () => {
+  await Promise.all([loader.requestForecastIfDue(LONDON), loader.requestForecastIfDue(LONDON)]);
+  expect(getForecast).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [1, 4, LONDON],
+  [2, 5, LONDON],
+  [2, 0, OSLO],
+])(
+  'makes %i requests in total if called %i min after a failure, for %j',
+  async (expectedCount, minutes, area) => {
+    await loader.requestForecastIfDue(LONDON);
+    timeMs = minutes * MINUTE_MS;
+    await loader.requestForecastIfDue(area);
+    expect(getForecast).toHaveBeenCalledTimes(expectedCount);
+  }
+);
+
+test('discards a late response for a previous area', async () => {
+  let resolveLondon;
+  getForecast.mockReturnValueOnce(new Promise((resolve) => (resolveLondon = resolve)));
+  getForecast.mockResolvedValueOnce(HOURS);
+  const londonRequest = loader.requestForecast(LONDON);
+  await loader.requestForecast(OSLO);
+  resolveLondon(HOURS);
+  await londonRequest;
+  expect(cache).toMatchObject(OSLO);
+});

@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+
+import { FORECAST_HOUR_SCHEMA } from '../forecast/parseForecast';
+import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
+
+/** The latest forecast, with the rounded location that it is for. */
+export const FORECAST_CACHE_STORE = {
+  name: 'forecastCache',
+  schema: v.nullable(
+    v.object({
+      roundedLat: LATITUDE_SCHEMA,
+      roundedLon: LONGITUDE_SCHEMA,
+      fetchedAt: v.pipe(v.string(), v.isoTimestamp()),
+      hours: v.array(FORECAST_HOUR_SCHEMA),
+    })
+  ),
+  defaultValue: null,
+};
