@@ -1,5 +1,28 @@
-import { Screen } from '../components/Screen';
+import { useTranslation } from 'react-i18next';
 
+import { CardGroup } from '../components/CardGroup';
+import { ForecastRow } from '../components/forecast/ForecastRow';
+import { HighlightList } from '../components/highlights/HighlightList';
+import { LocationNeeded } from '../components/location/LocationNeeded';
+import { Screen, ScreenContent } from '../components/Screen';
+import { useObserver } from '../hooks/useObserver';
+
+/** What is worth going out for tonight, whatever time the sky shows. */
 export function HighlightsScreen() {
-  return <Screen title="Highlights" />;
+  const { t } = useTranslation('highlights');
+  const { observer } = useObserver();
+  return (
+    <Screen title={t('title')}>
+      {observer ? (
+        <ScreenContent>
+          <CardGroup>
+            <ForecastRow observer={observer} />
+          </CardGroup>
+          <HighlightList observer={observer} />
+        </ScreenContent>
+      ) : (
+        <LocationNeeded />
+      )}
+    </Screen>
+  );
 }

@@ -1,1 +1,85 @@
-export const highlights = {};
+export const highlights = {
+  title: 'Tonight',
+  loading: 'Looking at tonight’s sky',
+  tonightTitle: 'In the sky',
+  eclipsesTitle: 'Next eclipses from here',
+  empty: 'Nothing standout tonight — the sky is still worth a look.',
+  midnightSun: 'Midnight sun: the Sun doesn’t set here tonight, so the sky won’t get dark.',
+  nightSpan: {
+    night: 'Sunset {{start}} · Sunrise {{end}}',
+    polarNight: 'It’s polar night, so this looks up to 24 hours ahead.',
+  },
+  stationTitle: 'Space Station',
+  stationOutOfDateHint: 'Go online to see tonight’s passes.',
+  showSkyThen: 'Show the sky then',
+  takeMeThere: 'Take me there',
+  badges: {
+    now: 'now',
+    tonight: 'tonight',
+    days_zero: 'today',
+    days_one: 'tomorrow',
+    days_other: 'in {{count}} days',
+  },
+  pass: {
+    now: 'Passing over since {{start}}.',
+    later: 'Appears in the {{compassPoint}} at {{start}}.',
+    peak_zero: 'Visible for under a minute, up to {{altitudeDeg}}° high.',
+    peak_one: 'Visible for about a minute, up to {{altitudeDeg}}° high.',
+    peak_other: 'Visible for about {{count}} minutes, up to {{altitudeDeg}}° high.',
+  },
+  planet: {
+    now: '{{direction, capitalize}}. Visible until {{end}}.',
+    later: 'Visible from {{start}} to {{end}}.',
+    best: 'Best around {{best}}, {{direction}}.',
+  },
+  shower: {
+    title: '{{name}} meteor shower',
+    beforePeak_zero: 'Peaks tonight.',
+    beforePeak_one: 'Peaks tomorrow night, with fewer tonight.',
+    beforePeak_other: 'Peaks in {{count}} nights, with far fewer tonight.',
+    afterPeak_one: 'A night past its peak, and fading.',
+    afterPeak_other: '{{count}} nights past its peak, with far fewer now.',
+    best: 'Best around {{best}}, coming from {{direction}}.',
+    sparse: 'Expect only a few an hour.',
+    moonlit: 'Moonlight will hide the fainter ones.',
+  },
+  onHorizon: 'on the horizon in the {{compassPoint}}',
+  eclipseTime: '{{fullTime}}, {{direction}}.',
+  eclipsePastPeak: 'Past its deepest, {{direction}}. Over by {{end}}.',
+  lunarEclipse: {
+    titles: {
+      penumbral: 'Penumbral lunar eclipse',
+      partial: 'Partial lunar eclipse',
+      total: 'Total lunar eclipse',
+    },
+    coverage: {
+      penumbral: 'Faint: the Moon dims only slightly, and you may not notice.',
+      slight: 'Earth’s shadow just touches the edge of the Moon.',
+      partial: '{{percent}}% of the Moon is in Earth’s shadow.',
+      total: 'The whole Moon is in Earth’s shadow.',
+    },
+  },
+  solarEclipse: {
+    titles: {
+      partial: 'Partial solar eclipse',
+      annular: 'Annular solar eclipse',
+      total: 'Total solar eclipse',
+    },
+    coverage: {
+      slight: 'The Moon just touches the edge of the Sun.',
+      partial: 'The Moon covers {{percent}}% of the Sun.',
+      annular: 'The Moon covers {{percent}}% of the Sun, leaving a ring.',
+      total: 'The Moon covers the whole Sun.',
+    },
+  },
+  eyeSafety: 'Never look at the Sun without certified eclipse glasses.',
+  previews: {
+    pass: 'This is the sky during the pass. {{name, capitalize}} will be {{direction}}.',
+    hiddenPass: 'This is the sky during the pass. Turn on satellites in Settings to see it here.',
+    planet: 'This is the sky when {{name}} is at its best, {{direction}}.',
+    shower: 'This is the sky when the {{name}} are at their best, coming from {{direction}}.',
+    lunarEclipse: 'This is the sky during the eclipse, with the Moon {{direction}}.',
+    solarEclipse:
+      'This is the sky during the eclipse, with the Sun {{direction}}. Never look at the real Sun.',
+  },
+};

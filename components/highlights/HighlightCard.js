@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { describeHighlight } from '../../localization/highlightText';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { ObjectIcon } from '../ObjectIcon';
+import { SpringPressable } from '../SpringPressable';
+
+const ROW_CLASSES = 'flex-row items-start gap-3 p-4';
+
+function CardContent({ iconKind, title, badge, lines, warning, children }) {
+  return (
+    <>
+      <ObjectIcon kind={iconKind} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
+          <AppText variant="heading" className="shrink">
+            {title}
+          </AppText>
+          {badge && (
+            <View className="rounded-full bg-raised px-2 py-0.5">
+              <AppText variant="footnote">{badge}</AppText>
+            </View>
+          )}
+        </View>
+        {lines.map((line) => (
+          <AppText key={line} variant="caption" tone="secondary">
+            {line}
+          </AppText>
+        ))}
+        {warning && (
+          <AppText variant="caption" tone="warning">
+            {warning}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </>
+  );
+}
+
+/** One `card` of `findHighlights` at `timeMs`. Its last line says what a tap does. */
+export function HighlightCard({ card, timeMs, onOpen }) {
+  const { t } = useTranslation();
+  const { action, ...texts } = describeHighlight(t, card, { timeMs, ...useTimeFormat() });
+  const heading = [texts.title, texts.badge].filter(Boolean).join(', ');
+  return (
+    <SpringPressable
+      aria-label={[`${heading}.`, ...texts.lines, texts.warning, action].filter(Boolean).join(' ')}
+      pressedScale={0.985}
+      className={ROW_CLASSES}
+      onPress={() => onOpen(card)}
+    >
+      <CardContent iconKind={card.skyObject?.kind ?? 'star'} {...texts}>
+        <View className="flex-row items-center gap-1.5 pt-1.5">
+          <Icon
+            name={card.startsGuidance ? 'navigate' : 'time-outline'}
+            tone="accent"
+            sizePt={15}
+          />
+          <AppText variant="label" tone="accent" className="shrink">
+            {action}
+          </AppText>
+        </View>
+      </CardContent>
+    </SpringPressable>
+  );
+}
+
+/** Says why passes cannot be listed. `stationDataStatus` is 'missing' or 'outOfDate'. */
+export function StationDataCard({ stationDataStatus }) {
+  const { t } = useTranslation('highlights');
+  return (
+    <View accessible className={ROW_CLASSES}>
+      <CardContent
+        iconKind="satellite"
+        title={t('stationTitle')}
+        lines={[]}
+        warning={t(`guidance:unavailableReasons.${stationDataStatus}`)}
+      >
+        {stationDataStatus === 'outOfDate' && (
+          <AppText variant="caption" tone="secondary">
+            {t('stationOutOfDateHint')}
+          </AppText>
+        )}
+      </CardContent>
+    </View>
+  );
+}

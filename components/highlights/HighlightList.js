@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useHighlights } from '../../hooks/useHighlights';
+import { useOpenHighlight } from '../../hooks/useOpenHighlight';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { CardGroup } from '../CardGroup';
+import { ListRow } from '../ListRow';
+import { StatusMessage } from '../StatusMessage';
+import { HighlightCard, StationDataCard } from './HighlightCard';
+
+/** Tonight's cards for `observer`, and then the next eclipses. */
+export function HighlightList({ observer }) {
+  const { t } = useTranslation('highlights');
+  const { formatTime } = useTimeFormat();
+  const highlights = useHighlights(observer);
+  const openHighlight = useOpenHighlight();
+  if (!highlights) return <StatusMessage isLoading title={t('loading')} />;
+
+  const { timeMs, night, tonightCards, eclipseCards, stationDataStatus } = highlights;
+  const hasNight = night.kind !== 'midnightSun';
+  const nightTimes = { start: formatTime(night.startTimeMs), end: formatTime(night.endTimeMs) };
+  const renderCard = (card) => (
+    <HighlightCard key={card.id} card={card} timeMs={timeMs} onOpen={openHighlight} />
+  );
+  return (
+    <>
+      <CardGroup
+        title={t('tonightTitle')}
+        footer={hasNight && t(`nightSpan.${night.kind}`, nightTimes)}
+      >
+        {!hasNight && <ListRow icon="sunny-outline" title={t('midnightSun')} />}
+        {hasNight && tonightCards.length === 0 && (
+          <ListRow icon="sparkles-outline" title={t('empty')} />
+        )}
+        {tonightCards.map(renderCard)}
+        {stationDataStatus !== 'current' && (
+          <StationDataCard stationDataStatus={stationDataStatus} />
+        )}
+      </CardGroup>
+      {eclipseCards.length > 0 && (
+        <CardGroup title={t('eclipsesTitle')}>{eclipseCards.map(renderCard)}</CardGroup>
+      )}
+    </>
+  );
+}

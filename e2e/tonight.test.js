@@ -1,0 +1,21 @@
+const { openApp } = require('./support/openApp');
+const { expectOnlyRedPixels } = require('./support/pixels');
+
+describe('acceptance check 12', () => {
+  test('Highlights is red in night mode, from the first card to the last', async () => {
+    const app = await openApp({ nightMode: true, timeUtc: '2027-01-03T22:00:00Z' });
+    await app.pressControl('Tonight');
+    await app.readText('Quadrantids meteor shower');
+    await expectOnlyRedPixels(app.page);
+    await app.page.getByText('Never look at the Sun').scrollIntoViewIfNeeded();
+    await expectOnlyRedPixels(app.page);
+  });
+
+  test('Forecast is red in night mode', async () => {
+    const app = await openApp({ nightMode: true });
+    await app.pressControl('Tonight');
+    await app.pressControl(/^Cloud forecast/);
+    await app.readText('Based on data from MET Norway');
+    await expectOnlyRedPixels(app.page);
+  });
+});

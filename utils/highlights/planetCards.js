@@ -1,0 +1,66 @@
+import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
+import { computeBodyPosition, computeBodyPositions, PLANET_IDS } from '../astronomy/bodyPosition';
+import { isAboveHorizon } from '../astronomy/horizon';
+import { getSkyObject } from '../catalog/skyObjects';
+import { computeLimitingMagnitude } from '../guidance/skyBrightness';
+import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+
+const MAGNITUDE_LIMIT = 0;
+
+/** The end of civil twilight, after which a bright planet is obvious. */
+const DARK_SUN_ALTITUDE_DEG = -6;
+
+/** Returns the first consecutive `samples` in which the planet is high enough and outshines the sky. */
+function findVisibleSamples(samples, computePosition, magnitude) {
+  let visibleSamples = [];
+  for (const { timeMs, sunAltitudeDeg } of samples) {
+    const { altitudeDeg } = computePosition(timeMs);
+    if (altitudeDeg > MIN_ALTITUDE_DEG && magnitude <= computeLimitingMagnitude(sunAltitudeDeg)) {
+      visibleSamples.push({ timeMs, altitudeDeg, sunAltitudeDeg });
+    } else if (visibleSamples.length >= MIN_SAMPLE_COUNT) {
+      break;
+    } else {
+      visibleSamples = [];
+    }
+  }
+  return visibleSamples;
+}
+
+/** Returns the highest sample in a dark sky or, if all are in twilight, the darkest one. */
+function findBestSample(visibleSamples) {
+  const darkSamples = visibleSamples.filter(
+    ({ sunAltitudeDeg }) => sunAltitudeDeg <= DARK_SUN_ALTITUDE_DEG
+  );
+  return darkSamples.length > 0
+    ? findMaxSample(darkSamples, ({ altitudeDeg }) => altitudeDeg)
+    : findMaxSample(visibleSamples, ({ sunAltitudeDeg }) => -sunAltitudeDeg);
+}
+
+function createPlanetCard({ id, magnitude }, { observer, night, timeMs, samples }) {
+  const computePosition = createTopocentricInterpolator(id, observer, timeMs);
+  const visibleSamples = findVisibleSamples(samples, computePosition, magnitude);
+  if (visibleSamples.length < MIN_SAMPLE_COUNT) return null;
+
+  const bestTimeMs = findBestSample(visibleSamples).timeMs;
+  const currentPosition = computeBodyPosition(id, observer, timeMs);
+  return {
+    id,
+    kind: 'planet',
+    skyObject: getSkyObject(id),
+    startTimeMs: visibleSamples[0].timeMs,
+    endTimeMs: visibleSamples[visibleSamples.length - 1].timeMs,
+    bestTimeMs,
+    bestPosition: computeBodyPosition(id, observer, bestTimeMs),
+    // Before sunset a planet that is up cannot be seen.
+    startsGuidance: timeMs >= night.startTimeMs && isAboveHorizon(currentPosition),
+    currentPosition,
+  };
+}
+
+/** Returns a Card for each planet brighter than magnitude 0 that can still be seen tonight. */
+export function findPlanetCards(conditions) {
+  return computeBodyPositions(conditions.observer, conditions.night.startTimeMs)
+    .filter(({ id, magnitude }) => PLANET_IDS.includes(id) && magnitude < MAGNITUDE_LIMIT)
+    .map((planet) => createPlanetCard(planet, conditions))
+    .filter(Boolean);
+}

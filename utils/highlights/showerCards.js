@@ -1,0 +1,73 @@
+import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
+import { computeBodyPosition } from '../astronomy/bodyPosition';
+import { computeFixedPosition } from '../astronomy/fixedPosition';
+import { isAboveHorizon } from '../astronomy/horizon';
+import { toRadians } from '../math/angle';
+import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findShowersNearPeak } from './showerPeaks';
+
+/** The end of nautical twilight. A brighter sky hides nearly all meteors. */
+const MAX_SUN_ALTITUDE_DEG = -12;
+
+const BRIGHT_MOON_ILLUMINATED_FRACTION = 0.5;
+
+/** A rough share of meteors that stay visible under a bright Moon: about one magnitude is lost. */
+const MOONLIT_RATE_FRACTION = 0.4;
+
+/** Below this estimate for a dark site, most people see only a few meteors in an hour. */
+const SPARSE_HOURLY_RATE = 15;
+
+function findDarkSamples({ observer, night, samples }) {
+  const { illuminatedFraction } = computeBodyPosition('moon', observer, night.startTimeMs);
+  const isMoonBright = illuminatedFraction >= BRIGHT_MOON_ILLUMINATED_FRACTION;
+  const computeMoonPosition = createTopocentricInterpolator('moon', observer, night.startTimeMs);
+  return samples
+    .filter(({ sunAltitudeDeg }) => sunAltitudeDeg <= MAX_SUN_ALTITUDE_DEG)
+    .map(({ timeMs }) => ({
+      timeMs,
+      isMoonlit: isMoonBright && isAboveHorizon(computeMoonPosition(timeMs)),
+    }));
+}
+
+function sampleShower(shower, observer, { timeMs, isMoonlit }) {
+  const radiant = computeFixedPosition(shower, observer, timeMs);
+  const hourlyRate =
+    shower.zenithalHourlyRate *
+    Math.sin(toRadians(radiant.altitudeDeg)) *
+    (isMoonlit ? MOONLIT_RATE_FRACTION : 1);
+  return { timeMs, isMoonlit, radiant, hourlyRate };
+}
+
+function createShowerCard(shower, observer, darkSamples) {
+  const visibleSamples = darkSamples
+    .map((sample) => sampleShower(shower, observer, sample))
+    .filter(({ radiant }) => radiant.altitudeDeg > MIN_ALTITUDE_DEG);
+  if (visibleSamples.length < MIN_SAMPLE_COUNT) return null;
+
+  const { id, name, peakOffsetDays } = shower;
+  const bestSample = findMaxSample(visibleSamples, ({ hourlyRate }) => hourlyRate);
+  return {
+    id,
+    kind: 'shower',
+    skyObject: null,
+    startTimeMs: visibleSamples[0].timeMs,
+    endTimeMs: visibleSamples[visibleSamples.length - 1].timeMs,
+    bestTimeMs: bestSample.timeMs,
+    bestPosition: bestSample.radiant,
+    startsGuidance: false,
+    name,
+    peakOffsetDays,
+    isMoonlit: bestSample.isMoonlit,
+    isSparse: bestSample.hourlyRate < SPARSE_HOURLY_RATE,
+  };
+}
+
+/** Returns a Card for each shower near its peak whose radiant is up in a dark sky tonight. */
+export function findShowerCards(conditions) {
+  const showers = findShowersNearPeak(conditions.night);
+  if (showers.length === 0) return [];
+  const darkSamples = findDarkSamples(conditions);
+  return showers
+    .map((shower) => createShowerCard(shower, conditions.observer, darkSamples))
+    .filter(Boolean);
+}
