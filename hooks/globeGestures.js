@@ -5,9 +5,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clampZoom, computeDragRotation } from '../utils/globe/globeView';
 import { clampValue } from '../utils/math/scalar';
 
-/** The fraction of its speed that a released globe keeps each millisecond. */
-const SPIN_DECELERATION = 0.994;
-
 /** Returns the gesture that rotates a globe by writing `latitudeDeg` and `longitudeDeg`. */
 export function createDragGesture(
   { radiusPt, latitudeDeg, longitudeDeg },
@@ -27,7 +24,7 @@ export function createDragGesture(
       if (!hasInertia) return;
       const dragPerSecond = { deltaXPt: velocityX, deltaYPt: velocityY };
       const velocity = computeDragRotation(dragPerSecond, radiusPt.get(), rollDeg).longitudeDeg;
-      longitudeDeg.set(withDecay({ velocity, deceleration: SPIN_DECELERATION }));
+      longitudeDeg.set(withDecay({ velocity }));
     });
 }
 
