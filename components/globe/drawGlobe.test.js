@@ -1,0 +1,169 @@
+import {
+  createGridTexture,
+  getDominantChannels,
+  loadTexture,
+  measureCoveragePx,
+  renderPixels,
+} from '../../tests/support/globePixels';
+import { isolateWorklet } from '../../tests/support/isolateWorklet';
+import { PLANET_IDS } from '../../utils/astronomy/bodies';
+import { GLOBES } from '../../utils/globe/globes';
+import { createGlobeStyle, drawGlobe } from './drawGlobe';
+
+/** Odd, so that the globe's center is the center of a pixel. */
+const SIZE = { width: 201, height: 201 };
+const CENTER_INDEX = 100;
+const RADIUS_PX = 40;
+
+const WHITE_TEXTURE = createGridTexture([['white']]);
+const QUADRANT_TEXTURE = createGridTexture([
+  ['red', 'lime'],
+  ['blue', 'yellow'],
+]);
+
+function renderGlobe({
+  planetId = 'venus',
+  latitudeDeg = 0,
+  longitudeDeg = 0,
+  rollDeg = 0,
+  draw = drawGlobe,
+  ...styleInput
+}) {
+  const globe = { ...GLOBES[planetId], rollDeg };
+  const style = createGlobeStyle({
+    globe,
+    surfaceImage: WHITE_TEXTURE,
+    pixelRatio: 1,
+    ...styleInput,
+  });
+  return renderPixels(SIZE, (canvas) =>
+    draw(canvas, { style, size: SIZE, radiusPt: RADIUS_PX, latitudeDeg, longitudeDeg })
+  );
+}
+
+function getPixel(rows, rightRadii, upRadii) {
+  const row = rows[Math.round(CENTER_INDEX - upRadii * RADIUS_PX)];
+  return row[Math.round(CENTER_INDEX + rightRadii * RADIUS_PX)];
+}
+
+function getHue(rows, rightRadii, upRadii) {
+  return getDominantChannels(getPixel(rows, rightRadii, upRadii));
+}
+
+describe('orientation', () => {
+  test('north is up and east is to the right', () => {
+    const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE });
+    expect([getHue(rows, -0.4, 0.4), getHue(rows, 0.4, 0.4)]).toEqual(['red', 'green']);
+    expect([getHue(rows, -0.4, -0.4), getHue(rows, 0.4, -0.4)]).toEqual(['blue', 'red+green']);
+  });
+
+  test('from 30° east, the prime meridian is sin 30° left of the center', () => {
+    const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE, longitudeDeg: 30 });
+    expect([getHue(rows, -0.55, 0.1), getHue(rows, -0.45, 0.1)]).toEqual(['red', 'green']);
+  });
+
+  test('from 30° north, the equator is sin 30° below the center', () => {
+    const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE, latitudeDeg: 30 });
+    expect([getHue(rows, -0.1, -0.45), getHue(rows, -0.1, -0.55)]).toEqual(['red', 'blue']);
+  });
+
+  test('a positive roll is clockwise', () => {
+    const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE, rollDeg: 90 });
+    expect(getHue(rows, 0.4, 0.4)).toBe('red');
+  });
+
+  test('the Mars texture has dark Syrtis Major at 8° N 70° E and not at its mirror image', () => {
+    const mars = { planetId: 'mars', surfaceImage: loadTexture('mars.jpg'), latitudeDeg: 8 };
+    const syrtisMajor = getPixel(renderGlobe({ ...mars, longitudeDeg: 70 }), 0, 0);
+    const lunaePlanum = getPixel(renderGlobe({ ...mars, longitudeDeg: -70 }), 0, 0);
+    expect(syrtisMajor.red).toBeLessThan(lunaePlanum.red / 2);
+  });
+});
+
+describe('disc', () => {
+  // Polar and equatorial radii at the 1 bar level.
+  test.each([
+    ['jupiter', 66854, 71492],
+    ['saturn', 54364, 60268],
+    ['uranus', 24973, 25559],
+    ['neptune', 24341, 24764],
+  ])('%s has the axis ratio %d km to %d km', (planetId, polarRadiusKm, equatorialRadiusKm) => {
+    const rows = renderGlobe({ planetId });
+    const heightPx = measureCoveragePx(rows.map((row) => row[CENTER_INDEX]));
+    const widthPx = measureCoveragePx(rows[CENTER_INDEX]);
+    expect(heightPx / widthPx).toBeCloseTo(polarRadiusKm / equatorialRadiusKm, 2);
+  });
+
+  test('the limb is anti-aliased over one pixel', () => {
+    const limbIndex = CENTER_INDEX - RADIUS_PX;
+    const pixels = renderGlobe({})[CENTER_INDEX].slice(limbIndex - 1, limbIndex + 2);
+    expect(pixels.map(({ alpha }) => alpha / 255)).toEqual([0, expect.closeTo(0.5, 1), 1]);
+  });
+
+  test('the ±180° meridian leaves no line', () => {
+    const equator = renderGlobe({ longitudeDeg: 180 })[CENTER_INDEX];
+    expect(equator).toEqual(renderGlobe({ longitudeDeg: 0 })[CENTER_INDEX]);
+  });
+
+  test('the light comes from the left', () => {
+    const rows = renderGlobe({});
+    expect(getPixel(rows, -0.5, 0).red).toBeGreaterThan(240);
+    expect(getPixel(rows, 0.95, 0).red).toBeLessThan(30);
+  });
+});
+
+describe('rings', () => {
+  // From 20° north, the rings cross the central meridian 0.41 to 0.78 radii from the center.
+  const OPAQUE_RINGS = {
+    planetId: 'saturn',
+    latitudeDeg: 20,
+    surfaceImage: createGridTexture([['red']]),
+    ringImage: createGridTexture([['blue']]),
+  };
+
+  test.each([
+    [20, 'red', 'blue'],
+    [-20, 'blue', 'red'],
+  ])('from latitude %d°, only the near half covers the disc', (latitudeDeg, upperHue, lowerHue) => {
+    const rows = renderGlobe({ ...OPAQUE_RINGS, latitudeDeg });
+    expect([getHue(rows, 0, 0.6), getHue(rows, 0, -0.6)]).toEqual([upperHue, lowerHue]);
+  });
+
+  test('the planet casts a shadow on the far half, opposite the light', () => {
+    const rows = renderGlobe(OPAQUE_RINGS);
+    expect(getPixel(rows, -1, 0.5).blue).toBeGreaterThan(240);
+    expect(getPixel(rows, 1, 0.5).blue).toBeLessThan(30);
+  });
+
+  test('the rings cast a shadow on the planet', () => {
+    const edgeOn = { ...OPAQUE_RINGS, latitudeDeg: 0 };
+    expect(getPixel(renderGlobe({ ...edgeOn, ringImage: null }), 0, -0.1).red).toBeGreaterThan(200);
+    expect(getPixel(renderGlobe(edgeOn), 0, -0.1).red).toBeLessThan(30);
+  });
+
+  test('the Cassini Division is 119,900 km from the center of Saturn', () => {
+    const ringImage = loadTexture('saturn-rings.png');
+    const rows = renderGlobe({ planetId: 'saturn', latitudeDeg: 90, ringImage });
+    const [ringB, division, ringA] = [110000, 119900, 128000].map(
+      (distanceKm) => getPixel(rows, (-distanceKm / 60268) * 0.6, (distanceKm / 60268) * 0.8).red
+    );
+    expect(division).toBeLessThan(0.75 * Math.min(ringA, ringB));
+  });
+});
+
+test.each(PLANET_IDS)('%s has no green or blue in night mode', (planetId) => {
+  const pixels = renderGlobe({
+    planetId,
+    latitudeDeg: 20,
+    isNightMode: true,
+    surfaceImage: loadTexture(`${planetId}.jpg`),
+    ringImage: loadTexture('saturn-rings.png'),
+  }).flat();
+  expect(pixels.some(({ green, blue }) => green > 0 || blue > 0)).toBe(false);
+  expect(pixels.some(({ red }) => red > 100)).toBe(true);
+});
+
+test('drawGlobe runs as an isolated worklet', () => {
+  const rows = renderGlobe({ draw: isolateWorklet(drawGlobe) });
+  expect(measureCoveragePx(rows[CENTER_INDEX])).toBeCloseTo(2 * RADIUS_PX, 1);
+});

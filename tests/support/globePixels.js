@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+
+const CHANNEL_COUNT = 4;
+
+/** Returns the Skia image of a file in assets/textures. */
+export function loadTexture(fileName) {
+  const bytes = readFileSync(path.join(__dirname, '../../assets/textures', fileName));
+  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+}
+
+function renderImage({ width, height }, draw) {
+  const surface = Skia.Surface.Make(width, height);
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  draw(surface.getCanvas());
+  return surface.makeImageSnapshot();
+}
+
+/** Returns a planet map of equal cells, from `colorRows` that run north to south and west to east. */
+export function createGridTexture(colorRows) {
+  const cellWidth = 360 / colorRows[0].length;
+  const cellHeight = 180 / colorRows.length;
+  const paint = Skia.Paint();
+  return renderImage({ width: 360, height: 180 }, (canvas) => {
+    canvas.scale(cellWidth, cellHeight);
+    colorRows.forEach((colors, y) =>
+      colors.forEach((color, x) => {
+        paint.setColor(Skia.Color(color));
+        canvas.drawRect({ x, y, width: 1, height: 1 }, paint);
+      })
+    );
+  });
+}
+
+/** Runs `draw(canvas)` on a transparent surface. Returns rows of `{ red, green, blue, alpha }`. */
+export function renderPixels(size, draw) {
+  const format = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const bytes = renderImage(size, draw).readPixels(0, 0, format);
+  return Array.from({ length: size.height }, (_row, y) =>
+    Array.from({ length: size.width }, (_pixel, x) => {
+      const offset = (y * size.width + x) * CHANNEL_COUNT;
+      const [red, green, blue, alpha] = bytes.slice(offset, offset + CHANNEL_COUNT);
+      return { red, green, blue, alpha };
+    })
+  );
+}
+
+/** Returns the length that is covered along a line of `pixels`, to a fraction of a pixel. */
+export function measureCoveragePx(pixels) {
+  return pixels.reduce((sum, { alpha }) => sum + alpha / 255, 0);
+}
+
+/** Returns the names of the channels of `pixel` that exceed half of its largest, joined by '+'. */
+export function getDominantChannels(pixel) {
+  const threshold = Math.max(pixel.red, pixel.green, pixel.blue) / 2;
+  return ['red', 'green', 'blue'].filter((channel) => pixel[channel] > threshold).join('+');
+}
