@@ -5,6 +5,11 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 import { StatusMessage } from '../StatusMessage';
 
+const MAX_RADIUS_PT = 16;
+
+/** Keeps the frame rectangular when the keyboard leaves it little space. */
+const MAX_RADIUS_FRACTION = 1 / 8;
+
 function fitSize({ width, height }, areaSize) {
   const scale = Math.min(areaSize.width / width, areaSize.height / height);
   return { width: width * scale, height: height * scale };
@@ -21,23 +26,30 @@ export function PhotoFrame({ status, photoSize, renderPhoto }) {
   const palette = usePalette();
   const [areaSize, handleLayout] = useLayoutSize();
   const frameSize = status === 'ready' && areaSize && fitSize(photoSize, areaSize);
+  const borderRadius = frameSize && Math.min(frameSize.width * MAX_RADIUS_FRACTION, MAX_RADIUS_PT);
   return (
     <View
       className="mx-4 min-h-10 flex-1 items-center justify-center overflow-hidden"
       onLayout={handleLayout}
     >
       {status === 'loading' && <ActivityIndicator color={palette.accent} />}
-      {status === 'unreadable' && <StatusMessage icon="image-outline" title={t('unreadable')} />}
+      {status === 'unreadable' && (
+        <StatusMessage
+          icon="image-outline"
+          title={t('unreadableTitle')}
+          message={t('unreadableMessage')}
+        />
+      )}
       {frameSize && (
         <View
           accessible
           role="img"
           aria-label={t('skyPhoto')}
-          className="absolute overflow-hidden rounded-card"
-          style={frameSize}
+          className="absolute overflow-hidden"
+          style={{ ...frameSize, borderRadius }}
         >
           {renderPhoto(frameSize)}
-          <View className="absolute inset-0 rounded-card border-hairline border-line" />
+          <View className="absolute inset-0 border-hairline border-line" style={{ borderRadius }} />
         </View>
       )}
     </View>

@@ -11,7 +11,8 @@ export const photos = {
   damaged: 'Your list of photos was damaged. The photos are safe, but captions may be missing.',
 
   skyPhoto: 'Sky photo',
-  unreadable: 'Couldn’t show this photo',
+  unreadableTitle: 'Couldn’t show this photo',
+  unreadableMessage: 'It may be damaged. Go back and try again.',
   save: 'Save',
   share: 'Share',
   saveFailed: 'Couldn’t save photo. Check that your phone has free space.',

@@ -1,0 +1,38 @@
+import { disk, resetDisk } from '../tests/support/fileSystemMock';
+import { createPhotoStorage } from './photoStorage';
+
+jest.mock('expo-file-system', () => require('../tests/support/fileSystemMock'));
+
+const photoStorage = createPhotoStorage();
+
+beforeEach(resetDisk);
+
+test('a fresh install lists no files', async () => {
+  expect(await photoStorage.listFileNames()).toEqual([]);
+});
+
+test('writes decoded contents to the document directory, and no other file', async () => {
+  await photoStorage.writeFile('a.jpg', btoa('pixels'));
+  expect(disk.contentsByUri).toEqual({ 'file:///document/photos/a.jpg': 'pixels' });
+  expect(photoStorage.getFileUri('a.jpg')).toBe('file:///document/photos/a.jpg');
+});
+
+test('a second write replaces the file', async () => {
+  await photoStorage.writeFile('a.jpg', btoa('old'));
+  await photoStorage.writeFile('a.jpg', btoa('new'));
+  expect(await photoStorage.readFile('a.jpg')).toBe(btoa('new'));
+  expect(await photoStorage.listFileNames()).toEqual(['a.jpg']);
+});
+
+test('a write to a full disk rejects and leaves no truncated file', async () => {
+  disk.isFull = true;
+  await expect(photoStorage.writeFile('a.jpg', btoa('pixels'))).rejects.toThrow('No space');
+  expect(disk.contentsByUri).toEqual({});
+});
+
+test('deleting a file is idempotent', async () => {
+  await photoStorage.writeFile('a.jpg', btoa('pixels'));
+  await photoStorage.deleteFile('a.jpg');
+  await photoStorage.deleteFile('a.jpg');
+  expect(await photoStorage.hasFile('a.jpg')).toBe(false);
+});

@@ -1,0 +1,75 @@
+import { shareAsync } from 'expo-sharing';
+import { Platform, Share, TurboModuleRegistry } from 'react-native';
+
+import { disk, resetDisk } from '../tests/support/fileSystemMock';
+import { sharing } from './sharing';
+
+jest.mock('expo-file-system', () => require('../tests/support/fileSystemMock'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const MESSAGE = 'Orion\nhttps://store.example/upyonder';
+
+// The JavaScript of react-native-share runs, over this replacement for its native module.
+const nativeShare = { getConstants: () => ({}), isBase64File: async () => false };
+
+function sharePhoto(fileName) {
+  const fileUri = `file:///document/${fileName}`;
+  disk.contentsByUri[fileUri] = 'pixels';
+  return sharing.sharePhoto({ fileUri, message: MESSAGE });
+}
+
+function registerShareModule(shareModule) {
+  for (const methodName of ['get', 'getEnforcing']) {
+    const getModule = TurboModuleRegistry[methodName];
+    jest
+      .spyOn(TurboModuleRegistry, methodName)
+      .mockImplementation((name) => (name === 'RNShare' ? shareModule : getModule(name)));
+  }
+}
+
+beforeEach(resetDisk);
+
+describe('with the native module of react-native-share', () => {
+  beforeEach(() => {
+    nativeShare.open = jest.fn(async () => ({ success: true }));
+    registerShareModule(nativeShare);
+  });
+
+  test('the payload holds a cache copy of the photo, and the link', async () => {
+    await sharePhoto('a.jpg');
+    const url = 'file:///cache/share/a.jpg';
+    expect(nativeShare.open.mock.lastCall[0]).toMatchObject({
+      ...Platform.select({ ios: { urls: [url] }, android: { url } }),
+      type: 'image/jpeg',
+      message: MESSAGE,
+    });
+    expect(disk.contentsByUri[url]).toBe('pixels');
+  });
+
+  test('the cache keeps only the latest copy', async () => {
+    await sharePhoto('a.jpg');
+    await sharePhoto('b.jpg');
+    const cacheUris = Object.keys(disk.contentsByUri).filter((uri) => uri.includes('/cache/'));
+    expect(cacheUris).toEqual(['file:///cache/share/b.jpg']);
+  });
+
+  test('cancelling the sheet does not reject', async () => {
+    nativeShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+    await expect(sharePhoto('a.jpg')).resolves.toBeUndefined();
+  });
+});
+
+test('without that native module, expo-sharing sends the photo', async () => {
+  registerShareModule(null);
+  await sharePhoto('a.jpg');
+  expect(shareAsync).toHaveBeenCalledWith('file:///document/a.jpg', {
+    mimeType: 'image/jpeg',
+    UTI: 'public.jpeg',
+  });
+});
+
+test('text is shared as the message, which both platforms send', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await sharing.shareText(MESSAGE);
+  expect(share).toHaveBeenCalledWith({ message: MESSAGE });
+});

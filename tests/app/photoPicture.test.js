@@ -1,0 +1,130 @@
+import { Skia } from '@shopify/react-native-skia';
+import { screen } from '@testing-library/react-native';
+import { PNG } from 'pngjs';
+
+import { launchApp } from '../support/app/launchApp';
+import { openCapture, openSavedPhoto } from '../support/app/photos';
+import { createStill, STILL_GREY_LEVEL } from '../support/app/syntheticStill';
+import { computeReferencePose, offsetPose, SCREEN_SIZE } from '../support/skyReference';
+
+function listPixels({ data, width }) {
+  return Array.from({ length: data.length / 4 }, (_value, index) => ({
+    x: index % width,
+    y: Math.floor(index / width),
+    red: data[4 * index],
+    green: data[4 * index + 1],
+    blue: data[4 * index + 2],
+  }));
+}
+
+/** Returns the pixels of the view that Save captures, at one pixel per pt of the Sky screen. */
+function listPhotoPixels() {
+  const { picture } = screen.getByTestId('captured-view').findByType('skPicture').props;
+  const surface = Skia.Surface.Make(SCREEN_SIZE.width, SCREEN_SIZE.height);
+  surface.getCanvas().drawPicture(picture);
+  return listPixels({ data: surface.makeImageSnapshot().readPixels(), width: SCREEN_SIZE.width });
+}
+
+/** Returns the center of the bounding box of the still's marker in the photo. */
+function findMarkerCenter() {
+  const pixels = listPhotoPixels().filter(({ red, green }) => green - red > 150);
+  const getMidpoint = (values) => (Math.min(...values) + Math.max(...values) + 1) / 2;
+  return { x: getMidpoint(pixels.map(({ x }) => x)), y: getMidpoint(pixels.map(({ y }) => y)) };
+}
+
+function captureWithStill(still, options) {
+  const captureStill = async () => still;
+  return openCapture({
+    ...options,
+    editServices: ({ camera }) => Object.assign(camera, { captureStill }),
+  });
+}
+
+describe('the label of a star lands on its image', () => {
+  // A label is centered below its star, past the star's symbol and a line of text.
+  const LABEL_BASELINE_OFFSET_PT = 25;
+
+  // The camera points 10° below Sirius, so in an upright still Sirius is above the center, by the
+  // focal length times tan 10°. The focal length of a 26 mm lens is 0.7512 of the long side.
+  const markerOffsetPx = 0.7512 * 1600 * Math.tan((10 * Math.PI) / 180);
+
+  test.each([
+    ['an uncropped still', { width: 1200, height: 1600 }, 0],
+    ['a still cropped to the preview', { width: 739, height: 1600 }, 0],
+    ['a still with the phone turned clockwise', { width: 1600, height: 1200 }, 90],
+    ['a cropped still with the phone turned anticlockwise', { width: 1600, height: 739 }, -90],
+    ['a still with the phone upside down', { width: 1200, height: 1600 }, 180],
+    ['a still with an EXIF rotation', { width: 739, height: 1600, hasExifRotation: true }, 0],
+  ])('in %s', async (_name, format, rollDeg) => {
+    const app = await captureWithStill(createStill({ ...format, markerOffsetPx }), {
+      pose: { ...offsetPose(computeReferencePose('Sirius'), { altitudeDeg: -10 }), rollDeg },
+    });
+    const label = app.findDrawnText('Sirius');
+    const marker = findMarkerCenter();
+    expect(
+      Math.hypot(label.x - marker.x, label.y - LABEL_BASELINE_OFFSET_PT - marker.y)
+    ).toBeLessThan(4);
+  });
+});
+
+test('Brighten step 3 multiplies the still by 2.57', async () => {
+  const still = createStill({ width: 1200, height: 1600, markerOffsetPx: 0 });
+  await captureWithStill(still, { settings: { brighten: 3 } });
+  const reds = listPhotoPixels()
+    .map(({ red }) => red)
+    .sort((first, second) => first - second);
+  expect(reds[reds.length / 2] / STILL_GREY_LEVEL).toBeCloseTo(2.57, 1);
+});
+
+describe('the imprint', () => {
+  test('has the date, the time and the store link', async () => {
+    const app = await openCapture();
+    expect(app.findDrawnText('Upyonder · 7 Jan 2027, 22:00 GMT')).toBeDefined();
+    expect(app.findDrawnText(/^https:\/\/play\.google\.com\/.*com\.upyonder\.app$/)).toBeDefined();
+    expect(app.findDrawnText(/chosen time/)).toBeUndefined();
+  });
+
+  test('names a chosen time', async () => {
+    const app = await launchApp();
+    await app.pressControl(/^Change time/);
+    await app.pressControl('Next day');
+    await app.pressControl('Close');
+    await app.pressControl('Capture');
+    expect(app.findDrawnText('Sky shown for a chosen time: 8 Jan 2027, 22:00 GMT')).toBeDefined();
+  });
+});
+
+describe('acceptance check 12', () => {
+  const NIGHT_OPTIONS = { settings: { nightMode: true } };
+  const ZERO_GREEN_AND_BLUE_ROWS = Array(10).fill(0);
+
+  function getGreenAndBlueRows(view) {
+    return view.findByType('skMatrixColorFilter').props.matrix.slice(5, 15);
+  }
+
+  test('the Capture preview is covered by a red copy', async () => {
+    await openCapture(NIGHT_OPTIONS);
+    expect(getGreenAndBlueRows(screen.getByTestId('night-cover'))).toEqual(
+      ZERO_GREEN_AND_BLUE_ROWS
+    );
+  });
+
+  test('an opened photo is filtered to red', async () => {
+    await openSavedPhoto('Orion', NIGHT_OPTIONS);
+    expect(getGreenAndBlueRows(screen.getByRole('img'))).toEqual(ZERO_GREEN_AND_BLUE_ROWS);
+  });
+
+  test('a thumbnail has only red pixels', async () => {
+    const app = await openSavedPhoto('Orion', NIGHT_OPTIONS);
+    await app.pressControl('Back');
+    const base64 = screen.getByTestId('photo-thumbnail').props.source.uri.split(',')[1];
+    const pixels = listPixels(PNG.sync.read(Buffer.from(base64, 'base64')));
+    expect(pixels.some(({ red }) => red > 0)).toBe(true);
+    expect(pixels.some(({ green, blue }) => green + blue > 0)).toBe(false);
+  });
+
+  test('the captured view keeps natural colours', async () => {
+    await openCapture(NIGHT_OPTIONS);
+    expect(listPhotoPixels().some(({ green, blue }) => green > 200 && blue > 200)).toBe(true);
+  });
+});

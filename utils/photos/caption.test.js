@@ -1,0 +1,41 @@
+import { hasEmoji, parseCaption } from './caption';
+
+// Each is one grapheme cluster in Unicode's UAX #29.
+const CHARACTERS = {
+  'Latin letter': 'a',
+  'letter with a combining accent': 'e\u0301',
+  'Han character outside the basic plane': '𠮷',
+  'Devanagari syllable': 'कि',
+  emoji: '🌌',
+  'emoji with a skin tone': '👍🏽',
+  'joined emoji': '👨‍👩‍👧‍👦',
+  'joined emoji with skin tones': '👩🏿‍❤️‍💋‍👨🏻',
+  'country flag': '🇳🇿',
+  'subdivision flag': '🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}',
+  keycap: '7️⃣',
+};
+
+describe('parseCaption', () => {
+  test.each(Object.entries(CHARACTERS))('counts a %s once', (_name, character) => {
+    expect(parseCaption(character.repeat(200)).excessCount).toBe(0);
+    expect(parseCaption(character.repeat(201)).excessCount).toBe(1);
+  });
+
+  test('does not truncate a caption that exceeds the limit', () => {
+    const text = '🌌'.repeat(250);
+    expect(parseCaption(text)).toEqual({ caption: text, excessCount: 50 });
+  });
+
+  test('removes surrounding whitespace', () => {
+    expect(parseCaption('  Orion  rising\n').caption).toBe('Orion  rising');
+  });
+
+  test('an unbounded run of combining marks exceeds the limit', () => {
+    expect(parseCaption(`a${'\u0301'.repeat(10000)}`).excessCount).toBeGreaterThan(0);
+  });
+});
+
+describe('hasEmoji', () => {
+  test.each(['🌌', '🇳🇿', '7️⃣'])('detects %s', (text) => expect(hasEmoji(text)).toBe(true));
+  test('ignores digits and letters', () => expect(hasEmoji('M42 #1 星')).toBe(false));
+});
