@@ -10,6 +10,9 @@ const unitProject = {
   displayName: 'unit',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{utils,scripts,localization}/**/*.test.js', '<rootDir>/**/*.node.test.js'],
+  // The d3 packages publish only ES modules.
+  transform: { '\\.m?js$': 'babel-jest' },
+  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
   setupFiles: [SEED_SETUP_FILE],
 };
 

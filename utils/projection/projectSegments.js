@@ -1,5 +1,5 @@
 import { toRadians } from '../math/angle';
-import { computeViewRadiusRad, projectDirectionAt } from './projectDirections';
+import { computeViewRadiusRad, projectPoint } from './projectPoint';
 
 /** No segment may be longer. It bounds how far outside the view a visible segment can start. */
 export const MAX_SEGMENT_LENGTH_DEG = 27;
@@ -23,14 +23,21 @@ export function projectSegments(directions, indexPairs, toDevice, viewport) {
   const maxDeviceZ = -Math.cos(computeViewRadiusRad(viewport) + toRadians(MAX_SEGMENT_LENGTH_DEG));
   const segments = [];
   for (let pairOffset = 0; pairOffset < indexPairs.length; pairOffset += 2) {
-    const offset = 3 * indexPairs[pairOffset];
-    const deviceZ =
-      toDevice[6] * directions[offset] +
-      toDevice[7] * directions[offset + 1] +
-      toDevice[8] * directions[offset + 2];
-    if (deviceZ > maxDeviceZ) continue;
-    const start = projectDirectionAt(directions, indexPairs[pairOffset], toDevice, viewport);
-    const end = projectDirectionAt(directions, indexPairs[pairOffset + 1], toDevice, viewport);
+    const startOffset = 3 * indexPairs[pairOffset];
+    const x = directions[startOffset];
+    const y = directions[startOffset + 1];
+    const z = directions[startOffset + 2];
+    if (toDevice[6] * x + toDevice[7] * y + toDevice[8] * z > maxDeviceZ) continue;
+
+    const endOffset = 3 * indexPairs[pairOffset + 1];
+    const start = projectPoint(x, y, z, toDevice, viewport);
+    const end = projectPoint(
+      directions[endOffset],
+      directions[endOffset + 1],
+      directions[endOffset + 2],
+      toDevice,
+      viewport
+    );
     if (start && end && !isBeyondOneEdge(start, end, viewport)) segments.push({ start, end });
   }
   return segments;

@@ -1,10 +1,15 @@
-import { projectDirections } from '../../../utils/projection/projectDirections';
+import { projectGrid } from '../../../utils/projection/directionGrid';
 import { projectSegments } from '../../../utils/projection/projectSegments';
 import { createLabelCandidate } from './labels';
 import { drawGlow } from './primitives';
 
-/** Labels of stars brighter than this take priority over constellations and deep-sky objects. */
-const PRIORITY_STAR_MAGNITUDE = 2.5;
+/** Other labels compete for space as if they were stars of these magnitudes. */
+const NAKED_EYE_OBJECT_RANK = 1.5;
+const CONSTELLATION_RANK = 2.5;
+const FAINT_OBJECT_RANK = 3;
+
+/** Orders labels of equal rank by catalogue index, so that the order is the same in every frame. */
+const RANK_PER_INDEX = 1e-7;
 
 const GLOW_MAX_MAGNITUDE = 1.5;
 const DEEP_SKY_RADIUS_PT = 5;
@@ -16,7 +21,7 @@ function drawConstellationLines(frame, { stars, constellations }) {
   'worklet';
   const { canvas, style, j2000ToDevice, viewport } = frame;
   const segments = projectSegments(
-    stars.directionsJ2000,
+    stars.grid.directions,
     constellations.lineStarIndices,
     j2000ToDevice,
     viewport
@@ -51,42 +56,54 @@ function drawStars({ canvas, style }, stars, points) {
   }
 }
 
-/** Lists the stars in (`minMagnitude`, `maxMagnitude`]. `points` is ordered brightest first. */
-function listStarCandidates(style, stars, points, minMagnitude, maxMagnitude) {
+function listStarCandidates(style, { magnitudes, labels, ids, radiiPt }, points) {
   'worklet';
+  const { magLimit } = style.layers;
   const candidates = [];
   for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
     const point = points[pointIndex];
-    const magnitude = stars.magnitudes[point.index];
-    if (magnitude > maxMagnitude) break;
-    const text = stars.labels[point.index];
-    if (magnitude <= minMagnitude || !text) continue;
-    const id = stars.ids[point.index];
-    const radiusPt = stars.radiiPt[point.index] * style.starScale;
-    candidates.push(createLabelCandidate(style, { id, text, role: 'star', point, radiusPt }));
+    const { index } = point;
+    if (magnitudes[index] > magLimit || !labels[index]) continue;
+    const radiusPt = radiiPt[index] * style.starScale;
+    const rank = magnitudes[index] + index * RANK_PER_INDEX;
+    candidates.push(
+      createLabelCandidate(style, {
+        id: ids[index],
+        text: labels[index],
+        role: 'star',
+        point,
+        radiusPt,
+        rank,
+      })
+    );
   }
   return candidates;
 }
 
 function listConstellationCandidates({ style, j2000ToDevice, viewport }, constellations) {
   'worklet';
-  return projectDirections(constellations.directionsJ2000, j2000ToDevice, viewport).map((point) => {
+  return projectGrid(constellations.grid, j2000ToDevice, viewport).map((point) => {
     const text = constellations.names[point.index];
+    const rank = CONSTELLATION_RANK + point.index * RANK_PER_INDEX;
     return createLabelCandidate(style, {
       id: text,
       text,
       role: 'constellation',
       point,
       radiusPt: 0,
+      rank,
     });
   });
 }
 
 function drawDeepSkyObjects({ canvas, style, j2000ToDevice, viewport }, deepSky) {
   'worklet';
-  return projectDirections(deepSky.directionsJ2000, j2000ToDevice, viewport).map((point) => {
+  return projectGrid(deepSky.grid, j2000ToDevice, viewport).map((point) => {
     const { id, name, viewClass } = deepSky.objects[point.index];
     const radiusPt = DEEP_SKY_RADIUS_PT;
+    const rank =
+      (viewClass === 'eye' ? NAKED_EYE_OBJECT_RANK : FAINT_OBJECT_RANK) +
+      point.index * RANK_PER_INDEX;
     canvas.drawCircle(point.x, point.y, radiusPt, style.paints.deepSky);
     return createLabelCandidate(style, {
       id,
@@ -95,6 +112,7 @@ function drawDeepSkyObjects({ canvas, style, j2000ToDevice, viewport }, deepSky)
       role: 'deepsky',
       point,
       radiusPt,
+      rank,
     });
   });
 }
@@ -103,17 +121,14 @@ function drawDeepSkyObjects({ canvas, style, j2000ToDevice, viewport }, deepSky)
 export function drawFixedSky(frame, fixedSky) {
   'worklet';
   const { style, j2000ToDevice, viewport } = frame;
-  const { magLimit, showLines, showDeepSky } = style.layers;
+  const { showLines, showDeepSky } = style.layers;
   const { stars, constellations, deepSky } = fixedSky;
-  const starPoints = projectDirections(stars.directionsJ2000, j2000ToDevice, viewport);
+  const starPoints = projectGrid(stars.grid, j2000ToDevice, viewport);
   if (showLines) drawConstellationLines(frame, fixedSky);
   drawStars(frame, stars, starPoints);
   const deepSkyCandidates = showDeepSky ? drawDeepSkyObjects(frame, deepSky) : [];
 
-  const priorityLimit = Math.min(magLimit, PRIORITY_STAR_MAGNITUDE);
-  return listStarCandidates(style, stars, starPoints, -Infinity, priorityLimit).concat(
-    deepSkyCandidates,
-    showLines ? listConstellationCandidates(frame, constellations) : [],
-    listStarCandidates(style, stars, starPoints, priorityLimit, magLimit)
-  );
+  return listStarCandidates(style, stars, starPoints)
+    .concat(deepSkyCandidates, showLines ? listConstellationCandidates(frame, constellations) : [])
+    .sort((first, second) => first.rank - second.rank);
 }

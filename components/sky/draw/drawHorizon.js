@@ -1,7 +1,7 @@
 import { toDegrees } from '../../../utils/math/angle';
 import { toEnuDirection } from '../../../utils/math/direction';
 import { computeHorizonLine } from '../../../utils/projection/horizonLine';
-import { isInViewport } from '../../../utils/projection/projectDirections';
+import { isInViewport } from '../../../utils/projection/projectPoint';
 import { drawBadge, getBadgeBox } from './drawBadge';
 import { projectEnuDirection } from './primitives';
 

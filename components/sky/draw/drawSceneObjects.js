@@ -1,13 +1,17 @@
 import { toDegrees } from '../../../utils/math/angle';
 import { addVectors, scaleVector } from '../../../utils/math/vector';
-import { isInViewport } from '../../../utils/projection/projectDirections';
+import { isInViewport } from '../../../utils/projection/projectPoint';
 import { extrapolateDirection } from '../../../utils/scene';
 import { createLabelCandidate } from './labels';
-import { createCenteredRect, drawGlow, projectEnuDirection } from './primitives';
+import { createCenteredBox, createCenteredRect, drawGlow, projectEnuDirection } from './primitives';
 import { computeStarRadiusPt } from './starAppearance';
 
 /** The Sun and the Moon are drawn about four times their true size, so that the phase is legible. */
 const DISC_RADIUS_PT = 11;
+
+/** Half the side of the square inside such a disc. */
+const DISC_INNER_PT = DISC_RADIUS_PT * Math.SQRT1_2;
+
 const STATION_RADIUS_PT = 4;
 const SATELLITE_RADIUS_PT = 2.5;
 const CROSS_RADIUS_PT = 5;
@@ -73,19 +77,26 @@ function drawSymbol(frame, object, point, radiusPt) {
   }
 }
 
-/** Draws the Sun, Moon, planets, satellites and invisible objects, and returns their label candidates. */
+/**
+ * Draws the Sun, Moon, planets, satellites and invisible objects, and returns their label
+ * `candidates`, and as `obstacles` the discs that no label may cover.
+ */
 export function drawSceneObjects(frame) {
   'worklet';
   const candidates = [];
+  const obstacles = [];
   frame.scene.objects.forEach((object) => {
     const point = projectEnuDirection(frame, extrapolateDirection(object, frame.sceneAgeMs));
     if (!isInViewport(point, frame.viewport)) return;
     const { id, name, noteKey, kind } = object;
     const radiusPt = getSymbolRadiusPt(object, frame.style.starScale);
     drawSymbol(frame, object, point, radiusPt);
+    if (kind === 'sun' || kind === 'moon') {
+      obstacles.push(createCenteredBox(point.x, point.y, DISC_INNER_PT, DISC_INNER_PT));
+    }
     candidates.push(
       createLabelCandidate(frame.style, { id, text: name, noteKey, role: kind, point, radiusPt })
     );
   });
-  return candidates;
+  return { candidates, obstacles };
 }

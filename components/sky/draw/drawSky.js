@@ -39,9 +39,10 @@ export function drawSky(canvas, input) {
   };
 
   const fixedCandidates = drawFixedSky(frame, FIXED_SKY);
-  let candidates = drawSceneObjects(frame).concat(fixedCandidates);
+  const sceneObjects = drawSceneObjects(frame);
   const compassBadges = listCompassBadges(frame);
-  let obstacles = compassBadges.map((badge) => badge.box);
+  let candidates = sceneObjects.candidates.concat(fixedCandidates);
+  let obstacles = sceneObjects.obstacles.concat(compassBadges.map((badge) => badge.box));
 
   const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
   if (guidance) {

@@ -3,24 +3,27 @@ import { CONSTELLATION_LINES, CONSTELLATIONS } from '../../../utils/catalog/cons
 import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
 import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
 import { toEquatorialDirection } from '../../../utils/math/direction';
+import { createDirectionGrid } from '../../../utils/projection/directionGrid';
 import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
 
-function packDirections(objects) {
-  return new Float64Array(
+function createObjectGrid(objects) {
+  const directions = new Float64Array(
     objects.flatMap((object) => {
       const { x, y, z } = toEquatorialDirection(object);
       return [x, y, z];
     })
   );
+  return createDirectionGrid(directions);
 }
 
 const { directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
 
 const DEEP_SKY_BY_MAGNITUDE = [...DEEP_SKY_OBJECTS].sort((first, second) => first.mag - second.mag);
 
+/** Grids are in J2000. Stars and deep-sky objects are indexed brightest first. */
 export const FIXED_SKY = {
   stars: {
-    directionsJ2000,
+    grid: createDirectionGrid(directionsJ2000),
     magnitudes,
     labels,
     ids: labels.map((_label, index) => getStarId(index)),
@@ -31,11 +34,11 @@ export const FIXED_SKY = {
   },
   constellations: {
     lineStarIndices: CONSTELLATION_LINES,
-    directionsJ2000: packDirections(CONSTELLATIONS),
+    grid: createObjectGrid(CONSTELLATIONS),
     names: CONSTELLATIONS.map(({ name }) => name.toUpperCase()),
   },
   deepSky: {
-    directionsJ2000: packDirections(DEEP_SKY_BY_MAGNITUDE),
+    grid: createObjectGrid(DEEP_SKY_BY_MAGNITUDE),
     objects: DEEP_SKY_BY_MAGNITUDE.map(({ id, name, viewClass }) => ({ id, name, viewClass })),
   },
 };

@@ -10,7 +10,7 @@ const SYMBOL_GAP_PT = 2;
  * Returns a candidate for `layoutLabels`. `role` is a key of `style.textStyles`,
  * and the optional `noteKey` selects a second line from `style.notes`.
  */
-export function createLabelCandidate(style, { id, text, noteKey, role, point, radiusPt }) {
+export function createLabelCandidate(style, { id, text, noteKey, role, point, radiusPt, rank }) {
   'worklet';
   const { textStyles, notes } = style;
   const textStyle = textStyles[role];
@@ -19,7 +19,10 @@ export function createLabelCandidate(style, { id, text, noteKey, role, point, ra
   const noteWidthPt = note ? measureTextWidthPt(note, textStyles.note) : 0;
   return {
     id,
+    rank,
     isSelectable: role !== 'constellation',
+    // Stars are so dense that a label above one could be read as below another.
+    canBeAbove: role !== 'star' && role !== 'constellation' && role !== 'target',
     x: point.x,
     y: point.y,
     offsetPt: radiusPt + SYMBOL_GAP_PT,

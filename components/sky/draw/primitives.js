@@ -1,10 +1,15 @@
-import { transformVector } from '../../../utils/math/matrix';
-import { projectDirection } from '../../../utils/projection/projectDirections';
+import { projectPoint } from '../../../utils/projection/projectPoint';
 
 /** Returns the screen `{ x, y }` of `directionEnu` in `frame`, or null if it is not in front. */
 export function projectEnuDirection(frame, directionEnu) {
   'worklet';
-  return projectDirection(transformVector(frame.enuToDevice, directionEnu), frame.viewport);
+  return projectPoint(
+    directionEnu.x,
+    directionEnu.y,
+    directionEnu.z,
+    frame.enuToDevice,
+    frame.viewport
+  );
 }
 
 /** Returns the box that extends `halfWidthPt` and `halfHeightPt` from (`x`, `y`). */

@@ -1,0 +1,41 @@
+// Device axes: x right, y toward the top edge, z out of the screen. Screen y increases downward.
+
+/** Nearer to the image plane than this, screen coordinates grow without bound. */
+const MIN_DEPTH = 0.05;
+
+/** An object this far outside the viewport can still cover pixels inside it. */
+export const CULLING_MARGIN_PT = 12;
+
+/**
+ * Returns the screen `{ x, y }` of the direction (`x`, `y`, `z`), or null if it is not in front.
+ * `toDevice` rotates it to device axes. It takes components so that hot loops allocate no vector.
+ */
+export function projectPoint(x, y, z, toDevice, viewport) {
+  'worklet';
+  const depth = -(toDevice[6] * x + toDevice[7] * y + toDevice[8] * z);
+  if (depth < MIN_DEPTH) return null;
+  const scale = viewport.focalLengthPt / depth;
+  return {
+    x: viewport.centerX + (toDevice[0] * x + toDevice[1] * y + toDevice[2] * z) * scale,
+    y: viewport.centerY - (toDevice[3] * x + toDevice[4] * y + toDevice[5] * z) * scale,
+  };
+}
+
+/** Returns whether a projected point, which may be null, is in or just outside the viewport. */
+export function isInViewport(point, viewport) {
+  'worklet';
+  return (
+    point !== null &&
+    point.x > -CULLING_MARGIN_PT &&
+    point.x < viewport.width + CULLING_MARGIN_PT &&
+    point.y > -CULLING_MARGIN_PT &&
+    point.y < viewport.height + CULLING_MARGIN_PT
+  );
+}
+
+/** Returns the angle from the camera axis to the corners of the viewport and its margin. */
+export function computeViewRadiusRad({ centerX, centerY, focalLengthPt }) {
+  'worklet';
+  const cornerPt = Math.hypot(centerX + CULLING_MARGIN_PT, centerY + CULLING_MARGIN_PT);
+  return Math.atan2(cornerPt, focalLengthPt);
+}

@@ -1,0 +1,134 @@
+import { geoGnomonic } from 'd3-geo';
+import * as fc from 'fast-check';
+
+import { CONSTELLATION_LINES } from '../catalog/constellations';
+import { STAR_CATALOG } from '../catalog/starCatalog';
+import { toEnuDirection } from '../math/direction';
+import { transposeMatrix } from '../math/matrix';
+import { createPoseMatrix } from '../orientation/pose';
+import { createDirectionGrid, projectGrid } from './directionGrid';
+import { computeHorizonLine } from './horizonLine';
+import { isInViewport, projectPoint } from './projectPoint';
+import { MAX_SEGMENT_LENGTH_DEG, projectSegments } from './projectSegments';
+import { createViewport, toScreenRadiusPt } from './viewport';
+
+const VIEWPORT = createViewport({ width: 390, height: 844 });
+const STAR_DIRECTIONS = STAR_CATALOG.directionsJ2000;
+
+const createAngleArbitrary = (limitDeg) => fc.integer({ min: -limitDeg, max: limitDeg });
+const POSE_ARBITRARY = fc.record({
+  azimuthDeg: createAngleArbitrary(180),
+  altitudeDeg: createAngleArbitrary(90),
+  rollDeg: createAngleArbitrary(180),
+});
+
+const toEnuToDevice = (pose) => transposeMatrix(createPoseMatrix(pose));
+const packDirections = (...positions) =>
+  positions.flatMap((position) => Object.values(toEnuDirection(position)));
+
+test('a 390 × 844 view spans 34.2° by 67.3°', () => {
+  expect(toScreenRadiusPt(34.2 / 2, VIEWPORT)).toBeCloseTo(195, 0);
+  expect(toScreenRadiusPt(67.3 / 2, VIEWPORT)).toBeCloseTo(422, 0);
+});
+
+test('a direction projects as in the gnomonic projection of d3-geo', () => {
+  fc.assert(
+    fc.property(
+      POSE_ARBITRARY,
+      createAngleArbitrary(10),
+      createAngleArbitrary(10),
+      (pose, rightDeg, upDeg) => {
+        const position = {
+          azimuthDeg: pose.azimuthDeg + rightDeg,
+          altitudeDeg: pose.altitudeDeg + upDeg,
+        };
+        const [expectedX, expectedY] = geoGnomonic()
+          .rotate([-pose.azimuthDeg, -pose.altitudeDeg, pose.rollDeg])
+          .scale(VIEWPORT.focalLengthPt)
+          .translate([195, 422])([position.azimuthDeg, position.altitudeDeg]);
+        expect(
+          projectGrid(createDirectionGrid(packDirections(position)), toEnuToDevice(pose), VIEWPORT)
+        ).toEqual([{ index: 0, x: expect.closeTo(expectedX), y: expect.closeTo(expectedY) }]);
+      }
+    )
+  );
+});
+
+test('a direction behind the camera is omitted', () => {
+  const directions = packDirections({ azimuthDeg: 180, altitudeDeg: 0 });
+  expect(
+    projectGrid(
+      createDirectionGrid(directions),
+      toEnuToDevice({ azimuthDeg: 0, altitudeDeg: 0 }),
+      VIEWPORT
+    )
+  ).toEqual([]);
+});
+
+test('culling omits no star that is in the viewport', () => {
+  fc.assert(
+    fc.property(POSE_ARBITRARY, (pose) => {
+      const toDevice = toEnuToDevice(pose);
+      const expectedIndices = [...STAR_CATALOG.magnitudes.keys()].filter((index) =>
+        isInViewport(
+          projectPoint(...STAR_DIRECTIONS.slice(3 * index, 3 * index + 3), toDevice, VIEWPORT),
+          VIEWPORT
+        )
+      );
+      expect(
+        projectGrid(createDirectionGrid(STAR_DIRECTIONS), toDevice, VIEWPORT)
+          .map(({ index }) => index)
+          .sort((first, second) => first - second)
+      ).toEqual(expectedIndices);
+    }),
+    { numRuns: 30 }
+  );
+});
+
+describe('segments', () => {
+  test('one that crosses the view with both ends outside it is kept', () => {
+    const directions = packDirections(
+      { azimuthDeg: 5, altitudeDeg: 36 },
+      { azimuthDeg: 20, altitudeDeg: 22 }
+    );
+    expect(
+      projectSegments(
+        directions,
+        [0, 1],
+        toEnuToDevice({ azimuthDeg: 0, altitudeDeg: 0 }),
+        VIEWPORT
+      )
+    ).toHaveLength(1);
+  });
+
+  test('no constellation line exceeds the length that culling assumes', () => {
+    const minCosine = Math.cos((MAX_SEGMENT_LENGTH_DEG * Math.PI) / 180);
+    for (let offset = 0; offset < CONSTELLATION_LINES.length; offset += 2) {
+      const [start, end] = CONSTELLATION_LINES.slice(offset, offset + 2);
+      const cosine = [0, 1, 2].reduce(
+        (sum, axis) => sum + STAR_DIRECTIONS[3 * start + axis] * STAR_DIRECTIONS[3 * end + axis],
+        0
+      );
+      expect(cosine).toBeGreaterThan(minCosine);
+    }
+  });
+});
+
+describe('the horizon', () => {
+  test('is f·tan(altitude) below the center, and turns against the roll', () => {
+    const deviceToEnu = createPoseMatrix({ azimuthDeg: 70, altitudeDeg: 45, rollDeg: 30 });
+    expect(computeHorizonLine(deviceToEnu, VIEWPORT, 5000)).toEqual({
+      offsetPt: expect.closeTo(VIEWPORT.focalLengthPt),
+      rollRad: expect.closeTo(-Math.PI / 6),
+    });
+  });
+
+  test.each([
+    [90, 5000],
+    [-90, -5000],
+  ])('at altitude %d° has the limiting offset', (altitudeDeg, expectedPt) => {
+    expect(
+      computeHorizonLine(createPoseMatrix({ azimuthDeg: 0, altitudeDeg }), VIEWPORT, 5000).offsetPt
+    ).toBe(expectedPt);
+  });
+});
