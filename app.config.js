@@ -26,7 +26,11 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      NSLocationDefaultAccuracyReduced: true,
+      // Local networking is for the development server.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
