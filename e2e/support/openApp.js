@@ -52,6 +52,11 @@ async function createPage({
   return page;
 }
 
+async function waitForApp(page) {
+  await page.getByRole('button').first().waitFor();
+  await page.evaluate(recordDrawnTexts);
+}
+
 /**
  * Opens the phone simulator and resolves to a driver for it.
  *
@@ -63,11 +68,11 @@ async function openApp(scenario = {}, device = {}) {
   await page.goto(
     `${process.env.PREVIEW_URL}/?${new URLSearchParams({ skipFirstRun: true, ...scenario })}`
   );
-  await page.getByRole('button').first().waitFor();
-  await page.evaluate(recordDrawnTexts);
+  await waitForApp(page);
 
   const app = {
     page,
+    restartApp: () => page.reload().then(() => waitForApp(page)),
     aimAt: (pose) => page.evaluate((newPose) => globalThis.simulator.setOrientation(newPose), pose),
     getSpokenPhrases: () => page.evaluate(() => globalThis.simulator.getSpokenPhrases()),
     pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
 
 import { launchApp } from '../support/app/launchApp';
 import {
@@ -32,5 +34,111 @@ describe('acceptance check 1', () => {
     const label = app.findDrawnText('Sirius');
     expect(Math.abs(measureOffCenterDeg(label) - 15)).toBeLessThan(3);
     expect(Math.abs(measureScreenAngleDeg(label))).toBeLessThan(1);
+  });
+});
+
+describe('the drawn sky', () => {
+  test('moving the phone causes no React render', async () => {
+    const app = await launchApp();
+    app.renderCount = 0;
+    await app.aimAt(SIRIUS, 1500);
+    await app.aimAt(computeReferencePose('Jupiter'), 1500);
+    expect(app.findDrawnText('Jupiter')).toBeDefined();
+    expect(app.renderCount).toBe(0);
+  });
+
+  test('labels use true north where the declination is 23°', async () => {
+    const scenario = { lat: -41.3, lon: 174.8, timeUtc: '2027-01-07T09:00Z', location: 'denied' };
+    const settings = { locationMode: 'manual', manualLat: -41.3, manualLon: 174.8 };
+    const app = await launchApp({ scenario, settings });
+    await app.aimAt(computeReferencePose('Sirius', scenario));
+    expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
+  });
+
+  test('the horizon carries its compass points', async () => {
+    const app = await launchApp();
+    await app.aimAt({ azimuthDeg: 270, altitudeDeg: 0.1 });
+    expect(measureOffCenterDeg(app.findDrawnText('W'))).toBeLessThan(1);
+  });
+
+  test('a deep-sky label has its viewing class on a second line', async () => {
+    const app = await launchApp();
+    const label = app.findDrawnText('Orion Nebula');
+    expect(globalThis.drawnTexts).toContainEqual({
+      text: 'naked eye',
+      x: expect.closeTo(label.x, 0),
+      y: expect.any(Number),
+    });
+  });
+
+  test('Voyager 1 is marked as not visible', async () => {
+    // RA 259.0°, Dec 12.2° crosses London's meridian at 10:09, at altitude 90 − 51.5 + 12.2.
+    const app = await launchApp({ scenario: { timeUtc: '2027-01-07T10:09Z' } });
+    await app.aimAt({ azimuthDeg: 180, altitudeDeg: 50.7 });
+    expect(measureOffCenterDeg(app.findDrawnText('Voyager 1'))).toBeLessThan(3);
+    expect(app.findDrawnText('not visible')).toBeDefined();
+  });
+});
+
+describe('the camera', () => {
+  test('a refused permission leaves a labelled sky with a banner', async () => {
+    const app = await launchApp({ scenario: { camera: 'denied' } });
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
+    expect(screen.getByText(/The camera is off/)).toBeOnTheScreen();
+    expect(app.findDrawnText('Rigel')).toBeDefined();
+  });
+
+  test('Allow opens the system settings when the permission is blocked', async () => {
+    const app = await launchApp({ scenario: { camera: 'denied' } });
+    jest.spyOn(app.services.camera, 'openSystemSettings');
+    await app.pressControl('Allow');
+    expect(app.services.camera.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('a permission granted in the system settings applies on return', async () => {
+    const app = await launchApp({ scenario: { camera: 'denied' } });
+    await app.setAppState('background');
+    app.services.camera.getPermission = async () => 'granted';
+    await app.setAppState('active');
+    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  });
+
+  test('a camera that cannot start is reported', async () => {
+    await launchApp({ scenario: { camera: 'failing' } });
+    expect(screen.getByText(/The camera couldn’t start/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    { brighten: 0, isGainAvailable: true, expectedCount: 0 },
+    { brighten: 2, isGainAvailable: true, expectedCount: 1 },
+    { brighten: 2, isGainAvailable: false, expectedCount: 0 },
+  ])(
+    'Brighten $brighten with isGainAvailable=$isGainAvailable mounts $expectedCount gain layers',
+    async ({ brighten, isGainAvailable, expectedCount }) => {
+      const app = await launchApp({
+        editServices: ({ camera }) => Object.assign(camera, { isGainAvailable }),
+      });
+      await app.pressControl('Brighten');
+      await app.moveSlider('Brighten level', brighten);
+      expect(screen.queryAllByTestId('camera-gain')).toHaveLength(expectedCount);
+    }
+  );
+});
+
+describe('acceptance check 12', () => {
+  test('night mode mounts the camera tint', async () => {
+    const app = await launchApp();
+    expect(screen.queryByTestId('camera-tint')).toBeNull();
+    await app.pressControl('Night mode', 'switch');
+    expect(screen.getByTestId('camera-tint')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['status', StatusBar],
+    ['navigation', NavigationBar],
+  ])('night mode hides the %s bar', async (_name, Bar) => {
+    const app = await launchApp();
+    await app.pressControl('Night mode', 'switch');
+    expect(screen.UNSAFE_getByType(Bar).props.hidden).toBe(true);
   });
 });

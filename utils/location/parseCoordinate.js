@@ -24,6 +24,7 @@ function normalizeText(text) {
     .replace(/deg(rees?)?/, '°')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/,\s*$/, '')
     .replace(/,/g, '.')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,0 +1,70 @@
+import { computeReferencePose } from '../tests/support/skyReference';
+import { openApp } from './support/openApp';
+import { expectOnlyRedPixels, measureMaxChannels } from './support/pixels';
+
+/** Without the camera, every pixel is the app's own. */
+const openNightApp = (scenario) => openApp({ nightMode: true, camera: 'denied', ...scenario });
+
+/** Presses each of `controlNames`, and checks the screen before the first press and after each. */
+async function expectRedAfterEachPress(app, controlNames) {
+  await expectOnlyRedPixels(app.page);
+  for (const name of controlNames) {
+    await app.pressControl(name);
+    await expectOnlyRedPixels(app.page);
+  }
+}
+
+describe('acceptance check 12', () => {
+  test.each([
+    [
+      'the first run',
+      { skipFirstRun: false, location: 'denied' },
+      ['Continue', 'Continue', 'Use this location', 'Skip for now', 'Open the sky'],
+    ],
+    ['the locked screen', { purchase: 'failing' }, ['Unlock']],
+    ['Brighten and the time sheet', {}, ['Brighten', /^Change time/, 'Next day', /^Change year/]],
+    [
+      'the target list, guidance and Align',
+      {},
+      ['Take me to', /^Jupiter\./, 'Align', 'It’s in the ring'],
+    ],
+    [
+      'More, Finds, Help, Settings and Location',
+      {},
+      ['More', 'Finds', 'Back', 'Help', 'Back', 'Settings', /Place set by hand/],
+    ],
+  ])('%s: no pixel has green or blue', async (_name, scenario, controlNames) => {
+    await expectRedAfterEachPress(await openNightApp(scenario), controlNames);
+  });
+
+  test('the detail sheet has no green or blue', async () => {
+    const app = await openNightApp();
+    await app.tapLabel('Rigel');
+    await app.readText('Light age');
+    await expectOnlyRedPixels(app.page);
+  });
+
+  test('the success moment and its Find have no green or blue', async () => {
+    const app = await openNightApp();
+    await app.pickTarget('Jupiter');
+    await app.aimAt(computeReferencePose('Jupiter'));
+    await app.readText('Saved to Finds');
+    await expectRedAfterEachPress(app, ['More', 'Finds']);
+  });
+
+  test('typed text and a dialog have no green or blue', async () => {
+    const app = await openNightApp({ location: 'denied' });
+    await app.pressControl('Enter a place by hand');
+    await app.typeText('Latitude', '12');
+    await expectRedAfterEachPress(app, ['Back']);
+  });
+
+  test('the camera tint passes at most a quarter of the blue', async () => {
+    const CAMERA_IMAGE_MAX_BLUE = 0x30;
+    const app = await openApp({ nightMode: true });
+    await app.waitForDrawnText('Rigel');
+    const { blue } = await measureMaxChannels(app.page);
+    expect(blue).toBeGreaterThan(0);
+    expect(blue).toBeLessThanOrEqual(CAMERA_IMAGE_MAX_BLUE / 4);
+  });
+});

@@ -1,0 +1,84 @@
+import { computeReferencePose, measureOffCenterDeg } from '../tests/support/skyReference';
+import { openApp } from './support/openApp';
+
+async function measureLabelErrorDeg(app, name, scenario) {
+  await app.aimAt(computeReferencePose(name, scenario));
+  return measureOffCenterDeg(await app.waitForDrawnText(name));
+}
+
+describe('acceptance check 2', () => {
+  test('with location denied, coordinates from Settings give their sky, also after a restart', async () => {
+    const sydney = { timeUtc: '2027-01-07T11:00Z', lat: -33.9, lon: 151.2 };
+    const app = await openApp({ ...sydney, skipFirstRun: false, location: 'denied' });
+    for (const name of [
+      'Continue',
+      'Continue',
+      'Skip for now',
+      'Open the sky',
+      'More',
+      'Settings',
+      /Place set by hand/,
+    ]) {
+      await app.pressControl(name);
+    }
+    await app.typeText('Latitude', '−33,9');
+    await app.typeText('Longitude', '151.2 E');
+    await app.pressControl('Use this location');
+    await app.readText('33.9° S, 151.2° E');
+    await app.restartApp();
+    expect(await measureLabelErrorDeg(app, 'Canopus', sydney)).toBeLessThan(3);
+  });
+});
+
+describe('acceptance check 5', () => {
+  test('a tap on Vega shows a light age of 25 years', async () => {
+    const scenario = { timeUtc: '2027-01-07T18:00Z' };
+    const app = await openApp(scenario);
+    await app.aimAt(computeReferencePose('Vega', scenario));
+    await app.tapLabel('Vega');
+    expect(await app.readText(/years$/)).toBe('25 years');
+  });
+});
+
+describe('acceptance check 7', () => {
+  /** Drags the slider from its center to three quarters of its length, and does not release it. */
+  async function dragToPlusSixHours(app) {
+    await app.pressControl('Change time: Now');
+    const { x, y, width, height } = await app.page.getByRole('slider').boundingBox();
+    await app.page.mouse.move(x + width / 2, y + height / 2);
+    await app.page.mouse.down();
+    await app.page.mouse.move(x + 0.75 * width, y + height / 2, { steps: 6 });
+  }
+
+  test('during a drag to +6 h the stars are in the west', async () => {
+    const app = await openApp();
+    await dragToPlusSixHours(app);
+    // A pixel of the slider is 4 minutes, so the expected position is that of the displayed time.
+    const timeUtc = `${await app.readText(/^8 Jan 2027, 0[34]:/)} UTC`;
+    expect(await measureLabelErrorDeg(app, 'Betelgeuse', { timeUtc })).toBeLessThan(3);
+  });
+
+  test('Now restores the live sky', async () => {
+    const app = await openApp();
+    await dragToPlusSixHours(app);
+    await app.page.mouse.up();
+    await app.readText('8 Jan 2027');
+    await app.pressControl('Now');
+    expect(await measureLabelErrorDeg(app, 'Betelgeuse')).toBeLessThan(3);
+  });
+});
+
+test('a device in Zurich shows the sky of Los Angeles, and its times name their zone', async () => {
+  const app = await openApp(
+    { timeUtc: '2023-08-19T08:00Z', lat: 34.1, lon: -118.2, location: 'denied' },
+    { timezoneId: 'Europe/Zurich' }
+  );
+  await app.pressControl('Enter a place by hand');
+  await app.typeText('Latitude', '34.1');
+  await app.typeText('Longitude', '-118.2');
+  await app.pressControl('Use this location');
+  await app.aimAt({ altitudeDeg: 21.7, azimuthDeg: 85.9 });
+  expect(measureOffCenterDeg(await app.waitForDrawnText('Jupiter'))).toBeLessThan(3);
+  await app.tapLabel('Jupiter');
+  expect(await app.readText(/\d\d:\d\d/)).toMatch(/CEST$/);
+});

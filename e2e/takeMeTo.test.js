@@ -1,0 +1,48 @@
+import {
+  computeReferencePose,
+  measureScreenAngleDeg,
+  offsetPose,
+} from '../tests/support/skyReference';
+import { openApp, waitUntil } from './support/openApp';
+
+const JUPITER = computeReferencePose('Jupiter');
+const DISTANCE_LABEL = /^\d+°$/;
+
+describe('acceptance check 3', () => {
+  test('the arrow and the voice lead to Jupiter', async () => {
+    const app = await openApp();
+    await app.aimAt(offsetPose(JUPITER, { altitudeDeg: -44 }));
+    await app.pickTarget('Jupiter');
+    expect(
+      Math.abs(measureScreenAngleDeg(await app.waitForDrawnText(DISTANCE_LABEL)))
+    ).toBeLessThan(5);
+    await waitUntil(async () => (await app.getSpokenPhrases()).length >= 2);
+    expect((await app.getSpokenPhrases()).at(-1)).toBe('A long way up');
+  });
+
+  test('centering Jupiter shows the success moment and stores a Find', async () => {
+    const app = await openApp();
+    await app.pickTarget('Jupiter');
+    await app.aimAt(JUPITER);
+    await app.readText('Saved to Finds');
+    expect((await app.getSpokenPhrases()).at(-1)).toMatch(/^You found Jupiter/);
+    expect(await app.readStoredValue('finds')).toMatchObject([{ objectId: 'jupiter' }]);
+  });
+});
+
+describe('acceptance check 4', () => {
+  test('Venus shows its rise time and starts no guidance', async () => {
+    const app = await openApp();
+    await app.pickTarget('Venus');
+    // Astronomy Engine gives a time between 04:14 and 04:15.
+    expect(await app.readText('is below the horizon')).toMatch(/rises in the southeast, at 04:15/);
+    expect(await app.findDrawnText(DISTANCE_LABEL)).toBeUndefined();
+  });
+});
+
+test('the left arrow key turns the simulated phone toward Jupiter', async () => {
+  const app = await openApp();
+  await app.aimAt(offsetPose(JUPITER, { azimuthDeg: 40 }));
+  await app.page.keyboard.down('ArrowLeft');
+  expect(await waitUntil(() => app.findDrawnText('Jupiter'))).toMatchObject({ text: 'Jupiter' });
+});

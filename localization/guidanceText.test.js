@@ -1,0 +1,29 @@
+import { formatCountdown, formatInstruction, formatSuccessHint } from './guidanceText';
+import { i18n } from './i18n';
+
+const { t } = i18n;
+
+test.each([
+  [{ type: 'move', size: 'large', direction: 'downRight' }, 'A long way down and right'],
+  [{ type: 'move', size: 'medium', direction: 'upLeft' }, 'Up and left'],
+  [{ type: 'move', size: 'small', direction: 'left' }, 'A little left'],
+  [{ type: 'turnAround' }, 'Turn around'],
+  [{ type: 'holdStill' }, 'Hold still'],
+])('instruction %j reads "%s"', (instruction, expectedText) => {
+  expect(formatInstruction(t, instruction)).toBe(expectedText);
+});
+
+test.each([
+  [59, 'Appears in 0 min 59 s'],
+  [3600, 'Appears in 1 h 0 min'],
+  [50 * 3600, 'Appears in 2 d 2 h'],
+])('a countdown of %d s reads "%s"', (remainingS, expectedText) => {
+  expect(formatCountdown(t, 1000 * remainingS)).toBe(expectedText);
+});
+
+test('a success hint locates the target from a brighter neighbor', () => {
+  const hint = { key: 'nearBrighter', neighborId: 'moon', direction: 'left', separationDeg: 10 };
+  expect(formatSuccessHint(t, { hint })).toBe(
+    'The fainter light about a fist’s width to the left of the Moon.'
+  );
+});

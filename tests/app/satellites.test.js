@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import { passes, positions } from '../fixtures/satellite-passes.json';
+import { launchApp } from '../support/app/launchApp';
+import { measureOffCenterDeg } from '../support/skyReference';
+
+const HONOLULU = { lat: 21.3, lon: -157.9 };
+const HONOLULU_PASS = passes.find(({ site, visible }) => site === 'Honolulu' && visible);
+
+/** The station over London, in Earth's shadow. */
+const [SHADOWED_POSITION] = positions;
+
+/** Resolves to the storage of an app that fetched the canned orbits (epoch 2027-01-02) at `timeUtc`. */
+async function fetchOrbitsAt(timeUtc) {
+  const { textsByKey } = await launchApp({ scenario: { timeUtc } });
+  screen.unmount();
+  return textsByKey;
+}
+
+describe('acceptance check 10', () => {
+  async function launchOfflineWithOldOrbits() {
+    const textsByKey = await fetchOrbitsAt('2027-01-02T12:00Z');
+    return launchApp({
+      textsByKey,
+      scenario: { timeUtc: '2027-01-22T12:00Z', orbitalData: 'failing' },
+    });
+  }
+
+  test('offline with orbits 20 days old, the note shows', async () => {
+    await launchOfflineWithOldOrbits();
+    expect(screen.getByText('Satellite data out of date')).toBeOnTheScreen();
+  });
+
+  test('offline with orbits 20 days old, the station has no position', async () => {
+    const app = await launchOfflineWithOldOrbits();
+    await app.pressControl('Take me to');
+    await app.typeText('Search by name', 'ISS');
+    expect(screen.getByLabelText(/^Space Station\. Satellite data out of date/)).toBeOnTheScreen();
+  });
+});
+
+describe('refresh', () => {
+  test.each([
+    { timeUtc: '2027-01-08T21:00Z', expectedGroups: [] },
+    { timeUtc: '2027-01-08T23:00Z', expectedGroups: ['stations', 'visual'] },
+  ])(
+    'after a fetch at 22:00, a start at $timeUtc requests $expectedGroups',
+    async ({ timeUtc, expectedGroups }) => {
+      const app = await launchApp({
+        textsByKey: await fetchOrbitsAt('2027-01-07T22:00Z'),
+        scenario: { timeUtc },
+        editServices: ({ orbitalDataSource }) => jest.spyOn(orbitalDataSource, 'get'),
+      });
+      expect(app.services.orbitalDataSource.get.mock.calls.flat()).toEqual(expectedGroups);
+    }
+  );
+
+  test('an HTML response leaves the stored orbits unchanged', async () => {
+    const textsByKey = await fetchOrbitsAt('2027-01-02T12:00Z');
+    const expectedElements = JSON.parse(textsByKey['upyonder:orbitalData']).value.elements;
+    const app = await launchApp({
+      textsByKey,
+      scenario: { timeUtc: '2027-01-22T12:00Z' },
+      editServices: ({ orbitalDataSource }) =>
+        jest.spyOn(orbitalDataSource, 'get').mockResolvedValue('<html>Sign in</html>'),
+    });
+    expect(app.readStoredValue('orbitalData').elements).toEqual(expectedElements);
+  });
+
+  test('a failure is not retried in a loop, even when storage is full', async () => {
+    const app = await launchApp({
+      scenario: { orbitalData: 'failing', storage: 'full' },
+      editServices: ({ orbitalDataSource }) => jest.spyOn(orbitalDataSource, 'get'),
+    });
+    await app.advanceTime(3000);
+    expect(app.services.orbitalDataSource.get).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the station', () => {
+  /** Launching and aiming take 1 s. */
+  const shadowScenario = {
+    timeUtc: new Date(Date.parse(SHADOWED_POSITION.timeUtc) - 1000).toISOString(),
+  };
+
+  test('is drawn at its reference position, with a note in shadow', async () => {
+    const app = await launchApp({ scenario: shadowScenario });
+    await app.aimAt(SHADOWED_POSITION);
+    expect(measureOffCenterDeg(app.findDrawnText('Space Station'))).toBeLessThan(3);
+    expect(app.findDrawnText('in Earth’s shadow')).toBeDefined();
+  });
+
+  test('is not drawn when satellites are off', async () => {
+    const app = await launchApp({ scenario: shadowScenario, settings: { showSatellites: false } });
+    await app.aimAt(SHADOWED_POSITION);
+    expect(app.findDrawnText('Space Station')).toBeUndefined();
+  });
+
+  test('moves by even steps across scene updates', async () => {
+    const app = await launchApp({ scenario: shadowScenario });
+    await app.aimAt(SHADOWED_POSITION, 1000);
+    const stepsPt = [];
+    for (let stepIndex = 0; stepIndex < 12; stepIndex++) {
+      const startY = app.findDrawnText('Space Station').y;
+      await app.advanceTime(200);
+      stepsPt.push(startY - app.findDrawnText('Space Station').y);
+    }
+    expect(Math.min(...stepsPt)).toBeGreaterThan(0.8 * Math.max(...stepsPt));
+  });
+
+  test('in shadow is announced on the card and by the voice', async () => {
+    const app = await launchApp({ scenario: shadowScenario });
+    await app.pickTarget('Space Station');
+    expect(screen.getByText(/in Earth’s shadow/)).toBeOnTheScreen();
+    expect(app.getOutputs('speech')[0]).toMatch(/in Earth’s shadow/);
+  });
+
+  test('has its next pass and its data age in the detail sheet', async () => {
+    const app = await launchApp({ scenario: shadowScenario });
+    await app.aimAt(SHADOWED_POSITION);
+    await app.tapLabel('Space Station');
+    expect(screen.getByText('Next visible pass')).toBeOnTheScreen();
+    expect(screen.getByText('4 days old')).toBeOnTheScreen();
+  });
+
+  test('asks for a connection if no orbits were ever fetched', async () => {
+    const app = await launchApp({ scenario: { orbitalData: 'failing' } });
+    await app.pickTarget('Space Station');
+    expect(screen.getByText('Connect once to load satellite data')).toBeOnTheScreen();
+  });
+
+  describe('10 minutes before a visible pass', () => {
+    async function pickStation() {
+      const timeUtc = new Date(Date.parse(HONOLULU_PASS.visible.startUtc) - 600000).toISOString();
+      const app = await launchApp({ scenario: { ...HONOLULU, timeUtc } });
+      await app.pickTarget('Space Station');
+      return app;
+    }
+
+    function readCountdownS() {
+      const [minutes, seconds] = screen.getByText(/^Appears in/).props.children.match(/\d+/g);
+      return 60 * Number(minutes) + Number(seconds);
+    }
+
+    test('has a running countdown', async () => {
+      const app = await pickStation();
+      const initialS = readCountdownS();
+      await app.advanceTime(3000);
+      expect(Math.abs(initialS - 600)).toBeLessThan(30);
+      expect(readCountdownS()).toBe(initialS - 3);
+    });
+
+    test('has a marker where it will appear', async () => {
+      const app = await pickStation();
+      await app.aimAt({ azimuthDeg: HONOLULU_PASS.startAzimuthDeg, altitudeDeg: 10 });
+      expect(measureOffCenterDeg(app.findDrawnText('will appear here'))).toBeLessThan(8);
+    });
+  });
+});

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp } from '../support/app/launchApp';
+import { computeReferencePose, measureOffCenterDeg } from '../support/skyReference';
+
+async function openTimeSheet(options) {
+  const app = await launchApp(options);
+  await app.pressControl('Change time: Now');
+  return app;
+}
+
+function scrubHours(app, offsetHours) {
+  return app.moveSlider('Time, 12 hours either way', (12 + offsetHours) * 60);
+}
+
+async function pickDate(app, choices) {
+  await app.pressControl(/^Change year/);
+  for (const choice of choices) await app.pressControl(choice);
+}
+
+async function measureLabelErrorDeg(app, name, timeUtc) {
+  await app.aimAt(computeReferencePose(name, { timeUtc }));
+  return measureOffCenterDeg(app.findDrawnText(name));
+}
+
+describe('acceptance check 7', () => {
+  test('at +6 h a star has moved from the south to its position in the west', async () => {
+    const app = await openTimeSheet();
+    await scrubHours(app, 6);
+    expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-01-08T04:00Z')).toBeLessThan(3);
+    expect(app.findDrawnText('W')).toBeDefined();
+  });
+
+  test('Now restores the live sky', async () => {
+    const app = await openTimeSheet();
+    await scrubHours(app, 6);
+    await app.pressControl('Now');
+    expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-01-07T22:00Z')).toBeLessThan(3);
+    expect(screen.getByLabelText('Change time: Now')).toBeOnTheScreen();
+  });
+});
+
+test('a chosen time does not advance', async () => {
+  const app = await openTimeSheet({ scenario: { timeUtc: '2027-01-07T22:00:57Z' } });
+  await scrubHours(app, -12);
+  await app.advanceTime(5000);
+  expect(screen.getByText('7 Jan 2027, 10:00')).toBeOnTheScreen();
+});
+
+test('five taps reach a date in another century', async () => {
+  const app = await openTimeSheet();
+  await pickDate(app, ['1900s', '1908', 'Feb', '29']);
+  expect(await measureLabelErrorDeg(app, 'Jupiter', '1908-02-29T22:00Z')).toBeLessThan(3);
+});
+
+test('the time stops at the end of 2100', async () => {
+  const app = await openTimeSheet({ scenario: { timeUtc: '2100-12-31T20:00Z' } });
+  await scrubHours(app, 12);
+  expect(screen.getByText('31 Dec 2100, 23:59')).toBeOnTheScreen();
+});
+
+test('scrubbing across the end of daylight saving moves the sky by the elapsed time', async () => {
+  // 00:30 BST plus 2 h is 01:30 GMT.
+  const app = await openTimeSheet({ scenario: { timeUtc: '2027-10-30T23:30Z' } });
+  await scrubHours(app, 2);
+  expect(screen.getByText('31 Oct 2027, 01:30')).toBeOnTheScreen();
+  expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-10-31T01:30Z')).toBeLessThan(3);
+});
