@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { LoadStatus } from '../components/LoadStatus';
 import { PhotoGrid } from '../components/photos/PhotoGrid';
 import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { Screen } from '../components/Screen';
@@ -15,21 +14,7 @@ export function PhotosScreen({ navigation }) {
   const { photos, status, wasCorrupt, retryLoad } = usePhotoList(usePhotoLibrary());
   return (
     <Screen title={t('title')}>
-      {wasCorrupt && (
-        <View className="px-4 pb-2">
-          <Banner message={t('damaged')} />
-        </View>
-      )}
-      {status === 'loading' && <StatusMessage isLoading title={t('loading')} />}
-      {status === 'readFailed' && (
-        <StatusMessage
-          icon="alert-circle-outline"
-          title={t('readFailedTitle')}
-          message={t('readFailedMessage')}
-        >
-          <Button label={t('common:retry')} onPress={retryLoad} />
-        </StatusMessage>
-      )}
+      <LoadStatus namespace="photos" status={status} wasCorrupt={wasCorrupt} onRetry={retryLoad} />
       {status === 'ready' && photos.length === 0 && (
         <StatusMessage icon="images-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
           <Button icon="camera" label={t('openSky')} onPress={() => navigation.popToTop()} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useForecast } from '../../hooks/useForecast';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { CC_BY_URL } from '../../localization/licenseUrls';
 import { MAX_CLEAR_CLOUD_PCT } from '../../utils/forecast/summarizeForecast';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -11,8 +12,6 @@ import { LinkRow } from '../LinkRow';
 import { StatusMessage } from '../StatusMessage';
 import { CloudChart } from './CloudChart';
 import { VerdictCard } from './VerdictCard';
-
-const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
 /** The verdict, chart and credit for `observer`, or the loading or error state. Sharing must be on. */
 export function ForecastDetails({ observer }) {
@@ -60,7 +59,7 @@ export function ForecastDetails({ observer }) {
         <CloudChart hours={summary.hours} />
       </CardGroup>
       <CardGroup>
-        <LinkRow title={t('credit')} subtitle={t('license')} url={LICENSE_URL} />
+        <LinkRow title={t('credit')} subtitle={t('license')} url={CC_BY_URL} />
       </CardGroup>
     </>
   );

@@ -1,5 +1,4 @@
-const CC_BY_URL = 'https://creativecommons.org/licenses/by/4.0/';
-const CC_BY_SA_URL = 'https://creativecommons.org/licenses/by-sa/4.0/';
+import { CC_BY_SA_URL, CC_BY_URL } from '../licenseUrls';
 
 export const help = {
   title: 'Help',
