@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { Observer, SearchRiseSet } from 'astronomy-engine';
 import { BackHandler, Platform } from 'react-native';
 
-import { isSuccessShown, JUPITER, launchGuidance, rejectCall } from '../support/app/guidance';
+import { isSuccessShown, JUPITER, launchGuidance } from '../support/app/guidance';
 import { launchApp } from '../support/app/launchApp';
 import { countSensorListeners, SENSORS } from '../support/app/sensors';
+import { failServiceMethod } from '../support/app/serviceMethods';
 
 const testOnAndroid = Platform.OS === 'android' ? test : () => {};
 
@@ -172,14 +173,13 @@ describe('when the Find cannot be saved', () => {
   });
 });
 
-test.each([
-  ['speech', 'speakText'],
-  ['speech', 'stopSpeech'],
-  ['haptics', 'playSuccess'],
-])('a failure of %s.%s does not prevent the Find', async (serviceName, methodName) => {
-  const app = await launchGuidance({
-    editServices: (services) => Object.assign(services[serviceName], { [methodName]: rejectCall }),
-  });
-  await app.aimAt(JUPITER, 1500);
-  expect(screen.getByText('Saved to Finds')).toBeOnTheScreen();
-});
+test.each(['speech.speakText', 'speech.stopSpeech', 'haptics.playSuccess'])(
+  'a failure of %s does not prevent the Find',
+  async (methodPath) => {
+    const app = await launchGuidance({
+      editServices: (services) => failServiceMethod(services, methodPath),
+    });
+    await app.aimAt(JUPITER, 1500);
+    expect(screen.getByText('Saved to Finds')).toBeOnTheScreen();
+  }
+);

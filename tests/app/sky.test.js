@@ -13,23 +13,21 @@ import {
 const SIRIUS = computeReferencePose('Sirius');
 
 describe('acceptance check 1', () => {
-  async function completeFirstRun() {
+  async function launchFreshInstall() {
     const app = await launchApp({ scenario: { skipFirstRun: false } });
-    await app.pressControl('Continue');
-    await app.pressControl('Continue');
-    await app.pressControl('Open the sky');
+    await app.completeFirstRun();
     return app;
   }
 
   test('a fresh install labels a bright star within 3°', async () => {
-    const app = await completeFirstRun();
+    const app = await launchFreshInstall();
     await app.aimAt(SIRIUS);
     expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
     expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
   });
 
   test('the label follows the star as the phone moves', async () => {
-    const app = await completeFirstRun();
+    const app = await launchFreshInstall();
     await app.aimAt(offsetPose(SIRIUS, { altitudeDeg: -15 }));
     const label = app.findDrawnText('Sirius');
     expect(Math.abs(measureOffCenterDeg(label) - 15)).toBeLessThan(3);

@@ -20,8 +20,3 @@ export async function launchGuidance(options) {
 export function isSuccessShown() {
   return screen.queryByText('You found') !== null;
 }
-
-/** Rejects, as a failing service method does. */
-export async function rejectCall() {
-  throw new Error('Injected failure');
-}

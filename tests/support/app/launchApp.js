@@ -133,6 +133,10 @@ export async function launchApp(options = {}) {
 
     tapLabel: (text) => app.tapAt('sky-tap', app.findDrawnText(text)),
 
+    async completeFirstRun() {
+      for (const name of ['Continue', 'Continue', 'Open the sky']) await app.pressControl(name);
+    },
+
     /** Opens Take me to and picks the target called `name`. */
     async pickTarget(name) {
       await app.pressControl('Take me to');
