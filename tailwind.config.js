@@ -1,7 +1,11 @@
 const { DAY_PALETTE } = require('./utils/palettes');
 
 module.exports = {
-  content: ['./App.js', './screens/**/*.js', './components/**/*.js'],
+  // Absolute, because `npm run dev:phone` runs in dev/: NativeWind finds its native stylesheet only
+  // if the working directory is Metro's project root.
+  content: ['App.js', 'screens/**/*.js', 'components/**/*.js'].map(
+    (glob) => `${__dirname}/${glob}`
+  ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {

@@ -7,7 +7,7 @@ import { usePalette } from '../hooks/usePalette';
 export function AppMark({ sizePt }) {
   const palette = usePalette();
   return (
-    <Canvas style={{ width: sizePt, height: sizePt }}>
+    <Canvas style={{ width: sizePt, height: sizePt }} colorSpace="srgb">
       <Group transform={[{ scale: sizePt / MARK.size }]}>
         <Path
           path={MARK.ringPath}

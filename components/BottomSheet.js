@@ -34,11 +34,8 @@ export function BottomSheet({
   useBackButton(onClose);
   const borderClass = isEmphasized ? 'border-accent' : 'border-line';
   return (
-    <FadeInView style={SHRINK_STYLE}>
-      <View
-        className={`shrink gap-2.5 rounded-sheet border-hairline bg-sheet p-3 ${borderClass}`}
-        onAccessibilityEscape={onClose}
-      >
+    <FadeInView style={SHRINK_STYLE} onAccessibilityEscape={onClose}>
+      <View className={`shrink gap-2.5 rounded-sheet border-hairline bg-sheet p-3 ${borderClass}`}>
         <View className="flex-row items-center gap-2">
           <View className="flex-1 pl-1">
             {overline && (

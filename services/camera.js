@@ -13,6 +13,9 @@ const CAPTURE_TIMEOUT_MS = 8000;
 const PICTURE_OPTIONS = { base64: true, exif: false, quality: 0.9, shutterSound: false };
 const FIRST_ANDROID_API_WITH_BLEND_MODES = 29;
 
+/** 4:3, and enough for a photo. Android's default is the sensor's full resolution. */
+const ANDROID_PICTURE_SIZE = '2560x1920';
+
 function createDeferred() {
   const deferred = {};
   deferred.promise = new Promise((resolve) => {
@@ -71,6 +74,7 @@ function Preview({ ref, onError }) {
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       facing="back"
+      pictureSize={Platform.OS === 'android' ? ANDROID_PICTURE_SIZE : undefined}
       // Android's shutter animation flashes the whole window white.
       animateShutter={false}
       onCameraReady={readiness.resolve}

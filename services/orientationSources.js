@@ -7,8 +7,11 @@ import { Platform } from 'react-native';
 import { convertCompass, convertDeviceMotion } from '../utils/orientation/sensorConversion';
 import { subscribeToSensor } from './sensorSubscription';
 
-/** Android emits when more than this many whole ms have passed: 16 would skip 60 Hz frames. */
-const ORIENTATION_INTERVAL_MS = 15;
+/**
+ * Android emits on the first display frame after this interval. With 10 ms, displays of 60, 90 and
+ * 120 Hz give 60, 90 and 60 samples a second; with 15 ms, a 90 Hz display would give 45.
+ */
+const ORIENTATION_INTERVAL_MS = Platform.OS === 'android' ? 10 : 15;
 
 const FIELD_INTERVAL_MS = 200;
 

@@ -63,7 +63,10 @@ export function drawGlobe(canvas, { style, size, radiusPt, latitudeDeg, longitud
     outerRadii,
     1 / (radiusPt * pixelRatio),
   ];
-  paint.setShader(effect.makeShaderWithChildren(uniforms, textureShaders));
+  const shader = effect.makeShaderWithChildren(uniforms, textureShaders);
+  paint.setShader(shader);
+  // The paint has its own reference. Each undisposed shader counts as 1 MB toward a collection.
+  shader.dispose();
 
   canvas.save();
   canvas.translate(size.width / 2, size.height / 2);
