@@ -148,6 +148,6 @@ export function measureTypeface(typeface) {
   const widthsPt = font.getGlyphWidths(font.getGlyphIDs(String.fromCharCode(...codes)));
   return {
     typeface,
-    advancesEm: Float32Array.from(widthsPt, (widthPt) => widthPt / MEASUREMENT_SIZE_PT),
+    advancesEm: Array.from(widthsPt, (widthPt) => widthPt / MEASUREMENT_SIZE_PT),
   };
 }

@@ -24,7 +24,7 @@ const [RootComponent] = registerRootComponent.mock.lastCall;
 test('with the real adapters, a fresh install opens the first run', async () => {
   render(<RootComponent />);
   expect(
-    await screen.findByText('See the sky with its names on', {}, { timeout: 60000 })
+    await screen.findByText('Put a name to every light in the sky', {}, { timeout: 60000 })
   ).toBeOnTheScreen();
 });
 

@@ -7,10 +7,10 @@ const MIN_DEPTH = 0.05;
 export const CULLING_MARGIN_PT = 12;
 
 /**
- * Returns the screen `{ x, y }` of the direction (`x`, `y`, `z`), or null if it is not in front.
- * `toDevice` rotates it to device axes. It takes components so that hot loops allocate no vector.
+ * Returns the screen `{ x, y }` of a direction, or null if it is not in front.
+ * `toDevice` rotates it to device axes.
  */
-export function projectPoint(x, y, z, toDevice, viewport) {
+export function projectPoint({ x, y, z }, toDevice, viewport) {
   'worklet';
   const depth = -(toDevice[6] * x + toDevice[7] * y + toDevice[8] * z);
   if (depth < MIN_DEPTH) return null;

@@ -1,8 +1,21 @@
-import { toRadians } from '../math/angle';
+import { computeLength, subtractVectors } from '../math/vector';
 import { computeViewRadiusRad, projectPoint } from './projectPoint';
 
-/** No segment may be longer. It bounds how far outside the view a visible segment can start. */
-export const MAX_SEGMENT_LENGTH_DEG = 27;
+/**
+ * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of a
+ * segment's ends in `directions`, which holds x, y and z for each.
+ */
+export function createSegments(directions, indexPairs) {
+  function getDirection(pairOffset) {
+    const offset = 3 * indexPairs[pairOffset];
+    return { x: directions[offset], y: directions[offset + 1], z: directions[offset + 2] };
+  }
+  return Array.from({ length: indexPairs.length / 2 }, (_value, segmentIndex) => {
+    const start = getDirection(2 * segmentIndex);
+    const end = getDirection(2 * segmentIndex + 1);
+    return { start, end, chordLength: computeLength(subtractVectors(end, start)) };
+  });
+}
 
 function isBeyondOneEdge(start, end, { width, height }) {
   'worklet';
@@ -14,31 +27,20 @@ function isBeyondOneEdge(start, end, { width, height }) {
   );
 }
 
-/**
- * Returns the screen `{ start, end }` of each segment that can cross the viewport. Two consecutive
- * values of `indexPairs` are the indices in `directions` of a segment's ends.
- */
-export function projectSegments(directions, indexPairs, toDevice, viewport) {
+/** Returns the screen `{ start, end }` of each of `segments` that can cross the viewport. */
+export function projectSegments(segments, toDevice, viewport) {
   'worklet';
-  const maxDeviceZ = -Math.cos(computeViewRadiusRad(viewport) + toRadians(MAX_SEGMENT_LENGTH_DEG));
-  const segments = [];
-  for (let pairOffset = 0; pairOffset < indexPairs.length; pairOffset += 2) {
-    const startOffset = 3 * indexPairs[pairOffset];
-    const x = directions[startOffset];
-    const y = directions[startOffset + 1];
-    const z = directions[startOffset + 2];
-    if (toDevice[6] * x + toDevice[7] * y + toDevice[8] * z > maxDeviceZ) continue;
-
-    const endOffset = 3 * indexPairs[pairOffset + 1];
-    const start = projectPoint(x, y, z, toDevice, viewport);
-    const end = projectPoint(
-      directions[endOffset],
-      directions[endOffset + 1],
-      directions[endOffset + 2],
-      toDevice,
-      viewport
-    );
-    if (start && end && !isBeyondOneEdge(start, end, viewport)) segments.push({ start, end });
+  const minDepth = Math.cos(computeViewRadiusRad(viewport));
+  const [backX, backY, backZ] = toDevice.slice(6);
+  const screenSegments = [];
+  for (let index = segments.length - 1; index >= 0; index--) {
+    const segment = segments[index];
+    const { x, y, z } = segment.start;
+    // No point of a segment is deeper than its start by more than its length.
+    if (segment.chordLength - (backX * x + backY * y + backZ * z) < minDepth) continue;
+    const start = projectPoint(segment.start, toDevice, viewport);
+    const end = projectPoint(segment.end, toDevice, viewport);
+    if (start && end && !isBeyondOneEdge(start, end, viewport)) screenSegments.push({ start, end });
   }
-  return segments;
+  return screenSegments;
 }

@@ -11,21 +11,19 @@ const FAINT_OBJECT_RANK = 3;
 /** Orders labels of equal rank by catalogue index, so that the order is the same in every frame. */
 const RANK_PER_INDEX = 1e-7;
 
+/** A star's label starts at most this far below it. */
+const STAR_LABEL_REACH_PT = 12;
+
 const GLOW_MAX_MAGNITUDE = 1.5;
 const DEEP_SKY_RADIUS_PT = 5;
 
 /** A constellation line ends this far from each of its stars. */
 const LINE_GAP_PT = 7;
 
-function drawConstellationLines(frame, { stars, constellations }) {
+function drawConstellationLines(frame, constellations) {
   'worklet';
   const { canvas, style, j2000ToDevice, viewport } = frame;
-  const segments = projectSegments(
-    stars.grid.directions,
-    constellations.lineStarIndices,
-    j2000ToDevice,
-    viewport
-  );
+  const segments = projectSegments(constellations.segments, j2000ToDevice, viewport);
   for (let index = 0; index < segments.length; index++) {
     const { start, end } = segments[index];
     const gapFraction = LINE_GAP_PT / Math.hypot(end.x - start.x, end.y - start.y);
@@ -56,7 +54,7 @@ function drawStars({ canvas, style }, stars, points) {
   }
 }
 
-function listStarCandidates(style, { magnitudes, labels, ids, radiiPt }, points) {
+function listStarCandidates({ style, clearArea }, { magnitudes, labels, ids, radiiPt }, points) {
   'worklet';
   const { magLimit } = style.layers;
   const candidates = [];
@@ -64,6 +62,7 @@ function listStarCandidates(style, { magnitudes, labels, ids, radiiPt }, points)
     const point = points[pointIndex];
     const { index } = point;
     if (magnitudes[index] > magLimit || !labels[index]) continue;
+    if (point.y < clearArea.top - STAR_LABEL_REACH_PT || point.y > clearArea.bottom) continue;
     const radiusPt = radiiPt[index] * style.starScale;
     const rank = magnitudes[index] + index * RANK_PER_INDEX;
     candidates.push(
@@ -124,11 +123,11 @@ export function drawFixedSky(frame, fixedSky) {
   const { showLines, showDeepSky } = style.layers;
   const { stars, constellations, deepSky } = fixedSky;
   const starPoints = projectGrid(stars.grid, j2000ToDevice, viewport);
-  if (showLines) drawConstellationLines(frame, fixedSky);
+  if (showLines) drawConstellationLines(frame, constellations);
   drawStars(frame, stars, starPoints);
   const deepSkyCandidates = showDeepSky ? drawDeepSkyObjects(frame, deepSky) : [];
 
-  return listStarCandidates(style, stars, starPoints)
+  return listStarCandidates(frame, stars, starPoints)
     .concat(deepSkyCandidates, showLines ? listConstellationCandidates(frame, constellations) : [])
     .sort((first, second) => first.rank - second.rank);
 }

@@ -4,6 +4,7 @@ import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
 import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
 import { toEquatorialDirection } from '../../../utils/math/direction';
 import { createDirectionGrid } from '../../../utils/projection/directionGrid';
+import { createSegments } from '../../../utils/projection/projectSegments';
 import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
 
 function createObjectGrid(objects) {
@@ -20,7 +21,7 @@ const { directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
 
 const DEEP_SKY_BY_MAGNITUDE = [...DEEP_SKY_OBJECTS].sort((first, second) => first.mag - second.mag);
 
-/** Grids are in J2000. Stars and deep-sky objects are indexed brightest first. */
+/** Directions are in J2000. Stars and deep-sky objects are indexed brightest first. */
 export const FIXED_SKY = {
   stars: {
     grid: createDirectionGrid(directionsJ2000),
@@ -33,7 +34,7 @@ export const FIXED_SKY = {
     ),
   },
   constellations: {
-    lineStarIndices: CONSTELLATION_LINES,
+    segments: createSegments(directionsJ2000, CONSTELLATION_LINES),
     grid: createObjectGrid(CONSTELLATIONS),
     names: CONSTELLATIONS.map(({ name }) => name.toUpperCase()),
   },

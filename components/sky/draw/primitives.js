@@ -3,13 +3,7 @@ import { projectPoint } from '../../../utils/projection/projectPoint';
 /** Returns the screen `{ x, y }` of `directionEnu` in `frame`, or null if it is not in front. */
 export function projectEnuDirection(frame, directionEnu) {
   'worklet';
-  return projectPoint(
-    directionEnu.x,
-    directionEnu.y,
-    directionEnu.z,
-    frame.enuToDevice,
-    frame.viewport
-  );
+  return projectPoint(directionEnu, frame.enuToDevice, frame.viewport);
 }
 
 /** Returns the box that extends `halfWidthPt` and `halfHeightPt` from (`x`, `y`). */
