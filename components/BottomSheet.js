@@ -39,7 +39,7 @@ export function BottomSheet({
         <View className="flex-row items-center gap-2">
           <View className="flex-1 pl-1">
             {overline && (
-              <AppText variant="overline" tone="accent" numberOfLines={1}>
+              <AppText variant="overline" tone="accent">
                 {overline}
               </AppText>
             )}

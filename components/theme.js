@@ -35,7 +35,7 @@ export const TOOLBAR_CLASSES = 'border-hairline border-line bg-toolbar';
 /** Distance from the safe area to controls over the live image. */
 export const EDGE_MARGIN_PT = 12;
 
-/** Limit on system text scaling for controls over the sky, which must leave its centre visible. */
+/** Limit on system text scaling over the sky. */
 export const OVERLAY_MAX_FONT_SCALE = 1.4;
 
 export const FADE_DURATION_MS = 180;

@@ -3,19 +3,25 @@ import { useState } from 'react';
 import { listBrightObjects } from '../utils/catalog/brightObjects';
 import { computeObjectPosition } from '../utils/catalog/objectPosition';
 import { getSkyObject } from '../utils/catalog/skyObjects';
+import { sortByKey } from '../utils/catalog/sortByKey';
 import {
   computeAlignment,
   MAX_REFERENCE_MAGNITUDE,
   selectAlignmentReferences,
 } from '../utils/orientation/alignment';
 import { getCameraDirection } from '../utils/orientation/pose';
+import { useGuidanceRun } from './useGuidanceRun';
 import { useServices } from './useServices';
 
-function listReferences(observer, timeMs) {
-  return selectAlignmentReferences(
+/** The user is looking for `targetId`, so it is suggested last, unless it is the unmistakable Moon. */
+function listReferences(observer, timeMs, targetId) {
+  const references = selectAlignmentReferences(
     listBrightObjects({ observer, timeMs, maxMagnitude: MAX_REFERENCE_MAGNITUDE }),
     computeObjectPosition(getSkyObject('sun'), observer, timeMs)
   );
+  return sortByKey(references, ({ skyObject }) => [
+    skyObject.id === targetId && skyObject.kind !== 'moon',
+  ]);
 }
 
 /**
@@ -27,7 +33,10 @@ function listReferences(observer, timeMs) {
  */
 export function useAlignment({ observer, orientation, alignmentOffsetDeg, setAlignmentOffsetDeg }) {
   const { clock } = useServices();
-  const [references] = useState(() => listReferences(observer, clock.getTimeMs()));
+  const { run } = useGuidanceRun();
+  const [references] = useState(() =>
+    listReferences(observer, clock.getTimeMs(), run?.skyObject.id)
+  );
   const [referenceIndex, setReferenceIndex] = useState(0);
   const reference = references[referenceIndex];
 

@@ -4,29 +4,31 @@ import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';
 import { useChosenTimeMs } from './useSkyTime';
 
-/** Returns the real time, updated every `intervalMs` and on a return to the foreground. */
-export function useClockTimeMs(intervalMs) {
+/**
+ * Returns the real time. It is read again every `intervalMs`, on a return to the foreground, and when
+ * the optional `refreshKey` changes.
+ */
+export function useClockTimeMs(intervalMs, refreshKey) {
   const { clock } = useServices();
   const isForeground = useIsForeground();
-  const [reading, setReading] = useState(() => ({ timeMs: clock.getTimeMs(), isForeground }));
-  if (reading.isForeground !== isForeground) {
-    setReading({ timeMs: clock.getTimeMs(), isForeground });
+  const [timeMs, setTimeMs] = useState(clock.getTimeMs);
+  const [previous, setPrevious] = useState({ isForeground, refreshKey });
+  if (previous.isForeground !== isForeground || previous.refreshKey !== refreshKey) {
+    setPrevious({ isForeground, refreshKey });
+    setTimeMs(clock.getTimeMs());
   }
 
   useEffect(() => {
     if (!isForeground) return undefined;
-    const timer = setInterval(
-      () => setReading({ timeMs: clock.getTimeMs(), isForeground }),
-      intervalMs
-    );
+    const timer = setInterval(() => setTimeMs(clock.getTimeMs()), intervalMs);
     return () => clearInterval(timer);
   }, [clock, intervalMs, isForeground]);
 
-  return reading.timeMs;
+  return timeMs;
 }
 
-/** Returns the chosen time, or else the real time updated every `intervalMs`. */
-export function useSkyTimeMs(intervalMs) {
-  const clockTimeMs = useClockTimeMs(intervalMs);
+/** Returns the chosen time, or else the result of `useClockTimeMs`. */
+export function useSkyTimeMs(intervalMs, refreshKey) {
+  const clockTimeMs = useClockTimeMs(intervalMs, refreshKey);
   return useChosenTimeMs() ?? clockTimeMs;
 }

@@ -1,116 +1,109 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSuccessHint, formatUtterance } from '../localization/guidanceText';
-import { listBrightObjects } from '../utils/catalog/brightObjects';
+import { formatPhrase } from '../localization/guidanceText';
 import { findNextAppearance } from '../utils/catalog/nextAppearance';
-import { computeObjectPosition } from '../utils/catalog/objectPosition';
-import { getSkyObject } from '../utils/catalog/skyObjects';
 import { createOverlay } from '../utils/guidance/overlay';
-import { NEIGHBOR_MAX_MAGNITUDE, selectSuccessHint } from '../utils/guidance/successHint';
 import { MINUTE_MS } from '../utils/math/duration';
 import { useAnnouncer } from './useAnnouncer';
 import { useSkyTimeMs } from './useClockTimeMs';
 import { useFindLog } from './useFindLog';
 import { useGuidanceSession } from './useGuidanceSession';
+import { useSatellites } from './useSatellites';
 import { useServices } from './useServices';
+import { useChosenTimeMs, useSkyTime } from './useSkyTime';
 import { useTargetSamples } from './useTargetSamples';
 import { useTimeFormat } from './useTimeFormat';
 
-function computeSuccess(skyObject, observer, timeMs) {
-  const position = computeObjectPosition(skyObject, observer, timeMs);
-  const sunPosition = computeObjectPosition(getSkyObject('sun'), observer, timeMs);
-  const neighbors = listBrightObjects({ observer, timeMs, maxMagnitude: NEIGHBOR_MAX_MAGNITUDE });
-  return { position, hint: selectSuccessHint({ skyObject, position, sunPosition, neighbors }) };
+/** The next rise or pass matters while the target is down, or up but in Earth's shadow. */
+function isAwaitingAppearance({ state, isInShadow }) {
+  return state === 'belowHorizon' || isInShadow;
 }
 
 /**
  * Runs Take me to for `skyObject` until the caller unmounts: it connects the samples of `sky` (see
  * `useSky`) to the reducer, performs the effects, and publishes the overlay.
  *
- * @returns the result of `useGuidanceSession` and `useFindLog`, with `successText` (null before
- *   success) and `appearance` (see `findNextAppearance`; null unless the target is down).
+ * @returns the results of `useGuidanceSession` and `useFindLog`, and `textContext`: the context of
+ *   `formatPhrase`, less `realTimeMs`.
  */
 export function useGuidance({ skyObject, sky, isPaused }) {
-  const { observer, scene, overlay, isActive, isDragMode } = sky;
+  const { observer, overlay, isActive, isDragMode, alignmentOffsetDeg } = sky;
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const { announceText, stopSpeech } = useAnnouncer();
-  const { formatEventTime } = useTimeFormat();
+  const { getChosenTimeMs, getSkyTimeMs } = useSkyTime();
+  const { orbitalDataStatus } = useSatellites();
   const findLog = useFindLog();
-  const [successText, setSuccessText] = useState(null);
-  // The next effect and the next sample read the success before React has rendered it.
-  const successRef = useRef(null);
+  const successTimeMsRef = useRef(null);
+  const baseContext = { skyObject, observer, isDragMode, orbitalDataStatus, ...useTimeFormat() };
 
-  function setSuccess(success) {
-    successRef.current = success;
-    setSuccessText(success?.text ?? null);
+  // An effect precedes the render of its state, so it reads the times and the appearance itself.
+  function announcePhrases(phrases, session) {
+    const context = {
+      ...baseContext,
+      realTimeMs: clock.getTimeMs(),
+      chosenTimeMs: getChosenTimeMs(),
+      appearance: isAwaitingAppearance(session)
+        ? findNextAppearance(skyObject, observer, getSkyTimeMs())
+        : null,
+    };
+    announceText(
+      phrases.map((phrase) => formatPhrase(t, phrase, context)).join(' '),
+      session.voice
+    );
   }
 
   function celebrateSuccess() {
-    const success = computeSuccess(skyObject, observer, scene.getValue().timeMs);
-    setSuccess({
-      timeMs: clock.getElapsedMs(),
-      text: formatSuccessHint(t, { ...success, isDragMode }),
-    });
+    successTimeMsRef.current = clock.getElapsedMs();
     // The success moment is complete without the haptic.
     haptics.playSuccess().catch(() => {});
   }
 
-  function announcePhrases(phrases, isVoiceOn) {
-    const { timeMs } = scene.getValue();
-    const isDown = phrases.some(({ type }) => type === 'belowHorizon');
-    const appearance = isDown ? findNextAppearance(skyObject, observer, timeMs) : null;
-    const context = {
-      skyObject,
-      appearance,
-      timeMs,
-      formatEventTime,
-      successText: successRef.current?.text,
-    };
-    announceText(formatUtterance(t, phrases, context), isVoiceOn);
-  }
-
-  const session = useGuidanceSession({
+  const { applySample, restartSession, ...sessionState } = useGuidanceSession({
     targetId: skyObject.id,
     isPaused: isPaused || !isActive,
-    onEffect(effect, { voice }) {
-      if (effect.type === 'announce') announcePhrases(effect.phrases, voice);
+    onEffect(effect, session) {
+      if (effect.type === 'announce') announcePhrases(effect.phrases, session);
       if (effect.type === 'stopSpeech') stopSpeech();
       if (effect.type === 'celebrate') celebrateSuccess();
       if (effect.type === 'logFind') findLog.logFind(effect.targetId);
     },
   });
 
-  const skyTimeMs = useSkyTimeMs(MINUTE_MS);
-  const isDown = session.status.state === 'belowHorizon';
+  const needsAppearance = isAwaitingAppearance(sessionState.status);
+  const skyTimeMs = useSkyTimeMs(MINUTE_MS, needsAppearance);
   const appearance = useMemo(
-    () => (isDown ? findNextAppearance(skyObject, observer, skyTimeMs) : null),
-    [isDown, observer, skyObject, skyTimeMs]
+    () => (needsAppearance ? findNextAppearance(skyObject, observer, skyTimeMs) : null),
+    [needsAppearance, observer, skyObject, skyTimeMs]
   );
 
   useTargetSamples({
     ...sky,
     skyObject,
     onSample(sample) {
-      const currentSession = session.applySample(sample);
-      const successAgeMs = successRef.current && sample.timeMs - successRef.current.timeMs;
+      const session = applySample(sample);
       const state = {
         skyObject,
-        position: sample.target,
-        session: currentSession,
+        sample,
+        session,
         appearance,
-        successAgeMs,
+        successTimeMs: successTimeMsRef.current,
       };
       overlay.setValue(createOverlay(state, overlay.getValue()));
     },
   });
   useEffect(() => () => overlay.setValue(null), [overlay]);
 
-  function restartSession() {
-    setSuccess(null);
-    session.restartSession();
-  }
+  // Align, or another chosen time, moves the target away from where it was found.
+  const resumeAfterSuccess = useEffectEvent(() => {
+    if (successTimeMsRef.current === null) return;
+    successTimeMsRef.current = null;
+    restartSession();
+  });
+  const chosenTimeMs = useChosenTimeMs();
+  useEffect(() => resumeAfterSuccess(), [alignmentOffsetDeg, chosenTimeMs]);
 
-  return { ...session, ...findLog, restartSession, successText, appearance };
+  const textContext = { ...baseContext, appearance, chosenTimeMs };
+  return { ...sessionState, ...findLog, textContext };
 }

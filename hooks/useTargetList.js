@@ -9,7 +9,7 @@ import { useClockTimeMs } from './useClockTimeMs';
 import { useFindSkyObject } from './useSatellites';
 import { useChosenTimeMs } from './useSkyTime';
 
-/** Returns the `rows` that match `query`, and their `conditions`: `{ observer, timeMs, realSun }`. */
+/** Returns the `rows` that match `query`, and the `conditions` for which they were computed. */
 export function useTargetList(observer, query) {
   const station = useFindSkyObject()(STATION_ID);
   const realTimeMs = useClockTimeMs(MINUTE_MS);
@@ -20,6 +20,7 @@ export function useTargetList(observer, query) {
       observer,
       timeMs,
       realSun: computeObjectPosition(getSkyObject('sun'), observer, realTimeMs),
+      isDaytime: computeObjectPosition(getSkyObject('sun'), observer, timeMs).isUp,
     }),
     [observer, realTimeMs, timeMs]
   );

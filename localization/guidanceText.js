@@ -1,27 +1,32 @@
+// The words of Take me to, which the card and the voice share. A `context` is `{ skyObject, observer,
+// realTimeMs, chosenTimeMs, appearance, isDragMode, orbitalDataStatus }` with the formatters of
+// `useTimeFormat`. `chosenTimeMs` is null in the live sky, and `appearance` is from `findNextAppearance`.
 import { getAbsenceReason } from '../utils/catalog/nextAppearance';
 import { getSkyObject } from '../utils/catalog/skyObjects';
+import { computeSuccessLine } from '../utils/guidance/successLine';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
-import { formatCompassPoint, formatDirection, formatNameInSentence } from './objectText';
+import {
+  formatCompassPoint,
+  formatDirection,
+  formatNameInSentence,
+  formatUnavailableReason,
+} from './objectText';
 
-/** Returns the words of a session's `instruction`, which the card and the voice share. */
-export function formatInstruction(t, { type, direction, size }) {
-  if (type !== 'move') return t(`guidance:${type}`);
-  return t(`guidance:move.${size}`, { direction: t(`guidance:directions.${direction}`) });
+/** A station is up for about this long, so an appearance within it belongs to the current pass. */
+const MAX_PASS_DURATION_MS = 12 * MINUTE_MS;
+
+/** Returns the time from the sky's time to the target's next appearance, or Infinity. */
+export function getAppearanceDelayMs({ appearance, chosenTimeMs, realTimeMs }) {
+  return appearance ? Math.max(appearance.timeMs - (chosenTimeMs ?? realTimeMs), 0) : Infinity;
 }
 
-function formatAppearance(t, { skyObject, appearance, timeMs, formatEventTime }) {
+function formatAppearance(t, { skyObject, appearance, chosenTimeMs, realTimeMs, formatEventTime }) {
   if (!appearance) return t(`guidance:${getAbsenceReason(skyObject)}`);
   return t(skyObject.kind === 'satellite' ? 'guidance:nextPass' : 'guidance:rises', {
-    time: formatEventTime(appearance.timeMs, timeMs),
+    time: formatEventTime(appearance.timeMs, chosenTimeMs ?? realTimeMs),
     compassPoint: formatCompassPoint(t, appearance.position.azimuthDeg),
     direction: formatDirection(t, appearance.position),
   });
-}
-
-/** Says that the target is down, and when it appears. `context` is as for `formatUtterance`. */
-export function formatBelowHorizon(t, context) {
-  const name = formatNameInSentence(t, context.skyObject);
-  return `${t('guidance:belowHorizon', { name })} ${formatAppearance(t, context)}`;
 }
 
 /** Returns the time until a pass in its two largest units. */
@@ -42,9 +47,12 @@ function getSeparationKey(separationDeg) {
   return separationDeg < 7.5 ? 'fingers' : 'fist';
 }
 
-/** Returns the line that follows "You found …". In drag mode the phone does not point at `position`. */
-export function formatSuccessHint(t, { hint, position, isDragMode }) {
+/** Returns the line that follows "You found …", from the result of `computeSuccessLine`. */
+export function formatSuccessLine(t, { hint, position }, context) {
   const { key, neighborId, direction, separationDeg } = hint;
+  if (key === 'chosenTime') {
+    return t('guidance:hints.chosenTime', { time: context.formatFullTime(context.chosenTimeMs) });
+  }
   if (neighborId) {
     return t(`guidance:hints.${key}`, {
       neighbor: formatNameInSentence(t, getSkyObject(neighborId)),
@@ -52,24 +60,38 @@ export function formatSuccessHint(t, { hint, position, isDragMode }) {
       side: t(`guidance:sides.${direction}`),
     });
   }
-  const where = isDragMode
-    ? t('guidance:inSkyRegion', { direction: formatDirection(t, position) })
-    : t('guidance:nearAim');
+  // In drag mode the phone does not point at the target.
+  const where =
+    context.isDragMode && position
+      ? t('guidance:inSkyRegion', { direction: formatDirection(t, position) })
+      : t('guidance:nearAim');
   return t(`guidance:hints.${key}`, { where });
 }
 
-function formatPhrase(t, phrase, context) {
-  if (phrase.type === 'move') return formatInstruction(t, phrase);
-  if (phrase.type === 'belowHorizon') return formatBelowHorizon(t, context);
-  const text = t(`guidance:${phrase.type}`, { name: formatNameInSentence(t, context.skyObject) });
-  return phrase.type === 'found' ? `${text} ${context.successText}` : text;
-}
-
-/**
- * Returns the text of an `announce` effect.
- *
- * @param context `{ skyObject, appearance, timeMs, formatEventTime, successText }`
- */
-export function formatUtterance(t, phrases, context) {
-  return phrases.map((phrase) => formatPhrase(t, phrase, context)).join(' ');
+/** Returns the words of an instruction, a notice or a state. An instruction needs no `context`. */
+export function formatPhrase(t, { type, direction, size }, context) {
+  const name = context && formatNameInSentence(t, context.skyObject);
+  switch (type) {
+    case 'move':
+      return t(`guidance:move.${size}`, { direction: t(`guidance:directions.${direction}`) });
+    case 'inShadow':
+      return t(
+        getAppearanceDelayMs(context) < MAX_PASS_DURATION_MS
+          ? 'guidance:leavingShadow'
+          : 'guidance:inShadow'
+      );
+    case 'belowHorizon':
+      return `${t('guidance:belowHorizon', { name })} ${formatAppearance(t, context)}`;
+    case 'solarExclusion':
+      return t(
+        context.chosenTimeMs === null ? 'guidance:solarExclusion' : 'guidance:realSunExclusion',
+        { name }
+      );
+    case 'unavailable':
+      return formatUnavailableReason(t, context.skyObject, context.orbitalDataStatus);
+    case 'found':
+      return `${t('guidance:found', { name })} ${formatSuccessLine(t, computeSuccessLine(context), context)}`;
+    default:
+      return t(`guidance:${type}`);
+  }
 }

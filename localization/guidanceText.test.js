@@ -1,4 +1,4 @@
-import { formatCountdown, formatInstruction, formatSuccessHint } from './guidanceText';
+import { formatCountdown, formatPhrase, formatSuccessLine } from './guidanceText';
 import { i18n } from './i18n';
 
 const { t } = i18n;
@@ -10,7 +10,7 @@ test.each([
   [{ type: 'turnAround' }, 'Turn around'],
   [{ type: 'holdStill' }, 'Hold still'],
 ])('instruction %j reads "%s"', (instruction, expectedText) => {
-  expect(formatInstruction(t, instruction)).toBe(expectedText);
+  expect(formatPhrase(t, instruction)).toBe(expectedText);
 });
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
 
 test('a success hint locates the target from a brighter neighbor', () => {
   const hint = { key: 'nearBrighter', neighborId: 'moon', direction: 'left', separationDeg: 10 };
-  expect(formatSuccessHint(t, { hint })).toBe(
+  expect(formatSuccessLine(t, { hint })).toBe(
     'The fainter light about a fist’s width to the left of the Moon.'
   );
 });

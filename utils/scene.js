@@ -16,7 +16,8 @@ function listBodies(observer, timeMs) {
   return computeBodyPositions(observer, timeMs)
     .map(({ id, directionEnu, magnitude, illuminatedFraction }) => {
       const { kind, name, viewClass } = getSkyObject(id);
-      const noteKey = viewClass === 'eye' ? null : viewClass;
+      const viewNoteKey = viewClass === 'eye' ? null : viewClass;
+      const noteKey = kind === 'sun' ? 'sunWarning' : viewNoteKey;
       return { id, kind, name, noteKey, directionEnu, magnitude, illuminatedFraction };
     })
     .sort((first, second) => first.magnitude - second.magnitude);

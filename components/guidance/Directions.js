@@ -1,24 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatInstruction } from '../../localization/guidanceText';
+import { useClockTimeMs } from '../../hooks/useClockTimeMs';
+import { formatPhrase } from '../../localization/guidanceText';
+import { listNotices } from '../../utils/guidance/speechSchedule';
+import { MINUTE_MS } from '../../utils/math/duration';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { CardNote } from './CardNote';
+import { NowButton } from './NowButton';
 
-/** The current instruction, and the notices that the voice also speaks. */
-export function Directions({ status, isDragMode, onAlign }) {
+const NOTE_PROPS_BY_NOTICE = {
+  sunWarning: { icon: 'sunny', tone: 'warning' },
+  inShadow: { icon: 'eye-off-outline' },
+  screenRelative: { icon: 'phone-portrait-outline' },
+};
+
+/** The current instruction and the most urgent notice. More would make the card cover the arrow. */
+export function Directions({ status, textContext, onAlign }) {
   const { t } = useTranslation('guidance');
-  const { instruction, isAimNearSun, isInShadow, isScreenRelative } = status;
-  const waitingText = t(isDragMode ? 'waitingForDrag' : 'waiting');
+  const context = { ...textContext, realTimeMs: useClockTimeMs(MINUTE_MS) };
+  const isLive = context.chosenTimeMs === null;
+  const waitingText = t(context.isDragMode ? 'waitingForDrag' : 'waiting');
+  const [noticeType] = listNotices(status);
   return (
     <>
       {/* The row fits two lines, so that a longer instruction does not resize the card. */}
       <View className="min-h-11 flex-row items-center gap-2">
         <AppText variant="instruction" tone="accent" className="flex-1">
-          {instruction ? formatInstruction(t, instruction) : waitingText}
+          {status.instruction ? formatPhrase(t, status.instruction) : waitingText}
         </AppText>
-        {!isDragMode && (
+        {!isLive && <NowButton />}
+        {isLive && !context.isDragMode && (
           <Button
             variant="secondary"
             isCompact
@@ -28,9 +41,12 @@ export function Directions({ status, isDragMode, onAlign }) {
           />
         )}
       </View>
-      {isAimNearSun && <CardNote icon="sunny" tone="warning" text={t('sunWarning')} />}
-      {isInShadow && <CardNote icon="eye-off-outline" text={t('inShadow')} />}
-      {isScreenRelative && <CardNote icon="phone-portrait-outline" text={t('screenRelative')} />}
+      {noticeType && (
+        <CardNote
+          {...NOTE_PROPS_BY_NOTICE[noticeType]}
+          text={formatPhrase(t, { type: noticeType }, context)}
+        />
+      )}
     </>
   );
 }

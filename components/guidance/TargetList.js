@@ -35,7 +35,12 @@ export function TargetList({ observer, onSelect }) {
     ? [{ key: 'matches', data: rows }]
     : [
         { key: 'up', title: upTitle, data: rows.filter((row) => row.position?.isUp) },
-        { key: 'down', title: t('sections.down'), data: rows.filter((row) => !row.position?.isUp) },
+        { key: 'unknown', title: t('sections.unknown'), data: rows.filter((row) => !row.position) },
+        {
+          key: 'down',
+          title: t('sections.down'),
+          data: rows.filter((row) => row.position?.isUp === false),
+        },
       ];
 
   return (

@@ -41,7 +41,11 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
   const { name, designation } = skyObject;
   const messierNumber = designation !== name && /^M\d+$/.exec(designation)?.[0];
   const locationText = useLocationText(row, conditions);
-  const viewClassText = formatViewClass(t, skyObject);
+  const isLostInDaylight =
+    conditions.isDaytime && position?.isUp && skyObject.viewClass && skyObject.kind !== 'moon';
+  const viewClassText = isLostInDaylight
+    ? t('targets:lostInDaylight')
+    : formatViewClass(t, skyObject);
   return (
     <SpringPressable
       aria-label={`${name}. ${locationText}. ${viewClassText}`}

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { WorldGrid } from './WorldGrid';
 
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
 /** The world grid and the two coordinate fields. `form` is from `useLocationForm`. */
 export function LocationForm({ form, onSaved }) {
   const { t } = useTranslation('location');
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
 
   function saveLocation() {
     if (form.submitForm()) onSaved();
@@ -20,9 +23,9 @@ export function LocationForm({ form, onSaved }) {
         {t('instruction')}
       </AppText>
       <WorldGrid coordinates={form.coordinates} onPick={form.setCoordinates} />
-      <View className="flex-row gap-3">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
         {['lat', 'lon'].map((axis) => (
-          <View key={axis} className="flex-1">
+          <View key={axis} className={isStacked ? 'w-full' : 'flex-1'}>
             <TextField
               label={t(`${axis}.label`)}
               placeholder={t(`${axis}.placeholder`)}

@@ -2,8 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clampValue } from '../../utils/math/scalar';
 import { MaxFontScaleContext } from '../AppText';
 import { EDGE_MARGIN_PT, FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
+
+/** At this width, unscaled cards just leave the reticle and the arrow visible. Wider, text may grow. */
+const MIN_WIDTH_PT = 300;
 
 /** Returns an `onLayout` handler that animates `insetPt` to the view's height plus `marginPt`. */
 function createInsetHandler(insetPt, marginPt) {
@@ -20,6 +24,7 @@ function createInsetHandler(insetPt, marginPt) {
  * @param aboveBottom controls above `bottom` that do not count toward its inset
  */
 export function SkyChrome({
+  viewport,
   top,
   aboveBottom,
   bottom,
@@ -32,7 +37,9 @@ export function SkyChrome({
   const paddingTop = Math.max(insets.top + 4, EDGE_MARGIN_PT);
   const paddingBottom = Math.max(insets.bottom + 4, EDGE_MARGIN_PT);
   return (
-    <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
+    <MaxFontScaleContext
+      value={clampValue(viewport.width / MIN_WIDTH_PT, 1, OVERLAY_MAX_FONT_SCALE)}
+    >
       <View
         pointerEvents="box-none"
         style={[

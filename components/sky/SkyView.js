@@ -75,6 +75,7 @@ export function SkyView({ observer, viewport }) {
       />
       <SkyGestureArea isDragEnabled={sky.isDragMode} onTap={handleSkyTap} onDrag={sky.dragSky} />
       <SkyChrome
+        viewport={viewport}
         {...insets}
         maxBottomInsetPt={getMaxBottomInsetPt(sheet, viewport)}
         top={

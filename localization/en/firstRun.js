@@ -2,7 +2,7 @@ export const firstRun = {
   continue: 'Continue',
   progress: 'Step {{number}} of {{count}}',
   camera: {
-    title: 'See the sky with its names on',
+    title: 'Put a name to every light in the sky',
     message:
       'Upyonder lays the names of stars and planets over your camera view, so it needs the camera. The picture stays on your phone.',
   },

@@ -24,10 +24,12 @@ export const guidance = {
   sunWarning: 'Careful, the Sun is close. Don’t look at it.',
   screenRelative: 'Overhead, directions follow the screen.',
   inShadow: 'It’s in Earth’s shadow, so you won’t see it.',
-  chosenTime: 'Sky of {{time}}. Finds aren’t saved.',
+  leavingShadow: 'It’s in Earth’s shadow, but about to light up.',
 
   solarExclusion:
     '{{name, capitalize}} is too close to the Sun to look for safely. Looking at the Sun can blind you. Try while the Sun is down.',
+  realSunExclusion:
+    'The real Sun is in that direction right now, and looking at it can blind you. Try another time.',
   belowHorizon: '{{name, capitalize}} is below the horizon.',
   rises: 'It rises in the {{compassPoint}}, {{time}}.',
   neverRises: 'It never rises from where you are.',
@@ -40,7 +42,6 @@ export const guidance = {
     minutes: 'Appears in {{minutes}} min {{seconds}} s',
   },
   showSkyThen: 'Show the sky then',
-  unavailable: 'The position of {{name}} isn’t known.',
   unavailableReasons: {
     missing: 'Connect once to load satellite data',
     outOfDate: 'Satellite data out of date',
@@ -51,7 +52,7 @@ export const guidance = {
   found: 'You found {{name}}.',
   notThere: 'Not there?',
   saveStatus: {
-    none: 'Only finds in the live sky are saved',
+    none: 'Only live finds are saved',
     saving: 'Saving…',
     saved: 'Saved to Finds',
     failed: 'Couldn’t save this find',
@@ -59,6 +60,10 @@ export const guidance = {
   nearAim: 'near where you’re pointing',
   inSkyRegion: 'in that part of the sky, {{direction}}',
   hints: {
+    unknownPosition: 'Its position is no longer known.',
+    belowHorizon: 'It’s now below the horizon.',
+    nearSun: 'The Sun is now close to it. Don’t look for it.',
+    chosenTime: 'This is where it is on {{time}}.',
     brightest: 'The brightest light {{where}}.',
     faintPoint: 'A faint point of light {{where}}.',
     nearBrighter: 'The fainter light {{separation}} {{side}} {{neighbor}}.',

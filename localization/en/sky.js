@@ -15,6 +15,7 @@ export const sky = {
     telescope: 'telescope',
     notVisible: 'not visible',
     inShadow: 'in Earth’s shadow',
+    sunWarning: 'never look at it',
     appearsHere: 'will appear here',
   },
   compassLetters: {

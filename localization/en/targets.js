@@ -4,10 +4,12 @@ export const targets = {
   sections: {
     up: 'Up now',
     upAtChosenTime: 'Up at {{time}}',
+    unknown: 'Position unknown',
     down: 'Below the horizon',
   },
   direction: '{{direction, capitalize}}',
   inShadow: 'In Earth’s shadow, {{direction}}',
+  lostInDaylight: 'Lost in daylight',
   nearSun: 'Too close to the Sun',
   rises: 'Rises {{time}}',
   neverRises: 'Never rises here',

@@ -50,13 +50,23 @@ describe('Align', () => {
     expect(screen.queryByText(/^Shifted/)).toBeNull();
   });
 
+  test('closed without aligning leaves the success as it was', async () => {
+    const app = await launchGuidance();
+    await app.aimAt(JUPITER, 1500);
+    await app.pressControl('Not there?');
+    await app.pressControl('Close');
+    await app.advanceTime(1500);
+    expect(isSuccessShown()).toBe(true);
+    expect(app.getOutputs('haptic')).toHaveLength(1);
+  });
+
   test('from "Not there?" guides again without a second Find', async () => {
     const app = await launchGuidance({ scenario: { compassBiasDeg: 10 } });
     await app.aimAt(offsetPose(JUPITER, { azimuthDeg: -10 }), 1500);
     await app.pressControl('Not there?');
-    await app.aimAt(JUPITER);
+    await app.aimAt(computeReferencePose('Sirius'));
     await app.pressControl('It’s in the ring');
-    await app.advanceTime(1500);
+    await app.aimAt(JUPITER, 1500);
     expect(app.getOutputs('haptic')).toHaveLength(2);
     expect(app.readStoredValue('finds')).toHaveLength(1);
   });

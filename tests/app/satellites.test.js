@@ -123,6 +123,23 @@ describe('the station', () => {
     expect(screen.getByText('4 days old')).toBeOnTheScreen();
   });
 
+  test('in shadow before a visible pass is about to light up', async () => {
+    // In Singapore the reference pass turns visible at 22:01:02.
+    const app = await launchApp({
+      scenario: { lat: 1.3, lon: 103.8, timeUtc: '2027-01-08T21:59:30Z' },
+    });
+    await app.pickTarget('Space Station');
+    expect(screen.getByText('It’s in Earth’s shadow, but about to light up.')).toBeOnTheScreen();
+  });
+
+  test('entering the shadow at the end of a pass is not about to light up', async () => {
+    const timeUtc = new Date(Date.parse(HONOLULU_PASS.visible.endUtc) - 4000).toISOString();
+    const app = await launchApp({ scenario: { ...HONOLULU, timeUtc } });
+    await app.pickTarget('Space Station');
+    await app.advanceTime(6000);
+    expect(screen.getByText('It’s in Earth’s shadow, so you won’t see it.')).toBeOnTheScreen();
+  });
+
   test('asks for a connection if no orbits were ever fetched', async () => {
     const app = await launchApp({ scenario: { orbitalData: 'failing' } });
     await app.pickTarget('Space Station');

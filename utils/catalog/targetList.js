@@ -1,3 +1,4 @@
+import { isInSolarZone } from '../guidance/solarZone';
 import { computeObjectPosition } from './objectPosition';
 import {
   DEEP_SKY_OBJECTS,
@@ -27,10 +28,11 @@ function getFamiliarityKey(skyObject) {
   ];
 }
 
-function getDifficultyKey({ skyObject, position }) {
+function getDifficultyKey({ skyObject, position }, realSun) {
   const isInShadow = position.isSunlit === false;
   const isDeepSky = skyObject.kind === 'deepsky';
   return [
+    Boolean(realSun) && isInSolarZone(position.directionEnu, realSun),
     VIEW_CLASS_ORDER.indexOf(isInShadow ? null : skyObject.viewClass),
     isDeepSky,
     isDeepSky && position.altitudeDeg < LOW_ALTITUDE_DEG,
@@ -49,8 +51,9 @@ export function createTargetRow(skyObject, { observer, timeMs }) {
 /**
  * Returns the rows of the Take me to list. Objects that are up come first, easiest first; the rest
  * follow, most familiar first. `station` is the station from `createSatellites`, if there is one.
+ * Objects too close to `realSun`, a position, are the last of those that are up.
  */
-export function buildTargetList({ observer, timeMs, station }) {
+export function buildTargetList({ observer, timeMs, station, realSun }) {
   const rows = [
     ...MOON_AND_PLANETS,
     station ?? getSkyObject(STATION_ID),
@@ -59,5 +62,5 @@ export function buildTargetList({ observer, timeMs, station }) {
   ].map((skyObject) => createTargetRow(skyObject, { observer, timeMs }));
   const upRows = rows.filter(({ position }) => position?.isUp);
   const downRows = rows.filter(({ position }) => !position?.isUp);
-  return [...sortByKey(upRows, getDifficultyKey), ...downRows];
+  return [...sortByKey(upRows, (row) => getDifficultyKey(row, realSun)), ...downRows];
 }

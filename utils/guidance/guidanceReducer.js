@@ -55,16 +55,17 @@ function predictDirection({ directionEnu, directionRateEnuPerS }) {
   return normalizeVector(addVectors(directionEnu, scaleVector(directionRateEnuPerS, LEAD_TIME_S)));
 }
 
-function trackTarget(session, { timeMs, deviceToEnu, target, sun }) {
+function trackTarget(session, { timeMs, deviceToEnu, target, sun, isLiveSky }) {
   const aimEnu = getCameraDirection(deviceToEnu);
   const route = computeRoute(
     { aimEnu, targetEnu: target.directionEnu, sun, timeMs },
     session.route
   );
   // Continuing from `route` keeps the words on the arrow's side of a turn or a detour.
-  const leadRoute = target.directionRateEnuPerS
-    ? computeRoute({ aimEnu, targetEnu: predictDirection(target), sun, timeMs }, route)
-    : route;
+  const leadRoute =
+    isLiveSky && target.directionRateEnuPerS
+      ? computeRoute({ aimEnu, targetEnu: predictDirection(target), sun, timeMs }, route)
+      : route;
   const phrasing = advancePhrasing(session.phrasing, {
     route: leadRoute,
     targetDistanceDeg: route.distanceDeg,

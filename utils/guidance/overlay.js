@@ -1,4 +1,5 @@
 // An overlay is the plain data from which a frame draws guidance.
+import { isInSolarZone } from './solarZone';
 
 /** Only the reticle, as while aligning. */
 export const RETICLE_OVERLAY = {
@@ -35,30 +36,35 @@ function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow
   return { angleRad: arrowAngleRad, roundedDistanceDeg, isWarning: isAimNearSun };
 }
 
+/** A marker invites a look, so none is drawn near the real Sun. */
+function canMark(position, sun) {
+  return Boolean(position?.isUp) && !isInSolarZone(position.directionEnu, sun);
+}
+
 /**
- * Returns the overlay for `skyObject` at `position`, or null if there is nothing to draw.
- * `appearance` is its next rise or pass, and `successAgeMs` is null before success.
+ * Returns the overlay for `skyObject` after `sample`, or null if there is nothing to draw.
+ * `appearance` is its next rise or pass, and `successTimeMs` is null before success.
  */
 export function createOverlay(
-  { skyObject, position, session, appearance, successAgeMs },
+  { skyObject, sample, session, appearance, successTimeMs },
   previousOverlay
 ) {
-  if (!position) return null;
-  const target = createTarget(skyObject, position);
-  if (successAgeMs !== null) return { ...RETICLE_OVERLAY, hasReticle: false, target, successAgeMs };
-
-  const { state, holdFraction } = session;
-  if (state === 'guiding' || state === 'onTarget') {
-    return {
-      ...RETICLE_OVERLAY,
-      target,
-      arrow: createArrow(session, previousOverlay?.arrow),
-      holdFraction,
-    };
-  }
-  if (state === 'belowHorizon' && appearance && skyObject.kind === 'satellite') {
+  if (session.state === 'belowHorizon' && skyObject.kind === 'satellite') {
+    if (!canMark(appearance?.position, sample.sun)) return null;
     const passStart = { ...createTarget(skyObject, appearance.position), noteKey: 'appearsHere' };
     return { ...RETICLE_OVERLAY, hasReticle: false, target: passStart };
   }
-  return null;
+  if (!canMark(sample.target, sample.sun)) return null;
+
+  const target = createTarget(skyObject, sample.target);
+  if (successTimeMs !== null) {
+    return {
+      ...RETICLE_OVERLAY,
+      hasReticle: false,
+      target,
+      successAgeMs: sample.timeMs - successTimeMs,
+    };
+  }
+  const arrow = createArrow(session, previousOverlay?.arrow);
+  return { ...RETICLE_OVERLAY, target, arrow, holdFraction: session.holdFraction };
 }

@@ -3,7 +3,9 @@
 import { toDegrees, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
+import { computeSeparationDeg } from '../math/vector';
 import {
+  computeBearingDeg,
   SECTOR_WIDTH_DEG,
   toBearingDeg,
   toDirectionName,
@@ -66,12 +68,26 @@ function selectDirection(angleDeg, distanceDeg, previousDirection) {
   return isInSector ? previousDirection : toDirectionName(angleDeg);
 }
 
-function selectMove({ route, deviceToEnu }, usesScreenAxes, previousInstruction) {
+/** "A long way" makes a step so large that it could cross the clearance that the route keeps. */
+function isLargeStepSafe({ aim, bearingDeg, isAimNearSun }, sun, wasLarge) {
+  if (!sun.isUp || isAimNearSun) return true;
+  const sunBearingDeg = computeBearingDeg(aim, toHorizontalCoordinates(sun.directionEnu));
+  const offSunDeg = Math.abs(wrapSignedDegrees(bearingDeg - sunBearingDeg));
+  const sunDistanceDeg = computeSeparationDeg(aim.directionEnu, sun.directionEnu);
+  return (
+    isAboveThreshold(sunDistanceDeg, SOLAR_CLEARANCE_DEG + LARGE_MIN_DISTANCE_DEG, wasLarge) ||
+    isAboveThreshold(offSunDeg, 90 + SECTOR_WIDTH_DEG / 2, wasLarge)
+  );
+}
+
+function selectMove({ route, deviceToEnu, sun }, usesScreenAxes, previousInstruction) {
   const angleDeg = usesScreenAxes
     ? toDegrees(toScreenAngleRad(toTangentEnu(route.aim, route.bearingDeg), deviceToEnu))
     : route.bearingDeg;
   const direction = selectDirection(angleDeg, route.distanceDeg, previousInstruction?.direction);
-  const size = selectSize(route.distanceDeg, previousInstruction?.size);
+  const distanceSize = selectSize(route.distanceDeg, previousInstruction?.size);
+  const canBeLarge = isLargeStepSafe(route, sun, previousInstruction?.size === 'large');
+  const size = distanceSize === 'large' && !canBeLarge ? 'medium' : distanceSize;
   const isUnchanged =
     direction === previousInstruction?.direction && size === previousInstruction.size;
   return isUnchanged ? previousInstruction : { type: 'move', direction, size };

@@ -165,3 +165,24 @@ describe('for a target in the north that moves right at 1°/s', () => {
     expect(run.session).toMatchObject({ state: 'guiding', instruction: { type: 'holdStill' } });
   });
 });
+
+test('the words do not lead a satellite that a chosen time has stopped', () => {
+  const target = {
+    azimuthDeg: -3,
+    altitudeDeg: 0,
+    directionRateEnuPerS: { x: Math.PI / 180, y: 0, z: 0 },
+  };
+  const { session } = startGuidanceRun({ target, isLiveSky: false });
+  expect(session.instruction).toEqual({ type: 'move', direction: 'left', size: 'small' });
+});
+
+test.each([
+  ['toward', 50, 'medium'],
+  ['away from', -50, 'large'],
+])('a distant target %s a Sun at azimuth %d° gets a %s step', (_side, azimuthDeg, expectedSize) => {
+  const { session } = startGuidanceRun({
+    target: { azimuthDeg: 110, altitudeDeg: 10 },
+    sun: { azimuthDeg, altitudeDeg: 20 },
+  });
+  expect(session.instruction.size).toBe(expectedSize);
+});

@@ -15,7 +15,7 @@ export const INITIAL_SPEECH = {
 };
 
 /** Returns the types of the notices that apply, most urgent first. */
-function listNotices({ isAimNearSun, isInShadow, isScreenRelative, instruction }) {
+export function listNotices({ isAimNearSun, isInShadow, isScreenRelative, instruction }) {
   const notices = [];
   if (isAimNearSun) notices.push('sunWarning');
   if (isInShadow) notices.push('inShadow');

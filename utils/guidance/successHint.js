@@ -26,6 +26,9 @@ const EXTENDED_OBJECT_PENALTY_MAGNITUDES = 1.5;
 /** With the Sun lower than this, waiting makes the sky no darker to the eye. */
 const DARK_SKY_SUN_ALTITUDE_DEG = -15;
 
+/** With the Sun higher, optics show nothing faint, and could be on the Sun as it rises. */
+const OPTICS_MAX_SUN_ALTITUDE_DEG = -10;
+
 /** Assumed for an object of unknown magnitude. */
 const DEFAULT_MAGNITUDE = 3;
 
@@ -56,9 +59,10 @@ function selectObstacleKey({ kind, viewClass }, position, sunPosition) {
   const magnitude = position.magnitude ?? DEFAULT_MAGNITUDE;
   if (isDaylight(sunPosition.altitudeDeg)) return 'daylight';
   if (position.isSunlit === false) return 'inShadow';
-  if (viewClass === 'telescope') return 'needsTelescope';
-  if (viewClass === 'binoculars') return 'needsBinoculars';
-  if (kind !== 'deepsky' && magnitude > NAKED_EYE_MAX_MAGNITUDE) return 'needsBinoculars';
+  if (viewClass !== 'eye' || (kind !== 'deepsky' && magnitude > NAKED_EYE_MAX_MAGNITUDE)) {
+    if (sunPosition.altitudeDeg > OPTICS_MAX_SUN_ALTITUDE_DEG) return 'twilight';
+    return viewClass === 'telescope' ? 'needsTelescope' : 'needsBinoculars';
+  }
   if (isLostInTwilight(kind, magnitude, sunPosition.altitudeDeg)) return 'twilight';
   return position.altitudeDeg < LOW_ALTITUDE_DEG ? 'lowOnHorizon' : null;
 }

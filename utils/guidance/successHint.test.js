@@ -39,6 +39,12 @@ test.each([
   ['needsBinoculars', 'a binocular object', { ...ANDROMEDA, viewClass: 'binoculars' }, NIGHT_DEG],
   ['needsTelescope', 'a telescope object', { ...ANDROMEDA, viewClass: 'telescope' }, NIGHT_DEG],
   ['daylight', 'a telescope object by day', { ...ANDROMEDA, viewClass: 'telescope' }, DAY_DEG],
+  [
+    'twilight',
+    'a binocular object just before sunrise',
+    { ...ANDROMEDA, viewClass: 'binoculars' },
+    -1,
+  ],
   ['faintPatch', 'a naked-eye galaxy', ANDROMEDA, NIGHT_DEG],
   ['starCluster', 'a bright open cluster', PLEIADES, NIGHT_DEG],
   ['faintPatch', 'a faint open cluster', { ...PLEIADES, magnitude: 4.6 }, NIGHT_DEG],

@@ -99,9 +99,9 @@ function createTestOverlay({ offsetDeg = 0, holdFraction = 0, successAgeMs = nul
   const session = { state: 'guiding', arrowAngleRad: 0, distanceDeg: offsetDeg, holdFraction };
   return createOverlay({
     skyObject: getSkyObject('m57'),
-    position: { directionEnu },
+    sample: { target: { directionEnu, isUp: true }, sun: { isUp: false }, timeMs: successAgeMs },
     session,
-    successAgeMs,
+    successTimeMs: successAgeMs === null ? null : 0,
   });
 }
 

@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { Observer, SearchRiseSet } from 'astronomy-engine';
+
+import { launchApp } from '../support/app/launchApp';
+import { computeReferencePose, offsetPose } from '../support/skyReference';
+
+const scenario = { timeUtc: '2027-01-07T10:00Z' };
+
+test('a target within 30° of the Sun gets a warning and no arrow', async () => {
+  const app = await launchApp({ scenario });
+  await app.pickTarget('Mercury');
+  expect(screen.getByText(/^Mercury is too close to the Sun/)).toBeOnTheScreen();
+  expect(app.findDrawnText(/°$/)).toBeUndefined();
+});
+
+test('aiming near the Sun interrupts with a warning and a direction away from it', async () => {
+  const app = await launchApp({ scenario });
+  await app.pickTarget('Venus');
+  await app.aimAt(offsetPose(computeReferencePose('Sun', scenario), { altitudeDeg: 10 }));
+  expect(app.getOutputs('speech').at(-1)).toMatch(/^Careful, the Sun is close\. .* up$/i);
+});
+
+test('the real Sun excludes a target of a chosen night', async () => {
+  // At 21:00 Sirius is within 10° of where the Sun is at 10:00.
+  const app = await launchApp({ scenario });
+  await app.pressControl('Change time: Now');
+  await app.moveSlider('Time, 12 hours either way', (12 + 11) * 60);
+  await app.pressControl('Close');
+  await app.pickTarget('Sirius');
+  expect(screen.getByText(/^The real Sun is in that direction/)).toBeOnTheScreen();
+});
+
+test('the start of a pass is not marked while the Sun is there', async () => {
+  const afternoon = { timeUtc: '2027-01-05T14:20Z' };
+  const app = await launchApp({ scenario: afternoon });
+  await app.pickTarget('Space Station');
+  await app.aimAt(computeReferencePose('Sun', afternoon));
+  expect(screen.getByText(/pass starts low in the southwest/)).toBeOnTheScreen();
+  expect(app.findDrawnText('will appear here')).toBeUndefined();
+});
+
+describe('when the Sun rises beside a found target', () => {
+  async function findMercuryAtSunrise() {
+    // Mercury is a morning planet, 27° from the Sun.
+    const sunrise = SearchRiseSet('Sun', new Observer(51.5, -0.1, 0), 1, new Date('2027-03-15'), 1);
+    const dawn = { timeUtc: new Date(sunrise.date - 8000).toISOString() };
+    const app = await launchApp({ scenario: dawn });
+    await app.pickTarget('Mercury');
+    await app.aimAt(computeReferencePose('Mercury', dawn), 12000);
+    return app;
+  }
+
+  test('the success line becomes a warning', async () => {
+    await findMercuryAtSunrise();
+    expect(screen.getByText('The Sun is now close to it. Don’t look for it.')).toBeOnTheScreen();
+  });
+
+  test('the warning is spoken', async () => {
+    const app = await findMercuryAtSunrise();
+    expect(app.getOutputs('speech').at(-1)).toMatch(/^The Sun is now close/);
+  });
+});
