@@ -8,8 +8,13 @@ import { ToolbarButton } from './ToolbarButton';
 
 const SHRINK_STYLE = { flexShrink: 1 };
 
-/** A longer title would wrap at the display size on a 320 pt screen. */
-const MAX_DISPLAY_TITLE_LENGTH = 14;
+/** A longer title would wrap on a 320 pt screen, so it is set one size smaller. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 14;
+
+function selectTitleVariant(title, isEmphasized) {
+  const [fullSize, smaller] = isEmphasized ? ['display', 'title'] : ['title', 'heading'];
+  return title.length <= MAX_FULL_SIZE_TITLE_LENGTH ? fullSize : smaller;
+}
 
 /**
  * A non-modal panel over the sky. It shrinks to its parent's height limit and scrolls its children.
@@ -44,9 +49,7 @@ export function BottomSheet({
               </AppText>
             )}
             <AppText
-              variant={
-                isEmphasized && title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'
-              }
+              variant={selectTitleVariant(title, isEmphasized)}
               role="heading"
               numberOfLines={2}
             >

@@ -12,8 +12,8 @@ export const SCENE_INTERVAL_MS = SECOND_MS;
 /** Limits extrapolation when a scene is stale, as in the first frame after a clock change. */
 const MAX_SCENE_AGE_MS = 2 * SCENE_INTERVAL_MS;
 
-function listBodies(observer, timeMs) {
-  return computeBodyPositions(observer, timeMs)
+function listBodies(bodyPositions) {
+  return bodyPositions
     .map(({ id, directionEnu, magnitude, illuminatedFraction }) => {
       const { kind, name, viewClass } = getSkyObject(id);
       const viewNoteKey = viewClass === 'eye' ? null : viewClass;
@@ -46,15 +46,17 @@ function listInvisibleObjects(observer, timeMs) {
  * sky, and the `objects` that are not in it, in order of label priority.
  */
 export function computeScene({ observer, timeMs, satellites }) {
-  const bodies = listBodies(observer, timeMs);
+  const bodyPositions = computeBodyPositions(observer, timeMs);
+  const sunPosition = bodyPositions.find(({ id }) => id === 'sun');
   const drawnSatellites = listSatellites(satellites, observer, timeMs);
   return {
     timeMs,
     j2000ToEnu: computeJ2000ToEnu(observer, timeMs),
-    sunDirectionEnu: bodies.find((body) => body.kind === 'sun').directionEnu,
+    sunDirectionEnu: sunPosition.directionEnu,
+    isSunUp: isAboveHorizon(sunPosition),
     objects: [
       ...drawnSatellites.filter((satellite) => satellite.isStation),
-      ...bodies,
+      ...listBodies(bodyPositions),
       ...drawnSatellites.filter((satellite) => !satellite.isStation),
       ...listInvisibleObjects(observer, timeMs),
     ],

@@ -34,7 +34,7 @@ export const guidance = {
   rises: 'It rises in the {{compassPoint}}, {{time}}.',
   neverRises: 'It never rises from where you are.',
   staysDown: 'It won’t rise here in the next few days.',
-  nextPass: 'Its next visible pass starts {{direction}}, {{time}}.',
+  nextPass: 'Next visible pass: {{direction}}, {{time}}.',
   noPass: 'It has no visible pass here in the next few days.',
   countdown: {
     days: 'Appears in {{days}} d {{hours}} h',
@@ -104,7 +104,7 @@ export const guidance = {
 
   align: {
     button: 'Align',
-    title: 'Correct the compass',
+    title: 'Compass',
     instruction:
       'Find {{name}} with your own eyes, {{direction}}, and centre it in the ring. Ignore its label.',
     confirm: 'It’s in the ring',

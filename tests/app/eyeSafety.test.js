@@ -35,8 +35,15 @@ test('the start of a pass is not marked while the Sun is there', async () => {
   const app = await launchApp({ scenario: afternoon });
   await app.pickTarget('Space Station');
   await app.aimAt(computeReferencePose('Sun', afternoon));
-  expect(screen.getByText(/pass starts low in the southwest/)).toBeOnTheScreen();
+  expect(screen.getByText(/pass: low in the southwest/)).toBeOnTheScreen();
   expect(app.findDrawnText('will appear here')).toBeUndefined();
+});
+
+test('no binocular object is labelled beside the Sun', async () => {
+  const app = await launchApp({ scenario });
+  await app.aimAt(computeReferencePose('Sun', scenario));
+  expect(app.findDrawnText('never look at it')).toBeDefined();
+  expect(app.findDrawnText(/^M(22|54|55|75)$/)).toBeUndefined();
 });
 
 describe('when the Sun rises beside a found target', () => {

@@ -1,3 +1,7 @@
+import { SOLAR_EXCLUSION_RADIUS_DEG } from '../../../utils/guidance/solarZone';
+import { toRadians } from '../../../utils/math/angle';
+import { transformVector, transposeMatrix } from '../../../utils/math/matrix';
+import { computeDotProduct } from '../../../utils/math/vector';
 import { projectGrid } from '../../../utils/projection/directionGrid';
 import { projectSegments } from '../../../utils/projection/projectSegments';
 import { createLabelCandidate } from './labels';
@@ -13,6 +17,8 @@ const RANK_PER_INDEX = 1e-7;
 
 /** A star's label starts at most this far below it. */
 const STAR_LABEL_REACH_PT = 12;
+
+const SOLAR_ZONE_COSINE = Math.cos(toRadians(SOLAR_EXCLUSION_RADIUS_DEG));
 
 const GLOW_MAX_MAGNITUDE = 1.5;
 const DEEP_SKY_RADIUS_PT = 5;
@@ -95,9 +101,25 @@ function listConstellationCandidates({ style, j2000ToDevice, viewport }, constel
   });
 }
 
-function drawDeepSkyObjects({ canvas, style, j2000ToDevice, viewport }, deepSky) {
+/** A label that says "binoculars" must not appear beside the Sun. */
+function omitSolarZone(points, { directions }, scene) {
   'worklet';
-  return projectGrid(deepSky.grid, j2000ToDevice, viewport).map((point) => {
+  if (!scene.isSunUp) return points;
+  const sunJ2000 = transformVector(transposeMatrix(scene.j2000ToEnu), scene.sunDirectionEnu);
+  return points.filter(({ index }) => {
+    const direction = {
+      x: directions[3 * index],
+      y: directions[3 * index + 1],
+      z: directions[3 * index + 2],
+    };
+    return computeDotProduct(direction, sunJ2000) < SOLAR_ZONE_COSINE;
+  });
+}
+
+function drawDeepSkyObjects({ canvas, style, scene, j2000ToDevice, viewport }, deepSky) {
+  'worklet';
+  const points = projectGrid(deepSky.grid, j2000ToDevice, viewport);
+  return omitSolarZone(points, deepSky.grid, scene).map((point) => {
     const { id, name, viewClass } = deepSky.objects[point.index];
     const radiusPt = DEEP_SKY_RADIUS_PT;
     const rank =
