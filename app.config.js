@@ -2,6 +2,9 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.upyonder.app';
 
+/** Both stores require a higher number for every upload. */
+const BUILD_NUMBER = 1;
+
 /** `npm run check:release` fails while any of these is empty. See docs/releasing.md. */
 const PUBLISHER_VALUES = {
   appStoreUrl: '',
@@ -25,6 +28,7 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocationDefaultAccuracyReduced: true,
@@ -34,6 +38,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     // Cloud backup would send stored coordinates and photos off the phone.
     allowBackup: false,
     adaptiveIcon: {

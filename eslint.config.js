@@ -41,6 +41,14 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       // The worklet compiler turns function declarations into constants, which are not hoisted.

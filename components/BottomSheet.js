@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useBackButton } from '../hooks/useBackButton';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
 import { ToolbarButton } from './ToolbarButton';
+import { useBackButton } from '../hooks/useBackButton';
 
 const SHRINK_STYLE = { flexShrink: 1 };
 

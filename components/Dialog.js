@@ -1,8 +1,8 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useBackButton } from '../hooks/useBackButton';
 import { AppText } from './AppText';
 import { FadeInView } from './FadeInView';
+import { useBackButton } from '../hooks/useBackButton';
 
 /**
  * A modal card, in place of the native alert that cannot be tinted. Pass it as the `dialog` of a

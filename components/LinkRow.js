@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../hooks/useServices';
-import { useShowToast } from '../hooks/useToast';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { useServices } from '../hooks/useServices';
+import { useShowToast } from '../hooks/useToast';
 
 /** A `ListRow` that opens `url` in the browser. */
 export function LinkRow({ url, ...rowProps }) {

@@ -1,8 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { usePalette } from '../hooks/usePalette';
 
 /** A centred empty, error or (with `isLoading`) loading state. `children` are its actions. */
 export function StatusMessage({ icon, title, message, isLoading = false, children }) {

@@ -1,8 +1,8 @@
 import { useContext } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText, MaxFontScaleContext } from './AppText';
+import { usePalette } from '../hooks/usePalette';
 
 /** A borderless text input in the palette's colours. */
 export function ThemedTextInput({ className = '', ...inputProps }) {

@@ -1,8 +1,8 @@
 import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
-import { usePalette } from '../hooks/usePalette';
 import { AppText } from './AppText';
+import { usePalette } from '../hooks/usePalette';
 
 const SLIDER_STYLE = { height: 44 };
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToast } from '../hooks/useToast';
 import { Banner } from './Banner';
 import { FadeInView } from './FadeInView';
+import { useToast } from '../hooks/useToast';
 
 /** Clears the top row of buttons on every screen. */
 const TOP_OFFSET_PT = 64;

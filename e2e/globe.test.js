@@ -1,13 +1,13 @@
 const { PNG } = require('pngjs');
 
+const { openApp, waitUntil } = require('./support/openApp');
+const { expectOnlyRedPixels } = require('./support/pixels');
 const {
   expectReferenceOffsets,
   MOONS_TIME_UTC,
   OFFSET_LABEL_PATTERN,
 } = require('../tests/support/jupiterMoonsReference');
 const { computeReferencePose } = require('../tests/support/skyReference');
-const { openApp, waitUntil } = require('./support/openApp');
-const { expectOnlyRedPixels } = require('./support/pixels');
 
 const TOUCH_STEP_COUNT = 20;
 

@@ -1,6 +1,6 @@
-import { computeReferencePose } from '../tests/support/skyReference';
 import { openApp } from './support/openApp';
 import { expectOnlyRedPixels, measureMaxChannels } from './support/pixels';
+import { computeReferencePose } from '../tests/support/skyReference';
 
 /** Without the camera, every pixel is the app's own. */
 const openNightApp = (scenario) => openApp({ nightMode: true, camera: 'denied', ...scenario });

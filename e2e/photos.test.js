@@ -1,6 +1,6 @@
-const { computeReferencePose } = require('../tests/support/skyReference');
 const { openApp, waitUntil } = require('./support/openApp');
 const { expectOnlyRedPixels, measureMaxChannels } = require('./support/pixels');
+const { computeReferencePose } = require('../tests/support/skyReference');
 
 const CAPTION = 'Sirius 🌌';
 

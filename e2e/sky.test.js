@@ -1,5 +1,5 @@
-import { computeReferencePose, measureOffCenterDeg } from '../tests/support/skyReference';
 import { openApp } from './support/openApp';
+import { computeReferencePose, measureOffCenterDeg } from '../tests/support/skyReference';
 
 async function measureLabelErrorDeg(app, name, scenario) {
   await app.aimAt(computeReferencePose(name, scenario));

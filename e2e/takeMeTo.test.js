@@ -1,9 +1,9 @@
+import { openApp, waitUntil } from './support/openApp';
 import {
   computeReferencePose,
   measureScreenAngleDeg,
   offsetPose,
 } from '../tests/support/skyReference';
-import { openApp, waitUntil } from './support/openApp';
 
 const JUPITER = computeReferencePose('Jupiter');
 const DISTANCE_LABEL = /^\d+°$/;

@@ -1,5 +1,10 @@
 import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 
+import { useClockTimeMs } from './time/useClockTimeMs';
+import { useIsForeground } from './useIsForeground';
+import { useServices } from './useServices';
+import { useSettings } from './useSettings';
+import { useStoredValue } from './useStore';
 import { getSkyObject } from '../utils/catalog/skyObjects';
 import { MINUTE_MS } from '../utils/math/duration';
 import {
@@ -9,11 +14,6 @@ import {
 } from '../utils/satellites/orbitalData';
 import { createSatellites } from '../utils/satellites/satellites';
 import { ORBITAL_DATA_STORE } from '../utils/storage/orbitalData';
-import { useClockTimeMs } from './useClockTimeMs';
-import { useIsForeground } from './useIsForeground';
-import { useServices } from './useServices';
-import { useSettings } from './useSettings';
-import { useStoredValue } from './useStore';
 
 const SatellitesContext = createContext(null);
 

@@ -1,11 +1,11 @@
 import { createContext, useCallback, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DAY_PALETTE, NIGHT_PALETTE } from '../utils/palettes';
-import { SETTINGS_STORE } from '../utils/storage/settings';
 import { PaletteContext } from './usePalette';
 import { useStore, useStoredValue } from './useStore';
 import { useShowToast } from './useToast';
+import { DAY_PALETTE, NIGHT_PALETTE } from '../utils/palettes';
+import { SETTINGS_STORE } from '../utils/storage/settings';
 
 const SettingsContext = createContext(null);
 

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
-import { createPersistentStore } from '../utils/storage/persistentStore';
 import { useServices } from './useServices';
+import { createPersistentStore } from '../utils/storage/persistentStore';
 
 const StoreRegistryContext = createContext(null);
 

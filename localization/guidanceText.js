@@ -1,16 +1,16 @@
 // The words of Take me to, which the card and the voice share. A `context` is `{ skyObject, observer,
 // realTimeMs, chosenTimeMs, appearance, isDragMode, orbitalDataStatus }` with the formatters of
 // `useTimeFormat`. `chosenTimeMs` is null in the live sky, and `appearance` is from `findNextAppearance`.
-import { getAbsenceReason } from '../utils/catalog/nextAppearance';
-import { getSkyObject } from '../utils/catalog/skyObjects';
-import { computeSuccessLine } from '../utils/guidance/successLine';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 import {
   formatCompassPoint,
   formatDirection,
   formatNameInSentence,
   formatUnavailableReason,
 } from './objectText';
+import { getAbsenceReason } from '../utils/catalog/nextAppearance';
+import { getSkyObject } from '../utils/catalog/skyObjects';
+import { computeSuccessLine } from '../utils/guidance/successLine';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 
 /** A station is up for about this long, so an appearance within it belongs to the current pass. */
 const MAX_PASS_DURATION_MS = 12 * MINUTE_MS;

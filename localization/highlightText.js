@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../utils/math/duration';
 import { formatCompassPoint, formatDirection, formatNameInSentence } from './objectText';
+import { MINUTE_MS } from '../utils/math/duration';
 
 /** An eclipse can be at its deepest as it rises or sets, which needs an open horizon. */
 const HORIZON_BAND_DEG = 3;

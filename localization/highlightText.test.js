@@ -1,6 +1,6 @@
-import { findCards, SITES } from '../tests/support/highlights';
 import { describeHighlight, formatPreviewNotice } from './highlightText';
 import { i18n } from './i18n';
+import { findCards, SITES } from '../tests/support/highlights';
 
 const formatTime = (timeMs) => new Date(timeMs).toISOString().slice(11, 16);
 

@@ -1,10 +1,10 @@
+import { formatViewClass } from './objectText';
 import { getLightAgeYears } from '../utils/catalog/lightAge';
 import { getAbsenceReason, roundUpToMinute } from '../utils/catalog/nextAppearance';
 import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
 import { DAY_MS, HOUR_MS } from '../utils/math/duration';
 import { findNextVisiblePass } from '../utils/satellites/passes';
-import { formatViewClass } from './objectText';
 
 /** Formats to one decimal, with a true minus sign and without a negative zero. */
 function formatDecimal(value) {

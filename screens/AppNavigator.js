@@ -1,8 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { usePalette } from '../hooks/usePalette';
-import { useSettings } from '../hooks/useSettings';
 import { CaptureScreen } from './CaptureScreen';
 import { FindsScreen } from './FindsScreen';
 import { FirstRunScreen } from './FirstRunScreen';
@@ -17,6 +15,8 @@ import { PhotosScreen } from './PhotosScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SkyScreen } from './SkyScreen';
 import { TargetsScreen } from './TargetsScreen';
+import { usePalette } from '../hooks/usePalette';
+import { useSettings } from '../hooks/useSettings';
 
 const Stack = createNativeStackNavigator();
 

@@ -13,8 +13,8 @@ import { PhotoFrame } from '../components/photos/PhotoFrame';
 import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { usePhotoPicture } from '../components/photos/usePhotoPicture';
 import { Screen } from '../components/Screen';
-import { useCaptionDraft } from '../hooks/useCaptionDraft';
-import { useCaptureSave } from '../hooks/useCaptureSave';
+import { useCaptionDraft } from '../hooks/photos/useCaptionDraft';
+import { useCaptureSave } from '../hooks/photos/useCaptureSave';
 
 /** The preview of a new photo. The route's parameters are described in `useShutter`. */
 export function CaptureScreen({ navigation, route }) {

@@ -6,7 +6,7 @@ import { CardGroup } from '../components/CardGroup';
 import { FirstRunStep } from '../components/firstRun/FirstRunStep';
 import { LocationForm } from '../components/location/LocationForm';
 import { CloudSharingRow } from '../components/settings/CloudSharingRow';
-import { useLocationForm } from '../hooks/useLocationForm';
+import { useLocationForm } from '../hooks/location/useLocationForm';
 import { usePermissions } from '../hooks/usePermissions';
 import { useUpdateSettings } from '../hooks/useSettings';
 

@@ -5,7 +5,7 @@ import { ForecastDetails } from '../components/forecast/ForecastDetails';
 import { LocationNeeded } from '../components/location/LocationNeeded';
 import { Screen, ScreenContent } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
-import { useObserver } from '../hooks/useObserver';
+import { useObserver } from '../hooks/location/useObserver';
 import { useSettings } from '../hooks/useSettings';
 
 /** The cloud cover of the next 24 hours, and whether tonight is worth it. */

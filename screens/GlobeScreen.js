@@ -6,9 +6,9 @@ import { GlobeViewer } from '../components/globe/GlobeViewer';
 import { JupiterMoons } from '../components/globe/JupiterMoons';
 import { Screen } from '../components/Screen';
 import { CARD_CLASSES } from '../components/theme';
-import { useSkyTimeMs } from '../hooks/useClockTimeMs';
-import { useChosenTimeMs } from '../hooks/useSkyTime';
-import { useTimeFormat } from '../hooks/useTimeFormat';
+import { useSkyTimeMs } from '../hooks/time/useClockTimeMs';
+import { useChosenTimeMs } from '../hooks/time/useSkyTime';
+import { useTimeFormat } from '../hooks/time/useTimeFormat';
 import { getSkyObject } from '../utils/catalog/skyObjects';
 import { MINUTE_MS } from '../utils/math/duration';
 

@@ -5,7 +5,7 @@ import { ForecastRow } from '../components/forecast/ForecastRow';
 import { HighlightList } from '../components/highlights/HighlightList';
 import { LocationNeeded } from '../components/location/LocationNeeded';
 import { Screen, ScreenContent } from '../components/Screen';
-import { useObserver } from '../hooks/useObserver';
+import { useObserver } from '../hooks/location/useObserver';
 
 /** What is worth going out for tonight, whatever time the sky shows. */
 export function HighlightsScreen() {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { LocationForm } from '../components/location/LocationForm';
 import { Screen, ScreenContent } from '../components/Screen';
-import { useLocationForm } from '../hooks/useLocationForm';
+import { useLocationForm } from '../hooks/location/useLocationForm';
 
 /** Sets the manual location. */
 export function LocationScreen({ navigation }) {

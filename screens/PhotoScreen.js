@@ -12,10 +12,10 @@ import { SavedPhoto } from '../components/photos/SavedPhoto';
 import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { Screen } from '../components/Screen';
 import { ToolbarButton } from '../components/ToolbarButton';
+import { useSharePhoto } from '../hooks/photos/useSharePhoto';
+import { useTimeFormat } from '../hooks/time/useTimeFormat';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
-import { useSharePhoto } from '../hooks/useSharePhoto';
 import { useStoredValue } from '../hooks/useStore';
-import { useTimeFormat } from '../hooks/useTimeFormat';
 import { useShowToast } from '../hooks/useToast';
 import { PHOTOS_STORE } from '../utils/storage/photos';
 

@@ -6,7 +6,7 @@ import { PhotoGrid } from '../components/photos/PhotoGrid';
 import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { Screen } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
-import { usePhotoList } from '../hooks/usePhotoList';
+import { usePhotoList } from '../hooks/photos/usePhotoList';
 
 /** The saved photos. */
 export function PhotosScreen({ navigation }) {

@@ -5,8 +5,8 @@ import { LocationNeeded } from '../components/location/LocationNeeded';
 import { Screen } from '../components/Screen';
 import { SkyView } from '../components/sky/SkyView';
 import { TopBar } from '../components/sky/TopBar';
+import { useObserver } from '../hooks/location/useObserver';
 import { useLayoutSize } from '../hooks/useLayoutSize';
-import { useObserver } from '../hooks/useObserver';
 import { createViewport } from '../utils/projection/viewport';
 
 /** The home screen. It draws no sky until there is an observer. */

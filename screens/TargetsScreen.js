@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TargetList } from '../components/guidance/TargetList';
 import { LocationNeeded } from '../components/location/LocationNeeded';
 import { Screen } from '../components/Screen';
-import { useObserver } from '../hooks/useObserver';
-import { useTakeMeTo } from '../hooks/useTakeMeTo';
+import { useTakeMeTo } from '../hooks/guidance/useTakeMeTo';
+import { useObserver } from '../hooks/location/useObserver';
 
 /** The list from which Take me to starts. */
 export function TargetsScreen() {

@@ -6,8 +6,8 @@ import pTimeout from 'p-timeout';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { isTilted } from '../utils/photos/stillPlacement';
 import { createPermissionMethods } from './permission';
+import { isTilted } from '../utils/photos/stillPlacement';
 
 const CAPTURE_TIMEOUT_MS = 8000;
 const PICTURE_OPTIONS = { base64: true, exif: false, quality: 0.9, shutterSound: false };

@@ -3,9 +3,9 @@ import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
+import { camera } from './camera';
 import { countSensorListeners, SENSORS } from '../tests/support/app/sensors';
 import { disk, resetDisk } from '../tests/support/fileSystemMock';
-import { camera } from './camera';
 
 jest.mock('expo-file-system', () => require('../tests/support/fileSystemMock'));
 jest.mock('expo-camera', () => ({

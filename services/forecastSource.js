@@ -1,6 +1,6 @@
+import { fetchText } from './httpClient';
 import { parseForecast } from '../utils/forecast/parseForecast';
 import { roundCoordinate } from '../utils/location/observer';
-import { fetchText } from './httpClient';
 
 /** Rounds again, so that no caller can send a finer location or "-0.0". */
 function formatCoordinate(coordinateDeg) {

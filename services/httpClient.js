@@ -1,4 +1,5 @@
 import axios from 'axios';
+
 import { SECOND_MS } from '../utils/math/duration';
 
 const TIMEOUT_MS = 8 * SECOND_MS;

@@ -3,8 +3,8 @@
  *
  * @jest-environment jsdom
  */
-import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
 import { fetchText } from './httpClient';
+import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
 
 const ONE_MEGABYTE = 1024 * 1024;
 

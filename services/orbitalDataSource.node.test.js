@@ -1,8 +1,8 @@
+import { createOrbitalDataSource } from './orbitalDataSource';
 import { formatCannedGroup } from '../dev/fakes/orbitalDataSource';
 import { CANNED_ORBITAL_ELEMENTS } from '../tests/support/cannedOrbitalElements';
 import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
 import { EMPTY_ORBITAL_DATA, refreshOrbitalData } from '../utils/satellites/orbitalData';
-import { createOrbitalDataSource } from './orbitalDataSource';
 
 const NOW_MS = Date.parse('2027-01-22T12:00Z');
 const STORED_DATA = { ...EMPTY_ORBITAL_DATA, elements: CANNED_ORBITAL_ELEMENTS };

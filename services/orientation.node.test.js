@@ -1,9 +1,9 @@
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { createOrientationService } from './orientation';
 import { vectors } from '../tests/fixtures/orientation-vectors.json';
 import { toRotationMatrix } from '../utils/math/quaternion';
-import { createOrientationService } from './orientation';
 
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-sensors', () => ({ Accelerometer: {}, DeviceMotion: {}, Magnetometer: {} }));

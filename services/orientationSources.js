@@ -4,8 +4,8 @@
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import { convertCompass, convertDeviceMotion } from '../utils/orientation/sensorConversion';
 import { subscribeToSensor } from './sensorSubscription';
+import { convertCompass, convertDeviceMotion } from '../utils/orientation/sensorConversion';
 
 /**
  * Android emits on the first display frame after this interval. With 10 ms, displays of 60, 90 and

@@ -1,5 +1,5 @@
-import { disk, resetDisk } from '../tests/support/fileSystemMock';
 import { createPhotoStorage } from './photoStorage';
+import { disk, resetDisk } from '../tests/support/fileSystemMock';
 
 jest.mock('expo-file-system', () => require('../tests/support/fileSystemMock'));
 

@@ -1,8 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share, TurboModuleRegistry } from 'react-native';
 
-import { disk, resetDisk } from '../tests/support/fileSystemMock';
 import { sharing } from './sharing';
+import { disk, resetDisk } from '../tests/support/fileSystemMock';
 
 jest.mock('expo-file-system', () => require('../tests/support/fileSystemMock'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));

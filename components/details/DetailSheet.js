@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSkyTimeMs } from '../../hooks/useClockTimeMs';
-import { useGuidanceRun } from '../../hooks/useGuidanceRun';
-import { useObjectFacts } from '../../hooks/useObjectFacts';
+import { useGuidanceRun } from '../../hooks/guidance/useGuidanceRun';
+import { useObjectFacts } from '../../hooks/sky/useObjectFacts';
+import { useSkyTimeMs } from '../../hooks/time/useClockTimeMs';
 import { formatObjectType } from '../../localization/objectText';
 import { SECOND_MS } from '../../utils/math/duration';
 import { AppText } from '../AppText';

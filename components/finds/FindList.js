@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useFindSkyObject } from '../../hooks/useSatellites';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { AppText } from '../AppText';
 import { ObjectIcon } from '../ObjectIcon';
 

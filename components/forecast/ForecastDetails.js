@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useForecast } from '../../hooks/useForecast';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useForecast } from '../../hooks/tonight/useForecast';
 import { CC_BY_URL } from '../../localization/licenseUrls';
 import { MAX_CLEAR_CLOUD_PCT } from '../../utils/forecast/summarizeForecast';
 import { Banner } from '../Banner';

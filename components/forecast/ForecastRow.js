@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useForecast } from '../../hooks/useForecast';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useForecast } from '../../hooks/tonight/useForecast';
 import { ListRow } from '../ListRow';
 
 function useSubtitle({ forecastStatus, summary }) {

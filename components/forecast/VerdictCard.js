@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CARD_CLASSES } from '../theme';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useGlobeControls } from '../../hooks/useGlobeControls';
+import { useGlobeControls } from '../../hooks/globe/useGlobeControls';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { GLOBES } from '../../utils/globe/globes';
 import { ZOOM_RANGE } from '../../utils/globe/globeView';

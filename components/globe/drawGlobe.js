@@ -6,9 +6,9 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
+import { GLOBE_SHADER_SOURCE } from './globeShader';
 import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
 import { createPlanetToView } from '../../utils/globe/globeView';
-import { GLOBE_SHADER_SOURCE } from './globeShader';
 
 const NO_RINGS = { innerRadii: 0, outerRadii: 0 };
 

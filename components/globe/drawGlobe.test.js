@@ -1,3 +1,4 @@
+import { createGlobeStyle, drawGlobe } from './drawGlobe';
 import {
   createGridTexture,
   getDominantChannels,
@@ -8,7 +9,6 @@ import {
 import { isolateWorklet } from '../../tests/support/isolateWorklet';
 import { PLANET_IDS } from '../../utils/astronomy/bodies';
 import { GLOBES } from '../../utils/globe/globes';
-import { createGlobeStyle, drawGlobe } from './drawGlobe';
 
 /** Odd, so that the globe's center is the center of a pixel. */
 const SIZE = { width: 201, height: 201 };

@@ -2,6 +2,7 @@ import { useImage } from '@shopify/react-native-skia';
 import { useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 
+import { createGlobeStyle } from './drawGlobe';
 import jupiter from '../../assets/textures/jupiter.jpg';
 import mars from '../../assets/textures/mars.jpg';
 import mercury from '../../assets/textures/mercury.jpg';
@@ -12,7 +13,6 @@ import uranus from '../../assets/textures/uranus.jpg';
 import venus from '../../assets/textures/venus.jpg';
 import { useSettings } from '../../hooks/useSettings';
 import { GLOBES } from '../../utils/globe/globes';
-import { createGlobeStyle } from './drawGlobe';
 
 const SURFACE_FILES = { mercury, venus, mars, jupiter, saturn, uranus, neptune };
 const RING_FILES = { saturn: saturnRings };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAlignment } from '../../hooks/useAlignment';
+import { useAlignment } from '../../hooks/guidance/useAlignment';
 import { useServices } from '../../hooks/useServices';
 import { useShowToast } from '../../hooks/useToast';
 import { formatDirection, formatNameInSentence } from '../../localization/objectText';

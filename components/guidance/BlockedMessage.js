@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useClockTimeMs } from '../../hooks/useClockTimeMs';
-import { useSkyTime } from '../../hooks/useSkyTime';
+import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
+import { useSkyTime } from '../../hooks/time/useSkyTime';
 import {
   formatCountdown,
   formatPhrase,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useClockTimeMs } from '../../hooks/useClockTimeMs';
+import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
 import { formatPhrase } from '../../localization/guidanceText';
 import { listNotices } from '../../utils/guidance/speechSchedule';
 import { MINUTE_MS } from '../../utils/math/duration';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGuidance } from '../../hooks/useGuidance';
-import { useGuidanceRun } from '../../hooks/useGuidanceRun';
+import { useGuidance } from '../../hooks/guidance/useGuidance';
+import { useGuidanceRun } from '../../hooks/guidance/useGuidanceRun';
 import { useFindSkyObject } from '../../hooks/useSatellites';
 import { BottomSheet } from '../BottomSheet';
 import { ToolbarButton } from '../ToolbarButton';

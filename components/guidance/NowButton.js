@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSkyTime } from '../../hooks/useSkyTime';
+import { useSkyTime } from '../../hooks/time/useSkyTime';
 import { Button } from '../Button';
 
 /** Returns from a chosen time to the live sky. */

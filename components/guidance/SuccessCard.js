@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAnnouncer } from '../../hooks/useAnnouncer';
-import { useClockTimeMs } from '../../hooks/useClockTimeMs';
+import { useAnnouncer } from '../../hooks/guidance/useAnnouncer';
+import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
 import { formatSuccessLine } from '../../localization/guidanceText';
 import { computeSuccessLine } from '../../utils/guidance/successLine';
 import { SECOND_MS } from '../../utils/math/duration';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
-import { useChosenTimeMs } from '../../hooks/useSkyTime';
-import { useTargetList } from '../../hooks/useTargetList';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTargetList } from '../../hooks/guidance/useTargetList';
+import { useChosenTimeMs } from '../../hooks/time/useSkyTime';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { AppText } from '../AppText';
 import { StatusMessage } from '../StatusMessage';
 import { SearchField } from './SearchField';

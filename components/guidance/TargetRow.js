@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useSatellites } from '../../hooks/useSatellites';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import {
   formatDirection,
   formatUnavailableReason,

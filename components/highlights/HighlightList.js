@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHighlights } from '../../hooks/useHighlights';
-import { useOpenHighlight } from '../../hooks/useOpenHighlight';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useHighlights } from '../../hooks/tonight/useHighlights';
+import { useOpenHighlight } from '../../hooks/tonight/useOpenHighlight';
 import { CardGroup } from '../CardGroup';
 import { ListRow } from '../ListRow';
 import { StatusMessage } from '../StatusMessage';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useObserver, useSelectDeviceLocation } from '../../hooks/useObserver';
+import { useObserver, useSelectDeviceLocation } from '../../hooks/location/useObserver';
 import { usePermissions } from '../../hooks/usePermissions';
 import { Button } from '../Button';
 import { ScreenContent } from '../Screen';

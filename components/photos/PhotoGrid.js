@@ -3,9 +3,9 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Image, StyleSheet, View } from 'react-native';
 
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatDateTime } from '../../utils/format/dateTime';
 import { sortNewestFirst } from '../../utils/photos/photoEntry';
 import { getFileNames } from '../../utils/photos/photoFiles';

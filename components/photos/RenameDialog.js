@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptionDraft } from '../../hooks/useCaptionDraft';
+import { useCaptionDraft } from '../../hooks/photos/useCaptionDraft';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ConfirmDialog } from '../ConfirmDialog';

@@ -1,11 +1,11 @@
 import { Canvas, ColorMatrix, FilterMode, Image, MipmapMode } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
+import { decodeImage } from './images';
+import { PhotoFrame } from './PhotoFrame';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
-import { decodeImage } from './images';
-import { PhotoFrame } from './PhotoFrame';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 

@@ -1,10 +1,10 @@
 import { BlendMode, Skia } from '@shopify/react-native-skia';
 
+import { drawCenteredImage } from './images';
 import { DAY_PALETTE, GAIN_COLORS } from '../../utils/palettes';
 import { computeStillPlacement, getUpDirection } from '../../utils/photos/stillPlacement';
 import { measureTextWidthPt } from '../../utils/projection/labelLayout';
 import { drawSky } from '../sky/draw/drawSky';
-import { drawCenteredImage } from './images';
 
 const IMPRINT_MARGIN_PT = 14;
 const IMPRINT_PADDING_PT = 9;

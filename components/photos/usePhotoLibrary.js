@@ -1,8 +1,8 @@
+import { createThumbnails } from './images';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { createPhotoLibrary } from '../../utils/photos/photoLibrary';
 import { PHOTOS_STORE } from '../../utils/storage/photos';
-import { createThumbnails } from './images';
 
 const librariesByStore = new WeakMap();
 

@@ -2,12 +2,12 @@ import { createPicture } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { drawPhoto } from './drawPhoto';
+import { decodeImage } from './images';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { DAY_PALETTE } from '../../utils/palettes';
 import { useSkyStyle } from '../sky/useSkyStyle';
-import { drawPhoto } from './drawPhoto';
-import { decodeImage } from './images';
 
 /** A shared photo is read in other time zones, so it names its own. */
 const IMPRINT_TIME_FIELDS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectDeviceLocation } from '../../hooks/useObserver';
+import { useSelectDeviceLocation } from '../../hooks/location/useObserver';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { CardGroup } from '../CardGroup';
 import { ListRow } from '../ListRow';

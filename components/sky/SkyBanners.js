@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useObserver } from '../../hooks/useObserver';
+import { useObserver } from '../../hooks/location/useObserver';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useSatellites } from '../../hooks/useSatellites';
 import { useSettings } from '../../hooks/useSettings';

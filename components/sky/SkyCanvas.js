@@ -3,9 +3,9 @@ import { memo, useEffect, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 
-import { getSceneAgeMs } from '../../utils/scene';
 import { drawSky } from './draw/drawSky';
 import { useSkyStyle } from './useSkyStyle';
+import { getSceneAgeMs } from '../../utils/scene';
 
 /** Returns a shared value that follows `value`. */
 function useSharedCopy(value) {

@@ -1,19 +1,6 @@
 import { useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { useGuidanceRun } from '../../hooks/useGuidanceRun';
-import { useFindSkyObject } from '../../hooks/useSatellites';
-import { useShutter } from '../../hooks/useShutter';
-import { useSky } from '../../hooks/useSky';
-import { useSkyCamera } from '../../hooks/useSkyCamera';
-import { RETICLE_OVERLAY } from '../../utils/guidance/overlay';
-import { createObservable } from '../../utils/observable';
-import { findTappedObjectId } from '../../utils/projection/labelLayout';
-import { DetailSheet } from '../details/DetailSheet';
-import { AlignSheet } from '../guidance/AlignSheet';
-import { GuidanceCard } from '../guidance/GuidanceCard';
-import { TimeChip } from '../time/TimeChip';
-import { TimeSheet } from '../time/TimeSheet';
 import { BottomBar } from './BottomBar';
 import { BrightenControl } from './BrightenControl';
 import { CameraFeed } from './CameraFeed';
@@ -22,6 +9,19 @@ import { SkyCanvas } from './SkyCanvas';
 import { SkyChrome } from './SkyChrome';
 import { SkyGestureArea } from './SkyGestureArea';
 import { TopBar } from './TopBar';
+import { useGuidanceRun } from '../../hooks/guidance/useGuidanceRun';
+import { useShutter } from '../../hooks/photos/useShutter';
+import { useSky } from '../../hooks/sky/useSky';
+import { useSkyCamera } from '../../hooks/sky/useSkyCamera';
+import { useFindSkyObject } from '../../hooks/useSatellites';
+import { RETICLE_OVERLAY } from '../../utils/guidance/overlay';
+import { createObservable } from '../../utils/observable';
+import { findTappedObjectId } from '../../utils/projection/labelLayout';
+import { DetailSheet } from '../details/DetailSheet';
+import { AlignSheet } from '../guidance/AlignSheet';
+import { GuidanceCard } from '../guidance/GuidanceCard';
+import { TimeChip } from '../time/TimeChip';
+import { TimeSheet } from '../time/TimeSheet';
 
 const ALIGN_OVERLAY = createObservable(RETICLE_OVERLAY);
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useChosenTimeMs } from '../../hooks/useSkyTime';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useChosenTimeMs } from '../../hooks/time/useSkyTime';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { SpringPressable } from '../SpringPressable';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useChosenTimeMs, useSkyTime } from '../../hooks/useSkyTime';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useChosenTimeMs, useSkyTime } from '../../hooks/time/useSkyTime';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { MINUTE_MS } from '../../utils/math/duration';
 import { clampSkyTime } from '../../utils/skyTime';
 import { BottomSheet } from '../BottomSheet';

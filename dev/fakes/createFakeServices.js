@@ -1,4 +1,3 @@
-import appConfig from '../../app.config';
 import { createFakeCamera } from './camera';
 import { createFakeForecastSource } from './forecastSource';
 import { createFakeLocation } from './location';
@@ -7,6 +6,7 @@ import { createFakePhotoStorage } from './photoStorage';
 import { createFakePurchases } from './purchases';
 import { SKY_IMAGE_BASE64 } from './skyImage';
 import { createFakeStorage } from './storage';
+import appConfig from '../../app.config';
 
 function createConstantFlag(isEnabled) {
   return function subscribe(listener) {

@@ -1,5 +1,5 @@
-const { findText, recordDrawnTexts } = require('../../tests/support/drawnTexts');
 const { getBrowser } = require('./browser');
+const { findText, recordDrawnTexts } = require('../../tests/support/drawnTexts');
 
 const PHONES = {
   large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },

@@ -1,6 +1,7 @@
 // Regenerates assets/data/. Each builder returns `{ '<file name>': value }`.
 const fs = require('node:fs');
 const path = require('node:path');
+
 const { buildConstellations } = require('./buildConstellations');
 const { buildEclipses } = require('./buildEclipses');
 const { buildEphemeris } = require('./buildEphemeris');

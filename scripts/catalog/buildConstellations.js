@@ -1,5 +1,6 @@
 const sourceLabels = require('d3-celestial/data/constellations.json');
 const sourceLines = require('d3-celestial/data/constellations.lines.json');
+
 const { CONSTELLATION_NAMES } = require('./constellationNames');
 const { findBrightestStarIndex, readStars, toEquatorialCoordinates } = require('./sourceStars');
 

@@ -1,4 +1,5 @@
 const sourceNames = require('d3-celestial/data/starnames.json');
+
 const { CONSTELLATION_NAMES, findConstellationName } = require('./constellationNames');
 const { readTable } = require('./readTable');
 const { findBrightestStarIndex, readStars } = require('./sourceStars');

@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+
 const { parse } = require('csv-parse/sync');
 
 function parseCell(text, { column }) {

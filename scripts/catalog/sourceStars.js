@@ -1,6 +1,6 @@
-const { geoDistance } = require('d3-geo');
 const starsToMagnitude6 = require('d3-celestial/data/stars.6.json');
 const starsToMagnitude8 = require('d3-celestial/data/stars.8.json');
+const { geoDistance } = require('d3-geo');
 
 /** Mira is catalogued fainter than magnitude 6, but it is a vertex of Cetus. */
 const MIRA_HIP_NUMBER = 10826;

@@ -1,6 +1,6 @@
+import { ISS_ELEMENT } from './cannedOrbitalElements';
 import { findHighlights } from '../../utils/highlights/findHighlights';
 import { createSatellites } from '../../utils/satellites/satellites';
-import { ISS_ELEMENT } from './cannedOrbitalElements';
 
 export const SITES = {
   london: { lat: 51.5, lon: -0.1, elevationM: 0 },

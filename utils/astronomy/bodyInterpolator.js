@@ -1,13 +1,13 @@
 // Searches need a body's position at many nearby times. Quadratic interpolation between a few
 // ephemeris samples is much cheaper than evaluating the series each time.
-import { toDegrees } from '../math/angle';
-import { DAY_MS, HOUR_MS } from '../math/duration';
-import { transformVector } from '../math/matrix';
-import { computeLength, subtractVectors } from '../math/vector';
 import { computeAngularRadiusDeg } from './bodies';
 import { computeGeocentricEquatorial } from './geocentricPosition';
 import { computeObserverOffsetEnu } from './observerOffset';
 import { computeEquatorialToEnu } from './skyRotation';
+import { toDegrees } from '../math/angle';
+import { DAY_MS, HOUR_MS } from '../math/duration';
+import { transformVector } from '../math/matrix';
+import { computeLength, subtractVectors } from '../math/vector';
 
 /** These steps keep the interpolation error at about 1″. */
 const SAMPLE_STEP_MS = { sun: 2 * DAY_MS, moon: 4 * HOUR_MS };

@@ -1,12 +1,12 @@
-import { toRadians } from '../math/angle';
-import { toHorizontalCoordinates } from '../math/direction';
-import { multiplyMatrices, transformVector } from '../math/matrix';
-import { computeLength, computeSeparationDeg, scaleVector, subtractVectors } from '../math/vector';
 import { BODY_IDS, computeAngularRadiusDeg } from './bodies';
 import { computeApparentVectors, computeEarthState } from './geocentricPosition';
 import { computeMagnitude } from './magnitude';
 import { computeObserverOffsetEnu } from './observerOffset';
 import { computeEquatorialToEnu } from './skyRotation';
+import { toRadians } from '../math/angle';
+import { toHorizontalCoordinates } from '../math/direction';
+import { multiplyMatrices, transformVector } from '../math/matrix';
+import { computeLength, computeSeparationDeg, scaleVector, subtractVectors } from '../math/vector';
 
 export { BODY_IDS, PLANET_IDS } from './bodies';
 

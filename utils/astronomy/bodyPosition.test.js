@@ -1,8 +1,8 @@
+import { BODY_IDS, computeBodyPosition, computeBodyPositions, PLANET_IDS } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { toEnuDirection } from '../math/direction';
 import { computeCrossProduct, computeLength, subtractVectors } from '../math/vector';
-import { BODY_IDS, computeBodyPosition, computeBodyPositions, PLANET_IDS } from './bodyPosition';
 
 const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const TIME_MS = Date.parse('2027-01-07T22:00Z');

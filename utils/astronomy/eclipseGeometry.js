@@ -1,7 +1,7 @@
 // The phase of an eclipse at one instant: `{ separationDeg, type, obscuration }`. `type` is `null`
 // outside the eclipse, and `obscuration` is the covered fraction of the disc's area.
-import { computeLength, computeSeparationDeg } from '../math/vector';
 import { computeAngularRadiusDeg } from './bodies';
+import { computeLength, computeSeparationDeg } from '../math/vector';
 
 /** Danjon's rule: the atmosphere enlarges the Earth that casts the shadow by 1%. */
 const SHADOW_ENLARGEMENT = 1.01;

@@ -1,11 +1,11 @@
 // The bundled table gives the date of each eclipse. The ephemeris gives what an observer sees of it.
-import ECLIPSE_TABLE from '../../assets/data/eclipses.json';
-import { HOUR_MS, SECOND_MS } from '../math/duration';
-import { clampValue } from '../math/scalar';
 import { bisectTime } from './bisectTime';
 import { createGeocentricInterpolator, createTopocentricInterpolator } from './bodyInterpolator';
 import { computeLunarEclipsePhase, computeSolarEclipsePhase } from './eclipseGeometry';
 import { splitAtHorizonCrossings } from './horizonCrossings';
+import ECLIPSE_TABLE from '../../assets/data/eclipses.json';
+import { HOUR_MS, SECOND_MS } from '../math/duration';
+import { clampValue } from '../math/scalar';
 
 /**
  * The `visible…` fields describe the part for which the eclipsed body is above the horizon. The

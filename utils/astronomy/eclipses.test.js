@@ -1,8 +1,8 @@
-import reference from '../../tests/fixtures/eclipses.json';
-import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
 import { computeBodyPosition } from './bodyPosition';
 import { findNextLunarEclipse, findNextSolarEclipse } from './eclipses';
 import { isAboveHorizon } from './horizon';
+import reference from '../../tests/fixtures/eclipses.json';
+import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
 
 const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const SINGAPORE = { lat: 1.3, lon: 103.8, elevationM: 0 };

@@ -1,6 +1,6 @@
+import { computeJ2000ToEnu } from './skyRotation';
 import { toEquatorialDirection, toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
-import { computeJ2000ToEnu } from './skyRotation';
 
 /** Returns the airless `{ directionEnu, altitudeDeg, azimuthDeg }` of J2000 `{ raDeg, decDeg }`. */
 export function computeFixedPosition(coordinates, observer, timeMs) {

@@ -1,10 +1,10 @@
+import { computeFixedPosition } from './fixedPosition';
 import positions from '../../tests/fixtures/positions.json';
 import {
   computeErrorArcsec,
   computeStarCoordinates,
   toObserver,
 } from '../../tests/support/astronomyReference';
-import { computeFixedPosition } from './fixedPosition';
 
 test.each(Object.keys(positions.stars))(
   '%s is within 1′ of the reference over 1900–2100',

@@ -1,11 +1,11 @@
 // Apparent positions from Earth's center, in AU: corrected for light time and annual aberration.
+import { computeEclipticPosition } from './ephemeris';
+import { computeEclipticToEquatorial } from './skyRotation';
+import { JULIAN_CENTURY_MS, toJulianCenturies } from './timeScales';
 import { toRadians } from '../math/angle';
 import { SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
 import { addVectors, computeLength, scaleVector, subtractVectors } from '../math/vector';
-import { computeEclipticPosition } from './ephemeris';
-import { computeEclipticToEquatorial } from './skyRotation';
-import { JULIAN_CENTURY_MS, toJulianCenturies } from './timeScales';
 
 export const LIGHT_TIME_CENTURIES_PER_AU = (499.004784 * SECOND_MS) / JULIAN_CENTURY_MS;
 

@@ -1,9 +1,9 @@
 // `computePosition` is a function from `timeMs` to `{ altitudeDeg, angularRadiusDeg }`.
-import { toRadians } from '../math/angle';
-import { DAY_MS, MINUTE_MS } from '../math/duration';
 import { bisectTime } from './bisectTime';
 import { computeHorizonClearanceDeg, isAboveHorizon } from './horizon';
 import { SIDEREAL_RATE_DEG_PER_MS } from './timeScales';
+import { toRadians } from '../math/angle';
+import { DAY_MS, MINUTE_MS } from '../math/duration';
 
 /** An upper bound for the Moon, whose declination changes fastest. */
 const MAX_DECLINATION_RATE_DEG_PER_MS = 8 / DAY_MS;

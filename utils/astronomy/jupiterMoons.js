@@ -1,5 +1,10 @@
 // The largest terms of Lieske's E5 theory (Meeus, chapter 44). Lengths are in Jupiter's equatorial
 // radii. A linear angle is `[degrees at the theory's epoch, degrees per day]`.
+import {
+  computeApparentVectors,
+  computeEarthState,
+  LIGHT_TIME_CENTURIES_PER_AU,
+} from './geocentricPosition';
 import { toRadians } from '../math/angle';
 import {
   createRotationX,
@@ -13,11 +18,6 @@ import {
   computeLength,
   normalizeVector,
 } from '../math/vector';
-import {
-  computeApparentVectors,
-  computeEarthState,
-  LIGHT_TIME_CENTURIES_PER_AU,
-} from './geocentricPosition';
 
 const DAYS_PER_CENTURY = 36525;
 const EPOCH_TO_J2000_DAYS = 8544.5;

@@ -1,5 +1,5 @@
-import reference from '../../tests/fixtures/jupiter-moons.json';
 import { computeJupiterMoons } from './jupiterMoons';
+import reference from '../../tests/fixtures/jupiter-moons.json';
 
 const MOON_NAMES = ['Io', 'Europa', 'Ganymede', 'Callisto'];
 

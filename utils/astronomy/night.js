@@ -1,6 +1,6 @@
-import { DAY_MS } from '../math/duration';
 import { createTopocentricInterpolator } from './bodyInterpolator';
 import { splitAtHorizonCrossings } from './horizonCrossings';
+import { DAY_MS } from '../math/duration';
 
 /**
  * Returns the night in progress at `timeMs`, otherwise the coming one, as

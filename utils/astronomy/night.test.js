@@ -1,6 +1,7 @@
 import { Observer, SearchRiseSet } from 'astronomy-engine';
-import { DAY_MS, MINUTE_MS } from '../math/duration';
+
 import { findTonight } from './night';
+import { DAY_MS, MINUTE_MS } from '../math/duration';
 
 const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const TAVEUNI = { lat: -16.8, lon: -179.9, elevationM: 0 };

@@ -1,5 +1,5 @@
-import { toRadians } from '../math/angle';
 import { AU_KM, EQUATORIAL_RADIUS_KM } from './bodies';
+import { toRadians } from '../math/angle';
 
 const WGS84_ECCENTRICITY_SQUARED = 0.00669438;
 const METERS_PER_KM = 1000;

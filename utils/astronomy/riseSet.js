@@ -1,12 +1,12 @@
-import { toDegrees, toRadians, wrapDegrees } from '../math/angle';
-import { toEquatorialDirection } from '../math/direction';
-import { DAY_MS, SECOND_MS } from '../math/duration';
-import { transformVector } from '../math/matrix';
 import { createTopocentricInterpolator } from './bodyInterpolator';
 import { HORIZON_ALTITUDE_DEG, isAboveHorizon } from './horizon';
 import { findHorizonCrossing } from './horizonCrossings';
 import { computeJ2000ToEquatorial } from './skyRotation';
 import { computeSiderealAngleRad, SIDEREAL_RATE_DEG_PER_MS } from './timeScales';
+import { toDegrees, toRadians, wrapDegrees } from '../math/angle';
+import { toEquatorialDirection } from '../math/direction';
+import { DAY_MS, SECOND_MS } from '../math/duration';
+import { transformVector } from '../math/matrix';
 
 /** One cycle of declination, within which the Sun and the Moon rise and set even at the poles. */
 const SEARCH_WINDOW_MS = { sun: 370 * DAY_MS, moon: 35 * DAY_MS };

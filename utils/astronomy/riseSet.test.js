@@ -1,4 +1,9 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
+
+import { BODY_IDS, computeBodyPosition } from './bodyPosition';
+import { computeFixedPosition } from './fixedPosition';
+import { isAboveHorizon } from './horizon';
+import { findBodyRiseSet, findFixedRiseSet } from './riseSet';
 import reference from '../../tests/fixtures/rise-set.json';
 import {
   computeErrorSeconds,
@@ -6,10 +11,6 @@ import {
   toObserver,
 } from '../../tests/support/astronomyReference';
 import { SECOND_MS } from '../math/duration';
-import { BODY_IDS, computeBodyPosition } from './bodyPosition';
-import { computeFixedPosition } from './fixedPosition';
-import { isAboveHorizon } from './horizon';
-import { findBodyRiseSet, findFixedRiseSet } from './riseSet';
 
 const isStarRow = (row) => row.body.startsWith('HIP');
 

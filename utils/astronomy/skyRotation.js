@@ -1,5 +1,6 @@
 // Rotations between frames. "Equatorial" is the frame of date whose x axis is the mean equinox,
 // so the mean sidereal angle takes it to the observer's ENU frame.
+import { computeSiderealAngleRad, toJulianCenturies } from './timeScales';
 import { toRadians } from '../math/angle';
 import {
   createRotationX,
@@ -7,7 +8,6 @@ import {
   createRotationZ,
   multiplyMatrices,
 } from '../math/matrix';
-import { computeSiderealAngleRad, toJulianCenturies } from './timeScales';
 
 const ARCSECOND_RAD = toRadians(1 / 3600);
 

@@ -1,6 +1,6 @@
+import { BODY_KINDS, computeObjectPosition, findObjectRiseSet } from './objectPosition';
 import { MINUTE_MS } from '../math/duration';
 import { findNextVisiblePass } from '../satellites/passes';
-import { BODY_KINDS, computeObjectPosition, findObjectRiseSet } from './objectPosition';
 
 /** Rounds a rise time up, so that the object is up at the minute that is displayed. */
 export function roundUpToMinute(timeMs) {

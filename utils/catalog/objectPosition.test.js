@@ -1,3 +1,9 @@
+import {
+  computeObjectPosition,
+  computeProbeCoordinates,
+  findObjectRiseSet,
+} from './objectPosition';
+import { getSkyObject, STATION_ID } from './skyObjects';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
@@ -5,12 +11,6 @@ import { toEquatorialDirection } from '../math/direction';
 import { MINUTE_MS } from '../math/duration';
 import { computeSeparationDeg } from '../math/vector';
 import { createSatellites } from '../satellites/satellites';
-import {
-  computeObjectPosition,
-  computeProbeCoordinates,
-  findObjectRiseSet,
-} from './objectPosition';
-import { getSkyObject, STATION_ID } from './skyObjects';
 
 const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const NOW_MS = Date.parse('2027-01-07T22:00Z');

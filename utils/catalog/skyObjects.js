@@ -1,9 +1,9 @@
-import deepSkyRecords from '../../assets/data/deep-sky-objects.json';
-import probeRecords from '../../assets/data/probes.json';
-import { STATION_WITHOUT_DATA } from '../satellites/satellites';
 import { createSkyObject } from './createSkyObject';
 import { findStarIndex, getStar } from './starCatalog';
 import { getViewClass } from './viewClass';
+import deepSkyRecords from '../../assets/data/deep-sky-objects.json';
+import probeRecords from '../../assets/data/probes.json';
+import { STATION_WITHOUT_DATA } from '../satellites/satellites';
 
 export const STATION_ID = STATION_WITHOUT_DATA.id;
 

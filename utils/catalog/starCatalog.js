@@ -1,8 +1,8 @@
+import { createSkyObject } from './createSkyObject';
+import { getViewClass } from './viewClass';
 import distancesLy from '../../assets/data/star-distances.json';
 import stars from '../../assets/data/stars.json';
 import { toEquatorialDirection } from '../math/direction';
-import { createSkyObject } from './createSkyObject';
-import { getViewClass } from './viewClass';
 
 const STAR_ID_PATTERN = /^hip-(\d+)$/;
 

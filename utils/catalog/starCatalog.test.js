@@ -1,5 +1,7 @@
 import fs from 'node:fs';
+
 import initializeCanvasKit from 'canvaskit-wasm';
+
 import { findStarIndex, getStarId, STAR_CATALOG, STAR_PROPER_NAMES } from './starCatalog';
 
 const { count, hipNumbers, directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;

@@ -1,4 +1,3 @@
-import { isInSolarZone } from '../guidance/solarZone';
 import { computeObjectPosition } from './objectPosition';
 import {
   DEEP_SKY_OBJECTS,
@@ -8,6 +7,7 @@ import {
   STATION_ID,
 } from './skyObjects';
 import { sortByKey } from './sortByKey';
+import { isInSolarZone } from '../guidance/solarZone';
 
 /** Easiest first; null is an object that cannot be seen. */
 const VIEW_CLASS_ORDER = ['eye', 'binoculars', 'telescope', null];

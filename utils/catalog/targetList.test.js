@@ -1,7 +1,7 @@
-import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
-import { createSatellites } from '../satellites/satellites';
 import { STATION_ID } from './skyObjects';
 import { buildTargetList } from './targetList';
+import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { createSatellites } from '../satellites/satellites';
 
 const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const LUXOR = { lat: 25.7, lon: 32.6, elevationM: 0 };

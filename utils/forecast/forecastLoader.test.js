@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../math/duration';
 import { createForecastLoader } from './forecastLoader';
+import { MINUTE_MS } from '../math/duration';
 
 const LONDON = { roundedLat: 51.5, roundedLon: -0.1 };
 const OSLO = { roundedLat: 59.9, roundedLon: 10.8 };

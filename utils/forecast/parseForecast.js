@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { HOUR_MS } from '../math/duration';
 import { listHourTimesMs } from './hourTimes';
+import { HOUR_MS } from '../math/duration';
 
 export const FORECAST_HOUR_SCHEMA = v.object({
   time: v.pipe(v.string(), v.isoTimestamp()),

@@ -1,5 +1,5 @@
-import { formatForecastResponse } from '../../tests/support/forecastResponse';
 import { parseForecast } from './parseForecast';
+import { formatForecastResponse } from '../../tests/support/forecastResponse';
 
 const START_UTC = '2026-09-01T11:00:00Z';
 const RESPONSE_BODY = formatForecastResponse(START_UTC, (hourOffset) => hourOffset / 4);

@@ -1,8 +1,8 @@
+import { listHourTimesMs } from './hourTimes';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { findTonight } from '../astronomy/night';
 import { HOUR_MS } from '../math/duration';
-import { listHourTimesMs } from './hourTimes';
 
 export const MAX_CLEAR_CLOUD_PCT = 30;
 const MIN_CLEAR_HOUR_COUNT = 2;

@@ -1,6 +1,6 @@
+import { summarizeForecast } from './summarizeForecast';
 import { createObserver } from '../location/observer';
 import { HOUR_MS } from '../math/duration';
-import { summarizeForecast } from './summarizeForecast';
 
 /** On 2027-01-07 the Sun sets here at 16:08, and rises at 08:04. */
 const LONDON = createObserver({ lat: 51.5, lon: -0.1 });

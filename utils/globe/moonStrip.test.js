@@ -1,5 +1,5 @@
-import { cases } from '../../tests/fixtures/jupiter-moons.json';
 import { getHiddenReason, layOutMoonStrip } from './moonStrip';
+import { cases } from '../../tests/fixtures/jupiter-moons.json';
 
 /** The widest initial is 9 pt, and the strip is 200 pt wide on a 320 pt screen. */
 const LABEL_WIDTH_FRACTION = 9 / 200;

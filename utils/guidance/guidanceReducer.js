@@ -1,6 +1,4 @@
 // The state machine of Take me to. Time enters only through the `timeMs` of samples.
-import { addVectors, normalizeVector, scaleVector } from '../math/vector';
-import { getCameraDirection } from '../orientation/pose';
 import { toScreenAngleRad } from './bearing';
 import { advanceHold } from './hold';
 import { advancePhrasing, INITIAL_PHRASING } from './phrases';
@@ -12,6 +10,8 @@ import {
   scheduleInstructionSpeech,
   scheduleStateSpeech,
 } from './speechSchedule';
+import { addVectors, normalizeVector, scaleVector } from '../math/vector';
+import { getCameraDirection } from '../orientation/pose';
 
 export const FOUND_DURATION_MS = 3000;
 

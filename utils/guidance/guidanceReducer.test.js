@@ -1,5 +1,5 @@
-import { startGuidanceRun } from '../../tests/support/guidanceRun';
 import { IDLE_SESSION, reduceGuidance } from './guidanceReducer';
+import { startGuidanceRun } from '../../tests/support/guidanceRun';
 
 const TARGET = { azimuthDeg: 90, altitudeDeg: 30 };
 const SET_TARGET = { azimuthDeg: 90, altitudeDeg: -1 };

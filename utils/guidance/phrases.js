@@ -1,9 +1,5 @@
 // Chooses the instruction for a route. Every threshold has hysteresis that favors the previous
 // instruction, so that sensor noise does not change the words.
-import { toDegrees, wrapSignedDegrees } from '../math/angle';
-import { toHorizontalCoordinates } from '../math/direction';
-import { transformVector } from '../math/matrix';
-import { computeSeparationDeg } from '../math/vector';
 import {
   computeBearingDeg,
   SECTOR_WIDTH_DEG,
@@ -14,6 +10,10 @@ import {
 } from './bearing';
 import { HOLD_RADIUS_DEG } from './hold';
 import { SOLAR_CLEARANCE_DEG } from './solarZone';
+import { toDegrees, wrapSignedDegrees } from '../math/angle';
+import { toHorizontalCoordinates } from '../math/direction';
+import { transformVector } from '../math/matrix';
+import { computeSeparationDeg } from '../math/vector';
 
 const HOLD_STILL = { type: 'holdStill' };
 const TURN_AROUND = { type: 'turnAround' };

@@ -1,11 +1,11 @@
 // The direction in which the aim should move next. It does not depend on the phone's roll.
+import { computeBearingDeg, toTangentEnu } from './bearing';
+import { computeSolarDeflectionDeg, isInSolarZone } from './solarZone';
 import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { SECOND_MS } from '../math/duration';
 import { clampValue, computeSmoothstep, interpolateValue } from '../math/scalar';
 import { computeSeparationDeg } from '../math/vector';
-import { computeBearingDeg, toTangentEnu } from './bearing';
-import { computeSolarDeflectionDeg, isInSolarZone } from './solarZone';
 
 /** The route is the great circle up to the first distance and a body turn beyond the second. */
 const DIRECT_ROUTE_MAX_DEG = 45;

@@ -1,9 +1,9 @@
 // Eye safety. `sun` is the real Sun, `{ directionEnu, isUp }`, whatever time the sky shows.
+import { computeBearingDeg } from './bearing';
 import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { clampValue, interpolateValue } from '../math/scalar';
 import { computeSeparationDeg } from '../math/vector';
-import { computeBearingDeg } from './bearing';
 
 export const SOLAR_EXCLUSION_RADIUS_DEG = 30;
 

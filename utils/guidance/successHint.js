@@ -1,9 +1,9 @@
 // Chooses the line that follows "You found …". It must be true despite compass error.
+import { computeBearingDeg, toDirectionName } from './bearing';
+import { computeLimitingMagnitude, isDaylight } from './skyBrightness';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { toHorizontalCoordinates } from '../math/direction';
 import { computeSeparationDeg } from '../math/vector';
-import { computeBearingDeg, toDirectionName } from './bearing';
-import { computeLimitingMagnitude, isDaylight } from './skyBrightness';
 
 /** With a typical compass error, the user may be looking at anything within this angle. */
 const NEIGHBOR_RADIUS_DEG = 15;

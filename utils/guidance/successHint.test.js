@@ -1,5 +1,5 @@
-import { createSkyPoint } from '../../tests/support/guidanceRun';
 import { selectSuccessHint } from './successHint';
+import { createSkyPoint } from '../../tests/support/guidanceRun';
 
 const NIGHT_DEG = -30;
 const DAY_DEG = 20;

@@ -1,8 +1,8 @@
+import { isInSolarZone } from './solarZone';
+import { NEIGHBOR_MAX_MAGNITUDE, selectSuccessHint } from './successHint';
 import { listBrightObjects } from '../catalog/brightObjects';
 import { computeObjectPosition } from '../catalog/objectPosition';
 import { getSkyObject } from '../catalog/skyObjects';
-import { isInSolarZone } from './solarZone';
-import { NEIGHBOR_MAX_MAGNITUDE, selectSuccessHint } from './successHint';
 
 /** The hints that say that there is nothing to look for. */
 const UNOBSERVABLE_KEYS = [

@@ -1,9 +1,9 @@
-import { findTonight } from '../astronomy/night';
 import { findEclipseCards } from './eclipseCards';
 import { sampleRemainingNight } from './nightSamples';
 import { findPassCards, getStationDataStatus } from './passCards';
 import { findPlanetCards } from './planetCards';
 import { findShowerCards } from './showerCards';
+import { findTonight } from '../astronomy/night';
 
 /**
  * Something that the observer can see. Each kind adds fields of its own.

@@ -1,9 +1,9 @@
+import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition, computeBodyPositions, PLANET_IDS } from '../astronomy/bodyPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { getSkyObject } from '../catalog/skyObjects';
 import { computeLimitingMagnitude } from '../guidance/skyBrightness';
-import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
 
 const MAGNITUDE_LIMIT = 0;
 

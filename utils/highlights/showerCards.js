@@ -1,10 +1,10 @@
+import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findShowersNearPeak } from './showerPeaks';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { computeFixedPosition } from '../astronomy/fixedPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { toRadians } from '../math/angle';
-import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
-import { findShowersNearPeak } from './showerPeaks';
 
 /** The end of nautical twilight. A brighter sky hides nearly all meteors. */
 const MAX_SUN_ALTITUDE_DEG = -12;

@@ -9,9 +9,9 @@ import {
   MakeTime,
 } from 'astronomy-engine';
 
+import { findShowersNearPeak } from './showerPeaks';
 import { findCards, SITES } from '../../tests/support/highlights';
 import { HOUR_MS } from '../math/duration';
-import { findShowersNearPeak } from './showerPeaks';
 
 const findShower = (showerId, site, timeUtc) =>
   findCards('shower', site, timeUtc).find(({ id }) => id === showerId);

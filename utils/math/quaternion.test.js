@@ -1,6 +1,5 @@
 import { assert, property, record } from 'fast-check';
 
-import { createAngleArbitrary } from '../../tests/support/skyArbitraries';
 import { toRadians } from './angle';
 import { createRotationX, createRotationZ, multiplyMatrices } from './matrix';
 import {
@@ -12,6 +11,7 @@ import {
   toRotationMatrix,
 } from './quaternion';
 import { computeLength } from './vector';
+import { createAngleArbitrary } from '../../tests/support/skyArbitraries';
 
 const COMPONENT_ARBITRARY = createAngleArbitrary(-180, 180).map(toRadians);
 const QUATERNION_ARBITRARY = record({

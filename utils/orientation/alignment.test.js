@@ -1,9 +1,9 @@
-import { createSkyPoint } from '../../tests/support/guidanceRun';
-import { toEnuDirection } from '../math/direction';
-import { computeSeparationDeg } from '../math/vector';
 import { computeAlignment, selectAlignmentReferences } from './alignment';
 import { createPoseQuaternion, getCameraDirection } from './pose';
 import { toDeviceToEnu } from './trueNorth';
+import { createSkyPoint } from '../../tests/support/guidanceRun';
+import { toEnuDirection } from '../math/direction';
+import { computeSeparationDeg } from '../math/vector';
 
 describe('computeAlignment', () => {
   const MOON = { azimuthDeg: 350, altitudeDeg: 35 };

@@ -1,6 +1,6 @@
-import { scaleVector } from '../math/vector';
 import { createCompassMonitor } from './compassAccuracy';
 import { createPoseMatrix } from './pose';
+import { scaleVector } from '../math/vector';
 
 const EXPECTED_FIELD = { intensityMicrotesla: 50, inclinationDeg: 60 };
 const UPRIGHT_FACING_NORTH = createPoseMatrix({ azimuthDeg: 0, altitudeDeg: 0 });

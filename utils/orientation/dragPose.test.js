@@ -1,7 +1,7 @@
-import { toEnuDirection } from '../math/direction';
-import { transformVector, transposeMatrix } from '../math/matrix';
 import { applyDrag } from './dragPose';
 import { createPoseMatrix } from './pose';
+import { toEnuDirection } from '../math/direction';
+import { transformVector, transposeMatrix } from '../math/matrix';
 
 const FOCAL_LENGTH_PT = 634;
 

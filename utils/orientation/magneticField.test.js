@@ -1,7 +1,7 @@
-import { toHorizontalCoordinates } from '../math/direction';
 import { computeMagneticField } from './magneticField';
 import { createPoseQuaternion, getCameraDirection } from './pose';
 import { toDeviceToEnu } from './trueNorth';
+import { toHorizontalCoordinates } from '../math/direction';
 
 // From the WMM2025 test values of NOAA NCEI and the British Geological Survey.
 // Columns: date, lat, lon, elevationM, declinationDeg, inclinationDeg, intensityMicrotesla.

@@ -1,8 +1,8 @@
+import { createOrientationFilter } from './orientationFilter';
+import { createPoseQuaternion } from './pose';
 import { toDegrees } from '../math/angle';
 import { computeRotationBetween } from '../math/quaternion';
 import { computeLength } from '../math/vector';
-import { createOrientationFilter } from './orientationFilter';
-import { createPoseQuaternion } from './pose';
 
 /** Returns each output's angle from its input in degrees, or null where the input was dropped. */
 function computeFilterErrors(inputs, { rateHz = 60, source = 'deviceMotion' } = {}) {

@@ -1,8 +1,8 @@
-import { toleranceDeg, vectors } from '../../tests/fixtures/orientation-vectors.json';
-import { toRadians } from '../math/angle';
 import { createPoseMatrix, getCameraDirection } from './pose';
 import { convertCompass, convertDeviceMotion } from './sensorConversion';
 import { toDeviceToEnu } from './trueNorth';
+import { toleranceDeg, vectors } from '../../tests/fixtures/orientation-vectors.json';
+import { toRadians } from '../math/angle';
 
 const REGULAR_VECTORS = vectors.filter((vector) => !vector.isEulerSingular);
 

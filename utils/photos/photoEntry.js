@@ -1,6 +1,6 @@
+import { getFileNames } from './photoFiles';
 import { toHorizontalCoordinates } from '../math/direction';
 import { getCameraDirection } from '../orientation/pose';
-import { getFileNames } from './photoFiles';
 
 /** Returns the index entry of a new photo. */
 export function createPhotoEntry(id, { takenAtMs, caption, deviceToEnu, labels }) {

@@ -1,8 +1,8 @@
+import { createPhotoLibrary } from './photoLibrary';
 import { createFakePhotoStorage } from '../../dev/fakes/photoStorage';
 import { createFakeStorage } from '../../dev/fakes/storage';
 import { createPersistentStore } from '../storage/persistentStore';
 import { PHOTOS_STORE } from '../storage/photos';
-import { createPhotoLibrary } from './photoLibrary';
 
 const INDEX_KEY = 'upyonder:photos';
 

@@ -1,5 +1,5 @@
-import { computeLength, subtractVectors } from '../math/vector';
 import { computeViewRadiusRad, projectPoint } from './projectPoint';
+import { computeLength, subtractVectors } from '../math/vector';
 
 /**
  * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of a

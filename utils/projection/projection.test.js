@@ -1,15 +1,15 @@
 import { geoGnomonic } from 'd3-geo';
 import * as fc from 'fast-check';
 
-import { STAR_CATALOG } from '../catalog/starCatalog';
-import { toEnuDirection } from '../math/direction';
-import { transposeMatrix } from '../math/matrix';
-import { createPoseMatrix } from '../orientation/pose';
 import { createDirectionGrid, projectGrid } from './directionGrid';
 import { computeHorizonLine } from './horizonLine';
 import { isInViewport, projectPoint } from './projectPoint';
 import { createSegments, projectSegments } from './projectSegments';
 import { createViewport, toScreenRadiusPt } from './viewport';
+import { STAR_CATALOG } from '../catalog/starCatalog';
+import { toEnuDirection } from '../math/direction';
+import { transposeMatrix } from '../math/matrix';
+import { createPoseMatrix } from '../orientation/pose';
 
 const VIEWPORT = createViewport({ width: 390, height: 844 });
 const STAR_DIRECTIONS = STAR_CATALOG.directionsJ2000;

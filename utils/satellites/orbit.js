@@ -1,4 +1,5 @@
 import { sgp4, twoline2satrec } from 'satellite.js';
+
 import { EQUATORIAL_RADIUS_KM } from '../astronomy/bodies';
 import { toDegrees } from '../math/angle';
 import { DAY_MS, MINUTE_MS } from '../math/duration';

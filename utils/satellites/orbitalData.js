@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
+
 import { getValidityInterval } from './orbit';
 import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
 
 const GROUPS = ['stations', 'visual'];
 

@@ -1,11 +1,5 @@
 import * as v from 'valibot';
-import {
-  createCannedOrbitalDataSource,
-  createFailingOrbitalDataSource,
-  formatCannedGroup,
-} from '../../dev/fakes/orbitalDataSource';
-import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
+
 import {
   EMPTY_ORBITAL_DATA,
   getOrbitalDataStatus,
@@ -13,6 +7,13 @@ import {
   ORBITAL_DATA_SCHEMA,
   refreshOrbitalData,
 } from './orbitalData';
+import {
+  createCannedOrbitalDataSource,
+  createFailingOrbitalDataSource,
+  formatCannedGroup,
+} from '../../dev/fakes/orbitalDataSource';
+import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
 
 const NOW_MS = Date.parse('2027-01-07T22:00Z');
 const STORED_DATA = { ...EMPTY_ORBITAL_DATA, elements: CANNED_ORBITAL_ELEMENTS };

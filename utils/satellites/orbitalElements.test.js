@@ -1,6 +1,6 @@
+import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
 import { formatCannedGroup } from '../../dev/fakes/orbitalDataSource';
 import reference from '../../tests/fixtures/satellite-passes.json';
-import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
 
 const FETCHED_AT = '2027-01-03T00:00:00.000Z';
 const STATIONS_TEXT = formatCannedGroup('stations');

@@ -1,8 +1,8 @@
-import { bisectTime } from '../astronomy/bisectTime';
-import { SECOND_MS } from '../math/duration';
 import { getValidityInterval } from './orbit';
 import { computeSatellitePosition } from './satellitePositions';
 import { createVisibilityDelayEstimator } from './visibilityDelay';
+import { bisectTime } from '../astronomy/bisectTime';
+import { SECOND_MS } from '../math/duration';
 
 /**
  * The search samples only multiples of this step, so a pass has the same times whenever the search

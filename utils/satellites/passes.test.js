@@ -1,4 +1,7 @@
 import * as fc from 'fast-check';
+
+import { findNextVisiblePass, findVisiblePasses } from './passes';
+import { computeSatellitePosition } from './satellitePositions';
 import reference from '../../tests/fixtures/satellite-passes.json';
 import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
 import {
@@ -8,8 +11,6 @@ import {
 } from '../../tests/support/cannedOrbitalElements';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { DAY_MS, MINUTE_MS } from '../math/duration';
-import { findNextVisiblePass, findVisiblePasses } from './passes';
-import { computeSatellitePosition } from './satellitePositions';
 
 const WINDOW_START_MS = Date.parse(reference.windowStartUtc);
 const WINDOW_END_MS = Date.parse(reference.windowEndUtc);

@@ -1,3 +1,6 @@
+import { computeSatelliteMagnitude, computeShadowDepthKm } from './illumination';
+import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
+import { propagateOrbit } from './orbit';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
@@ -13,9 +16,6 @@ import {
   scaleVector,
   subtractVectors,
 } from '../math/vector';
-import { computeSatelliteMagnitude, computeShadowDepthKm } from './illumination';
-import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
-import { propagateOrbit } from './orbit';
 
 const EARTH_ANGULAR_VELOCITY_RAD_PER_S = {
   x: 0,

@@ -1,5 +1,5 @@
-import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
 import { createSatellites } from './satellites';
+import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
 
 function createGroupSatellites(group) {
   return createSatellites(CANNED_ORBITAL_ELEMENTS.filter((element) => element.group === group));

@@ -1,5 +1,8 @@
 // A satellite is visible while it is sunlit, at least 10° high, and the Sun is below -6°. Each
 // condition changes at a bounded rate, so a search can skip the time in which it cannot be met.
+import { computeShadowDepthKm } from './illumination';
+import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
+import { computeOrbitExtremes, propagateOrbit } from './orbit';
 import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
 import { toDegrees, toRadians } from '../math/angle';
@@ -7,9 +10,6 @@ import { toHorizontalCoordinates } from '../math/direction';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
 import { computeCrossProduct, computeSeparationDeg } from '../math/vector';
-import { computeShadowDepthKm } from './illumination';
-import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
-import { computeOrbitExtremes, propagateOrbit } from './orbit';
 
 const MIN_ALTITUDE_DEG = 10;
 const MAX_SUN_ALTITUDE_DEG = -6;

@@ -1,10 +1,10 @@
+import { CLOSE_DURATION_MS, drawSuccess } from './drawSuccess';
 import { toDegrees } from '../../../utils/math/angle';
 import { computeSmoothstep } from '../../../utils/math/scalar';
 import { computeBoxDistancePt } from '../../../utils/projection/labelLayout';
 import { drawBadge } from '../../sky/draw/drawBadge';
 import { drawLabels } from '../../sky/draw/labels';
 import { createCenteredRect, setOpacity } from '../../sky/draw/primitives';
-import { CLOSE_DURATION_MS, drawSuccess } from './drawSuccess';
 
 /** The marker's ticks start outside the reticle, so that the two nest when the target is centered. */
 const TICK_GAP_PT = 5;

@@ -1,6 +1,6 @@
 // A badge is a short text of capitals or digits on a dark pill.
-import { measureTextWidthPt } from '../../../utils/projection/labelLayout';
 import { createCenteredBox, setOpacity } from './primitives';
+import { measureTextWidthPt } from '../../../utils/projection/labelLayout';
 
 const HORIZONTAL_PADDING_EM = 0.55;
 const HALF_HEIGHT_EM = 0.88;

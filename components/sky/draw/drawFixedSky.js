@@ -1,11 +1,11 @@
+import { createLabelCandidate } from './labels';
+import { drawGlow } from './primitives';
 import { SOLAR_EXCLUSION_RADIUS_DEG } from '../../../utils/guidance/solarZone';
 import { toRadians } from '../../../utils/math/angle';
 import { transformVector, transposeMatrix } from '../../../utils/math/matrix';
 import { computeDotProduct } from '../../../utils/math/vector';
 import { projectGrid } from '../../../utils/projection/directionGrid';
 import { projectSegments } from '../../../utils/projection/projectSegments';
-import { createLabelCandidate } from './labels';
-import { drawGlow } from './primitives';
 
 /** Other labels compete for space as if they were stars of these magnitudes. */
 const NAKED_EYE_OBJECT_RANK = 1.5;

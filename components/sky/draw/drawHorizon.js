@@ -1,9 +1,9 @@
+import { drawBadge, getBadgeBox } from './drawBadge';
+import { projectEnuDirection } from './primitives';
 import { toDegrees } from '../../../utils/math/angle';
 import { toEnuDirection } from '../../../utils/math/direction';
 import { computeHorizonLine } from '../../../utils/projection/horizonLine';
 import { isInViewport } from '../../../utils/projection/projectPoint';
-import { drawBadge, getBadgeBox } from './drawBadge';
-import { projectEnuDirection } from './primitives';
 
 /** Returns the `{ text, box }` of each compass point that is in the viewport. */
 export function listCompassBadges(frame) {

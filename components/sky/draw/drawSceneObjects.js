@@ -1,10 +1,10 @@
+import { createLabelCandidate } from './labels';
+import { createCenteredBox, createCenteredRect, drawGlow, projectEnuDirection } from './primitives';
+import { computeStarRadiusPt } from './starAppearance';
 import { toDegrees } from '../../../utils/math/angle';
 import { addVectors, scaleVector } from '../../../utils/math/vector';
 import { isInViewport } from '../../../utils/projection/projectPoint';
 import { extrapolateDirection } from '../../../utils/scene';
-import { createLabelCandidate } from './labels';
-import { createCenteredBox, createCenteredRect, drawGlow, projectEnuDirection } from './primitives';
-import { computeStarRadiusPt } from './starAppearance';
 
 /** The Sun and the Moon are drawn about four times their true size, so that the phase is legible. */
 const DISC_RADIUS_PT = 11;

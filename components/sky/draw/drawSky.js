@@ -1,13 +1,13 @@
 // Draw functions receive Skia objects through `style` and import none, so the benchmark can run them.
-import { multiplyMatrices, transposeMatrix } from '../../../utils/math/matrix';
-import { layoutLabels } from '../../../utils/projection/labelLayout';
-import { drawGuidance } from '../../guidance/draw/drawGuidance';
-import { layoutGuidance } from '../../guidance/draw/layoutGuidance';
 import { drawFixedSky } from './drawFixedSky';
 import { drawHorizon, listCompassBadges } from './drawHorizon';
 import { drawSceneObjects } from './drawSceneObjects';
 import { FIXED_SKY } from './fixedSky';
 import { drawLabels } from './labels';
+import { multiplyMatrices, transposeMatrix } from '../../../utils/math/matrix';
+import { layoutLabels } from '../../../utils/projection/labelLayout';
+import { drawGuidance } from '../../guidance/draw/drawGuidance';
+import { layoutGuidance } from '../../guidance/draw/layoutGuidance';
 
 /**
  * Draws one frame of the sky and returns its labels.

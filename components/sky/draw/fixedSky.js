@@ -1,11 +1,11 @@
 // The fixed objects in the form that a frame reads. It is built once and copied to the UI thread once.
+import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
 import { CONSTELLATION_LINES, CONSTELLATIONS } from '../../../utils/catalog/constellations';
 import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
 import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
 import { toEquatorialDirection } from '../../../utils/math/direction';
 import { createDirectionGrid } from '../../../utils/projection/directionGrid';
 import { createSegments } from '../../../utils/projection/projectSegments';
-import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
 
 function createObjectGrid(objects) {
   const directions = new Float64Array(

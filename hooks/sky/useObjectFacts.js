@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatObjectFacts } from '../../localization/objectFacts';
+import { formatUnavailableReason } from '../../localization/objectText';
+import { computeObjectPosition } from '../../utils/catalog/objectPosition';
+import { MINUTE_MS } from '../../utils/math/duration';
+import { useClockTimeMs } from '../time/useClockTimeMs';
+import { useTimeFormat } from '../time/useTimeFormat';
+import { useSatellites } from '../useSatellites';
+
+/** Returns the facts about `skyObject` at `timeMs`, as `{ labelKey: text }` in display order. */
+export function useObjectFacts(skyObject, observer, timeMs) {
+  const { t } = useTranslation();
+  const { orbitalDataStatus } = useSatellites();
+  const { formatShortEventTime } = useTimeFormat();
+  const realTimeMs = useClockTimeMs(MINUTE_MS);
+  const position = computeObjectPosition(skyObject, observer, timeMs);
+  if (!position) return { position: formatUnavailableReason(t, skyObject, orbitalDataStatus) };
+  return formatObjectFacts(t, {
+    skyObject,
+    position,
+    observer,
+    timeMs,
+    realTimeMs,
+    formatShortEventTime,
+  });
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import { createObservable } from '../../utils/observable';
+import { computeScene, SCENE_INTERVAL_MS } from '../../utils/scene';
+import { useSkyTime } from '../time/useSkyTime';
+import { useSatellites } from '../useSatellites';
+import { useServices } from '../useServices';
+import { useSettings } from '../useSettings';
+
+/**
+ * Returns an observable of the scene, with `isLive` and the monotonic `elapsedMs` of its creation.
+ * While `isActive`, it updates every second and on every scrub step, without a React render.
+ * Otherwise it is null, so that nothing uses the scene of an earlier time or location.
+ */
+export function useScene({ observer, isActive }) {
+  const { clock } = useServices();
+  const skyTime = useSkyTime();
+  const { satellites } = useSatellites();
+  const { showSatellites } = useSettings();
+  const [scene] = useState(() => createObservable(null));
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    function updateScene() {
+      scene.setValue({
+        isLive: skyTime.getChosenTimeMs() === null,
+        elapsedMs: clock.getElapsedMs(),
+        ...computeScene({
+          observer,
+          timeMs: skyTime.getSkyTimeMs(),
+          satellites: showSatellites ? satellites : [],
+        }),
+      });
+    }
+    updateScene();
+    const timer = setInterval(updateScene, SCENE_INTERVAL_MS);
+    const unsubscribe = skyTime.subscribe(updateScene);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+      scene.setValue(null);
+    };
+  }, [clock, isActive, observer, satellites, scene, showSatellites, skyTime]);
+
+  return scene;
+}
