@@ -1,4 +1,5 @@
 import { computeBodyPositions } from './astronomy/bodyPosition';
+import { isAboveHorizon } from './astronomy/horizon';
 import { computeJ2000ToEnu } from './astronomy/skyRotation';
 import { computeObjectPosition } from './catalog/objectPosition';
 import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
