@@ -11,7 +11,7 @@ const ACCEPTED_STATUSES = [200, 203];
  * A failed request. `code` is 'network', 'timeout', 'tooLarge' or 'badStatus'. `status` is the HTTP
  * status, or null if none is known.
  */
-export class HttpError extends Error {
+class HttpError extends Error {
   constructor(message, { code, status = null }) {
     super(message);
     this.name = 'HttpError';

@@ -8,8 +8,6 @@ import { toHorizontalCoordinates } from '../math/direction';
 import { multiplyMatrices, transformVector } from '../math/matrix';
 import { computeLength, computeSeparationDeg, scaleVector, subtractVectors } from '../math/vector';
 
-export { BODY_IDS, PLANET_IDS } from './bodies';
-
 function computeObserverState(observer, timeMs) {
   const earthState = computeEarthState(timeMs);
   const equatorialToEnu = computeEquatorialToEnu(observer, timeMs);
@@ -39,14 +37,13 @@ function computeTopocentricPosition(bodyId, { earthState, eclipticToEnu, offsetE
     distanceAu,
     angularRadiusDeg: computeAngularRadiusDeg(bodyId, distanceAu),
     illuminatedFraction: (1 + Math.cos(toRadians(phaseAngleDeg))) / 2,
-    phaseAngleDeg,
   };
 }
 
 /**
  * Returns the apparent, topocentric, airless position of one of `BODY_IDS`: `{ id, directionEnu,
- * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction,
- * phaseAngleDeg }`. Magnitude and phase are geocentric, as in almanacs.
+ * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction }`.
+ * Magnitude and phase are geocentric, as in almanacs.
  */
 export function computeBodyPosition(bodyId, observer, timeMs) {
   return computeTopocentricPosition(bodyId, computeObserverState(observer, timeMs));

@@ -1,4 +1,5 @@
-import { BODY_IDS, computeBodyPosition, computeBodyPositions, PLANET_IDS } from './bodyPosition';
+import { BODY_IDS, PLANET_IDS } from './bodies';
+import { computeBodyPosition, computeBodyPositions } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { toEnuDirection } from '../math/direction';

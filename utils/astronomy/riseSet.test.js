@@ -1,6 +1,7 @@
 import { assert, constantFrom, integer, property, record } from 'fast-check';
 
-import { BODY_IDS, computeBodyPosition } from './bodyPosition';
+import { BODY_IDS } from './bodies';
+import { computeBodyPosition } from './bodyPosition';
 import { computeFixedPosition } from './fixedPosition';
 import { isAboveHorizon } from './horizon';
 import { findBodyRiseSet, findFixedRiseSet } from './riseSet';

@@ -27,7 +27,6 @@ function computeStarDirections({ rightAscensionsDeg, declinationsDeg }) {
  */
 export const STAR_CATALOG = {
   count: stars.hipNumbers.length,
-  hipNumbers: new Uint32Array(stars.hipNumbers),
   directionsJ2000: computeStarDirections(stars),
   magnitudes: new Float64Array(stars.magnitudes),
   colorIndices: new Float64Array(stars.colorIndices),

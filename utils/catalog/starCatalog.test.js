@@ -4,15 +4,15 @@ import initializeCanvasKit from 'canvaskit-wasm';
 
 import { findStarIndex, getStarId, STAR_CATALOG, STAR_PROPER_NAMES } from './starCatalog';
 
-const { count, hipNumbers, directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
+const { count, directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
 
 test('holds the 5,044 stars to magnitude 6, and Mira', () => {
   expect(count).toBe(5045);
 });
 
 test('has parallel arrays of equal length', () => {
-  const lengths = [hipNumbers, magnitudes, colorIndices, labels].map((array) => array.length);
-  expect([...lengths, directionsJ2000.length / 3]).toEqual(Array(5).fill(count));
+  const lengths = [magnitudes, colorIndices, labels].map((array) => array.length);
+  expect([...lengths, directionsJ2000.length / 3]).toEqual(Array(4).fill(count));
 });
 
 test('is sorted by magnitude, starting with Sirius', () => {

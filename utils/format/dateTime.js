@@ -4,7 +4,6 @@ const DAY_FIELDS = { day: 'numeric', month: 'short' };
 const DATE_FIELDS = { ...DAY_FIELDS, year: 'numeric' };
 
 const FIELDS_BY_STYLE = {
-  hour: { hour: 'numeric' },
   time: TIME_FIELDS,
   day: DAY_FIELDS,
   date: DATE_FIELDS,

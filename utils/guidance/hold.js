@@ -1,6 +1,6 @@
 /** The target must stay within this angle of the screen center for `HOLD_DURATION_MS`. */
 export const HOLD_RADIUS_DEG = 2;
-export const HOLD_DURATION_MS = 1000;
+const HOLD_DURATION_MS = 1000;
 
 /** A longer gap between samples restarts the hold, so that a frozen sensor cannot complete it. */
 const MAX_SAMPLE_GAP_MS = 500;

@@ -1,6 +1,7 @@
 import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { PLANET_IDS } from '../astronomy/bodies';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
-import { computeBodyPosition, computeBodyPositions, PLANET_IDS } from '../astronomy/bodyPosition';
+import { computeBodyPosition, computeBodyPositions } from '../astronomy/bodyPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { getSkyObject } from '../catalog/skyObjects';
 import { computeLimitingMagnitude } from '../guidance/skyBrightness';

@@ -1,4 +1,4 @@
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Converts degrees to radians. */
 export function toRadians(angleDeg) {

@@ -3,7 +3,7 @@
 import { computeLength, scaleVector } from './vector';
 
 /** Returns `a · b`, which applies `b` first. */
-export function multiplyQuaternions(a, b) {
+function multiplyQuaternions(a, b) {
   return {
     x: a.w * b.x + a.x * b.w + a.y * b.z - a.z * b.y,
     y: a.w * b.y - a.x * b.z + a.y * b.w + a.z * b.x,
@@ -13,7 +13,7 @@ export function multiplyQuaternions(a, b) {
 }
 
 /** Scales four components to length 1. */
-export function normalizeQuaternion({ x, y, z, w }) {
+function normalizeQuaternion({ x, y, z, w }) {
   const length = Math.sqrt(x * x + y * y + z * z + w * w);
   return { x: x / length, y: y / length, z: z / length, w: w / length };
 }

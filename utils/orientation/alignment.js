@@ -28,7 +28,6 @@ const MIN_ELONGATION_DEG = 20;
 /**
  * Returns the azimuth offset that puts the reference at the screen center. `cameraDirectionEnu`
  * already includes `currentOffsetDeg`, which is returned unchanged if the altitudes disagree.
- * `altitudeErrorDeg` is unsigned.
  */
 export function computeAlignment({ cameraDirectionEnu, referenceDirectionEnu, currentOffsetDeg }) {
   const camera = toHorizontalCoordinates(cameraDirectionEnu);
@@ -38,7 +37,7 @@ export function computeAlignment({ cameraDirectionEnu, referenceDirectionEnu, cu
   const offsetDeg = isAccepted
     ? wrapSignedDegrees(currentOffsetDeg + reference.azimuthDeg - camera.azimuthDeg)
     : currentOffsetDeg;
-  return { isAccepted, offsetDeg, altitudeErrorDeg };
+  return { isAccepted, offsetDeg };
 }
 
 function isUsableReference({ skyObject, position }, sunPosition) {

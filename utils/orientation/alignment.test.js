@@ -40,7 +40,6 @@ describe('computeAlignment', () => {
     expect(alignOnMoon({ ...MOON, altitudeDeg: 29 }, 3)).toEqual({
       isAccepted: false,
       offsetDeg: 3,
-      altitudeErrorDeg: expect.closeTo(6),
     });
   });
 });

@@ -15,12 +15,10 @@ const STEP_MS = 10 * SECOND_MS;
  *
  * @typedef {object} Pass
  * @property {number} startTimeMs
- * @property {number} startAltitudeDeg Above 10° if the satellite emerges from Earth's shadow.
  * @property {number} startAzimuthDeg
  * @property {number} peakTimeMs The time of the greatest altitude within the interval.
  * @property {number} peakAltitudeDeg
  * @property {number} endTimeMs
- * @property {number} endAzimuthDeg
  */
 
 /** Returns the interval around `sampleTimeMs` in which `isVisible` holds, ends included. */
@@ -47,15 +45,12 @@ function createPass(orbitalElement, observer, { startTimeMs, endTimeMs }) {
   const peakTimeMs = isDescending(startTimeMs)
     ? startTimeMs
     : bisectTime(isDescending, startTimeMs, endTimeMs);
-  const startPosition = computePosition(startTimeMs);
   return {
     startTimeMs,
-    startAltitudeDeg: startPosition.altitudeDeg,
-    startAzimuthDeg: startPosition.azimuthDeg,
+    startAzimuthDeg: computePosition(startTimeMs).azimuthDeg,
     peakTimeMs,
     peakAltitudeDeg: computePosition(peakTimeMs).altitudeDeg,
     endTimeMs,
-    endAzimuthDeg: computePosition(endTimeMs).azimuthDeg,
   };
 }
 

@@ -37,7 +37,7 @@ export function createLabelCandidate(style, { id, text, noteKey, role, point, ra
 }
 
 /** Draws `text` with a dark outline, which keeps it legible over a bright camera image. */
-export function drawOutlinedText(frame, text, left, baseline, textStyle) {
+function drawOutlinedText(frame, text, left, baseline, textStyle) {
   'worklet';
   frame.canvas.drawText(text, left, baseline, frame.style.paints.textOutline, textStyle.font);
   frame.canvas.drawText(text, left, baseline, textStyle.paint, textStyle.font);

@@ -6,7 +6,7 @@ import { launchApp } from './launchApp';
 export const JUPITER = computeReferencePose('Jupiter');
 
 /** From here Jupiter is off the screen, about 33° away, up and to the left. */
-export const START_POSE = offsetPose(JUPITER, { azimuthDeg: 26, altitudeDeg: -22 });
+const START_POSE = offsetPose(JUPITER, { azimuthDeg: 26, altitudeDeg: -22 });
 
 /** Launches the app with `options` and starts Take me to Jupiter from START_POSE. */
 export async function launchGuidance(options) {
