@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SpringPressable } from './SpringPressable';
+import { ROW_PRESSED_SCALE } from './theme';
 
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
 
@@ -28,7 +29,7 @@ export function ListRow({ icon, title, subtitle, children, ...pressableProps }) 
 
   if (!pressableProps.onPress) return <View className={ROW_CLASSES}>{content}</View>;
   return (
-    <SpringPressable pressedScale={0.985} className={ROW_CLASSES} {...pressableProps}>
+    <SpringPressable pressedScale={ROW_PRESSED_SCALE} className={ROW_CLASSES} {...pressableProps}>
       {content}
       {!children && <Icon name="chevron-forward" tone="secondary" sizePt={18} />}
     </SpringPressable>

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from './useServices';
 import { useShowToast } from './useToast';
+import { formatShareMessage } from '../utils/format/shareMessage';
 
-/** Returns `recommendApp()`. It shares both store links, because the recipient may have either phone. */
+/** Returns `recommendApp()`, which opens the share sheet with the store links. */
 export function useRecommend() {
   const { t } = useTranslation('more');
   const { config, sharing } = useServices();
   const showToast = useShowToast();
   return function recommendApp() {
-    const lines = [t('recommendation'), config.appStoreUrl, config.playStoreUrl];
-    sharing.shareText(lines.filter(Boolean).join('\n')).catch(() => showToast(t('shareFailed')));
+    const message = formatShareMessage([t('recommendation')], config);
+    sharing.shareText(message).catch(() => showToast(t('shareFailed')));
   };
 }

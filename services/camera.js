@@ -7,11 +7,11 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { createPermissionMethods } from './permission';
+import { FIRST_ANDROID_API_WITH_BLEND_MODES } from '../utils/blendModes';
 import { isTilted } from '../utils/photos/stillPlacement';
 
 const CAPTURE_TIMEOUT_MS = 8000;
 const PICTURE_OPTIONS = { base64: true, exif: false, quality: 0.9, shutterSound: false };
-const FIRST_ANDROID_API_WITH_BLEND_MODES = 29;
 
 /** 4:3, and enough for a photo. Android's default is the sensor's full resolution. */
 const ANDROID_PICTURE_SIZE = '2560x1920';

@@ -5,7 +5,7 @@ import { computeObjectPosition } from './catalog/objectPosition';
 import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
 import { SECOND_MS } from './math/duration';
 import { clampValue } from './math/scalar';
-import { addVectors, normalizeVector, scaleVector } from './math/vector';
+import { predictDirection } from './satellites/predictDirection';
 import { computeSatellitePositions } from './satellites/satellitePositions';
 
 export const SCENE_INTERVAL_MS = SECOND_MS;
@@ -65,11 +65,11 @@ export function computeScene({ observer, timeMs, satellites }) {
 }
 
 /** Returns the direction of `position` at `ageMs` after its scene. Only satellites have a rate. */
-export function extrapolateDirection({ directionEnu, directionRateEnuPerS }, ageMs) {
+export function extrapolateDirection(position, ageMs) {
   'worklet';
-  if (!directionRateEnuPerS) return directionEnu;
+  if (!position.directionRateEnuPerS) return position.directionEnu;
   const ageS = clampValue(ageMs, 0, MAX_SCENE_AGE_MS) / SECOND_MS;
-  return normalizeVector(addVectors(directionEnu, scaleVector(directionRateEnuPerS, ageS)));
+  return predictDirection(position, ageS);
 }
 
 /** Returns the age of `scene` at the monotonic time `elapsedMs`. A chosen time does not advance. */

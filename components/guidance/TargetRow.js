@@ -14,6 +14,7 @@ import { isInSolarZone } from '../../utils/guidance/solarZone';
 import { AppText } from '../AppText';
 import { ObjectIcon } from '../ObjectIcon';
 import { SpringPressable } from '../SpringPressable';
+import { ROW_PRESSED_SCALE } from '../theme';
 
 function useLocationText({ skyObject, position }, { observer, timeMs, realSun }) {
   const { t } = useTranslation('targets');
@@ -49,7 +50,7 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
   return (
     <SpringPressable
       aria-label={`${name}. ${locationText}. ${viewClassText}`}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
       onPress={() => onSelect(skyObject)}
     >

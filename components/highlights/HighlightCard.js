@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { ObjectIcon } from '../ObjectIcon';
 import { SpringPressable } from '../SpringPressable';
+import { ROW_PRESSED_SCALE } from '../theme';
 
 const ROW_CLASSES = 'flex-row items-start gap-3 p-4';
 
@@ -49,7 +50,7 @@ export function HighlightCard({ card, timeMs, onOpen }) {
   return (
     <SpringPressable
       aria-label={[`${heading}.`, ...texts.lines, texts.warning, action].filter(Boolean).join(' ')}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       className={ROW_CLASSES}
       onPress={() => onOpen(card)}
     >

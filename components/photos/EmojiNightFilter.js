@@ -1,11 +1,13 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
+import { FIRST_ANDROID_API_WITH_BLEND_MODES } from '../../utils/blendModes';
 import { NIGHT_PALETTE } from '../../utils/palettes';
 import { hasEmoji } from '../../utils/photos/caption';
 
-/** Android before API 29 ignores the blend mode, and would cover the text with solid red. */
-const CAN_BLEND = Platform.OS !== 'android' || Platform.Version >= 29;
+/** Without blending, the filter would cover the text with solid red. */
+const CAN_BLEND =
+  Platform.OS !== 'android' || Platform.Version >= FIRST_ANDROID_API_WITH_BLEND_MODES;
 
 const FILTER_STYLE = [
   StyleSheet.absoluteFill,

@@ -133,21 +133,3 @@ export function createSkyStyle({
     isMotionReduced,
   };
 }
-
-/** Character codes below this cover Latin and Greek, which is every character of a label. */
-const CHARACTER_CODE_COUNT = 0x3d0;
-const SPACE_CODE = 0x20;
-const MEASUREMENT_SIZE_PT = 100;
-
-/** Returns `{ typeface, advancesEm }`, with which a frame measures text without calling Skia. */
-export function measureTypeface(typeface) {
-  const font = Skia.Font(typeface, MEASUREMENT_SIZE_PT);
-  const codes = Array.from({ length: CHARACTER_CODE_COUNT }, (_value, code) =>
-    Math.max(code, SPACE_CODE)
-  );
-  const widthsPt = font.getGlyphWidths(font.getGlyphIDs(String.fromCharCode(...codes)));
-  return {
-    typeface,
-    advancesEm: Array.from(widthsPt, (widthPt) => widthPt / MEASUREMENT_SIZE_PT),
-  };
-}

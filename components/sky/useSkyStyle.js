@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { measureTypeface } from './measureTypeface';
 import { useIsMotionReduced } from '../../hooks/useAccessibility';
 import { usePalette } from '../../hooks/usePalette';
 import { useSettings } from '../../hooks/useSettings';
 import { COMPASS_POINTS } from '../../utils/format/skyDirection';
 import { FONT_FILES, OVERLAY_MAX_FONT_SCALE } from '../theme';
-import { createSkyStyle, measureTypeface } from './skyStyle';
+import { createSkyStyle } from './skyStyle';
 
 function useFaces() {
   const regular = useTypeface(FONT_FILES.Inter_400Regular);

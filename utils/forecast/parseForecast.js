@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { listHourTimesMs } from './hourTimes';
 import { HOUR_MS } from '../math/duration';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 export const FORECAST_HOUR_SCHEMA = v.object({
-  time: v.pipe(v.string(), v.isoTimestamp()),
+  time: TIMESTAMP_SCHEMA,
   cloudPct: v.pipe(v.number(), v.minValue(0), v.maxValue(100)),
 });
 

@@ -10,8 +10,8 @@ import {
   scheduleInstructionSpeech,
   scheduleStateSpeech,
 } from './speechSchedule';
-import { addVectors, normalizeVector, scaleVector } from '../math/vector';
 import { getCameraDirection } from '../orientation/pose';
+import { predictDirection } from '../satellites/predictDirection';
 
 export const FOUND_DURATION_MS = 3000;
 
@@ -51,10 +51,6 @@ function findBlockingState({ target, sun }) {
   return isInSolarZone(target.directionEnu, sun) ? 'solarExclusion' : null;
 }
 
-function predictDirection({ directionEnu, directionRateEnuPerS }) {
-  return normalizeVector(addVectors(directionEnu, scaleVector(directionRateEnuPerS, LEAD_TIME_S)));
-}
-
 function trackTarget(session, { timeMs, deviceToEnu, target, sun, isLiveSky }) {
   const aimEnu = getCameraDirection(deviceToEnu);
   const route = computeRoute(
@@ -64,7 +60,10 @@ function trackTarget(session, { timeMs, deviceToEnu, target, sun, isLiveSky }) {
   // Continuing from `route` keeps the words on the arrow's side of a turn or a detour.
   const leadRoute =
     isLiveSky && target.directionRateEnuPerS
-      ? computeRoute({ aimEnu, targetEnu: predictDirection(target), sun, timeMs }, route)
+      ? computeRoute(
+          { aimEnu, targetEnu: predictDirection(target, LEAD_TIME_S), sun, timeMs },
+          route
+        )
       : route;
   const phrasing = advancePhrasing(session.phrasing, {
     route: leadRoute,

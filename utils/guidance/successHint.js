@@ -1,7 +1,7 @@
 // Chooses the line that follows "You found …". It must be true despite compass error.
 import { computeBearingDeg, toDirectionName } from './bearing';
-import { computeLimitingMagnitude, isDaylight } from './skyBrightness';
 import { isAboveHorizon } from '../astronomy/horizon';
+import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness';
 import { toHorizontalCoordinates } from '../math/direction';
 import { computeSeparationDeg } from '../math/vector';
 

@@ -3,13 +3,10 @@ import { PLANET_IDS } from '../astronomy/bodies';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition, computeBodyPositions } from '../astronomy/bodyPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
+import { CIVIL_TWILIGHT_END_DEG, computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { getSkyObject } from '../catalog/skyObjects';
-import { computeLimitingMagnitude } from '../guidance/skyBrightness';
 
 const MAGNITUDE_LIMIT = 0;
-
-/** The end of civil twilight, after which a bright planet is obvious. */
-const DARK_SUN_ALTITUDE_DEG = -6;
 
 /** Returns the first consecutive `samples` in which the planet is high enough and outshines the sky. */
 function findVisibleSamples(samples, computePosition, magnitude) {
@@ -27,10 +24,10 @@ function findVisibleSamples(samples, computePosition, magnitude) {
   return visibleSamples;
 }
 
-/** Returns the highest sample in a dark sky or, if all are in twilight, the darkest one. */
+/** Returns the highest sample after civil twilight or, if there is none, the darkest one. */
 function findBestSample(visibleSamples) {
   const darkSamples = visibleSamples.filter(
-    ({ sunAltitudeDeg }) => sunAltitudeDeg <= DARK_SUN_ALTITUDE_DEG
+    ({ sunAltitudeDeg }) => sunAltitudeDeg <= CIVIL_TWILIGHT_END_DEG
   );
   return darkSamples.length > 0
     ? findMaxSample(darkSamples, ({ altitudeDeg }) => altitudeDeg)

@@ -4,10 +4,8 @@ import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { computeFixedPosition } from '../astronomy/fixedPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
+import { NAUTICAL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { toRadians } from '../math/angle';
-
-/** The end of nautical twilight. A brighter sky hides nearly all meteors. */
-const MAX_SUN_ALTITUDE_DEG = -12;
 
 const BRIGHT_MOON_ILLUMINATED_FRACTION = 0.5;
 
@@ -17,12 +15,13 @@ const MOONLIT_RATE_FRACTION = 0.4;
 /** Below this estimate for a dark site, most people see only a few meteors in an hour. */
 const SPARSE_HOURLY_RATE = 15;
 
+/** Returns the samples after nautical twilight. A brighter sky hides nearly all meteors. */
 function findDarkSamples({ observer, night, samples }) {
   const { illuminatedFraction } = computeBodyPosition('moon', observer, night.startTimeMs);
   const isMoonBright = illuminatedFraction >= BRIGHT_MOON_ILLUMINATED_FRACTION;
   const computeMoonPosition = createTopocentricInterpolator('moon', observer, night.startTimeMs);
   return samples
-    .filter(({ sunAltitudeDeg }) => sunAltitudeDeg <= MAX_SUN_ALTITUDE_DEG)
+    .filter(({ sunAltitudeDeg }) => sunAltitudeDeg <= NAUTICAL_TWILIGHT_END_DEG)
     .map(({ timeMs }) => ({
       timeMs,
       isMoonlit: isMoonBright && isAboveHorizon(computeMoonPosition(timeMs)),

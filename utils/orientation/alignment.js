@@ -1,4 +1,4 @@
-import { computeLimitingMagnitude, isDaylight } from '../guidance/skyBrightness';
+import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness';
 import { SOLAR_CLEARANCE_DEG } from '../guidance/solarZone';
 import { wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { getValidityInterval } from './orbit';
 import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 const GROUPS = ['stations', 'visual'];
 
@@ -13,8 +14,6 @@ const REQUEST_INTERVAL_MS = {
   refused: 2 * HOUR_MS,
   unreachable: 5 * MINUTE_MS,
 };
-
-const TIMESTAMP_SCHEMA = v.pipe(v.string(), v.isoTimestamp());
 
 const LAST_REQUEST_SCHEMA = v.nullable(
   v.object({ timeMs: v.number(), outcome: v.picklist(Object.keys(REQUEST_INTERVAL_MS)) })

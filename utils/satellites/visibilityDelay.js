@@ -3,6 +3,7 @@
 import { computeShadowDepthKm } from './illumination';
 import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
 import { computeOrbitExtremes, propagateOrbit } from './orbit';
+import { CIVIL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
 import { toDegrees, toRadians } from '../math/angle';
@@ -12,7 +13,6 @@ import { transformVector } from '../math/matrix';
 import { computeCrossProduct, computeSeparationDeg } from '../math/vector';
 
 const MIN_ALTITUDE_DEG = 10;
-const MAX_SUN_ALTITUDE_DEG = -6;
 const POLAR_RADIUS_KM = 6356.752;
 /** Covers Earth's flattening, and the perturbations and decay that change the apogee. */
 const FOOTPRINT_MARGIN_DEG = 1.5;
@@ -35,7 +35,7 @@ function computeObserverAngleDeg(vector, { equatorialToEnu, offsetEnuKm }) {
 function computeIlluminationDelayMs(positionKm, frame, timeMs) {
   const sunDirection = computeSunDirectionOfDate(timeMs);
   const sun = toHorizontalCoordinates(transformVector(frame.equatorialToEnu, sunDirection));
-  const duskDelayMs = (sun.altitudeDeg - MAX_SUN_ALTITUDE_DEG) / SIDEREAL_RATE_DEG_PER_MS;
+  const duskDelayMs = (sun.altitudeDeg - CIVIL_TWILIGHT_END_DEG) / SIDEREAL_RATE_DEG_PER_MS;
   const shadowExitDelayMs = computeShadowDepthKm(positionKm, sunDirection) / MAX_SPEED_KM_PER_MS;
   return Math.max(duskDelayMs, shadowExitDelayMs);
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 /** The latest device location, so that the sky appears before a new fix arrives. */
 export const DEVICE_FIX_STORE = {
@@ -9,7 +10,7 @@ export const DEVICE_FIX_STORE = {
     v.object({
       lat: LATITUDE_SCHEMA,
       lon: LONGITUDE_SCHEMA,
-      fixTime: v.pipe(v.string(), v.isoTimestamp()),
+      fixTime: TIMESTAMP_SCHEMA,
     })
   ),
   defaultValue: null,

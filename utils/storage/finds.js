@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { recoverListItems } from './storedFormat';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 const FIND_SCHEMA = v.object({
   id: v.string(),
   objectId: v.string(),
-  foundAt: v.pipe(v.string(), v.isoTimestamp()),
+  foundAt: TIMESTAMP_SCHEMA,
 });
 
 /** The Finds, oldest first. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { FORECAST_HOUR_SCHEMA } from '../forecast/parseForecast';
 import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 /** The latest forecast, with the rounded location that it is for. */
 export const FORECAST_CACHE_STORE = {
@@ -10,7 +11,7 @@ export const FORECAST_CACHE_STORE = {
     v.object({
       roundedLat: LATITUDE_SCHEMA,
       roundedLon: LONGITUDE_SCHEMA,
-      fetchedAt: v.pipe(v.string(), v.isoTimestamp()),
+      fetchedAt: TIMESTAMP_SCHEMA,
       hours: v.array(FORECAST_HOUR_SCHEMA),
     })
   ),

@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
 import { recoverListItems } from './storedFormat';
+import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 const PHOTO_SCHEMA = v.object({
   id: v.string(),
   // Not a URI, because the path of the iOS app container changes on update.
   fileName: v.string(),
-  takenAt: v.pipe(v.string(), v.isoTimestamp()),
+  takenAt: TIMESTAMP_SCHEMA,
   caption: v.string(),
   // Null in an entry that was recovered from its file alone.
   centerAltDeg: v.nullable(v.number()),

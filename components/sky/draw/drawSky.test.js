@@ -16,8 +16,9 @@ import { DAY_PALETTE, NIGHT_PALETTE } from '../../../utils/palettes';
 import { createViewport } from '../../../utils/projection/viewport';
 import { createSatellites } from '../../../utils/satellites/satellites';
 import { computeScene } from '../../../utils/scene';
-import { createSkyStyle, measureTypeface } from '../skyStyle';
+import { createSkyStyle } from '../skyStyle';
 import { drawSky } from './drawSky';
+import { measureTypeface } from '../measureTypeface';
 
 const WIDTH = 390;
 const HEIGHT = 844;

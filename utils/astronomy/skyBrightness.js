@@ -3,15 +3,20 @@ import { interpolateValue } from '../math/scalar';
 /** The Sun's center is at this geometric altitude at sunrise and sunset. */
 const SUNSET_ALTITUDE_DEG = -0.833;
 
+/** Each twilight ends when the Sun's center is at this geometric altitude. */
+export const CIVIL_TWILIGHT_END_DEG = -6;
+export const NAUTICAL_TWILIGHT_END_DEG = -12;
+const ASTRONOMICAL_TWILIGHT_END_DEG = -18;
+
 /**
  * Approximate naked-eye limits under a clear sky, by descending solar altitude: Venus shows at
  * sunset, first-magnitude stars at the end of civil twilight, and most stars after nautical.
  */
 const LIMITS = [
   { sunAltitudeDeg: SUNSET_ALTITUDE_DEG, magnitude: -3.5 },
-  { sunAltitudeDeg: -6, magnitude: 1.5 },
-  { sunAltitudeDeg: -12, magnitude: 4.5 },
-  { sunAltitudeDeg: -18, magnitude: 6 },
+  { sunAltitudeDeg: CIVIL_TWILIGHT_END_DEG, magnitude: 1.5 },
+  { sunAltitudeDeg: NAUTICAL_TWILIGHT_END_DEG, magnitude: 4.5 },
+  { sunAltitudeDeg: ASTRONOMICAL_TWILIGHT_END_DEG, magnitude: 6 },
 ];
 
 /** Returns whether the Sun is up at the geometric altitude `sunAltitudeDeg`. */
