@@ -26,7 +26,7 @@ const EXTENDED_OBJECT_PENALTY_MAGNITUDES = 1.5;
 /** With the Sun lower than this, waiting makes the sky no darker to the eye. */
 const DARK_SKY_SUN_ALTITUDE_DEG = -15;
 
-/** With the Sun higher, optics show nothing faint, and could be on the Sun as it rises. */
+/** With the Sun higher, binoculars show nothing faint and could point at the rising Sun. */
 const OPTICS_MAX_SUN_ALTITUDE_DEG = -10;
 
 /** Assumed for an object of unknown magnitude. */
@@ -54,13 +54,17 @@ function isLostInTwilight(kind, magnitude, sunAltitudeDeg) {
   return magnitude + penaltyMagnitudes > computeLimitingMagnitude(sunAltitudeDeg);
 }
 
+function canAdviseOptics(sunPosition) {
+  return sunPosition.altitudeDeg <= OPTICS_MAX_SUN_ALTITUDE_DEG;
+}
+
 /** Returns the key of the reason why the unaided eye may not see the object now, or null. */
 function selectObstacleKey({ kind, viewClass }, position, sunPosition) {
   const magnitude = position.magnitude ?? DEFAULT_MAGNITUDE;
   if (isDaylight(sunPosition.altitudeDeg)) return 'daylight';
   if (position.isSunlit === false) return 'inShadow';
   if (viewClass !== 'eye' || (kind !== 'deepsky' && magnitude > NAKED_EYE_MAX_MAGNITUDE)) {
-    if (sunPosition.altitudeDeg > OPTICS_MAX_SUN_ALTITUDE_DEG) return 'twilight';
+    if (!canAdviseOptics(sunPosition)) return 'twilight';
     return viewClass === 'telescope' ? 'needsTelescope' : 'needsBinoculars';
   }
   if (isLostInTwilight(kind, magnitude, sunPosition.altitudeDeg)) return 'twilight';
@@ -75,11 +79,14 @@ function isBrightMoon({ skyObject, position }) {
   );
 }
 
-function selectDeepSkyKey(deepSkyType, position, neighbors) {
+function selectDeepSkyKey(deepSkyType, position, sunPosition, neighbors) {
   const isBright = (position.magnitude ?? DEFAULT_MAGNITUDE) <= BRIGHT_MAX_MAGNITUDE;
   // The eye resolves only the brightest clusters into stars.
   if (deepSkyType === 'openCluster' && isBright) return 'starCluster';
-  if (neighbors.some(isBrightMoon)) return 'moonlight';
+  if (neighbors.some(isBrightMoon)) {
+    // The 'moonlight' line advises binoculars.
+    return canAdviseOptics(sunPosition) ? 'moonlight' : 'twilight';
+  }
   return deepSkyType === 'darkNebula' ? 'darkPatch' : 'faintPatch';
 }
 
@@ -127,7 +134,8 @@ export function selectSuccessHint({ skyObject, position, sunPosition, neighbors 
   const obstacleKey = selectObstacleKey(skyObject, position, sunPosition);
   if (obstacleKey) return { key: obstacleKey };
   if (kind === 'satellite') return { key: 'movingLight' };
-  if (kind === 'deepsky') return { key: selectDeepSkyKey(deepSkyType, position, neighbors) };
+  if (kind === 'deepsky')
+    return { key: selectDeepSkyKey(deepSkyType, position, sunPosition, neighbors) };
 
   const [neighbor] = findCompetingNeighbors({ skyObject, position, neighbors });
   if (neighbor) return createNeighborHint(position, neighbor);

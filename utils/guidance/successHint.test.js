@@ -71,6 +71,11 @@ test.each([
   expect(selectHint(target, NIGHT_DEG, [{ ...moon, azimuthDeg: 90 }])).toEqual({ key });
 });
 
+test('does not advise binoculars under moonlight with the Sun less than 10° down', () => {
+  const brightGalaxy = { ...ANDROMEDA, magnitude: 0.3 };
+  expect(selectHint(brightGalaxy, -8, [{ ...MOON, azimuthDeg: 90 }])).toEqual({ key: 'twilight' });
+});
+
 test('locates the target from its brightest neighbor', () => {
   const neighbors = [
     { ...JUPITER, azimuthDeg: 175 },
