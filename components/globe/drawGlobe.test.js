@@ -1,12 +1,12 @@
 import { createGlobeStyle, drawGlobe } from './drawGlobe';
+import { isolateWorklet } from '../../tests/support/isolateWorklet';
 import {
   createGridTexture,
   getDominantChannels,
   loadTexture,
   measureCoveragePx,
   renderPixels,
-} from '../../tests/support/globePixels';
-import { isolateWorklet } from '../../tests/support/isolateWorklet';
+} from '../../tests/support/skiaPixels';
 import { PLANET_IDS } from '../../utils/astronomy/bodies';
 import { GLOBES } from '../../utils/globe/globes';
 

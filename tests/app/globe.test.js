@@ -3,16 +3,16 @@ import { State } from 'react-native-gesture-handler';
 
 import { launchApp } from '../support/app/launchApp';
 import {
-  createGridTexture,
-  getDominantChannels,
-  measureCoveragePx,
-  renderPixels,
-} from '../support/globePixels';
-import {
   expectReferenceOffsets,
   MOONS_TIME_UTC,
   OFFSET_LABEL_PATTERN,
 } from '../support/jupiterMoonsReference';
+import {
+  createGridTexture,
+  getDominantChannels,
+  measureCoveragePx,
+  renderPixels,
+} from '../support/skiaPixels';
 import { computeReferencePose, SCREEN_CENTER, SCREEN_SIZE } from '../support/skyReference';
 
 const skiaMock = jest.requireMock('@shopify/react-native-skia');

@@ -1,10 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
 import { screen } from '@testing-library/react-native';
 import { PNG } from 'pngjs';
 
 import { launchApp } from '../support/app/launchApp';
 import { openCapture, openSavedPhoto } from '../support/app/photos';
 import { createStill, STILL_GREY_LEVEL } from '../support/app/syntheticStill';
+import { renderBytes } from '../support/skiaPixels';
 import { computeReferencePose, offsetPose, SCREEN_SIZE } from '../support/skyReference';
 
 function listPixels({ data, width }) {
@@ -20,9 +20,8 @@ function listPixels({ data, width }) {
 /** Returns the pixels of the view that Save captures, at one pixel per pt of the Sky screen. */
 function listPhotoPixels() {
   const { picture } = screen.getByTestId('captured-view').findByType('skPicture').props;
-  const surface = Skia.Surface.Make(SCREEN_SIZE.width, SCREEN_SIZE.height);
-  surface.getCanvas().drawPicture(picture);
-  return listPixels({ data: surface.makeImageSnapshot().readPixels(), width: SCREEN_SIZE.width });
+  const data = renderBytes(SCREEN_SIZE, (canvas) => canvas.drawPicture(picture));
+  return listPixels({ data, width: SCREEN_SIZE.width });
 }
 
 /** Returns the center of the bounding box of the still's marker in the photo. */

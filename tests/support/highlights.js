@@ -1,12 +1,13 @@
 import { ISS_ELEMENT } from './cannedOrbitalElements';
+import { LONDON, LUXOR, SYDNEY, TROMSO } from './observers';
 import { findHighlights } from '../../utils/highlights/findHighlights';
 import { createSatellites } from '../../utils/satellites/satellites';
 
 export const SITES = {
-  london: { lat: 51.5, lon: -0.1, elevationM: 0 },
-  luxor: { lat: 25.7, lon: 32.6, elevationM: 0 },
-  sydney: { lat: -33.9, lon: 151.2, elevationM: 0 },
-  tromso: { lat: 69.6, lon: 19, elevationM: 0 },
+  london: LONDON,
+  luxor: LUXOR,
+  sydney: SYDNEY,
+  tromso: TROMSO,
   eastOfDateLine: { lat: -16.8, lon: -179.9, elevationM: 0 },
   westOfDateLine: { lat: -16.8, lon: 179.9, elevationM: 0 },
 };

@@ -2,10 +2,10 @@ import { BODY_IDS, PLANET_IDS } from './bodies';
 import { computeBodyPosition, computeBodyPositions } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
+import { LONDON } from '../../tests/support/observers';
 import { toEnuDirection } from '../math/direction';
 import { computeCrossProduct, computeLength, subtractVectors } from '../math/vector';
 
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const TIME_MS = Date.parse('2027-01-07T22:00Z');
 
 function compareWithReference(bodyId) {

@@ -3,8 +3,8 @@ import { findNextLunarEclipse, findNextSolarEclipse } from './eclipses';
 import { isAboveHorizon } from './horizon';
 import reference from '../../tests/fixtures/eclipses.json';
 import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
+import { LONDON } from '../../tests/support/observers';
 
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const SINGAPORE = { lat: 1.3, lon: 103.8, elevationM: 0 };
 const CAPE_TOWN = { lat: -33.9, lon: 18.4, elevationM: 0 };
 

@@ -1,11 +1,10 @@
 import { Observer, SearchRiseSet } from 'astronomy-engine';
 
 import { findTonight } from './night';
+import { LONDON, TROMSO } from '../../tests/support/observers';
 import { DAY_MS, MINUTE_MS } from '../math/duration';
 
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const TAVEUNI = { lat: -16.8, lon: -179.9, elevationM: 0 };
-const TROMSO = { lat: 69.6, lon: 19, elevationM: 0 };
 const SOUTH_POLE = { lat: -90, lon: 0, elevationM: 0 };
 
 const SUNRISE = 1;

@@ -7,12 +7,12 @@ import { getSkyObject, STATION_ID } from './skyObjects';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { LONDON } from '../../tests/support/observers';
 import { toEquatorialDirection } from '../math/direction';
 import { MINUTE_MS } from '../math/duration';
 import { computeSeparationDeg } from '../math/vector';
 import { createSatellites } from '../satellites/satellites';
 
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const NOW_MS = Date.parse('2027-01-07T22:00Z');
 
 const UNKNOWN_POSITION_CASES = [

@@ -1,10 +1,9 @@
 import { STATION_ID } from './skyObjects';
 import { buildTargetList } from './targetList';
 import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { LONDON, LUXOR } from '../../tests/support/observers';
 import { createSatellites } from '../satellites/satellites';
 
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
-const LUXOR = { lat: 25.7, lon: 32.6, elevationM: 0 };
 const [station] = createSatellites([ISS_ELEMENT]);
 
 const rows = buildTargetList({ observer: LONDON, timeMs: Date.parse('2027-01-07T22:00Z') });

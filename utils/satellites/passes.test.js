@@ -10,13 +10,13 @@ import {
   DECAYING_ELEMENT,
   ISS_ELEMENT,
 } from '../../tests/support/cannedOrbitalElements';
+import { LUXOR } from '../../tests/support/observers';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { toDegrees, toRadians } from '../math/angle';
 import { DAY_MS, MINUTE_MS } from '../math/duration';
 
 const WINDOW_START_MS = Date.parse(reference.windowStartUtc);
 const WINDOW_END_MS = Date.parse(reference.windowEndUtc);
-const LUXOR = { lat: 25.7, lon: 32.6, elevationM: 0 };
 const MCMURDO = { lat: -77.8, lon: 166.7, elevationM: 0 };
 
 function isWithinPass(timeMs, { startUtc, endUtc }) {

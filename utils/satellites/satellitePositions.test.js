@@ -3,10 +3,10 @@ import { createSatellites, STATION_WITHOUT_DATA } from './satellites';
 import reference from '../../tests/fixtures/satellite-passes.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { DECAYING_ELEMENT, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { LUXOR } from '../../tests/support/observers';
 import { DAY_MS } from '../math/duration';
 import { computeLength, subtractVectors } from '../math/vector';
 
-const LUXOR = { lat: 25.7, lon: 32.6, elevationM: 0 };
 const SUNLIT_PEAK_MS = Date.parse('2027-01-07T15:58:52Z');
 const SHADOWED_PEAK_MS = Date.parse('2027-01-07T17:35:31Z');
 const BELOW_HORIZON_MS = Date.parse('2027-01-07T16:04:30Z');

@@ -1,13 +1,10 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  useTypeface as getMockTypeface,
-} from '@shopify/react-native-skia';
+import { Skia, useTypeface as getMockTypeface } from '@shopify/react-native-skia';
 
 import { sky as skyText } from '../../../localization/en/sky';
 import { CANNED_ORBITAL_ELEMENTS } from '../../../tests/support/cannedOrbitalElements';
 import { isolateWorklet } from '../../../tests/support/isolateWorklet';
+import { LONDON } from '../../../tests/support/observers';
+import { renderBytes } from '../../../tests/support/skiaPixels';
 import { getSkyObject } from '../../../utils/catalog/skyObjects';
 import { createOverlay } from '../../../utils/guidance/overlay';
 import { toEnuDirection, toHorizontalCoordinates } from '../../../utils/math/direction';
@@ -22,7 +19,6 @@ import { measureTypeface } from '../measureTypeface';
 
 const WIDTH = 390;
 const HEIGHT = 844;
-const LONDON = { lat: 51.5, lon: -0.1, elevationM: 0 };
 const DEFAULT_POSE = { azimuthDeg: 330, altitudeDeg: 60 };
 
 /** The station is over London at this time. */
@@ -50,7 +46,7 @@ function createStyle(overrides) {
   });
 }
 
-/** Returns the labels, and `getPixel(right, down)`, the `[r, g, b]` at an offset from the center. */
+/** Returns `{ labels, getPixel, computeMeanChannel }`. Pixel offsets are from the center. */
 function renderFrame({
   pose = DEFAULT_POSE,
   scene = SCENE,
@@ -58,32 +54,28 @@ function renderFrame({
   style,
   draw = drawSky,
 }) {
-  const surface = Skia.Surface.Make(WIDTH, HEIGHT);
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('black'));
-  const labels = draw(canvas, {
-    style: createStyle(style),
-    viewport: createViewport({ width: WIDTH, height: HEIGHT }),
-    clearArea: { left: 0, top: 0, right: WIDTH, bottom: HEIGHT },
-    scene,
-    sceneAgeMs: 100,
-    deviceToEnu: createPoseMatrix(pose),
-    overlay,
-    previousLabels: [],
+  let labels;
+  const bytes = renderBytes({ width: WIDTH, height: HEIGHT }, (canvas) => {
+    canvas.clear(Skia.Color('black'));
+    labels = draw(canvas, {
+      style: createStyle(style),
+      viewport: createViewport({ width: WIDTH, height: HEIGHT }),
+      clearArea: { left: 0, top: 0, right: WIDTH, bottom: HEIGHT },
+      scene,
+      sceneAgeMs: 100,
+      deviceToEnu: createPoseMatrix(pose),
+      overlay,
+      previousLabels: [],
+    });
   });
-  const bytes = canvas.readPixels(0, 0, {
-    width: WIDTH,
-    height: HEIGHT,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  surface.dispose();
 
   function getPixel(right, down) {
     const offset = 4 * ((HEIGHT / 2 + down) * WIDTH + WIDTH / 2 + right);
-    return [...bytes.slice(offset, offset + 3)];
+    const [red, green, blue] = bytes.slice(offset, offset + 3);
+    return { red, green, blue };
   }
-  function computeMeanChannel(channelIndex) {
+  function computeMeanChannel(channelName) {
+    const channelIndex = ['red', 'green', 'blue'].indexOf(channelName);
     let sum = 0;
     for (let offset = channelIndex; offset < bytes.length; offset += 4) sum += bytes[offset];
     return sum / (WIDTH * HEIGHT);
@@ -106,7 +98,7 @@ function createTestOverlay({ offsetDeg = 0, holdFraction = 0, successAgeMs = nul
   });
 }
 
-const isAccent = ([red, green]) => green > 150 && red < 100;
+const isAccent = ({ red, green }) => green > 150 && red < 100;
 
 const OVERLAY_CASES = [
   ['an arrow', { offsetDeg: 100 }],
@@ -136,8 +128,8 @@ describe('on an isolated UI thread', () => {
     ],
     ...OVERLAY_CASES.map(([name, state]) => [name, { overlay: createTestOverlay(state) }]),
   ])('draws %s as the JavaScript thread does', (_name, frame) => {
-    expect(renderFrame({ ...frame, draw }).computeMeanChannel(1)).toBe(
-      renderFrame(frame).computeMeanChannel(1)
+    expect(renderFrame({ ...frame, draw }).computeMeanChannel('green')).toBe(
+      renderFrame(frame).computeMeanChannel('green')
     );
   });
 
@@ -156,14 +148,14 @@ test('the Moon from Sydney on 2024-09-23 is 60% lit, on the right', () => {
   const scene = computeScene({ observer, timeMs: Date.parse('2024-09-23T20:00Z'), satellites: [] });
   const { getPixel } = renderFrame({ scene, pose: { azimuthDeg: 344, altitudeDeg: 25.3 } });
   const columns = Array.from({ length: 22 }, (_value, index) => index - 11);
-  const litColumns = columns.filter((right) => getPixel(right, 0)[0] > 128);
+  const litColumns = columns.filter((right) => getPixel(right, 0).red > 128);
   expect(litColumns.length / columns.length).toBeCloseTo(0.6, 1);
   expect(litColumns).toContain(8);
 });
 
 test('the reticle has a radius of 2°', () => {
   const { getPixel } = renderFrame({ overlay: createTestOverlay({ offsetDeg: 100 }) });
-  const isLit = (right) => getPixel(right, 0)[0] > 100;
+  const isLit = (right) => getPixel(right, 0).red > 100;
   expect([-3, 0, 3].map((offsetPt) => isLit(RING_RADIUS_PT + offsetPt))).toEqual([
     false,
     true,
@@ -195,7 +187,7 @@ test.each([
       renderFrame({
         overlay: createTestOverlay({ successAgeMs }),
         style: { isMotionReduced },
-      }).computeMeanChannel(1)
+      }).computeMeanChannel('green')
     );
     expect(earlier !== later).toBe(expected);
   }
@@ -203,7 +195,7 @@ test.each([
 
 test('the success moment keeps the screen under 3% of full brightness', () => {
   expect(
-    renderFrame({ overlay: createTestOverlay({ successAgeMs: 700 }) }).computeMeanChannel(1)
+    renderFrame({ overlay: createTestOverlay({ successAgeMs: 700 }) }).computeMeanChannel('green')
   ).toBeLessThan(0.03 * 255);
 });
 
@@ -212,12 +204,12 @@ test.each(OVERLAY_CASES)('in night mode %s has no green or blue', (_name, state)
     overlay: createTestOverlay(state),
     style: { palette: NIGHT_PALETTE },
   });
-  expect([1, 2].map(frame.computeMeanChannel)).toEqual([0, 0]);
+  expect(['green', 'blue'].map(frame.computeMeanChannel)).toEqual([0, 0]);
 });
 
 test('Brighten brightens the drawn sky', () => {
   const [normal, brightened] = [0, 3].map((brighten) =>
-    renderFrame({ style: { brighten } }).computeMeanChannel(1)
+    renderFrame({ style: { brighten } }).computeMeanChannel('green')
   );
   expect(brightened).toBeGreaterThan(1.3 * normal);
 });

@@ -34,10 +34,15 @@ export function createGridTexture(colorRows) {
   });
 }
 
-/** Runs `draw(canvas)` on a transparent surface. Returns rows of `{ red, green, blue, alpha }`. */
-export function renderPixels(size, draw) {
+/** Runs `draw(canvas)` on a transparent surface of `size`, and returns its RGBA bytes. */
+export function renderBytes(size, draw) {
   const format = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-  const bytes = renderImage(size, draw).readPixels(0, 0, format);
+  return renderImage(size, draw).readPixels(0, 0, format);
+}
+
+/** Returns the result of `renderBytes` as rows of `{ red, green, blue, alpha }`. */
+export function renderPixels(size, draw) {
+  const bytes = renderBytes(size, draw);
   return Array.from({ length: size.height }, (_row, y) =>
     Array.from({ length: size.width }, (_pixel, x) => {
       const offset = (y * size.width + x) * CHANNEL_COUNT;
