@@ -24,14 +24,14 @@ export function SatellitesProvider({ children }) {
   const isForeground = useIsForeground();
   const timeMs = useClockTimeMs(MINUTE_MS);
   const { value: orbitalData, status, store } = useStoredValue(ORBITAL_DATA_STORE);
-  const isRefreshing = useRef(false);
+  const isRefreshingRef = useRef(false);
   const canRefresh = hasCompletedFirstRun && isForeground && status !== 'loading';
 
   useEffect(() => {
-    if (!canRefresh || isRefreshing.current || !isOrbitalRefreshDue(orbitalData, timeMs)) return;
-    isRefreshing.current = true;
+    if (!canRefresh || isRefreshingRef.current || !isOrbitalRefreshDue(orbitalData, timeMs)) return;
+    isRefreshingRef.current = true;
     refreshOrbitalData(orbitalData, orbitalDataSource, timeMs).then((refreshedData) => {
-      isRefreshing.current = false;
+      isRefreshingRef.current = false;
       // The stored data is a cache: after a failed write, the value in memory is still used.
       store.updateValue(() => refreshedData).catch(() => {});
     });

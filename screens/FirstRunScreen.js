@@ -11,7 +11,7 @@ import { usePermissions } from '../hooks/usePermissions';
 import { useUpdateSettings } from '../hooks/useSettings';
 
 /** Prompts only if the user has never answered, and resolves to whether access is granted. */
-async function requestOnce({ status, requestAccess }) {
+async function requestPermissionOnce({ status, requestAccess }) {
   return (status === 'undetermined' ? await requestAccess() : status) === 'granted';
 }
 
@@ -24,12 +24,12 @@ export function FirstRunScreen() {
   const [step, setStep] = useState('camera');
 
   async function requestCamera() {
-    await requestOnce(cameraPermission);
+    await requestPermissionOnce(cameraPermission);
     setStep('location');
   }
 
   async function requestLocation() {
-    setStep((await requestOnce(locationPermission)) ? 'forecast' : 'manualLocation');
+    setStep((await requestPermissionOnce(locationPermission)) ? 'forecast' : 'manualLocation');
   }
 
   switch (step) {

@@ -5,7 +5,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 import { Icon } from '../Icon';
 
-/** The Plough from Alkaid to Dubhe and around its bowl, in the units of BOX. */
+/** The Plough from Alkaid to Dubhe and around its bowl, in the units of VIEW_BOX. */
 const PLOUGH_STARS = [
   { x: 5, y: 24 },
   { x: 23, y: 10 },
@@ -16,14 +16,14 @@ const PLOUGH_STARS = [
   { x: 64, y: 34 },
 ];
 const MEGREZ_INDEX = 3;
-const BOX = { width: 100, height: 44 };
+const VIEW_BOX = { width: 100, height: 44 };
 
 function Plough({ size }) {
   const palette = usePalette();
-  const scale = Math.min(size.width / BOX.width, size.height / BOX.height);
+  const scale = Math.min(size.width / VIEW_BOX.width, size.height / VIEW_BOX.height);
   const points = PLOUGH_STARS.map(({ x, y }) => ({
-    x: size.width / 2 + (x - BOX.width / 2) * scale,
-    y: size.height / 2 + (y - BOX.height / 2) * scale,
+    x: size.width / 2 + (x - VIEW_BOX.width / 2) * scale,
+    y: size.height / 2 + (y - VIEW_BOX.height / 2) * scale,
   }));
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
@@ -50,7 +50,7 @@ export function StepIllustration({ icon }) {
   return (
     <View className="grow" aria-hidden>
       <View className="grow" onLayout={handleLayout}>
-        {size?.height > 2 * BOX.height && <Plough size={size} />}
+        {size?.height > 2 * VIEW_BOX.height && <Plough size={size} />}
       </View>
       <View className="h-14 w-14 items-center justify-center rounded-full bg-accentSoft">
         <Icon name={icon} tone="accent" sizePt={26} />

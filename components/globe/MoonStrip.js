@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { layOutMoonStrip, STRIP_WIDTH_RADII } from '../../utils/globe/moonStrip';
+import { layoutMoonStrip, STRIP_WIDTH_RADII } from '../../utils/globe/moonStrip';
 import { AppText, MaxFontScaleContext } from '../AppText';
 
 function toPercentage(fraction) {
@@ -27,7 +27,7 @@ export function MoonStrip({ moons }) {
           <View className="h-px flex-1 bg-line" />
           <View className="rounded-full bg-orangeStar" style={JUPITER_STYLE} />
           <View className="h-px flex-1 bg-line" />
-          {layOutMoonStrip(moons).map(({ id, dotFraction, labelFraction }) => (
+          {layoutMoonStrip(moons).map(({ id, dotFraction, labelFraction }) => (
             <Fragment key={id}>
               <View
                 className="absolute top-1.5 -ml-0.5 h-1 w-1 rounded-full bg-primary"

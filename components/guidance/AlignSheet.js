@@ -10,7 +10,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 
-function formatOffset(offsetDeg) {
+function toOffsetParameters(offsetDeg) {
   return { offsetDeg: Math.abs(offsetDeg).toFixed(1) };
 }
 
@@ -23,7 +23,7 @@ export function AlignSheet({ sky, onClose }) {
   const [rejectedReference, setRejectedReference] = useState(null);
   const isRejected = rejectedReference === reference;
   const hasOffset = sky.alignmentOffsetDeg !== 0;
-  const referenceWords = reference && {
+  const referenceTexts = reference && {
     name: formatNameInSentence(t, reference.skyObject),
     direction: formatDirection(t, reference.position),
   };
@@ -31,18 +31,20 @@ export function AlignSheet({ sky, onClose }) {
   function confirmAlignment() {
     const { isAccepted, offsetDeg } = applyAlignment();
     if (isAccepted) {
-      showToast(t('align.aligned', formatOffset(offsetDeg)), 'accent');
+      showToast(t('align.aligned', toOffsetParameters(offsetDeg)), 'accent');
       onClose();
     } else {
       setRejectedReference(reference);
-      accessibility.announceText(t('align.mismatch', referenceWords));
+      accessibility.announceText(t('align.mismatch', referenceTexts));
     }
   }
 
   return (
     <BottomSheet
       overline={t('align.button')}
-      title={hasOffset ? t('align.offset', formatOffset(sky.alignmentOffsetDeg)) : t('align.title')}
+      title={
+        hasOffset ? t('align.offset', toOffsetParameters(sky.alignmentOffsetDeg)) : t('align.title')
+      }
       onClose={onClose}
       controls={
         hasOffset && (
@@ -72,7 +74,7 @@ export function AlignSheet({ sky, onClose }) {
     >
       <AppText tone={isRejected ? 'warning' : 'primary'}>
         {reference
-          ? t(isRejected ? 'align.mismatch' : 'align.instruction', referenceWords)
+          ? t(isRejected ? 'align.mismatch' : 'align.instruction', referenceTexts)
           : t('align.noReference')}
       </AppText>
     </BottomSheet>

@@ -42,9 +42,9 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
   const { name, designation } = skyObject;
   const messierNumber = designation !== name && /^M\d+$/.exec(designation)?.[0];
   const locationText = useLocationText(row, conditions);
-  const isLostInDaylight =
+  const isHiddenByDaylight =
     conditions.isDaytime && position?.isUp && skyObject.viewClass && skyObject.kind !== 'moon';
-  const viewClassText = isLostInDaylight
+  const viewClassText = isHiddenByDaylight
     ? t('targets:lostInDaylight')
     : formatViewClass(t, skyObject);
   return (

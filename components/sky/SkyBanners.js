@@ -28,36 +28,36 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   if (toast) return <View pointerEvents="none" className="h-11" />;
 
   const banners = [
-    { id: 'noSensors', icon: 'hand-left-outline', applies: sky.isDragMode },
+    { id: 'noSensors', icon: 'hand-left-outline', isApplicable: sky.isDragMode },
     {
       id: 'calibration',
       icon: 'infinite',
-      applies: sky.needsCalibration && !sky.isDragMode,
+      isApplicable: sky.needsCalibration && !sky.isDragMode,
       action: { label: t('align'), onPress: onAlign },
     },
     {
       id: 'staleLocation',
       icon: 'location-outline',
-      applies: locationStatus === 'stale',
+      isApplicable: locationStatus === 'stale',
       action: { label: t('setLocation'), onPress: () => navigation.navigate('Location') },
     },
     {
       id: 'cameraOff',
       icon: 'videocam-off-outline',
-      applies: !sky.isDragMode && !['loading', 'granted'].includes(cameraPermission.status),
+      isApplicable: !sky.isDragMode && !['loading', 'granted'].includes(cameraPermission.status),
       action: { label: t('allow'), onPress: cameraPermission.requestAccess },
     },
-    { id: 'cameraFailed', icon: 'videocam-off-outline', applies: hasCameraFailed },
+    { id: 'cameraFailed', icon: 'videocam-off-outline', isApplicable: hasCameraFailed },
     {
       id: 'satellitesOutOfDate',
       icon: 'cloud-offline-outline',
-      applies: showSatellites && orbitalDataStatus === 'outOfDate',
+      isApplicable: showSatellites && orbitalDataStatus === 'outOfDate',
     },
-    { id: 'basicCompass', icon: 'compass-outline', applies: sky.sensorSource === 'compass' },
+    { id: 'basicCompass', icon: 'compass-outline', isApplicable: sky.sensorSource === 'compass' },
   ];
 
   return banners
-    .filter(({ id, applies }) => applies && !dismissedIds.includes(id))
+    .filter(({ id, isApplicable }) => isApplicable && !dismissedIds.includes(id))
     .slice(0, maxCount)
     .map(({ id, icon, action }) => (
       <Banner

@@ -14,7 +14,8 @@ const pageErrors = [];
 
 /** Polls `getValue` until it resolves to a truthy value, and resolves to that. */
 async function waitUntil(getValue) {
-  for (const deadlineMs = Date.now() + TIMEOUT_MS; Date.now() < deadlineMs;) {
+  const deadlineMs = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
     const value = await getValue();
     if (value) return value;
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
@@ -25,9 +26,9 @@ async function waitUntil(getValue) {
 /** Runs in the page. Resolves after enough frames for the filter to accept a new pose. */
 function waitForFrames() {
   return new Promise((resolve) => {
-    const countDown = (frameCount) =>
-      frameCount === 0 ? resolve() : requestAnimationFrame(() => countDown(frameCount - 1));
-    countDown(6);
+    const skipFrames = (frameCount) =>
+      frameCount === 0 ? resolve() : requestAnimationFrame(() => skipFrames(frameCount - 1));
+    skipFrames(6);
   });
 }
 

@@ -25,7 +25,7 @@ function isAwaitingAppearance({ state, isInShadow }) {
  * `useSky`) to the reducer, performs the effects, and publishes the overlay.
  *
  * @returns the results of `useGuidanceSession` and `useFindLog`, and `textContext`: the context of
- *   `formatPhrase`, less `realTimeMs`.
+ *   `formatPhrase` without `realTimeMs`.
  */
 export function useGuidance({ skyObject, sky, isPaused }) {
   const { observer, overlay, isActive, isDragMode, alignmentOffsetDeg } = sky;
@@ -54,7 +54,7 @@ export function useGuidance({ skyObject, sky, isPaused }) {
     );
   }
 
-  function celebrateSuccess() {
+  function signalSuccess() {
     successTimeMsRef.current = clock.getElapsedMs();
     // The success moment is complete without the haptic.
     haptics.playSuccess().catch(() => {});
@@ -66,7 +66,7 @@ export function useGuidance({ skyObject, sky, isPaused }) {
     onEffect(effect, session) {
       if (effect.type === 'announce') announcePhrases(effect.phrases, session);
       if (effect.type === 'stopSpeech') stopSpeech();
-      if (effect.type === 'celebrate') celebrateSuccess();
+      if (effect.type === 'signalSuccess') signalSuccess();
       if (effect.type === 'logFind') findLog.logFind(effect.targetId);
     },
   });
@@ -83,14 +83,14 @@ export function useGuidance({ skyObject, sky, isPaused }) {
     skyObject,
     onSample(sample) {
       const session = applySample(sample);
-      const state = {
+      const overlayInput = {
         skyObject,
         sample,
         session,
         appearance,
         successTimeMs: successTimeMsRef.current,
       };
-      overlay.setValue(createOverlay(state, overlay.getValue()));
+      overlay.setValue(createOverlay(overlayInput, overlay.getValue()));
     },
   });
   useEffect(() => () => overlay.setValue(null), [overlay]);

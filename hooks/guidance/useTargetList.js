@@ -11,7 +11,8 @@ import { useFindSkyObject } from '../useSatellites';
 
 /** Returns the `rows` that match `query`, and the `conditions` for which they were computed. */
 export function useTargetList(observer, query) {
-  const station = useFindSkyObject()(STATION_ID);
+  const findSkyObject = useFindSkyObject();
+  const station = findSkyObject(STATION_ID);
   const realTimeMs = useClockTimeMs(MINUTE_MS);
   const timeMs = useChosenTimeMs() ?? realTimeMs;
 

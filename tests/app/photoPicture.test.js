@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 
 import { launchApp } from '../support/app/launchApp';
 import { openCapture, openSavedPhoto } from '../support/app/photos';
-import { createStill, STILL_GREY_LEVEL } from '../support/app/syntheticStill';
+import { createStill, STILL_GRAY_LEVEL } from '../support/app/syntheticStill';
 import { renderBytes } from '../support/skiaPixels';
 import { computeReferencePose, offsetPose, SCREEN_SIZE } from '../support/skyReference';
 
@@ -72,7 +72,7 @@ test('Brighten step 3 multiplies the still by 2.57', async () => {
   const reds = listPhotoPixels()
     .map(({ red }) => red)
     .sort((first, second) => first - second);
-  expect(reds[reds.length / 2] / STILL_GREY_LEVEL).toBeCloseTo(2.57, 1);
+  expect(reds[reds.length / 2] / STILL_GRAY_LEVEL).toBeCloseTo(2.57, 1);
 });
 
 describe('the imprint', () => {

@@ -8,7 +8,7 @@ import { openPhotos } from '../support/app/photos';
 const STORAGE_KEYS = Object.keys(STORED_TEXTS).filter((key) => key.startsWith('upyonder:'));
 
 /** Offline and without a fix, so that all that is displayed comes from storage. */
-function launchOffline() {
+function launchOfflineApp() {
   const scenario = {
     location: 'failing',
     orbitalData: 'failing',
@@ -20,7 +20,7 @@ function launchOffline() {
 
 describe('format version 1 opens', () => {
   test('the settings', async () => {
-    const app = await launchOffline();
+    const app = await launchOfflineApp();
     await app.pressControl('Night mode', 'switch');
     expect(app.readStoredValue('settings')).toMatchObject({
       ...JSON.parse(STORED_TEXTS['upyonder:settings']).value,
@@ -29,30 +29,30 @@ describe('format version 1 opens', () => {
   });
 
   test('the device fix', async () => {
-    const app = await launchOffline();
+    const app = await launchOfflineApp();
     expect(app.findDrawnText('Rigel')).toBeDefined();
   });
 
   test('the Finds', async () => {
-    const app = await launchOffline();
+    const app = await launchOfflineApp();
     await app.pressControl('More');
     await app.pressControl(/^Finds/);
     expect(screen.getAllByText(/^(Mars|Sirius)$/)).toHaveLength(2);
   });
 
   test('the photos', async () => {
-    await openPhotos(await launchOffline());
+    await openPhotos(await launchOfflineApp());
     expect(screen.getByLabelText('Юпитер "at last" 🪐 7/1. 7 Jan 2027, 22:00')).toBeOnTheScreen();
   });
 
   test('the orbits', async () => {
-    const app = await launchOffline();
+    const app = await launchOfflineApp();
     await app.pickTarget('Space Station');
     expect(screen.getByText(/^Appears in/)).toBeOnTheScreen();
   });
 
   test('the forecast', async () => {
-    const app = await launchOffline();
+    const app = await launchOfflineApp();
     await app.pressControl('Tonight');
     expect(screen.getByText(/^Worth it tonight/)).toBeOnTheScreen();
   });

@@ -12,7 +12,7 @@ const ASTRONOMICAL_TWILIGHT_END_DEG = -18;
  * Approximate naked-eye limits under a clear sky, by descending solar altitude: Venus shows at
  * sunset, first-magnitude stars at the end of civil twilight, and most stars after nautical.
  */
-const LIMITS = [
+const MAGNITUDE_LIMITS = [
   { sunAltitudeDeg: SUNSET_ALTITUDE_DEG, magnitude: -3.5 },
   { sunAltitudeDeg: CIVIL_TWILIGHT_END_DEG, magnitude: 1.5 },
   { sunAltitudeDeg: NAUTICAL_TWILIGHT_END_DEG, magnitude: 4.5 },
@@ -26,12 +26,12 @@ export function isDaylight(sunAltitudeDeg) {
 
 /** Estimates the magnitude of the faintest point of light that the unaided eye can see. */
 export function computeLimitingMagnitude(sunAltitudeDeg) {
-  const darkerIndex = LIMITS.findIndex((limit) => limit.sunAltitudeDeg < sunAltitudeDeg);
-  if (darkerIndex === 0) return LIMITS[0].magnitude;
-  if (darkerIndex === -1) return LIMITS[LIMITS.length - 1].magnitude;
+  const darkerIndex = MAGNITUDE_LIMITS.findIndex((limit) => limit.sunAltitudeDeg < sunAltitudeDeg);
+  if (darkerIndex === 0) return MAGNITUDE_LIMITS[0].magnitude;
+  if (darkerIndex === -1) return MAGNITUDE_LIMITS[MAGNITUDE_LIMITS.length - 1].magnitude;
 
-  const brighter = LIMITS[darkerIndex - 1];
-  const darker = LIMITS[darkerIndex];
+  const brighter = MAGNITUDE_LIMITS[darkerIndex - 1];
+  const darker = MAGNITUDE_LIMITS[darkerIndex];
   const fraction =
     (sunAltitudeDeg - brighter.sunAltitudeDeg) / (darker.sunAltitudeDeg - brighter.sunAltitudeDeg);
   return interpolateValue(brighter.magnitude, darker.magnitude, fraction);

@@ -11,22 +11,19 @@ const PROBE_VALIDITY_YEARS = 15;
 /** The kinds whose positions come from the ephemeris. */
 export const BODY_KINDS = ['sun', 'moon', 'planet'];
 
-/** Returns a probe's `{ raDeg, decDeg, distanceAu }` at `timeMs`, or null if it is unknown. */
+/** Returns a probe's `{ raDeg, decDeg }` at `timeMs`, or null if it is unknown. */
 export function computeProbeCoordinates(probe, timeMs) {
   const elapsedYears = (timeMs - Date.parse(probe.epoch)) / JULIAN_YEAR_MS;
   if (Math.abs(elapsedYears) > PROBE_VALIDITY_YEARS) return null;
   return {
     raDeg: probe.raDeg + probe.raRateDegPerYear * elapsedYears,
     decDeg: probe.decDeg + probe.decRateDegPerYear * elapsedYears,
-    distanceAu: probe.distanceAu + probe.distanceRateAuPerYear * elapsedYears,
   };
 }
 
 function computeProbePosition(probe, observer, timeMs) {
   const coordinates = computeProbeCoordinates(probe, timeMs);
-  if (!coordinates) return null;
-  const position = computeFixedPosition(coordinates, observer, timeMs);
-  return { ...position, distanceAu: coordinates.distanceAu };
+  return coordinates && computeFixedPosition(coordinates, observer, timeMs);
 }
 
 function computePositionByKind(skyObject, observer, timeMs) {
@@ -41,8 +38,8 @@ function computePositionByKind(skyObject, observer, timeMs) {
 
 /**
  * Returns the airless `{ directionEnu, altitudeDeg, azimuthDeg, magnitude, isUp }` of any sky
- * object. A body adds the fields of `computeBodyPosition`, a satellite those of
- * `computeSatellitePosition`, and a probe `distanceAu`.
+ * object. A body adds the fields of `computeBodyPosition`, and a satellite those of
+ * `computeSatellitePosition`.
  *
  * Returns null for a probe more than 15 years from its epoch, and for a satellite that has no
  * element set, is more than 14 days from its epoch, or has decayed.

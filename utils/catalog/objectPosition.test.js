@@ -79,7 +79,6 @@ describe('computeProbeCoordinates', () => {
     expect(computeProbeCoordinates(getSkyObject('voyager-2'), Date.parse('2037-01-01'))).toEqual({
       raDeg: expect.closeTo(303.202 + 2.128),
       decDeg: expect.closeTo(-59.628 - 1.839),
-      distanceAu: expect.closeTo(144.885 + 31.742, 1),
     });
   });
 });

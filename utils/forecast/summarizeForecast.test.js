@@ -15,7 +15,10 @@ function createCache({ roundedLat, roundedLon }, fetchedAt, cloudPctByHour = {})
   return { roundedLat, roundedLon, fetchedAt, hours };
 }
 
-function summarizeAt(timeUtc, { observer = LONDON, fetchedAt = timeUtc, cloudPctByHour } = {}) {
+function summarizeForecastAt(
+  timeUtc,
+  { observer = LONDON, fetchedAt = timeUtc, cloudPctByHour } = {}
+) {
   return summarizeForecast(
     createCache(observer, fetchedAt, cloudPctByHour),
     observer,
@@ -31,21 +34,21 @@ describe('verdict', () => {
     ['cloudy', '1 clear night hour', { 23: 0 }],
     ['cloudy', 'clear hours only in daylight', { 13: 0, 14: 0, 15: 0, 8: 0, 9: 0 }],
   ])('is %s with %s', (expected, _, cloudPctByHour) => {
-    expect(summarizeAt('2027-01-07T12:00Z', { cloudPctByHour }).verdict).toBe(expected);
+    expect(summarizeForecastAt('2027-01-07T12:00Z', { cloudPctByHour }).verdict).toBe(expected);
   });
 
   test('ignores clear hours that are over', () => {
     const options = { fetchedAt: '2027-01-07T20:00Z', cloudPctByHour: { 20: 0, 21: 0 } };
-    expect(summarizeAt('2027-01-07T22:00Z', options).verdict).toBe('cloudy');
+    expect(summarizeForecastAt('2027-01-07T22:00Z', options).verdict).toBe('cloudy');
   });
 
   test('at 02:00 ignores the following evening', () => {
     const cloudPctByHour = { 20: 0, 21: 0 };
-    expect(summarizeAt('2027-01-08T02:00Z', { cloudPctByHour }).verdict).toBe('cloudy');
+    expect(summarizeForecastAt('2027-01-08T02:00Z', { cloudPctByHour }).verdict).toBe('cloudy');
   });
 
   test('is tooShort in the last hour of the night', () => {
-    expect(summarizeAt('2027-01-08T07:00Z').verdict).toBe('tooShort');
+    expect(summarizeForecastAt('2027-01-08T07:00Z').verdict).toBe('tooShort');
   });
 
   test.each([
@@ -53,7 +56,7 @@ describe('verdict', () => {
     ['unknown', 'ends during', '2027-01-06T22:00Z'],
   ])('is %s when an expired forecast %s the night', (expected, _, fetchedAt) => {
     const options = { fetchedAt, cloudPctByHour: { 18: 0, 19: 0 } };
-    expect(summarizeAt('2027-01-07T15:00Z', options).verdict).toBe(expected);
+    expect(summarizeForecastAt('2027-01-07T15:00Z', options).verdict).toBe(expected);
   });
 
   test.each([
@@ -61,23 +64,23 @@ describe('verdict', () => {
     ['worthIt', '2027-12-21T08:00Z'],
   ])('is %s in Tromsø at %s with a clear noon', (expected, timeUtc) => {
     const options = { observer: TROMSO, cloudPctByHour: { 10: 0, 11: 0 } };
-    expect(summarizeAt(timeUtc, options).verdict).toBe(expected);
+    expect(summarizeForecastAt(timeUtc, options).verdict).toBe(expected);
   });
 
   test('counts the repeated hour at the end of daylight saving twice', () => {
     const cloudPctByHour = { 0: 0, 1: 0 };
-    expect(summarizeAt('2027-10-30T20:00Z', { cloudPctByHour }).clearHourCount).toBe(2);
+    expect(summarizeForecastAt('2027-10-30T20:00Z', { cloudPctByHour }).clearHourCount).toBe(2);
   });
 });
 
 describe('hours', () => {
   test('marks this night and the start of the next', () => {
-    const { hours } = summarizeAt('2027-01-07T22:00Z');
+    const { hours } = summarizeForecastAt('2027-01-07T22:00Z');
     expect(hours.map(({ isNight }) => Number(isNight)).join('')).toBe('111111111100000000111111');
   });
 
   test('an hour past the end of the forecast is not clear', () => {
-    const { hours } = summarizeAt('2027-01-07T22:00Z', { fetchedAt: '2027-01-07T21:00Z' });
+    const { hours } = summarizeForecastAt('2027-01-07T22:00Z', { fetchedAt: '2027-01-07T21:00Z' });
     expect(hours[23]).toMatchObject({ cloudPct: null, isClear: false });
   });
 });
@@ -88,11 +91,13 @@ describe('cache', () => {
     [true, '2027-01-07T15:00Z'],
     [true, '2027-01-07T08:00Z'],
   ])('isExpired is %s at %s for a fetch at 12:00', (expected, timeUtc) => {
-    expect(summarizeAt(timeUtc, { fetchedAt: '2027-01-07T12:00Z' }).isExpired).toBe(expected);
+    expect(summarizeForecastAt(timeUtc, { fetchedAt: '2027-01-07T12:00Z' }).isExpired).toBe(
+      expected
+    );
   });
 
   test('is unused when all its hours are over', () => {
-    expect(summarizeAt('2027-01-08T12:00Z', { fetchedAt: '2027-01-07T12:00Z' })).toBeNull();
+    expect(summarizeForecastAt('2027-01-08T12:00Z', { fetchedAt: '2027-01-07T12:00Z' })).toBeNull();
   });
 
   test.each([

@@ -26,7 +26,7 @@ function spreadPositions(positions, spacing) {
  * Returns `{ id, dotFraction, labelFraction }` for each of `moons` that can be seen. Fractions are
  * of the strip's width, from its east end. Labels are displaced so that they do not overlap.
  */
-export function layOutMoonStrip(moons) {
+export function layoutMoonStrip(moons) {
   const dots = moons
     .filter((moon) => !getHiddenReason(moon))
     .map(({ id, eastRadii }) => ({ id, dotFraction: 0.5 - eastRadii / STRIP_WIDTH_RADII }))

@@ -1,4 +1,4 @@
-import { getHiddenReason, layOutMoonStrip } from './moonStrip';
+import { getHiddenReason, layoutMoonStrip } from './moonStrip';
 import { cases } from '../../tests/fixtures/jupiter-moons.json';
 
 /** The widest initial is 9 pt, and the strip is 200 pt wide on a 320 pt screen. */
@@ -13,25 +13,25 @@ test.each([
   expect(getHiddenReason(moon)).toBe(expectedReason);
 });
 
-describe('layOutMoonStrip', () => {
+describe('layoutMoonStrip', () => {
   test('an eastern moon is left of the middle, with its label under its dot', () => {
-    expect(layOutMoonStrip([{ id: 'ganymede', eastRadii: 14.5 }])).toEqual([
+    expect(layoutMoonStrip([{ id: 'ganymede', eastRadii: 14.5 }])).toEqual([
       { id: 'ganymede', dotFraction: 0.25, labelFraction: 0.25 },
     ]);
   });
 
   test('a hidden moon is omitted', () => {
-    expect(layOutMoonStrip([{ id: 'io', eastRadii: -1.6, isEclipsed: true }])).toEqual([]);
+    expect(layoutMoonStrip([{ id: 'io', eastRadii: -1.6, isEclipsed: true }])).toEqual([]);
   });
 
   test('the labels of two coincident moons are symmetric about them', () => {
-    const [left, right] = layOutMoonStrip([{ eastRadii: 5 }, { eastRadii: 5 }]);
+    const [left, right] = layoutMoonStrip([{ eastRadii: 5 }, { eastRadii: 5 }]);
     expect((left.labelFraction + right.labelFraction) / 2).toBeCloseTo(left.dotFraction, 6);
   });
 
   test('no labels overlap in any reference configuration', () => {
     const spacings = cases.flatMap(({ moons }) => {
-      const fractions = layOutMoonStrip(Object.values(moons)).map((moon) => moon.labelFraction);
+      const fractions = layoutMoonStrip(Object.values(moons)).map((moon) => moon.labelFraction);
       return fractions.slice(1).map((fraction, index) => fraction - fractions[index]);
     });
     expect(Math.min(...spacings)).toBeGreaterThan(LABEL_WIDTH_FRACTION);

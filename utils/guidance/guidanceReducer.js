@@ -98,7 +98,7 @@ function applySpeech(session, { speech, phrases }) {
 
 function enterFound(session, isLiveSky) {
   const { targetId, distanceDeg, hold } = session;
-  const effects = [{ type: 'celebrate' }, { type: 'announce', phrases: [{ type: 'found' }] }];
+  const effects = [{ type: 'signalSuccess' }, { type: 'announce', phrases: [{ type: 'found' }] }];
   if (isLiveSky) effects.push({ type: 'logFind', targetId });
   return {
     session: { ...session, ...NO_GUIDANCE, state: 'found', distanceDeg, holdFraction: 1, hold },
@@ -146,7 +146,7 @@ function setVoice(session, voice) {
  *   `deviceToEnu` and `target` are null while unknown
  * - `{ type: 'setVoice', voice }`, `{ type: 'pause' }` or `{ type: 'cancel' }`
  *
- * Effects are `announce` (also with the voice off, for screen readers), `stopSpeech`, `celebrate`
+ * Effects are `announce` (also with the voice off, for screen readers), `stopSpeech`, `signalSuccess`
  * and `logFind`.
  */
 export function reduceGuidance(session, event) {

@@ -39,7 +39,7 @@ describe.each([
     expect(run.getUtterances()).toEqual(['holdStill', state]);
   });
 
-  test('gives way to guidance, spoken at once, when its cause ends', () => {
+  test('is replaced by guidance, spoken at once, when its cause ends', () => {
     const run = startGuidanceRun(conditions);
     run.sendSample({ target: TARGET, sun: { azimuthDeg: 270, altitudeDeg: -5 } });
     expect(run.session.state).toBe('guiding');
@@ -78,19 +78,19 @@ describe('guiding', () => {
 });
 
 describe('found', () => {
-  test('celebrates, announces and logs once', () => {
+  test('signals success, announces and logs once', () => {
     const run = createFoundRun();
     run.sendSamples({ durationMs: 10000 });
     expect(run.effects.filter(({ timeMs }) => timeMs > 0)).toEqual([
-      { type: 'celebrate', timeMs: 1000 },
+      { type: 'signalSuccess', timeMs: 1000 },
       { type: 'announce', phrases: [{ type: 'found' }], timeMs: 1000 },
       { type: 'logFind', targetId: 'jupiter', timeMs: 1000 },
     ]);
   });
 
-  test('celebrates but logs nothing at a chosen time', () => {
+  test('signals success but logs nothing at a chosen time', () => {
     const run = createFoundRun({ isLiveSky: false });
-    expect(run.getEffects('celebrate')).toHaveLength(1);
+    expect(run.getEffects('signalSuccess')).toHaveLength(1);
     expect(run.getEffects('logFind')).toEqual([]);
   });
 

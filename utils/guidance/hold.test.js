@@ -24,7 +24,7 @@ test('an aim just outside 2° never starts the hold', () => {
 
 test.each([8, 200, 500])('the hold takes 1 s with a sample every %d ms', (intervalMs) => {
   const run = holdOnTarget({ durationMs: 2000, intervalMs });
-  expect(run.getEffects('celebrate')).toMatchObject([{ timeMs: 1000 }]);
+  expect(run.getEffects('signalSuccess')).toMatchObject([{ timeMs: 1000 }]);
 });
 
 test.each([

@@ -41,7 +41,7 @@ describe('at night', () => {
     );
   });
 
-  test('the arrow takes the short way across north', () => {
+  test('the arrow takes the shorter arc across north', () => {
     const run = startGuidanceRun({
       pose: { azimuthDeg: 310, altitudeDeg: 10 },
       target: { azimuthDeg: 50, altitudeDeg: 10 },
@@ -100,7 +100,7 @@ describe('at night', () => {
   });
 
   test.each([90, -90])(
-    'the arrow is steady while the aim trembles around altitude %d°',
+    'the arrow is steady while the aim oscillates around altitude %d°',
     (altitudeDeg) => {
       const largestStepDeg = findLargestArrowStepDeg({
         target: { azimuthDeg: 100, altitudeDeg: 10 },
@@ -159,7 +159,7 @@ describe('by day', () => {
     expect(run.session).toMatchObject({ isDetour: true, isAimNearSun: true });
   });
 
-  test('the detour keeps its side while the aim trembles in line with the Sun', () => {
+  test('the detour keeps its side while the aim oscillates in line with the Sun', () => {
     const largestStepDeg = findLargestArrowStepDeg({
       target: { azimuthDeg: 180, altitudeDeg: 60 },
       sun: SUN,

@@ -62,7 +62,7 @@ describe('the voice toggle', () => {
 
 describe('holdStill', () => {
   /** Crosses the 2° boundary five times a second, ending inside it. */
-  function trembleAtBoundary(durationMs) {
+  function oscillateAtBoundary(durationMs) {
     const run = startGuidanceRun({ pose: createPoseBelowTarget(1.9), target: TARGET });
     while (run.timeMs < durationMs) {
       run.sendSample({ intervalMs: 200, pose: createPoseBelowTarget(2.1) });
@@ -77,16 +77,16 @@ describe('holdStill', () => {
     expect(run.getUtterances()).toEqual(['move', 'holdStill']);
   });
 
-  test('is said once while the aim trembles at the boundary', () => {
-    expect(trembleAtBoundary(2800).getUtterances()).toEqual(['holdStill']);
+  test('is said once while the aim oscillates at the boundary', () => {
+    expect(oscillateAtBoundary(2800).getUtterances()).toEqual(['holdStill']);
   });
 
-  test('gives way to directions if the aim stays at the boundary', () => {
-    expect(trembleAtBoundary(6000).getUtterances()).toEqual(['holdStill', 'move', 'move']);
+  test('is replaced by directions if the aim stays at the boundary', () => {
+    expect(oscillateAtBoundary(6000).getUtterances()).toEqual(['holdStill', 'move', 'move']);
   });
 
   test('is said again once the aim moves well inside', () => {
-    const run = trembleAtBoundary(4000);
+    const run = oscillateAtBoundary(4000);
     run.sendSample({ pose: createPoseBelowTarget(1) });
     expect(run.getUtterances()).toEqual(['holdStill', 'move', 'holdStill']);
   });

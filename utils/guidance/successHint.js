@@ -48,7 +48,7 @@ function selectMoonKey({ illuminatedFraction, altitudeDeg }, sunPosition) {
   return illuminatedFraction < CRESCENT_MAX_FRACTION ? 'moonCrescent' : 'moon';
 }
 
-function isLostInTwilight(kind, magnitude, sunAltitudeDeg) {
+function isHiddenByTwilight(kind, magnitude, sunAltitudeDeg) {
   if (sunAltitudeDeg < DARK_SKY_SUN_ALTITUDE_DEG) return false;
   const penaltyMagnitudes = kind === 'deepsky' ? EXTENDED_OBJECT_PENALTY_MAGNITUDES : 0;
   return magnitude + penaltyMagnitudes > computeLimitingMagnitude(sunAltitudeDeg);
@@ -67,7 +67,7 @@ function selectObstacleKey({ kind, viewClass }, position, sunPosition) {
     if (!canAdviseOptics(sunPosition)) return 'twilight';
     return viewClass === 'telescope' ? 'needsTelescope' : 'needsBinoculars';
   }
-  if (isLostInTwilight(kind, magnitude, sunPosition.altitudeDeg)) return 'twilight';
+  if (isHiddenByTwilight(kind, magnitude, sunPosition.altitudeDeg)) return 'twilight';
   return position.altitudeDeg < LOW_ALTITUDE_DEG ? 'lowOnHorizon' : null;
 }
 

@@ -47,7 +47,7 @@ test('rotateQuaternion inverts computeRotationBetween', () => {
   );
 });
 
-test('computeRotationBetween takes the short way from 359° to 1°', () => {
+test('computeRotationBetween takes the shorter arc from 359° to 1°', () => {
   const start = createRotationQuaternion({ z: toRadians(359) });
   const end = createRotationQuaternion({ z: toRadians(1) });
   expect(computeRotationBetween(start, end).z).toBeCloseTo(toRadians(2), 12);

@@ -9,7 +9,7 @@ const MODEL_START_TIME_MS = Date.UTC(2015, 0, 1);
 const MODEL_END_TIME_MS = Date.UTC(2029, 10, 1);
 
 const NANOTESLA_PER_MICROTESLA = 1000;
-const METERS_PER_KILOMETER = 1000;
+const METERS_PER_KM = 1000;
 
 /**
  * Returns the World Magnetic Model's field at the observer: declination (east positive),
@@ -17,7 +17,7 @@ const METERS_PER_KILOMETER = 1000;
  */
 export function computeMagneticField({ lat, lon, elevationM = 0 }, timeMs) {
   const date = new Date(clampValue(timeMs, MODEL_START_TIME_MS, MODEL_END_TIME_MS));
-  const field = createMagneticModel(date).point([lat, lon, elevationM / METERS_PER_KILOMETER]);
+  const field = createMagneticModel(date).point([lat, lon, elevationM / METERS_PER_KM]);
   return {
     declinationDeg: field.decl,
     inclinationDeg: field.incl,

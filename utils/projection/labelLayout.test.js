@@ -26,8 +26,12 @@ const CANDIDATES_ARBITRARY = fc
   );
 
 test('no two labels overlap', () => {
-  const hasOverlap = (a, b) =>
-    a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+  const hasOverlap = (first, second) =>
+    first !== second &&
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom;
   fc.assert(
     fc.property(CANDIDATES_ARBITRARY, (candidates) => {
       const labels = layoutCandidates(candidates);

@@ -17,14 +17,14 @@ const GLOW_RADII = 5;
 function drawRipples({ canvas, style }, point, ringRadiusPt, ageMs) {
   'worklet';
   RIPPLE_DELAYS_MS.forEach((delayMs) => {
-    const remaining = 1 - clampValue((ageMs - delayMs) / RIPPLE_DURATION_MS, 0, 1);
-    if (remaining === 0 || remaining === 1) return;
-    const radiusPt = ringRadiusPt * interpolateValue(RIPPLE_END_RADII, 1, remaining ** 3);
+    const remainingFraction = 1 - clampValue((ageMs - delayMs) / RIPPLE_DURATION_MS, 0, 1);
+    if (remainingFraction === 0 || remainingFraction === 1) return;
+    const radiusPt = ringRadiusPt * interpolateValue(RIPPLE_END_RADII, 1, remainingFraction ** 3);
     canvas.drawCircle(
       point.x,
       point.y,
       radiusPt,
-      setOpacity(style.paints.marker, 0.8 * remaining ** 2)
+      setOpacity(style.paints.marker, 0.8 * remainingFraction ** 2)
     );
   });
 }

@@ -61,9 +61,9 @@ function computeDeviceAxes(azimuthDeg, altitudeDeg, rollDeg) {
 }
 
 function toDeviceVector(axes, vector) {
-  const project = (axis) =>
+  const computeComponent = (axis) =>
     axis.reduce((sum, component, index) => sum + component * vector[index], 0);
-  return { x: project(axes.x), y: project(axes.y), z: project(axes.z) };
+  return { x: computeComponent(axes.x), y: computeComponent(axes.y), z: computeComponent(axes.z) };
 }
 
 /** Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's site. */

@@ -1,6 +1,6 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
-export const STILL_GREY_LEVEL = 40;
+export const STILL_GRAY_LEVEL = 40;
 const MARKER_RADIUS_PX = 30;
 
 /** A JPEG APP1 segment with one EXIF tag: orientation 6, which turns the pixels 90° clockwise. */
@@ -21,7 +21,7 @@ export function createStill({ width, height, markerOffsetPx, hasExifRotation = f
   const markerPaint = Skia.Paint();
   markerPaint.setColor(Skia.Color('#00ff00'));
   canvas.drawColor(
-    Skia.Color(`rgb(${STILL_GREY_LEVEL}, ${STILL_GREY_LEVEL}, ${STILL_GREY_LEVEL})`)
+    Skia.Color(`rgb(${STILL_GRAY_LEVEL}, ${STILL_GRAY_LEVEL}, ${STILL_GRAY_LEVEL})`)
   );
   canvas.translate(surface.width() / 2, surface.height() / 2);
   canvas.rotate(hasExifRotation ? -90 : 0, 0, 0);
