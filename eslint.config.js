@@ -40,7 +40,10 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
+      // Prettier wraps code but not comments, so the pattern exempts every line of code.
+      'max-len': ['error', { code: 100, ignorePattern: String.raw`^\s*(?!//|/?\*)\S` }],
       'import/order': [
         'error',
         {

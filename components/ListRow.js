@@ -8,8 +8,8 @@ import { ROW_PRESSED_SCALE } from './theme';
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
 
 /**
- * A row with a `title`, an optional `icon` and `subtitle`, and `children` at its end. With `onPress`
- * it is a button, which shows a chevron unless it has children.
+ * A row with a `title`, an optional `icon` and `subtitle`, and `children` at its end. With
+ * `onPress` it is a button, which shows a chevron unless it has children.
  */
 export function ListRow({ icon, title, subtitle, children, ...pressableProps }) {
   const content = (

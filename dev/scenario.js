@@ -1,4 +1,6 @@
-/** What the fakes simulate. In a browser each field is a query parameter; see docs/development.md. */
+/**
+ * What the fakes simulate. In a browser each field is a query parameter; see docs/development.md.
+ */
 export const DEFAULT_SCENARIO = {
   // London, when Jupiter is up and Venus is down.
   timeUtc: '2027-01-07T22:00:00Z',

@@ -11,7 +11,9 @@ function useSubscribedFlag(subscribe) {
   return isEnabled;
 }
 
-/** Tracks the system's accessibility settings from start-up, so that they are known on first use. */
+/**
+ * Tracks the system's accessibility settings from start-up, so that they are known on first use.
+ */
 export function AccessibilityProvider({ children }) {
   const { accessibility } = useServices();
   const isScreenReaderEnabled = useSubscribedFlag(accessibility.subscribeToScreenReader);

@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 
-/** Returns `[isRunning, runTask(task)]`. `runTask` does nothing while an earlier task is running. */
+/**
+ * Returns `[isRunning, runTask(task)]`. `runTask` does nothing while an earlier task is running.
+ */
 export function useExclusiveTask() {
   const [isRunning, setIsRunning] = useState(false);
   // The second tap of a double tap can arrive before the render that disables the button.

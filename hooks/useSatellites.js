@@ -49,12 +49,16 @@ export function SatellitesProvider({ children }) {
   return <SatellitesContext value={value}>{children}</SatellitesContext>;
 }
 
-/** Returns `{ satellites, orbitalDataStatus }`. The status is 'missing', 'outOfDate' or 'current'. */
+/**
+ * Returns `{ satellites, orbitalDataStatus }`. The status is 'missing', 'outOfDate' or 'current'.
+ */
 export function useSatellites() {
   return useContext(SatellitesContext);
 }
 
-/** Returns `findSkyObject(id)`, which also knows the satellites. It returns null for an unknown id. */
+/**
+ * Returns `findSkyObject(id)`, which also knows the satellites. It returns null for an unknown id.
+ */
 export function useFindSkyObject() {
   const { satellites } = useSatellites();
   return (objectId) => satellites.find(({ id }) => id === objectId) ?? getSkyObject(objectId);

@@ -1,6 +1,7 @@
-// The words of Take me to, which the card and the voice share. A `context` is `{ skyObject, observer,
-// realTimeMs, chosenTimeMs, appearance, isDragMode, orbitalDataStatus }` with the formatters of
-// `useTimeFormat`. `chosenTimeMs` is null in the live sky, and `appearance` is from `findNextAppearance`.
+// The texts of Take me to, which the card and the voice share. A `context` is `{ skyObject,
+// observer, realTimeMs, chosenTimeMs, appearance, isDragMode, orbitalDataStatus }` with the
+// formatters of `useTimeFormat`. `chosenTimeMs` is null in the live sky, and `appearance` is from
+// `findNextAppearance`.
 import {
   formatCompassPoint,
   formatDirection,

@@ -7,7 +7,10 @@ function subscribeToFlag(eventName, readFlag, listener) {
   return () => subscription.remove();
 }
 
-/** Each `subscribe` method reports the current value, then changes, and returns an unsubscribe function. */
+/**
+ * Each `subscribe` method reports the current value, then changes, and returns an unsubscribe
+ * function.
+ */
 export const accessibility = {
   subscribeToScreenReader: (listener) =>
     subscribeToFlag('screenReaderChanged', AccessibilityInfo.isScreenReaderEnabled, listener),

@@ -25,8 +25,9 @@ function createDeferred() {
 }
 
 /**
- * Returns a ref to the zenith in device axes, from when the phone was last not flat. Android orients
- * a still that is taken overhead by that earlier pose. iOS does not, so there the ref stays null.
+ * Returns a ref to the zenith in device axes, from when the phone was last not flat. Android
+ * orients a still that is taken overhead by that earlier pose. iOS does not, so there the ref stays
+ * null.
  */
 function useLastTiltedUp() {
   const upRef = useRef(null);

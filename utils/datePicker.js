@@ -30,7 +30,9 @@ export function listDatePartValues(timeMs, part) {
   return part === 'month' ? listIntegers(0, 11) : listIntegers(1, getDaysInMonth(timeMs));
 }
 
-/** Returns `timeMs` with `part` set to `value`. It keeps the time of day, and the day if it exists. */
+/**
+ * Returns `timeMs` with `part` set to `value`. It keeps the time of day, and the day if it exists.
+ */
 export function setDatePart(timeMs, part, value) {
   const { year, month, day } = {
     ...getDateParts(timeMs),

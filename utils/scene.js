@@ -72,7 +72,7 @@ export function extrapolateDirection(position, ageMs) {
   return predictDirection(position, ageS);
 }
 
-/** Returns the age of `scene` at the monotonic time `elapsedMs`. A chosen time does not advance. */
+/** Returns the age of a `scene` from `useScene` at monotonic `elapsedMs`; 0 at a chosen time. */
 export function getSceneAgeMs(scene, elapsedMs) {
   'worklet';
   return scene.isLive ? elapsedMs - scene.elapsedMs : 0;

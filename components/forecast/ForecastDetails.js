@@ -13,7 +13,9 @@ import { StatusMessage } from '../StatusMessage';
 import { CloudChart } from './CloudChart';
 import { VerdictCard } from './VerdictCard';
 
-/** The verdict, chart and credit for `observer`, or the loading or error state. Sharing must be on. */
+/**
+ * The verdict, chart and credit for `observer`, or the loading or error state. Sharing must be on.
+ */
 export function ForecastDetails({ observer }) {
   const { t } = useTranslation('forecast');
   const { formatTime, formatFullTime } = useTimeFormat();

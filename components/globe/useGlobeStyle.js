@@ -17,7 +17,9 @@ import { GLOBES } from '../../utils/globe/globes';
 const SURFACE_FILES = { mercury, venus, mars, jupiter, saturn, uranus, neptune };
 const RING_FILES = { saturn: saturnRings };
 
-/** Returns `{ style, loadError }`. `style`, the input of `drawGlobe`, is null until textures load. */
+/**
+ * Returns `{ style, loadError }`. `style`, the input of `drawGlobe`, is null until textures load.
+ */
 export function useGlobeStyle(planetId) {
   const { nightMode: isNightMode } = useSettings();
   const [loadError, setLoadError] = useState(null);

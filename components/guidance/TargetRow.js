@@ -35,7 +35,7 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   });
 }
 
-/** One `row` of the target list. It computes its own rise time, so only rendered rows pay for one. */
+/** One `row` of the target list. The rise time is computed here, so only for rendered rows. */
 export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) {
   const { t } = useTranslation();
   const { skyObject, position } = row;

@@ -51,7 +51,10 @@ function WorldMap({ size, coordinates }) {
   );
 }
 
-/** A coarse world map with a pin at `coordinates`, which may be null. A tap calls `onPick({ lat, lon })`. */
+/**
+ * A coarse world map with a pin at `coordinates`, which may be null.
+ * A tap calls `onPick({ lat, lon })`.
+ */
 export function WorldGrid({ coordinates, onPick }) {
   const { t } = useTranslation('location');
   const [size, handleLayout] = useLayoutSize();

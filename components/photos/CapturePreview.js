@@ -28,9 +28,9 @@ const PictureCanvas = memo(function PictureCanvas({ picture, viewport, widthPt, 
 });
 
 /**
- * Displays `picture` at a width of `widthPt`. `capturedViewRef` receives the view to save, which has
- * natural colours. A view is captured at its layout size, so that one is laid out at the size of the
- * file, and its parent scales it down.
+ * Displays `picture` at a width of `widthPt`. `capturedViewRef` receives the view to save, which
+ * has natural colours. A view is captured at its layout size, so that one is laid out at the size
+ * of the file, and its parent scales it down.
  */
 export function CapturePreview({ capturedViewRef, picture, viewport, widthPt }) {
   const { nightMode } = useSettings();

@@ -1,6 +1,8 @@
 import { ScrollView } from 'react-native';
 
-/** The area below a `PhotoFrame`. The photo shrinks for the keyboard first, and then this scrolls. */
+/**
+ * The area below a `PhotoFrame`. The photo shrinks for the keyboard first, and then this scrolls.
+ */
 export function PhotoControls({ children }) {
   return (
     <ScrollView

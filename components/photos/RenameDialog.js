@@ -9,7 +9,9 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
 import { CaptionField } from './CaptionField';
 
-/** Edits `caption`. If `onRename(newCaption)` rejects, the dialog stays open with the typed text. */
+/**
+ * Edits `caption`. If `onRename(newCaption)` rejects, the dialog stays open with the typed text.
+ */
 export function RenameDialog({ caption, onRename, onClose }) {
   const { t } = useTranslation('photos');
   const draft = useCaptionDraft(caption);

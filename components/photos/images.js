@@ -6,7 +6,9 @@ import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
 export const THUMBNAIL_SIZE_PX = { width: 480, height: 480 };
 const THUMBNAIL_QUALITY_PCT = 85;
 
-/** Returns the Skia image in `base64`, or null if it holds none. Skia applies any EXIF orientation. */
+/**
+ * Returns the Skia image in `base64`, or null if it holds none. Skia applies any EXIF orientation.
+ */
 export function decodeImage(base64) {
   return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
 }

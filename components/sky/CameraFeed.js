@@ -6,7 +6,9 @@ import { GAIN_COLORS, NIGHT_TINT_COLOR } from '../../utils/palettes';
 
 const ISOLATED_STYLE = [StyleSheet.absoluteFill, { isolation: 'isolate' }];
 
-/** The camera preview under its Brighten gain and its night tint. `camera` is from `useSkyCamera`. */
+/**
+ * The camera preview under its Brighten gain and its night tint. `camera` is from `useSkyCamera`.
+ */
 export function CameraFeed({ camera: { previewRef, reportFailure } }) {
   const { Preview, isGainAvailable } = useServices().camera;
   const { brighten, nightMode } = useSettings();

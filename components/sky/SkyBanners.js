@@ -24,7 +24,7 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   const toast = useToast();
   const [dismissedIds, setDismissedIds] = useState([]);
 
-  // A toast appears where the banners are, so they give it their space.
+  // A toast would overlap the banners, so a spacer replaces them.
   if (toast) return <View pointerEvents="none" className="h-11" />;
 
   const banners = [

@@ -24,7 +24,7 @@ function useSharedObservable(observable) {
   return sharedValue;
 }
 
-/** Returns the input of `drawSky`, less `previousLabels`, or null while any part is missing. */
+/** Returns the input of `drawSky` without `previousLabels`, or null while any part is missing. */
 function readFrameInput(sharedInputs) {
   'worklet';
   const style = sharedInputs.style.get();
@@ -49,8 +49,8 @@ function readFrameInput(sharedInputs) {
 }
 
 /**
- * Draws the sky on the UI thread whenever an input changes. `scene`, `orientation` and `overlay` are
- * observables, and `topInsetPt` and `bottomInsetPt` are shared values.
+ * Draws the sky on the UI thread whenever an input changes. `scene`, `orientation` and `overlay`
+ * are observables, and `topInsetPt` and `bottomInsetPt` are shared values.
  *
  * `ref.getLabels()` returns the labels on screen, and `ref.getFrameInput()` the current input of
  * `drawSky`, or null before the first frame.

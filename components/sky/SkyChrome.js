@@ -6,7 +6,7 @@ import { clampValue } from '../../utils/math/scalar';
 import { MaxFontScaleContext } from '../AppText';
 import { EDGE_MARGIN_PT, FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
 
-/** At this width, unscaled cards just leave the reticle and the arrow visible. Wider, text may grow. */
+/** Text scales by at most `viewport.width` / this, so cards cover neither reticle nor arrow. */
 const MIN_WIDTH_PT = 300;
 
 /** Returns an `onLayout` handler that animates `insetPt` to the view's height plus `marginPt`. */

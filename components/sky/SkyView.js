@@ -25,7 +25,9 @@ import { TimeSheet } from '../time/TimeSheet';
 
 const ALIGN_OVERLAY = createObservable(RETICLE_OVERLAY);
 
-/** The guidance card and the Align sheet end this far below the screen center, clear of the reticle. */
+/**
+ * The guidance card and the Align sheet end this far below the screen center, clear of the reticle.
+ */
 const RETICLE_CLEARANCE_PT = 32;
 const TALL_SHEET_FRACTION = 0.8;
 

@@ -1,4 +1,4 @@
-// The Skia objects that the draw functions use. They are created on a change of settings, never per frame.
+// The Skia objects of the draw functions. They are created when settings change, never per frame.
 import { PaintStyle, Skia, StrokeCap, StrokeJoin, TileMode } from '@shopify/react-native-skia';
 
 import { STAR_PAINT_CLASSES } from './draw/starAppearance';
@@ -97,6 +97,7 @@ function createTextStyles(palette, { regular, strong }, fontScale) {
     note: createTextStyle(regular, 11, palette.secondary),
     compass: createTextStyle(strong, 13, palette.primary),
     target: createTextStyle(strong, 15, palette.accent),
+    // Not scaled, because the arrow's layout reserves a fixed space for it.
     distance: createTextStyle(strong, 15 / fontScale, palette.primary),
   };
 }

@@ -11,11 +11,13 @@ import { Button } from '../Button';
 import { ThemedSlider } from '../ThemedSlider';
 import { DatePicker } from './DatePicker';
 
-/** The slider treats a `value` of 0 as unset, so its range starts at 0 instead of being centered on it. */
+/** The slider treats a `value` of 0 as unset, so its range is not centered on 0. */
 const CENTER_MINUTES = 12 * 60;
 const SLIDER_RANGE_MINUTES = { minimum: 0, maximum: 2 * CENTER_MINUTES };
 
-/** Chooses the sky's time: ±12 h around a base time with the slider, and any date with the picker. */
+/**
+ * Chooses the sky's time: ±12 h around a base time with the slider, and any date with the picker.
+ */
 export function TimeSheet({ onClose }) {
   const { t } = useTranslation('time');
   const { formatTime } = useTimeFormat();

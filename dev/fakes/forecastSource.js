@@ -11,7 +11,9 @@ const CLOUD_PCT_SERIES = {
   ],
 };
 
-/** Returns a forecast source that answers with fixed values, or rejects in the 'failing' scenario. */
+/**
+ * Returns a forecast source that answers with fixed values, or rejects in the 'failing' scenario.
+ */
 export function createFakeForecastSource(scenario, clock) {
   return {
     async get() {

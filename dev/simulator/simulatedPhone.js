@@ -17,7 +17,9 @@ function sampleNoiseRad(rmsDeg) {
   return toRadians(rmsDeg) * Math.sqrt(12) * (Math.random() - 0.5);
 }
 
-/** Returns `{ getPose, setPose, orientation }`: a phone's true pose, and the service that senses it. */
+/**
+ * Returns `{ getPose, setPose, orientation }`: a phone's true pose, and the service that senses it.
+ */
 export function createSimulatedPhone(scenario, clock) {
   const source = scenario.sensors;
   const field = computeMagneticField({ ...scenario, elevationM: 0 }, clock.getTimeMs());

@@ -86,7 +86,9 @@ async function openApp(scenario = {}, device = {}) {
     findDrawnText: async (expected) =>
       findText(await page.evaluate(() => globalThis.drawnTexts), expected),
 
-    /** Waits until the drawn text `expected` has stopped moving, and resolves to `{ text, x, y }`. */
+    /**
+     * Waits until the drawn text `expected` has stopped moving, and resolves to `{ text, x, y }`.
+     */
     waitForDrawnText: (expected) =>
       waitUntil(async () => {
         const earlier = await app.findDrawnText(expected);

@@ -1,6 +1,9 @@
 const { PNG } = require('pngjs');
 
-/** Resolves to the largest `{ red, green, blue }` (0–255) in a screenshot of `page`, or of its `clip`. */
+/**
+ * Resolves to the largest `{ red, green, blue }` (0–255) in a screenshot of `page`, or of its
+ * `clip`.
+ */
 async function measureMaxChannels(page, clip) {
   const { data } = PNG.sync.read(await page.screenshot({ clip }));
   const maxima = { red: 0, green: 0, blue: 0 };

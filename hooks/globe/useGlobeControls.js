@@ -20,6 +20,7 @@ export function useGlobeControls(globe, size) {
   const [settledZoom, setSettledZoom] = useState(1);
   const zoom = useSharedValue(settledZoom);
   const fittedRadiusPt = size ? computeFittedRadiusPt(globe, size) : 0;
+  // `useState` keeps the identity of `view`, so that a render does not recreate the gesture.
   const [view] = useState({
     radiusPt: useDerivedValue(() => fittedRadiusPt * zoom.get()),
     latitudeDeg: useSharedValue(globe.latitudeDeg),

@@ -13,7 +13,9 @@ import {
 import { getCameraDirection } from '../../utils/orientation/pose';
 import { useServices } from '../useServices';
 
-/** The user is looking for `targetId`, so it is suggested last, unless it is the unmistakable Moon. */
+/**
+ * The user is looking for `targetId`, so it is suggested last, unless it is the unmistakable Moon.
+ */
 function listReferences(observer, timeMs, targetId) {
   const references = selectAlignmentReferences(
     listBrightObjects({ observer, timeMs, maxMagnitude: MAX_REFERENCE_MAGNITUDE }),

@@ -2,8 +2,8 @@ import { useIsScreenReaderEnabled } from '../useAccessibility';
 import { useServices } from '../useServices';
 
 /**
- * Returns `announceText(text, isVoiceOn)` and `stopSpeech()`. A running screen reader speaks in place
- * of the app's voice. A speech failure is ignored, because the same words are on screen.
+ * Returns `announceText(text, isVoiceOn)` and `stopSpeech()`. A running screen reader speaks in
+ * place of the app's voice. A speech failure is ignored, because the same words are on screen.
  */
 export function useAnnouncer() {
   const { accessibility, speech } = useServices();

@@ -36,14 +36,16 @@ export function ObserverProvider({ children }) {
 }
 
 /**
- * Returns `{ observer, locationStatus, retryFix }`. With an observer, `locationStatus` is 'ready', or
- * 'stale' if a new fix failed. Without one it is 'locating', 'noPermission', 'noFix' or 'unset'.
+ * Returns `{ observer, locationStatus, retryFix }`. With an observer, `locationStatus` is 'ready',
+ * or 'stale' if a new fix failed. Without one it is 'locating', 'noPermission', 'noFix' or 'unset'.
  */
 export function useObserver() {
   return useContext(ObserverContext);
 }
 
-/** Returns `selectDeviceLocation()`, which also requests the permission. Call it only from a tap. */
+/**
+ * Returns `selectDeviceLocation()`, which also requests the permission. Call it only from a tap.
+ */
 export function useSelectDeviceLocation() {
   const updateSettings = useUpdateSettings();
   const { locationPermission } = usePermissions();

@@ -8,8 +8,9 @@ import { useShowToast } from '../useToast';
 /**
  * Saves the view in `capturedViewRef` to `library`, exports it, and reports the outcome.
  *
- * @returns `{ capturedViewRef, phase, saveCapture(details, { shouldShare }) }`. `phase` is 'unsaved',
- *   'saving', 'stored' (while the gallery prompt or the share sheet may be open) or 'finished'.
+ * @returns `{ capturedViewRef, phase, saveCapture(details, { shouldShare }) }`. `phase` is
+ *   'unsaved', 'saving', 'stored' (while the gallery prompt or the share sheet may be open) or
+ *   'finished'.
  */
 export function useCaptureSave(library) {
   const { t } = useTranslation('photos');

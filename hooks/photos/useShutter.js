@@ -6,9 +6,9 @@ import { useServices } from '../useServices';
 import { useShowToast } from '../useToast';
 
 /**
- * Returns `{ isCapturing, captureSky() }`. A capture records the frame at the shutter, takes a still
- * if the camera is running, and opens the Capture route with `{ frameInput, still, takenAtMs }`.
- * `still` is null on the black sky.
+ * Returns `{ isCapturing, captureSky() }`. A capture records the frame at the shutter, takes a
+ * still if the camera is running, and opens the Capture route with
+ * `{ frameInput, still, takenAtMs }`. `still` is null on the black sky.
  */
 export function useShutter({ canvasRef, previewRef }) {
   const { t } = useTranslation('sky');

@@ -9,9 +9,9 @@ import { useScene } from './useScene';
 import { createObservable } from '../../utils/observable';
 
 /**
- * Returns the live state of the Sky screen. It runs only while that screen is focused and the app is
- * in the foreground (`isActive`). `scene`, `orientation` and the guidance `overlay` are observables,
- * so that their updates cause no React render.
+ * Returns the live state of the Sky screen. It runs only while that screen is focused and the app
+ * is in the foreground (`isActive`). `scene`, `orientation` and the guidance `overlay` are
+ * observables, so that their updates cause no React render.
  */
 export function useSky({ observer, viewport }) {
   const isFocused = useIsFocused();

@@ -5,8 +5,8 @@ import { useServices } from '../useServices';
 import { useChosenTimeMs } from './useSkyTime';
 
 /**
- * Returns the real time. It is read again every `intervalMs`, on a return to the foreground, and when
- * the optional `refreshKey` changes.
+ * Returns the real time. It is read again every `intervalMs`, on a return to the foreground, and
+ * when the optional `refreshKey` changes.
  */
 export function useClockTimeMs(intervalMs, refreshKey) {
   const { clock } = useServices();

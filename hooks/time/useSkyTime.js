@@ -24,7 +24,9 @@ export function SkyTimeProvider({ children }) {
   return <SkyTimeContext value={skyTime}>{children}</SkyTimeContext>;
 }
 
-/** Returns `{ getSkyTimeMs, getChosenTimeMs, chooseTime, resetTime, subscribe }`, which is stable. */
+/**
+ * Returns `{ getSkyTimeMs, getChosenTimeMs, chooseTime, resetTime, subscribe }`, which is stable.
+ */
 export function useSkyTime() {
   return useContext(SkyTimeContext);
 }

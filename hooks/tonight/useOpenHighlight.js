@@ -9,8 +9,8 @@ import { useSettings } from '../useSettings';
 import { useShowToast } from '../useToast';
 
 /**
- * Returns `openHighlight(card)`, which returns to the Sky screen, and either starts Take me to in the
- * live sky or shows the sky at the card's best time.
+ * Returns `openHighlight(card)`, which returns to the Sky screen, and either starts Take me to in
+ * the live sky or shows the sky at the card's best time.
  */
 export function useOpenHighlight() {
   const { t } = useTranslation();

@@ -10,7 +10,9 @@ const HONOLULU_PASS = passes.find(({ site, visible }) => site === 'Honolulu' && 
 /** The station over London, in Earth's shadow. */
 const [SHADOWED_POSITION] = positions;
 
-/** Resolves to the storage of an app that fetched the canned orbits (epoch 2027-01-02) at `timeUtc`. */
+/**
+ * Resolves to the storage of an app that fetched the canned orbits (epoch 2027-01-02) at `timeUtc`.
+ */
 async function fetchOrbitsAt(timeUtc) {
   const { textsByKey } = await launchApp({ scenario: { timeUtc } });
   screen.unmount();

@@ -8,7 +8,10 @@ import { visitEveryScreen } from '../support/app/visitEveryScreen';
 /** The failure needs no message, and the visit ends as usual. */
 const NO_MESSAGE = 'Saved to Finds';
 
-/** For each asynchronous method: the text that its failure must cause, and the scenario that calls it. */
+/**
+ * For each asynchronous method: the text that its failure must cause, and the scenario that calls
+ * it.
+ */
 const FAILURE_CASES = [
   ['camera.getPermission', 'The camera is off'],
   ['camera.openSystemSettings', 'Couldn’t ask for permission', { camera: 'denied' }],
@@ -49,7 +52,9 @@ const START_UP_METHODS = [
 
 const SYNCHRONOUS_METHOD_PATTERN = /^(accessibility|clock|orientation)\.|Preview$|getFileUri$/;
 
-/** Launches with the user's stored data and without the network caches. Returns the app and the spy. */
+/**
+ * Launches with the user's stored data and without the network caches. Returns the app and the spy.
+ */
 async function launchWithFailure(methodPath, scenario) {
   const {
     'upyonder:forecastCache': forecast,

@@ -1,4 +1,4 @@
-// stored-version-1.json is what release 1.0.0 wrote. Never regenerate it: every release must open it.
+// stored-version-1.json is what release 1.0.0 wrote. Never edit it: every release must open it.
 import { screen } from '@testing-library/react-native';
 
 import STORED_TEXTS from '../fixtures/stored-version-1.json';

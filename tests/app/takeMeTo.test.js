@@ -14,7 +14,8 @@ describe('acceptance check 3', () => {
     ['right', { azimuthDeg: -30 }, 84],
     ['up', { altitudeDeg: -44 }, 0],
   ])('the arrow points %s, toward Jupiter', async (_side, offset, expectedAngleDeg) => {
-    // Along a parallel of altitude h, the great circle starts atan(sin h · tan(Δ/2)) = 6° above level.
+    // Along a parallel of altitude h, the great circle starts atan(sin h · tan(Δ/2)) = 6° above
+    // level.
     const app = await launchGuidance();
     await app.aimAt(offsetPose(JUPITER, offset));
     expect(

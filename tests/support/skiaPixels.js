@@ -18,7 +18,9 @@ function renderImage({ width, height }, draw) {
   return surface.makeImageSnapshot();
 }
 
-/** Returns a planet map of equal cells, from `colorRows` that run north to south and west to east. */
+/**
+ * Returns a planet map of equal cells, from `colorRows` that run north to south and west to east.
+ */
 export function createGridTexture(colorRows) {
   const cellWidth = 360 / colorRows[0].length;
   const cellHeight = 180 / colorRows.length;

@@ -10,7 +10,9 @@ export const SCREEN_CENTER = { x: 195, y: 422 };
 /** A 26 mm lens spans 67.3° of the 844 pt screen height. */
 export const FOCAL_LENGTH_PT = SCREEN_CENTER.y / Math.tan((67.3 / 2) * (Math.PI / 180));
 
-/** Returns `{ altitudeDeg, azimuthDeg }` of a body or a star of positions.json, by Astronomy Engine. */
+/**
+ * Returns `{ altitudeDeg, azimuthDeg }` of a body or a star of positions.json, by Astronomy Engine.
+ */
 export function computeReferencePose(name, scenario) {
   const { timeUtc, lat, lon } = { ...DEFAULT_SCENARIO, ...scenario };
   const star = Object.values(stars).find((candidate) => candidate.name === name);

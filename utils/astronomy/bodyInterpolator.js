@@ -13,7 +13,10 @@ import { computeLength, subtractVectors } from '../math/vector';
 const SAMPLE_STEP_MS = { sun: 2 * DAY_MS, moon: 4 * HOUR_MS };
 const PLANET_SAMPLE_STEP_MS = 13 * HOUR_MS;
 
-/** Returns `timeMs => position` approximating `computeGeocentricEquatorial`, exact at `originTimeMs`. */
+/**
+ * Returns `timeMs => position` approximating `computeGeocentricEquatorial`, exact at
+ * `originTimeMs`.
+ */
 export function createGeocentricInterpolator(bodyId, originTimeMs) {
   const stepMs = SAMPLE_STEP_MS[bodyId] ?? PLANET_SAMPLE_STEP_MS;
   const samplesByIndex = {};

@@ -1,4 +1,4 @@
-// The bundled table gives the date of each eclipse. The ephemeris gives what an observer sees of it.
+// The bundled table gives the date of each eclipse. The ephemeris gives its local circumstances.
 import { bisectTime } from './bisectTime';
 import { createGeocentricInterpolator, createTopocentricInterpolator } from './bodyInterpolator';
 import { computeLunarEclipsePhase, computeSolarEclipsePhase } from './eclipseGeometry';

@@ -1,5 +1,6 @@
 // Each coordinate is Σ Tⁿ · amplitude · cos(phase + frequency · T), with T in Julian centuries.
-// A series holds one flat `[amplitude, phase, frequency, ...]` array per power n, largest term first.
+// A series holds one flat `[amplitude, phase, frequency, ...]` array per power n, largest term
+// first.
 import EPHEMERIS from '../../assets/data/ephemeris.json';
 
 const VALUES_PER_TERM = 3;

@@ -10,7 +10,9 @@ const SOUTH_POLE = { lat: -90, lon: 0, elevationM: 0 };
 const SUNRISE = 1;
 const SUNSET = -1;
 
-/** Asserts that `actualTimeMs` is Astronomy Engine's sunrise or sunset on the UTC date `isoDate`. */
+/**
+ * Asserts that `actualTimeMs` is Astronomy Engine's sunrise or sunset on the UTC date `isoDate`.
+ */
 function expectSunEvent(actualTimeMs, { lat, lon }, direction, isoDate) {
   const expected = SearchRiseSet('Sun', new Observer(lat, lon, 0), direction, new Date(isoDate), 1);
   expect(Math.abs(actualTimeMs - expected.date.getTime())).toBeLessThan(MINUTE_MS);

@@ -15,7 +15,9 @@ const SUN = createSkyObject({
   viewClass: 'eye',
 });
 
-/** The Moon and the seven planets, most familiar first. Each `id` is also the ephemeris `bodyId`. */
+/**
+ * The Moon and the seven planets, most familiar first. Each `id` is also the ephemeris `bodyId`.
+ */
 export const MOON_AND_PLANETS = [
   { id: 'moon', kind: 'moon', name: 'Moon', viewClass: 'eye', hasArticle: true },
   {

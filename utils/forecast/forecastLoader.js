@@ -6,8 +6,8 @@ import { isSameArea } from './summarizeForecast';
 const RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /**
- * Returns the object that requests forecasts and writes them to `store`. A failed request leaves the
- * store unchanged. An `area` is `{ roundedLat, roundedLon }`.
+ * Returns the object that requests forecasts and writes them to `store`. A failed request leaves
+ * the store unchanged. An `area` is `{ roundedLat, roundedLon }`.
  *
  * `getRequest()` returns the latest request as `{ roundedLat, roundedLon, timeMs, status }`, where
  * `status` is 'pending' or 'failed', or null if there is none or it succeeded.

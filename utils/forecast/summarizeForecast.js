@@ -41,7 +41,7 @@ function computeVerdict({ hours, night, timeMs, isExpired }) {
     return middleTimeMs >= startTimeMs && middleTimeMs < night.endTimeMs;
   });
   const clearHourCount = nightHours.filter(({ isClear }) => isClear).length;
-  // A current forecast can lack only the last 3 of the next 24 hours, which then count as not clear.
+  // A current forecast can lack only the last 3 of the next 24 hours, which count as not clear.
   const coversTonight = !isExpired || nightHours.every(({ cloudPct }) => cloudPct !== null);
 
   if (!coversTonight) return { verdict: 'unknown', clearHourCount: 0 };

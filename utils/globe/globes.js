@@ -2,8 +2,8 @@
  * The shape and opening view of each planet's globe. Lengths are in equatorial radii.
  *
  * - `flattening`: 1 − polar radius.
- * - `latitudeDeg`, `longitudeDeg`: the point that first faces the viewer, chosen to show a landmark.
- *   Longitude is east of the texture's middle column.
+ * - `latitudeDeg`, `longitudeDeg`: the point that first faces the viewer, chosen to show a
+ *   landmark. Longitude is east of the texture's middle column.
  * - `rollDeg`: clockwise angle of the north pole from the top of the screen.
  * - `rings`: the distances from the planet's center that the ring texture spans.
  */

@@ -15,7 +15,7 @@ import { predictDirection } from '../satellites/predictDirection';
 
 export const FOUND_DURATION_MS = 3000;
 
-/** Words lead to where a moving target will be when the next direction is spoken. */
+/** Instructions aim at where a moving target will be when the next one is spoken. */
 const LEAD_TIME_S = 3;
 
 const STOP_SPEECH = { type: 'stopSpeech' };
@@ -146,8 +146,8 @@ function setVoice(session, voice) {
  *   `deviceToEnu` and `target` are null while unknown
  * - `{ type: 'setVoice', voice }`, `{ type: 'pause' }` or `{ type: 'cancel' }`
  *
- * Effects are `announce` (also with the voice off, for screen readers), `stopSpeech`, `signalSuccess`
- * and `logFind`.
+ * Effects are `announce` (also with the voice off, for screen readers), `stopSpeech`,
+ * `signalSuccess` and `logFind`.
  */
 export function reduceGuidance(session, event) {
   const isIdle = session.state === 'idle';

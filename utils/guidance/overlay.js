@@ -36,7 +36,7 @@ function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow
   return { angleRad: arrowAngleRad, roundedDistanceDeg, isWarning: isAimNearSun };
 }
 
-/** A marker invites a look, so none is drawn near the real Sun. */
+/** For eye safety, no marker is drawn near the real Sun. */
 function canMark(position, sun) {
   return Boolean(position?.isUp) && !isInSolarZone(position.directionEnu, sun);
 }

@@ -8,7 +8,7 @@ import { computeSeparationDeg } from '../math/vector';
 /** With a typical compass error, the user may be looking at anything within this angle. */
 const NEIGHBOR_RADIUS_DEG = 15;
 
-/** The eye cannot rank two lights that differ by less. */
+/** Objects whose magnitudes differ by less than this look equally bright. */
 const MIN_MAGNITUDE_DIFFERENCE = 0.3;
 
 /** A fainter object is never called the brightest: an ordinary star nearby could outshine it. */
@@ -134,8 +134,9 @@ export function selectSuccessHint({ skyObject, position, sunPosition, neighbors 
   const obstacleKey = selectObstacleKey(skyObject, position, sunPosition);
   if (obstacleKey) return { key: obstacleKey };
   if (kind === 'satellite') return { key: 'movingLight' };
-  if (kind === 'deepsky')
+  if (kind === 'deepsky') {
     return { key: selectDeepSkyKey(deepSkyType, position, sunPosition, neighbors) };
+  }
 
   const [neighbor] = findCompetingNeighbors({ skyObject, position, neighbors });
   if (neighbor) return createNeighborHint(position, neighbor);

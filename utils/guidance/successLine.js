@@ -37,7 +37,8 @@ function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position)
 /**
  * Returns `{ hint, position, isObservable }` for a target that was found, at any later time too.
  *
- * @param conditions `{ skyObject, observer, realTimeMs, chosenTimeMs }`; the last is null in the live sky
+ * @param conditions `{ skyObject, observer, realTimeMs, chosenTimeMs }`; the last is null in the
+ *   live sky
  */
 export function computeSuccessLine(conditions) {
   const { skyObject, observer, realTimeMs, chosenTimeMs } = conditions;

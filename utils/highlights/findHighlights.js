@@ -15,7 +15,7 @@ import { findTonight } from '../astronomy/night';
  * @property {number} startTimeMs
  * @property {number} endTimeMs
  * @property {number} bestTimeMs The best moment to look.
- * @property {{ altitudeDeg: number, azimuthDeg: number }} bestPosition Where to look at that moment.
+ * @property {{ altitudeDeg: number, azimuthDeg: number }} bestPosition The direction at that time.
  * @property {boolean} startsGuidance Whether a tap starts Take me to, or else shows `bestTimeMs`.
  */
 

@@ -7,7 +7,9 @@ export const MIN_ALTITUDE_DEG = 10;
 /** An interval of visibility needs a start and an end. */
 export const MIN_SAMPLE_COUNT = 2;
 
-/** Samples fall on multiples of this step, so a card's times do not depend on when it is computed. */
+/**
+ * Samples fall on multiples of this step, so a card's times do not depend on when it is computed.
+ */
 const SAMPLE_STEP_MS = 5 * MINUTE_MS;
 
 function getNextSampleTimeMs(timeMs) {

@@ -8,7 +8,9 @@ import { getSkyObject } from '../catalog/skyObjects';
 
 const MAGNITUDE_LIMIT = 0;
 
-/** Returns the first consecutive `samples` in which the planet is high enough and outshines the sky. */
+/**
+ * Returns the first consecutive `samples` in which the planet is high enough and outshines the sky.
+ */
 function findVisibleSamples(samples, computePosition, magnitude) {
   let visibleSamples = [];
   for (const { timeMs, sunAltitudeDeg } of samples) {

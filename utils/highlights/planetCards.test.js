@@ -26,7 +26,10 @@ const findPlanetIds = (site, timeUtc) =>
 const findPlanet = (planetId, site, timeUtc) =>
   findCards('planet', site, timeUtc).find(({ id }) => id === planetId);
 
-/** Astronomy Engine's planets brighter than 0 that are over 10° before sunrise, with the Sun below -4.5°. */
+/**
+ * Astronomy Engine's planets brighter than 0 that are over 10° before sunrise, with the Sun below
+ * -4.5°.
+ */
 function listReferencePlanetIds(site, timeUtc) {
   const sunrise = SearchRiseSet('Sun', toReferenceObserver(site), 1, new Date(timeUtc), 1);
   const startTimeMs = Date.parse(timeUtc);

@@ -16,7 +16,9 @@ import { HOUR_MS } from '../math/duration';
 const findShower = (showerId, site, timeUtc) =>
   findCards('shower', site, timeUtc).find(({ id }) => id === showerId);
 
-/** Returns Astronomy Engine's time in August of `year` at which the J2000 solar longitude is 140°. */
+/**
+ * Returns Astronomy Engine's time in August of `year` at which the J2000 solar longitude is 140°.
+ */
 function findPerseidPeakTimeMs(year) {
   const computeOffsetDeg = (time) =>
     SphereFromVector(RotateVector(Rotation_EQJ_ECL(), GeoVector('Sun', time, false))).lon - 140;

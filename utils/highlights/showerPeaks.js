@@ -17,8 +17,8 @@ function computeSolarLongitudeDeg(timeMs) {
 }
 
 /**
- * Returns the showers whose peak night is at most 3 days from `night`. Each has `peakOffsetDays`, an
- * integer that is 0 on the night nearest to the peak and negative after it.
+ * Returns the showers whose peak night is at most 3 days from `night`. Each has `peakOffsetDays`,
+ * an integer that is 0 on the night nearest to the peak and negative after it.
  */
 export function findShowersNearPeak(night) {
   const midnightMs = (night.startTimeMs + night.endTimeMs) / 2;

@@ -2,7 +2,7 @@ import { COORDINATE_LIMITS_DEG } from './observer';
 
 const HEMISPHERE_SIGNS = { lat: { n: 1, s: -1 }, lon: { e: 1, w: -1 } };
 
-/** Longer text is no coordinate, and is refused before any pattern runs on it. */
+/** Longer text is not a coordinate, and is rejected before any pattern runs on it. */
 const MAX_TEXT_LENGTH = 64;
 
 const HEMISPHERE = '(north|south|east|west|[nsew])?';
@@ -66,6 +66,7 @@ export function validateCoordinate(text, axis) {
 
   const magnitudeDeg = parts.reduce((sum, part, index) => sum + Number(part) / 60 ** index, 0);
   if (magnitudeDeg > COORDINATE_LIMITS_DEG[axis]) return { error: 'outOfRange' };
+  // Adding 0 turns a negative zero into zero.
   return { valueDeg: (hemisphereSign ?? typedSign ?? 1) * magnitudeDeg + 0 };
 }
 

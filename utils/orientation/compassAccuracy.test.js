@@ -8,7 +8,9 @@ const CLEAN_FIELD = { x: 0, y: -43.3, z: -25 };
 const STRONG_FIELD = scaleVector(CLEAN_FIELD, 1.25);
 const ZERO_FIELD = { x: 0, y: 0, z: 0 };
 
-/** Feeds `[fieldDevice, durationMs]` intervals at 5 Hz; returns the times when the result changed. */
+/**
+ * Feeds `[fieldDevice, durationMs]` intervals at 5 Hz; returns the times when the result changed.
+ */
 function findChangeTimes(intervals, deviceToEnu = UPRIGHT_FACING_NORTH) {
   const monitor = createCompassMonitor();
   const changeTimesMs = [];

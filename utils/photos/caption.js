@@ -1,9 +1,9 @@
 export const MAX_CAPTION_LENGTH = 200;
 
 /**
- * One character as a reader counts it (Hermes has no Intl.Segmenter): a country flag, or a code point
- * with its combining marks, skin tones, tags and joined emoji. The longest emoji has 10 code points,
- * and the bound of 15 extenders limits the stored size of a caption.
+ * One character as a reader counts it (Hermes has no Intl.Segmenter): a country flag, or a code
+ * point with its combining marks, skin tones, tags and joined emoji. The longest emoji has 10 code
+ * points, and the bound of 15 extenders limits the stored size of a caption.
  */
 const CHARACTER_PATTERN =
   /\p{Regional_Indicator}{2}|.(?:\p{Mark}|\p{Emoji_Modifier}|[\u{e0020}-\u{e007f}]|\u200c|\u200d\p{Extended_Pictographic}?){0,15}/gsu;

@@ -12,8 +12,8 @@ function changeEntry(id, changes) {
 
 /**
  * Returns the operations that keep the photo files and their index consistent. They run one at a
- * time. A file is written before its entry and deleted after it, so an interruption can leave only a
- * file without an entry, which `reconcileIndex` recovers.
+ * time. A file is written before its entry and deleted after it, so an interruption can leave only
+ * a file without an entry, which `reconcileIndex` recovers.
  *
  * @param store the persistent store of PHOTOS_STORE
  * @param createThumbnails maps a photo to `{ thumbnail, nightThumbnail }`, all in base64

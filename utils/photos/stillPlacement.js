@@ -1,5 +1,5 @@
-// Both platforms turn a still upright for the way that the phone was held, despite the portrait lock.
-// `upDevice` is the direction of the zenith in device axes.
+// Both platforms turn a still upright for the way that the phone was held, despite the portrait
+// lock. `upDevice` is the direction of the zenith in device axes.
 
 /** Whether the phone is far enough from flat to have an orientation. Android's limit is 26.6°. */
 export function isTilted({ x, y, z }) {

@@ -18,7 +18,9 @@ const SWING_END_RADIUS_PT = 55;
 const FADE_START_PT = 110;
 const FADE_END_PT = 20;
 
-/** An arrow that differs this much from the line to the target shows a detour, and does not fade. */
+/**
+ * An arrow that differs this much from the line to the target shows a detour, and does not fade.
+ */
 const DIRECT_MAX_DEG = 8;
 const DETOUR_MIN_DEG = 25;
 

@@ -12,6 +12,7 @@ export function createDirectionGrid(directions) {
     const cellX = Math.round(directions[offset] / CELL_SIZE);
     const cellY = Math.round(directions[offset + 1] / CELL_SIZE);
     const cellZ = Math.round(directions[offset + 2] / CELL_SIZE);
+    // Cell coordinates are between -4 and 4, so this key is unique.
     const key = 100 * cellX + 10 * cellY + cellZ;
     if (!cellsByKey.has(key)) {
       cellsByKey.set(key, {
@@ -30,8 +31,8 @@ export function createDirectionGrid(directions) {
  * Returns `{ index, x, y }`, in no particular order, for each direction of a grid that is in the
  * viewport. `toDevice` rotates the grid's frame to device axes.
  *
- * The result equals that of `projectPoint` and `isInViewport`. They are inlined, because the UI thread
- * does not optimize worklets, and calling them would double the time.
+ * The result equals that of `projectPoint` and `isInViewport`. They are inlined, because the UI
+ * thread does not optimize worklets, and calling them would double the time.
  */
 export function projectGrid({ directions, cells }, toDevice, { centerX, centerY, focalLengthPt }) {
   'worklet';

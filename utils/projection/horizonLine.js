@@ -3,7 +3,8 @@ import { clampValue } from '../math/scalar';
 /**
  * Returns the horizon, which projects to a straight line, as `{ rollRad, offsetPt }`. After the
  * canvas is rotated clockwise by `rollRad` about the screen center, the line is horizontal and
- * `offsetPt` below the center. `offsetPt` is limited to `limitPt`, because it is infinite at the zenith.
+ * `offsetPt` below the center. `offsetPt` is limited to `limitPt`, because it is infinite at the
+ * zenith.
  */
 export function computeHorizonLine(deviceToEnu, viewport, limitPt) {
   'worklet';

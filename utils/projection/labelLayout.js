@@ -11,7 +11,9 @@ const SIDE_MARGIN_PT = 6;
 /** Extends a one-line label and its anchor to a touch target of at least 44 pt. */
 const TAP_TOLERANCE_PT = 16;
 
-/** Returns the width of `text`. `textStyle.advancesEm` holds the glyph advances by character code. */
+/**
+ * Returns the width of `text`. `textStyle.advancesEm` holds the glyph advances by character code.
+ */
 export function measureTextWidthPt(text, textStyle) {
   'worklet';
   const { advancesEm, sizePt } = textStyle;
@@ -31,7 +33,9 @@ function hasCollision(boxes, left, top, right, bottom) {
   return false;
 }
 
-/** Returns the label of `candidate` on one side of its anchor, or null if it lacks `gapPt` of space. */
+/**
+ * Returns the label of `candidate` on one side of its anchor, or null if it lacks `gapPt` of space.
+ */
 function fitLabel(candidate, isAbove, gapPt, area, boxes) {
   'worklet';
   const { x, y, offsetPt, widthPt, heightPt } = candidate;
@@ -44,8 +48,9 @@ function fitLabel(candidate, isAbove, gapPt, area, boxes) {
   const left = clampValue(x - widthPt / 2, area.left + SIDE_MARGIN_PT, maxLeft);
   const right = left + widthPt;
   const sideGapPt = gapPt + SIDE_MARGIN_PT;
-  if (hasCollision(boxes, left - sideGapPt, top - gapPt, right + sideGapPt, bottom + gapPt))
+  if (hasCollision(boxes, left - sideGapPt, top - gapPt, right + sideGapPt, bottom + gapPt)) {
     return null;
+  }
   return { left, top, right, bottom, isAbove, candidate };
 }
 

@@ -2,8 +2,8 @@ import { computeViewRadiusRad, projectPoint } from './projectPoint';
 import { computeLength, subtractVectors } from '../math/vector';
 
 /**
- * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of a
- * segment's ends in `directions`, which holds x, y and z for each.
+ * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of
+ * a segment's ends in `directions`, which holds x, y and z for each.
  */
 export function createSegments(directions, indexPairs) {
   function getDirection(pairOffset) {

@@ -90,8 +90,9 @@ describe('findVisiblePasses', () => {
           const isInPass = passes.some(
             (pass) => timeMs >= pass.startTimeMs && timeMs <= pass.endTimeMs
           );
-          if (isInPass !== isSatelliteVisible(element, observer, timeMs))
+          if (isInPass !== isSatelliteVisible(element, observer, timeMs)) {
             mismatchTimesMs.push(timeMs);
+          }
         }
         expect(mismatchTimesMs).toEqual([]);
       }),

@@ -3,7 +3,9 @@ import { Mutex } from 'async-mutex';
 import { createObservable } from '../observable';
 import { decodeStoredValue, encodeStoredValue, getStorageKey } from './storedFormat';
 
-/** Copies `text` to the first unused key `<key>:unreadable:<index>`, unless one already holds it. */
+/**
+ * Copies `text` to the first unused key `<key>:unreadable:<index>`, unless one already holds it.
+ */
 async function backUpUnreadableText(storage, key, text) {
   for (let index = 0; ; index++) {
     const backupKey = `${key}:unreadable:${index}`;

@@ -6,7 +6,9 @@ import { drawBadge } from '../../sky/draw/drawBadge';
 import { drawLabels } from '../../sky/draw/labels';
 import { createCenteredRect, setOpacity } from '../../sky/draw/primitives';
 
-/** The marker's ticks start outside the reticle, so that the two nest when the target is centered. */
+/**
+ * The marker's ticks start outside the reticle, so that the two nest when the target is centered.
+ */
 const TICK_GAP_PT = 5;
 const TICK_LENGTH_PT = 8;
 const TARGET_DOT_RADIUS_PT = 2;
@@ -38,7 +40,10 @@ function drawMarker({ canvas, style }, point, ringRadiusPt, opacity) {
   canvas.restore();
 }
 
-/** Draws dots from the marker to the reticle. They are fixed to the marker, so they move with the sky. */
+/**
+ * Draws dots from the marker to the reticle. They are fixed to the marker, so they move with the
+ * sky.
+ */
 function drawTrail(
   { canvas, viewport, style },
   { targetPoint: point, ringRadiusPt, labels },
@@ -90,8 +95,9 @@ export function drawGuidance(frame, overlay, layout) {
   const markerOpacity =
     (1 - (arrow?.opacity ?? 0)) *
     computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.successAgeMs ?? 0);
-  if (overlay.successAgeMs !== null)
+  if (overlay.successAgeMs !== null) {
     drawSuccess(frame, targetPoint, ringRadiusPt, overlay.successAgeMs);
+  }
   if (overlay.hasReticle) drawReticle(frame, ringRadiusPt, overlay.holdFraction);
   if (targetPoint && markerOpacity > 0) {
     if (arrow) drawTrail(frame, layout, markerOpacity);

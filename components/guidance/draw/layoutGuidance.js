@@ -49,7 +49,7 @@ function layoutTargetLabel(
 }
 
 /**
- * Returns the screen geometry of `overlay`: `{ ringRadiusPt, targetPoint, arrow, labels, obstacles }`.
+ * Returns the geometry of `overlay`: `{ ringRadiusPt, targetPoint, arrow, labels, obstacles }`.
  * `obstacles` are the boxes that other labels must avoid.
  */
 export function layoutGuidance(frame, overlay, previousLabels) {

@@ -138,7 +138,9 @@ function drawDeepSkyObjects({ canvas, style, scene, j2000ToDevice, viewport }, d
   });
 }
 
-/** Draws the stars, constellation lines and deep-sky objects, and returns their label candidates. */
+/**
+ * Draws the stars, constellation lines and deep-sky objects, and returns their label candidates.
+ */
 export function drawFixedSky(frame, fixedSky) {
   'worklet';
   const { style, j2000ToDevice, viewport } = frame;

@@ -6,7 +6,9 @@ import { addVectors, scaleVector } from '../../../utils/math/vector';
 import { isInViewport } from '../../../utils/projection/projectPoint';
 import { extrapolateDirection } from '../../../utils/scene';
 
-/** The Sun and the Moon are drawn about four times their true size, so that the phase is legible. */
+/**
+ * The Sun and the Moon are drawn about four times their true size, so that the phase is legible.
+ */
 const DISC_RADIUS_PT = 11;
 
 /** Half the side of the square inside such a disc. */
@@ -16,7 +18,9 @@ const STATION_RADIUS_PT = 4;
 const SATELLITE_RADIUS_PT = 2.5;
 const CROSS_RADIUS_PT = 5;
 
-/** Adding this fraction of one direction to another moves it a short way along their great circle. */
+/**
+ * Adding this fraction of one direction to another moves it a short way along their great circle.
+ */
 const TANGENT_STEP = 0.01;
 
 function drawMoon(frame, moon, point) {

@@ -1,4 +1,4 @@
-// Draw functions receive Skia objects through `style` and import none, so the benchmark can run them.
+// Draw functions receive Skia objects through `style` and import none, so they run in benchmarks.
 import { drawFixedSky } from './drawFixedSky';
 import { drawHorizon, listCompassBadges } from './drawHorizon';
 import { drawSceneObjects } from './drawSceneObjects';

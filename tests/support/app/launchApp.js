@@ -18,7 +18,10 @@ const SAMPLE_INTERVAL_MS = 50;
 
 const measuredViews = new WeakSet();
 
-/** Jest has no layout engine, so each new view that measures itself is told that it fills the screen. */
+/**
+ * Jest has no layout engine, so each new view that measures itself is told that it fills the
+ * screen.
+ */
 function reportLayouts() {
   const views = screen.UNSAFE_root.findAll(
     // The controls over the sky let touches through. They get no layout, so they cover no label.

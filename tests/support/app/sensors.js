@@ -66,7 +66,10 @@ function toDeviceVector(axes, vector) {
   return { x: computeComponent(axes.x), y: computeComponent(axes.y), z: computeComponent(axes.z) };
 }
 
-/** Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's site. */
+/**
+ * Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's
+ * site.
+ */
 export function createSensorEmitter({ lat, lon }) {
   const field = geomagnetism.model(FIELD_DATE).point([lat, lon]);
   const isIos = Platform.OS === 'ios';
@@ -77,7 +80,8 @@ export function createSensorEmitter({ lat, lon }) {
   ) {
     const axes = computeDeviceAxes(azimuthDeg - field.decl + compassBiasDeg, altitudeDeg, rollDeg);
     const timestamp = performance.now() / 1000;
-    // Intrinsic Z-X-Y angles. The top edge of a flat phone at alpha 0 points west on iOS, north on Android.
+    // Intrinsic Z-X-Y angles. The top edge of a flat phone at alpha 0 points west on iOS, north on
+    // Android.
     const rotation = {
       alpha: Math.atan2(-axes.y[0], axes.y[1]) - (isIos ? Math.PI / 2 : 0),
       beta: Math.asin(axes.y[2]),

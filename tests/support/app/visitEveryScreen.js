@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { JUPITER } from './guidance';
 
 /**
- * Uses every feature once, starting and ending on the Sky screen. It finds Jupiter, shares a new photo
- * and deletes it, and skips only the steps that depend on that photo if it was not saved.
+ * Uses every feature once, starting and ending on the Sky screen. It finds Jupiter, shares a new
+ * photo and deletes it, and skips only the steps that depend on that photo if it was not saved.
  *
  * @returns all the text that was displayed on the way
  */
@@ -13,8 +13,9 @@ export async function visitEveryScreen(app) {
   const hasControl = (name) => screen.queryByRole('button', { name }) !== null;
 
   function recordTexts() {
-    for (const { props } of screen.UNSAFE_root.findAllByType('Text'))
+    for (const { props } of screen.UNSAFE_root.findAllByType('Text')) {
       displayedTexts.add(props.children);
+    }
   }
 
   async function pressControls(...names) {
