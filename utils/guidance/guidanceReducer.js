@@ -24,7 +24,6 @@ const STOP_SPEECH = { type: 'stopSpeech' };
 const NO_GUIDANCE = {
   distanceDeg: null,
   arrowAngleRad: null,
-  isDetour: false,
   holdFraction: 0,
   instruction: null,
   isAimNearSun: false,
@@ -78,7 +77,6 @@ function trackTarget(session, { timeMs, deviceToEnu, target, sun, isLiveSky }) {
     voice: session.voice,
     distanceDeg: route.distanceDeg,
     arrowAngleRad: toScreenAngleRad(route.arrowEnu, deviceToEnu),
-    isDetour: route.isDetour,
     holdFraction: hold?.fraction ?? 0,
     instruction: phrasing.instruction,
     isAimNearSun: route.isAimNearSun,

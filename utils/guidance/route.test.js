@@ -133,7 +133,7 @@ describe('by day', () => {
       sun: SUN,
     });
     expect(run.session).toMatchObject({
-      isDetour: true,
+      route: { isDetour: true },
       isAimNearSun: false,
       instruction: { direction: 'upRight' },
     });
@@ -146,7 +146,7 @@ describe('by day', () => {
       sun: SUN,
     });
     expect(Math.abs(getArrowAngleDeg(run))).toBeCloseTo(180);
-    expect(run.session.isDetour).toBe(false);
+    expect(run.session.route.isDetour).toBe(false);
   });
 
   test('inside the zone the arrow points away from the Sun, even if the target is beyond it', () => {
@@ -156,7 +156,7 @@ describe('by day', () => {
       sun: SUN,
     });
     expect(Math.abs(getArrowAngleDeg(run))).toBeCloseTo(180);
-    expect(run.session).toMatchObject({ isDetour: true, isAimNearSun: true });
+    expect(run.session).toMatchObject({ route: { isDetour: true }, isAimNearSun: true });
   });
 
   test('the detour keeps its side while the aim oscillates in line with the Sun', () => {
