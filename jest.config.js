@@ -53,5 +53,6 @@ module.exports = {
   projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android'), browserProject],
   // Generous, because no test measures time and the first one in a worker compiles React Native.
   testTimeout: 120000,
-  workerIdleMemoryLimit: '2GB',
+  // A larger worker can take longer to free its memory than the 500 ms that Jest allows for exit.
+  workerIdleMemoryLimit: '1GB',
 };

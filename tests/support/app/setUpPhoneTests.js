@@ -11,4 +11,8 @@ Intl.DateTimeFormat = function createFormatter(locale = 'en-GB', options) {
   return new DateTimeFormat(locale, options);
 };
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  // The preset's mocks retain the arguments of every call, which is megabytes for each test.
+  jest.clearAllMocks();
+});
