@@ -38,11 +38,6 @@ export function DetailSheet({ skyObject, observer, onClose }) {
   const facts = useObjectFacts(skyObject, observer, timeMs);
   const { id, kind, name } = skyObject;
 
-  function startGuidance() {
-    startRun(skyObject);
-    onClose();
-  }
-
   const actions = (
     <ButtonRow>
       {kind === 'planet' && (
@@ -54,7 +49,12 @@ export function DetailSheet({ skyObject, observer, onClose }) {
           onPress={() => navigation.navigate('Globe', { planetId: id })}
         />
       )}
-      <Button isCompact icon="navigate" label={t('common:takeMeTo')} onPress={startGuidance} />
+      <Button
+        isCompact
+        icon="navigate"
+        label={t('common:takeMeTo')}
+        onPress={() => startRun(skyObject)}
+      />
     </ButtonRow>
   );
 

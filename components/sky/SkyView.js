@@ -57,6 +57,13 @@ export function SkyView({ observer, viewport }) {
   const openAlignSheet = () => setSheet({ type: 'align' });
   const isBrowsing = !sheet && !run;
 
+  // A run can start from any screen, and a sheet that is still open would pause it.
+  const [previousRun, setPreviousRun] = useState(run);
+  if (run !== previousRun) {
+    setPreviousRun(run);
+    closeSheet();
+  }
+
   function handleSkyTap(point) {
     if (sheet?.type === 'align') return;
     const objectId = findTappedObjectId(canvasRef.current.getLabels(), point);

@@ -51,6 +51,13 @@ test('picking another target replaces the run', async () => {
   expect(isSuccessShown()).toBe(false);
 });
 
+test('a run that starts on another screen closes an open sheet', async () => {
+  const app = await launchApp();
+  for (const name of ['Change time: Now', 'More', /^Finds/]) await app.pressControl(name);
+  await app.pickTarget('Jupiter');
+  expect(app.getOutputs('speech')).toEqual(['A long way left']);
+});
+
 describe('the voice toggle', () => {
   test('off stops the current phrase and later ones', async () => {
     const app = await launchGuidance();
