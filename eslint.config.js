@@ -26,6 +26,7 @@ const BOUNDARY_LIBRARIES = [
 /** Directories that each layer must not import from. */
 const FORBIDDEN_IMPORTS = {
   'index.js': ['dev'],
+  scripts: ['dev'],
   'App.js': ['services', 'dev'],
   screens: ['services', 'dev'],
   components: ['screens', 'services', 'dev'],

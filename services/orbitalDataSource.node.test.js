@@ -1,5 +1,5 @@
 import { createOrbitalDataSource } from './orbitalDataSource';
-import { formatCannedGroup } from '../dev/fakes/orbitalDataSource';
+import { formatCannedGroup } from '../tests/fixtures/cannedOrbitalData';
 import { CANNED_ORBITAL_ELEMENTS } from '../tests/support/cannedOrbitalElements';
 import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
 import { EMPTY_ORBITAL_DATA, refreshOrbitalData } from '../utils/satellites/orbitalData';

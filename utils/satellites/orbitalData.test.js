@@ -10,8 +10,8 @@ import {
 import {
   createCannedOrbitalDataSource,
   createFailingOrbitalDataSource,
-  formatCannedGroup,
 } from '../../dev/fakes/orbitalDataSource';
+import { formatCannedGroup } from '../../tests/fixtures/cannedOrbitalData';
 import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
 
