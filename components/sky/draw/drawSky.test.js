@@ -121,6 +121,17 @@ describe('on an isolated UI thread', () => {
   );
 
   test.each([
+    [
+      'the sky around the risen Sun',
+      {
+        scene: computeScene({
+          observer: LONDON,
+          timeMs: Date.parse('2027-01-07T12:00Z'),
+          satellites: [],
+        }),
+        pose: { azimuthDeg: 180, altitudeDeg: 16 },
+      },
+    ],
     ['the horizon', { pose: { azimuthDeg: 0, altitudeDeg: 0 } }],
     [
       'success under Reduce Motion',
