@@ -1,6 +1,7 @@
 import { computeBodyPositions } from './astronomy/bodyPosition';
 import { isAboveHorizon } from './astronomy/horizon';
 import { computeJ2000ToEnu } from './astronomy/skyRotation';
+import { selectNoteKey } from './catalog/labelNote';
 import { computeObjectPosition } from './catalog/objectPosition';
 import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
 import { SECOND_MS } from './math/duration';
@@ -15,10 +16,11 @@ const MAX_SCENE_AGE_MS = 2 * SCENE_INTERVAL_MS;
 
 function listBodies(bodyPositions) {
   return bodyPositions
-    .map(({ id, directionEnu, magnitude, illuminatedFraction }) => {
-      const { kind, name, viewClass } = getSkyObject(id);
-      const viewNoteKey = viewClass === 'eye' ? null : viewClass;
-      const noteKey = kind === 'sun' ? 'sunWarning' : viewNoteKey;
+    .map((position) => {
+      const { id, directionEnu, magnitude, illuminatedFraction } = position;
+      const skyObject = getSkyObject(id);
+      const { kind, name } = skyObject;
+      const noteKey = selectNoteKey(skyObject, position);
       return { id, kind, name, noteKey, directionEnu, magnitude, illuminatedFraction };
     })
     .sort((first, second) => first.magnitude - second.magnitude);
@@ -28,7 +30,7 @@ function listSatellites(satellites, observer, timeMs) {
   return computeSatellitePositions(satellites, observer, timeMs).map((position) => ({
     ...position,
     kind: 'satellite',
-    noteKey: position.isSunlit ? null : 'inShadow',
+    noteKey: selectNoteKey({ kind: 'satellite' }, position),
   }));
 }
 
@@ -36,9 +38,9 @@ function listInvisibleObjects(observer, timeMs) {
   return INVISIBLE_OBJECTS.flatMap((skyObject) => {
     const { id, kind, name } = skyObject;
     const position = computeObjectPosition(skyObject, observer, timeMs);
-    return position
-      ? { id, kind, name, noteKey: 'notVisible', directionEnu: position.directionEnu }
-      : [];
+    if (!position) return [];
+    const noteKey = selectNoteKey(skyObject, position);
+    return { id, kind, name, noteKey, directionEnu: position.directionEnu };
   });
 }
 

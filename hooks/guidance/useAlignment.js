@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { useGuidanceRun } from './useGuidanceRun';
 import { listBrightObjects } from '../../utils/catalog/brightObjects';
-import { computeObjectPosition } from '../../utils/catalog/objectPosition';
-import { getSkyObject } from '../../utils/catalog/skyObjects';
+import { computeObjectPosition, computeSunPosition } from '../../utils/catalog/objectPosition';
 import { sortByKey } from '../../utils/catalog/sortByKey';
 import {
   computeAlignment,
@@ -19,7 +18,7 @@ import { useServices } from '../useServices';
 function listReferences(observer, timeMs, targetId) {
   const references = selectAlignmentReferences(
     listBrightObjects({ observer, timeMs, maxMagnitude: MAX_REFERENCE_MAGNITUDE }),
-    computeObjectPosition(getSkyObject('sun'), observer, timeMs)
+    computeSunPosition(observer, timeMs)
   );
   return sortByKey(references, ({ skyObject }) => [
     skyObject.id === targetId && skyObject.kind !== 'moon',

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { computeObjectPosition } from '../../utils/catalog/objectPosition';
-import { getSkyObject, STATION_ID } from '../../utils/catalog/skyObjects';
+import { computeSunPosition } from '../../utils/catalog/objectPosition';
+import { STATION_ID } from '../../utils/catalog/skyObjects';
 import { buildTargetList } from '../../utils/catalog/targetList';
 import { searchTargets } from '../../utils/catalog/targetSearch';
 import { MINUTE_MS } from '../../utils/math/duration';
@@ -20,8 +20,8 @@ export function useTargetList(observer, query) {
     () => ({
       observer,
       timeMs,
-      realSun: computeObjectPosition(getSkyObject('sun'), observer, realTimeMs),
-      isDaytime: computeObjectPosition(getSkyObject('sun'), observer, timeMs).isUp,
+      realSun: computeSunPosition(observer, realTimeMs),
+      isDaytime: computeSunPosition(observer, timeMs).isUp,
     }),
     [observer, realTimeMs, timeMs]
   );

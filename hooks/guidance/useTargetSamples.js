@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { computeObjectPosition } from '../../utils/catalog/objectPosition';
-import { getSkyObject } from '../../utils/catalog/skyObjects';
+import { computeObjectPosition, computeSunPosition } from '../../utils/catalog/objectPosition';
 import { extrapolateDirection, getSceneAgeMs } from '../../utils/scene';
 import { useServices } from '../useServices';
 
@@ -51,7 +50,7 @@ export function useTargetSamples({ skyObject, observer, scene, orientation, isAc
       positions = {
         position: computeObjectPosition(skyObject, observer, timeMs),
         // Eye safety depends on the real Sun, whatever time the sky shows.
-        sun: computeObjectPosition(getSkyObject('sun'), observer, clock.getTimeMs()),
+        sun: computeSunPosition(observer, clock.getTimeMs()),
       };
       const current = getCurrentOrientation();
       if (isFirstUpdate || !current.deviceToEnu) emitSample(current);

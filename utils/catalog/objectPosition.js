@@ -1,3 +1,4 @@
+import { getSkyObject } from './skyObjects';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { computeFixedPosition } from '../astronomy/fixedPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
@@ -47,6 +48,11 @@ function computePositionByKind(skyObject, observer, timeMs) {
 export function computeObjectPosition(skyObject, observer, timeMs) {
   const position = computePositionByKind(skyObject, observer, timeMs);
   return position && { magnitude: skyObject.mag, isUp: isAboveHorizon(position), ...position };
+}
+
+/** Returns the result of `computeObjectPosition` for the Sun. */
+export function computeSunPosition(observer, timeMs) {
+  return computeObjectPosition(getSkyObject('sun'), observer, timeMs);
 }
 
 /**

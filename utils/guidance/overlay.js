@@ -1,5 +1,6 @@
 // An overlay is the plain data from which a frame draws guidance.
 import { isInSolarZone } from './solarZone';
+import { selectNoteKey } from '../catalog/labelNote';
 
 /** Only the reticle, as while aligning. */
 export const RETICLE_OVERLAY = {
@@ -19,10 +20,14 @@ const OPTIONAL_LAYER_KINDS = ['deepsky', 'satellite'];
 /** The displayed distance changes only when it is this far off, so that noise cannot flicker it. */
 const DISTANCE_HYSTERESIS_DEG = 0.9;
 
-function createTarget({ id, name, kind, viewClass }, { directionEnu, isSunlit }) {
-  const viewNoteKey = viewClass === 'eye' ? null : (viewClass ?? 'notVisible');
-  const noteKey = isSunlit === false ? 'inShadow' : viewNoteKey;
-  return { id, name, noteKey, directionEnu, hasDot: OPTIONAL_LAYER_KINDS.includes(kind) };
+function createTarget(skyObject, position) {
+  return {
+    id: skyObject.id,
+    name: skyObject.name,
+    noteKey: selectNoteKey(skyObject, position),
+    directionEnu: position.directionEnu,
+    hasDot: OPTIONAL_LAYER_KINDS.includes(skyObject.kind),
+  };
 }
 
 function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow) {

@@ -1,8 +1,7 @@
 import { isInSolarZone } from './solarZone';
 import { NEIGHBOR_MAX_MAGNITUDE, selectSuccessHint } from './successHint';
 import { listBrightObjects } from '../catalog/brightObjects';
-import { computeObjectPosition } from '../catalog/objectPosition';
-import { getSkyObject } from '../catalog/skyObjects';
+import { computeObjectPosition, computeSunPosition } from '../catalog/objectPosition';
 
 /** The hints that say that there is nothing to look for. */
 const UNOBSERVABLE_KEYS = [
@@ -19,7 +18,7 @@ const UNOBSERVABLE_KEYS = [
 ];
 
 function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position) {
-  const sunPosition = computeObjectPosition(getSkyObject('sun'), observer, realTimeMs);
+  const sunPosition = computeSunPosition(observer, realTimeMs);
   if (!position) return { key: 'unknownPosition' };
   if (!position.isUp) return { key: 'belowHorizon' };
   if (isInSolarZone(position.directionEnu, sunPosition)) return { key: 'nearSun' };

@@ -48,3 +48,9 @@ export function computeSeparationDeg(a, b) {
   'worklet';
   return toDegrees(Math.atan2(computeLength(computeCrossProduct(a, b)), computeDotProduct(a, b)));
 }
+
+/** Returns vector number `index` of `components`, which holds x, y and z for each. */
+export function getPackedVector(components, index) {
+  'worklet';
+  return { x: components[3 * index], y: components[3 * index + 1], z: components[3 * index + 2] };
+}

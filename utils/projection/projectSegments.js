@@ -1,18 +1,14 @@
 import { computeViewRadiusRad, projectPoint } from './projectPoint';
-import { computeLength, subtractVectors } from '../math/vector';
+import { computeLength, getPackedVector, subtractVectors } from '../math/vector';
 
 /**
  * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of
  * a segment's ends in `directions`, which holds x, y and z for each.
  */
 export function createSegments(directions, indexPairs) {
-  function getDirection(pairOffset) {
-    const offset = 3 * indexPairs[pairOffset];
-    return { x: directions[offset], y: directions[offset + 1], z: directions[offset + 2] };
-  }
   return Array.from({ length: indexPairs.length / 2 }, (_value, segmentIndex) => {
-    const start = getDirection(2 * segmentIndex);
-    const end = getDirection(2 * segmentIndex + 1);
+    const start = getPackedVector(directions, indexPairs[2 * segmentIndex]);
+    const end = getPackedVector(directions, indexPairs[2 * segmentIndex + 1]);
     return { start, end, chordLength: computeLength(subtractVectors(end, start)) };
   });
 }

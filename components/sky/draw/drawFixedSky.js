@@ -3,7 +3,7 @@ import { drawGlow } from './primitives';
 import { SOLAR_EXCLUSION_RADIUS_DEG } from '../../../utils/guidance/solarZone';
 import { toRadians } from '../../../utils/math/angle';
 import { transformVector, transposeMatrix } from '../../../utils/math/matrix';
-import { computeDotProduct } from '../../../utils/math/vector';
+import { computeDotProduct, getPackedVector } from '../../../utils/math/vector';
 import { projectGrid } from '../../../utils/projection/directionGrid';
 import { projectSegments } from '../../../utils/projection/projectSegments';
 
@@ -106,14 +106,10 @@ function omitSolarZone(points, { directions }, scene) {
   'worklet';
   if (!scene.isSunUp) return points;
   const sunJ2000 = transformVector(transposeMatrix(scene.j2000ToEnu), scene.sunDirectionEnu);
-  return points.filter(({ index }) => {
-    const direction = {
-      x: directions[3 * index],
-      y: directions[3 * index + 1],
-      z: directions[3 * index + 2],
-    };
-    return computeDotProduct(direction, sunJ2000) < SOLAR_ZONE_COSINE;
-  });
+  return points.filter(
+    ({ index }) =>
+      computeDotProduct(getPackedVector(directions, index), sunJ2000) < SOLAR_ZONE_COSINE
+  );
 }
 
 function drawDeepSkyObjects({ canvas, style, scene, j2000ToDevice, viewport }, deepSky) {
