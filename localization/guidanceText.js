@@ -8,8 +8,8 @@ import {
   formatNameInSentence,
   formatUnavailableReason,
 } from './objectText';
+import { formatSuccessLine } from './successText';
 import { getAbsenceReason } from '../utils/catalog/nextAppearance';
-import { getSkyObject } from '../utils/catalog/skyObjects';
 import { computeSuccessLine } from '../utils/guidance/successLine';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 
@@ -40,33 +40,6 @@ export function formatCountdown(t, remainingMs) {
   };
   const largestUnit = ['days', 'hours'].find((unit) => parts[unit] > 0) ?? 'minutes';
   return t(`guidance:countdown.${largestUnit}`, parts);
-}
-
-/** At arm's length a finger covers about 1.5° and a fist about 10°. */
-function getSeparationKey(separationDeg) {
-  if (separationDeg < 3) return 'close';
-  return separationDeg < 7.5 ? 'fingers' : 'fist';
-}
-
-/** Returns the line that follows "You found …", from the result of `computeSuccessLine`. */
-export function formatSuccessLine(t, { hint, position }, context) {
-  const { key, neighborId, direction, separationDeg } = hint;
-  if (key === 'chosenTime') {
-    return t('guidance:hints.chosenTime', { time: context.formatFullTime(context.chosenTimeMs) });
-  }
-  if (neighborId) {
-    return t(`guidance:hints.${key}`, {
-      neighbor: formatNameInSentence(t, getSkyObject(neighborId)),
-      separation: t(`guidance:separations.${getSeparationKey(separationDeg)}`),
-      side: t(`guidance:sides.${direction}`),
-    });
-  }
-  // In drag mode the phone does not point at the target.
-  const where =
-    context.isDragMode && position
-      ? t('guidance:inSkyRegion', { direction: formatDirection(t, position) })
-      : t('guidance:nearAim');
-  return t(`guidance:hints.${key}`, { where });
 }
 
 /** Returns the words of an instruction, a notice or a state. An instruction needs no `context`. */

@@ -1,4 +1,4 @@
-import { formatCountdown, formatPhrase, formatSuccessLine } from './guidanceText';
+import { formatCountdown, formatPhrase } from './guidanceText';
 import { i18n } from './i18n';
 
 const { t } = i18n;
@@ -19,11 +19,4 @@ test.each([
   [50 * 3600, 'Appears in 2 d 2 h'],
 ])('a countdown of %d s reads "%s"', (remainingS, expectedText) => {
   expect(formatCountdown(t, 1000 * remainingS)).toBe(expectedText);
-});
-
-test('a success hint locates the target from a brighter neighbor', () => {
-  const hint = { key: 'nearBrighter', neighborId: 'moon', direction: 'left', separationDeg: 10 };
-  expect(formatSuccessLine(t, { hint })).toBe(
-    'The fainter light about a fist’s width to the left of the Moon.'
-  );
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useAnnouncer } from '../../hooks/guidance/useAnnouncer';
 import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
-import { formatSuccessLine } from '../../localization/guidanceText';
+import { formatSuccessLine } from '../../localization/successText';
 import { computeSuccessLine } from '../../utils/guidance/successLine';
 import { SECOND_MS } from '../../utils/math/duration';
 import { AppText } from '../AppText';

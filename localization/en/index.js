@@ -14,5 +14,6 @@ export { photos } from './photos';
 export { purchase } from './purchase';
 export { settings } from './settings';
 export { sky } from './sky';
+export { success } from './success';
 export { targets } from './targets';
 export { time } from './time';
