@@ -9,7 +9,7 @@ import {
   toTangentEnu,
 } from './bearing';
 import { HOLD_RADIUS_DEG } from './hold';
-import { SOLAR_CLEARANCE_DEG } from './solarZone';
+import { isSunHazardous, SOLAR_CLEARANCE_DEG } from './solarZone';
 import { toDegrees, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
@@ -70,7 +70,7 @@ function selectDirection(angleDeg, distanceDeg, previousDirection) {
 
 /** "A long way" makes a step so large that it could cross the clearance that the route keeps. */
 function isLargeStepSafe({ aim, bearingDeg, isAimNearSun }, sun, wasLarge) {
-  if (!sun.isUp || isAimNearSun) return true;
+  if (!isSunHazardous(sun) || isAimNearSun) return true;
   const sunBearingDeg = computeBearingDeg(aim, toHorizontalCoordinates(sun.directionEnu));
   const offSunDeg = Math.abs(wrapSignedDegrees(bearingDeg - sunBearingDeg));
   const sunDistanceDeg = computeSeparationDeg(aim.directionEnu, sun.directionEnu);
@@ -114,7 +114,7 @@ function isTargetBehind({ route, deviceToEnu }, usesScreenAxes, wasBehind) {
  * By day it is therefore safe only if the Sun's zone is above both lines of sight.
  */
 function isTurnAroundSafe({ route, sun }, wasSafe) {
-  if (!sun.isUp) return true;
+  if (!isSunHazardous(sun)) return true;
   const sunAltitudeDeg = toHorizontalCoordinates(sun.directionEnu).altitudeDeg;
   const clearanceDeg = sunAltitudeDeg - Math.max(route.aim.altitudeDeg, 0);
   return isAboveThreshold(clearanceDeg, SOLAR_CLEARANCE_DEG, wasSafe);

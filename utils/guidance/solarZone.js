@@ -1,4 +1,5 @@
-// Eye safety. `sun` is the real Sun, `{ directionEnu, isUp }`, whatever time the sky shows.
+// Eye safety. `sun` is the Sun's `{ directionEnu, altitudeDeg }` at the clock's time, never at a
+// chosen time.
 import { computeBearingDeg } from './bearing';
 import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
@@ -6,6 +7,9 @@ import { clampValue, interpolateValue } from '../math/scalar';
 import { computeSeparationDeg } from '../math/vector';
 
 export const SOLAR_EXCLUSION_RADIUS_DEG = 30;
+
+/** The zone applies from this altitude, which the Sun reaches at least 8 min before sunrise. */
+const MIN_HAZARDOUS_SUN_ALTITUDE_DEG = -3;
 
 /** Routes keep this far from the Sun, so that an unsteady hand stays outside the exclusion zone. */
 export const SOLAR_CLEARANCE_DEG = 35;
@@ -22,10 +26,15 @@ const LOOKAHEAD_DEG = 90;
 /** A detour changes side only when the unobstructed bearing is this far on the other side. */
 const SIDE_HYSTERESIS_DEG = 20;
 
+/** Returns whether `sun` is above the horizon or about to rise. */
+export function isSunHazardous(sun) {
+  return sun.altitudeDeg > MIN_HAZARDOUS_SUN_ALTITUDE_DEG;
+}
+
 /** Returns whether a direction is in the exclusion zone, with hysteresis if `wasInside`. */
 export function isInSolarZone(directionEnu, sun, wasInside = false) {
   const radiusDeg = SOLAR_EXCLUSION_RADIUS_DEG + (wasInside ? EXIT_HYSTERESIS_DEG : 0);
-  return sun.isUp && computeSeparationDeg(directionEnu, sun.directionEnu) <= radiusDeg;
+  return isSunHazardous(sun) && computeSeparationDeg(directionEnu, sun.directionEnu) <= radiusDeg;
 }
 
 /**
@@ -56,7 +65,7 @@ function computeBlockedHalfAngleDeg({ sunDistanceDeg, clearanceDeg, travelDeg })
  * positive to pass on the right, 0 if nothing obstructs it. `previousDeflectionDeg` keeps the side.
  */
 export function computeSolarDeflectionDeg({ aim, target, sun, bearingDeg }, previousDeflectionDeg) {
-  if (!sun.isUp) return 0;
+  if (!isSunHazardous(sun)) return 0;
   const targetElongationDeg = computeSeparationDeg(target.directionEnu, sun.directionEnu);
   const halfAngleDeg = computeBlockedHalfAngleDeg({
     sunDistanceDeg: computeSeparationDeg(aim.directionEnu, sun.directionEnu),
