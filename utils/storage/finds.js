@@ -6,6 +6,8 @@ import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 const FIND_SCHEMA = v.object({
   id: v.string(),
   objectId: v.string(),
+  // Identifies a satellite that is no longer in the orbital data. Finds of release 1.0.0 lack it.
+  name: v.optional(v.string()),
   foundAt: TIMESTAMP_SCHEMA,
 });
 
@@ -17,7 +19,12 @@ export const FINDS_STORE = {
   recoverValue: (text) => recoverListItems(text, FIND_SCHEMA),
 };
 
-/** Returns the Find of `objectId` at `timeMs`. */
-export function createFind(objectId, timeMs) {
-  return { id: `${timeMs}-${objectId}`, objectId, foundAt: new Date(timeMs).toISOString() };
+/** Returns the Find of `skyObject` at `timeMs`, in epoch milliseconds. */
+export function createFind(skyObject, timeMs) {
+  return {
+    id: `${timeMs}-${skyObject.id}`,
+    objectId: skyObject.id,
+    name: skyObject.name,
+    foundAt: new Date(timeMs).toISOString(),
+  };
 }

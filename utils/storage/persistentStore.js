@@ -19,7 +19,9 @@ async function backUpUnreadableText(storage, key, text) {
  * Returns the in-memory view of one stored value. Storage operations run one at a time, and nothing
  * is written before a read has succeeded.
  *
- * The snapshot is `{ value, status: 'loading' | 'ready' | 'readFailed', wasCorrupt }`.
+ * The snapshot is `{ value, savedValue, status, wasCorrupt, hasUnsavedChanges }`. `savedValue` is
+ * what storage holds, and `value` adds the pending updates. `status` is 'loading', 'ready' or
+ * 'readFailed'. `hasUnsavedChanges` is true from a failed write of an update to the next success.
  *
  * @param storage the storage service
  * @param definition `{ name, schema, defaultValue, recoverValue }`. The optional
@@ -29,13 +31,19 @@ export function createPersistentStore(storage, definition) {
   const { name, schema, defaultValue, recoverValue = () => defaultValue } = definition;
   const key = getStorageKey(name);
   const mutex = new Mutex();
-  const snapshot = createObservable({ value: defaultValue, status: 'loading', wasCorrupt: false });
+  const snapshot = createObservable({
+    value: defaultValue,
+    savedValue: defaultValue,
+    status: 'loading',
+    wasCorrupt: false,
+    hasUnsavedChanges: false,
+  });
   const pendingUpdaters = [];
-  let savedValue = defaultValue;
 
   function publishSnapshot(changes) {
-    const value = pendingUpdaters.reduce((result, updater) => updater(result), savedValue);
-    snapshot.setValue({ ...snapshot.getValue(), ...changes, value });
+    const fields = { ...snapshot.getValue(), ...changes };
+    const value = pendingUpdaters.reduce((result, updater) => updater(result), fields.savedValue);
+    snapshot.setValue({ ...fields, value });
   }
 
   async function readValue() {
@@ -53,8 +61,7 @@ export function createPersistentStore(storage, definition) {
     if (snapshot.getValue().status === 'ready') return;
     try {
       const { value, wasCorrupt } = await readValue();
-      savedValue = value;
-      publishSnapshot({ status: 'ready', wasCorrupt });
+      publishSnapshot({ savedValue: value, status: 'ready', wasCorrupt });
     } catch (error) {
       publishSnapshot({ status: 'readFailed' });
       throw error;
@@ -68,15 +75,19 @@ export function createPersistentStore(storage, definition) {
       const writtenUpdaterCount = pendingUpdaters.length;
       const value = updater(snapshot.getValue().value);
       await storage.setItem(key, encodeStoredValue(value));
-      savedValue = value;
       pendingUpdaters.splice(0, writtenUpdaterCount);
-      publishSnapshot();
+      publishSnapshot({ savedValue: value, hasUnsavedChanges: false });
     });
   }
 
   /** Writes the changes that are so far only in memory. */
-  function flushChanges() {
-    return commitValue((value) => value);
+  async function flushChanges() {
+    try {
+      await commitValue((value) => value);
+    } catch (error) {
+      publishSnapshot({ hasUnsavedChanges: pendingUpdaters.length > 0 });
+      throw error;
+    }
   }
 
   /** Applies `updater` at once. If the write rejects, the next successful write includes it. */
