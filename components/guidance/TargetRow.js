@@ -12,7 +12,7 @@ import {
 import { findNextAppearance, getAbsenceReason } from '../../utils/catalog/nextAppearance';
 import { isInSolarZone } from '../../utils/guidance/solarZone';
 import { AppText } from '../AppText';
-import { ObjectIcon } from '../ObjectIcon';
+import { ObjectPicture } from '../ObjectPicture';
 import { SpringPressable } from '../SpringPressable';
 import { ROW_PRESSED_SCALE } from '../theme';
 
@@ -54,7 +54,7 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
       className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
       onPress={() => onSelect(skyObject)}
     >
-      <ObjectIcon kind={skyObject.kind} isMuted={!position?.isUp} />
+      <ObjectPicture skyObject={skyObject} isMuted={!position?.isUp} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
           <AppText variant="heading" className="flex-1">

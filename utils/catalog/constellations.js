@@ -1,7 +1,31 @@
-import constellations from '../../assets/data/constellations.json';
+import { createSkyObject } from './createSkyObject';
+import records from '../../assets/data/constellations.json';
 
 /** Line segments: two consecutive values are the STAR_CATALOG indices of a segment's ends. */
-export const CONSTELLATION_LINES = new Uint16Array(constellations.lineStarIndices);
+export const CONSTELLATION_LINES = new Uint16Array(
+  records.constellations.flatMap(({ lineStarIndices }) => lineStarIndices)
+);
 
-/** Label positions as `{ name, raDeg, decDeg }`. Serpens has one for each of its two parts. */
-export const CONSTELLATIONS = constellations.labels;
+/**
+ * Label positions as `{ id, name, raDeg, decDeg }`, where `id` is that of the constellation's sky
+ * object. Serpens has two entries with one `id`, one for each part.
+ */
+export const CONSTELLATIONS = records.labels;
+
+function createFigure(record, kind) {
+  return createSkyObject({ ...record, kind, viewClass: 'eye' });
+}
+
+/**
+ * Sky objects for the 88 constellations and the seven asterisms. `raDeg` and `decDeg` are the
+ * centroid of the figure's stars, and `lineStarIndices` has the format of CONSTELLATION_LINES.
+ */
+export const FIGURES = [
+  ...records.constellations.map((record) => createFigure(record, 'constellation')),
+  ...records.asterisms.map((record) => createFigure(record, 'asterism')),
+];
+
+/** Returns whether `skyObject` is a constellation or an asterism. */
+export function isFigure({ kind }) {
+  return kind === 'constellation' || kind === 'asterism';
+}

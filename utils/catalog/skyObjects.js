@@ -1,9 +1,10 @@
+import { FIGURES } from './constellations';
 import { createSkyObject } from './createSkyObject';
 import { findStarIndex, getStar } from './starCatalog';
 import { getViewClass } from './viewClass';
 import deepSkyRecords from '../../assets/data/deep-sky-objects.json';
 import probeRecords from '../../assets/data/probes.json';
-import { STATION_WITHOUT_DATA } from '../satellites/satellites';
+import { NAMED_SATELLITES_WITHOUT_DATA, STATION_WITHOUT_DATA } from '../satellites/satellites';
 
 export const STATION_ID = STATION_WITHOUT_DATA.id;
 
@@ -75,14 +76,19 @@ export const INVISIBLE_OBJECTS = [
 ];
 
 const OBJECTS_BY_ID = new Map(
-  [SUN, ...MOON_AND_PLANETS, STATION_WITHOUT_DATA, ...INVISIBLE_OBJECTS, ...DEEP_SKY_OBJECTS].map(
-    (skyObject) => [skyObject.id, skyObject]
-  )
+  [
+    SUN,
+    ...MOON_AND_PLANETS,
+    ...NAMED_SATELLITES_WITHOUT_DATA,
+    ...INVISIBLE_OBJECTS,
+    ...DEEP_SKY_OBJECTS,
+    ...FIGURES,
+  ].map((skyObject) => [skyObject.id, skyObject])
 );
 
 /**
- * Returns the sky object with `id`, or null. The only satellite that it knows is the station, with
- * `orbitalElement: null`; satellites that have orbits come from `createSatellites`.
+ * Returns the sky object with `id`, or null. The station, Tiangong and Hubble are returned with
+ * `orbitalElement: null`. Satellites that have an element set come from `createSatellites`.
  */
 export function getSkyObject(id) {
   const starIndex = findStarIndex(id);

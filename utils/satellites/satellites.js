@@ -13,8 +13,8 @@ const COMMON_NAMES = {
     hasArticle: true,
     aliases: ['ISS', 'International Space Station'],
   },
-  [TIANGONG_NORAD_ID]: { name: 'Tiangong' },
-  [HUBBLE_NORAD_ID]: { name: 'Hubble' },
+  [TIANGONG_NORAD_ID]: { name: 'Tiangong', aliases: ['Chinese Space Station', 'Tianhe', 'CSS'] },
+  [HUBBLE_NORAD_ID]: { name: 'Hubble', aliases: ['Hubble Space Telescope', 'HST'] },
 };
 
 function createSatellite(noradId, orbitalElement) {
@@ -31,6 +31,13 @@ function createSatellite(noradId, orbitalElement) {
 
 /** The International Space Station before any orbital data has been fetched. */
 export const STATION_WITHOUT_DATA = createSatellite(ISS_NORAD_ID, null);
+
+/** The satellites in COMMON_NAMES, each with `orbitalElement: null`. */
+export const NAMED_SATELLITES_WITHOUT_DATA = [
+  STATION_WITHOUT_DATA,
+  createSatellite(TIANGONG_NORAD_ID, null),
+  createSatellite(HUBBLE_NORAD_ID, null),
+];
 
 /**
  * Returns sky objects, with `orbitalElement` and `isStation`, for the two crewed stations and the
