@@ -1,9 +1,9 @@
 import { computeBodyPositions } from './astronomy/bodyPosition';
-import { isAboveHorizon } from './astronomy/horizon';
 import { computeJ2000ToEnu } from './astronomy/skyRotation';
 import { selectNoteKey } from './catalog/labelNote';
-import { computeObjectPosition } from './catalog/objectPosition';
+import { computeObjectPosition, computeSunPosition } from './catalog/objectPosition';
 import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
+import { isInSolarZone, isSunHazardous } from './guidance/solarZone';
 import { SECOND_MS } from './math/duration';
 import { clampValue } from './math/scalar';
 import { predictDirection } from './satellites/predictDirection';
@@ -14,13 +14,14 @@ export const SCENE_INTERVAL_MS = SECOND_MS;
 /** Limits extrapolation when a scene is stale, as in the first frame after a clock change. */
 const MAX_SCENE_AGE_MS = 2 * SCENE_INTERVAL_MS;
 
-function listBodies(bodyPositions) {
+function listBodies(bodyPositions, realSun) {
   return bodyPositions
     .map((position) => {
       const { id, directionEnu, magnitude, illuminatedFraction } = position;
       const skyObject = getSkyObject(id);
       const { kind, name } = skyObject;
-      const noteKey = selectNoteKey(skyObject, position);
+      const isNearSun = kind !== 'sun' && isInSolarZone(directionEnu, realSun);
+      const noteKey = isNearSun ? 'nearSun' : selectNoteKey(skyObject, position);
       return { id, kind, name, noteKey, directionEnu, magnitude, illuminatedFraction };
     })
     .sort((first, second) => first.magnitude - second.magnitude);
@@ -47,19 +48,24 @@ function listInvisibleObjects(observer, timeMs) {
 /**
  * Returns all that a frame needs besides the orientation, as plain data: the rotation of the fixed
  * sky, and the `objects` that are not in it, in order of label priority.
+ *
+ * The sky is that of `timeMs`. `hazardousSunEnu` is the direction of the real Sun, at
+ * `clockTimeMs`, or null unless `isSunHazardous`.
  */
-export function computeScene({ observer, timeMs, satellites }) {
+export function computeScene({ observer, timeMs, clockTimeMs = timeMs, satellites }) {
+  const realSun = computeSunPosition(observer, clockTimeMs);
   const bodyPositions = computeBodyPositions(observer, timeMs);
   const sunPosition = bodyPositions.find(({ id }) => id === 'sun');
   const drawnSatellites = listSatellites(satellites, observer, timeMs);
   return {
     timeMs,
+    isLive: timeMs === clockTimeMs,
     j2000ToEnu: computeJ2000ToEnu(observer, timeMs),
     sunDirectionEnu: sunPosition.directionEnu,
-    isSunUp: isAboveHorizon(sunPosition),
+    hazardousSunEnu: isSunHazardous(realSun) ? realSun.directionEnu : null,
     objects: [
       ...drawnSatellites.filter((satellite) => satellite.isStation),
-      ...listBodies(bodyPositions),
+      ...listBodies(bodyPositions, realSun),
       ...drawnSatellites.filter((satellite) => !satellite.isStation),
       ...listInvisibleObjects(observer, timeMs),
     ],

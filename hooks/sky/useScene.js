@@ -8,7 +8,7 @@ import { useServices } from '../useServices';
 import { useSettings } from '../useSettings';
 
 /**
- * Returns an observable of the scene, with `isLive` and the monotonic `elapsedMs` of its creation.
+ * Returns an observable of the scene, with the monotonic `elapsedMs` of its creation.
  * While `isActive`, it updates every second and on every scrub step, without a React render.
  * Otherwise it is null, so that nothing uses the scene of an earlier time or location.
  */
@@ -22,12 +22,13 @@ export function useScene({ observer, isActive }) {
   useEffect(() => {
     if (!isActive) return undefined;
     function updateScene() {
+      const clockTimeMs = clock.getTimeMs();
       scene.setValue({
-        isLive: skyTime.getChosenTimeMs() === null,
         elapsedMs: clock.getElapsedMs(),
         ...computeScene({
           observer,
-          timeMs: skyTime.getSkyTimeMs(),
+          timeMs: skyTime.getChosenTimeMs() ?? clockTimeMs,
+          clockTimeMs,
           satellites: showSatellites ? satellites : [],
         }),
       });

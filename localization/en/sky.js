@@ -16,6 +16,8 @@ export const sky = {
     notVisible: 'not visible',
     inShadow: 'in Earth’s shadow',
     sunWarning: 'never look at it',
+    realSun: 'The Sun is here now',
+    nearSun: 'too close to the Sun',
     appearsHere: 'will appear here',
   },
   compassLetters: {

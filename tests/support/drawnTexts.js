@@ -9,7 +9,7 @@ function recordDrawnTexts() {
 
   const canvasPrototype = globalThis.CanvasKit.Canvas.prototype;
   const drawText = canvasPrototype.drawText;
-  const drawRect = canvasPrototype.drawRect;
+  const drawCircle = canvasPrototype.drawCircle;
   const recorderPrototype = globalThis.CanvasKit.PictureRecorder.prototype;
   const beginRecording = recorderPrototype.beginRecording;
   let texts = [];
@@ -18,10 +18,10 @@ function recordDrawnTexts() {
     texts = [];
     return beginRecording.apply(this, arguments);
   };
-  // Every sky picture draws the ground, whether or not it has a label.
-  canvasPrototype.drawRect = function () {
+  // Every sky picture calls `drawCircle`, for a star or the reticle, even if it has no text.
+  canvasPrototype.drawCircle = function () {
     globalThis.drawnTexts = texts;
-    return drawRect.apply(this, arguments);
+    return drawCircle.apply(this, arguments);
   };
   canvasPrototype.drawText = function (text, left, y, _paint, font) {
     const widthPt = font

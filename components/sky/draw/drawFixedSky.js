@@ -1,9 +1,6 @@
 import { createLabelCandidate } from './labels';
 import { drawGlow } from './primitives';
-import { SOLAR_EXCLUSION_RADIUS_DEG } from '../../../utils/guidance/solarZone';
-import { toRadians } from '../../../utils/math/angle';
-import { transformVector, transposeMatrix } from '../../../utils/math/matrix';
-import { computeDotProduct, getPackedVector } from '../../../utils/math/vector';
+import { isPointInSolarZone } from './realSun';
 import { projectGrid } from '../../../utils/projection/directionGrid';
 import { projectSegments } from '../../../utils/projection/projectSegments';
 
@@ -18,7 +15,8 @@ const RANK_PER_INDEX = 1e-7;
 /** A star's label starts at most this far below it. */
 const STAR_LABEL_REACH_PT = 12;
 
-const SOLAR_ZONE_COSINE = Math.cos(toRadians(SOLAR_EXCLUSION_RADIUS_DEG));
+/** The faintest star that is labelled while `frame.isQuiet`. */
+const QUIET_MAX_MAGNITUDE = 1.5;
 
 const GLOW_MAX_MAGNITUDE = 1.5;
 const DEEP_SKY_RADIUS_PT = 5;
@@ -60,9 +58,13 @@ function drawStars({ canvas, style }, stars, points) {
   }
 }
 
-function listStarCandidates({ style, clearArea }, { magnitudes, labels, ids, radiiPt }, points) {
+function listStarCandidates(
+  { style, clearArea, isQuiet },
+  { magnitudes, labels, ids, radiiPt },
+  points
+) {
   'worklet';
-  const { magLimit } = style.layers;
+  const magLimit = isQuiet ? QUIET_MAX_MAGNITUDE : style.layers.magLimit;
   const candidates = [];
   for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
     const point = points[pointIndex];
@@ -101,21 +103,13 @@ function listConstellationCandidates({ style, j2000ToDevice, viewport }, constel
   });
 }
 
-/** A label that says "binoculars" must not appear beside the Sun. */
-function omitSolarZone(points, { directions }, scene) {
+function drawDeepSkyObjects(frame, deepSky) {
   'worklet';
-  if (!scene.isSunUp) return points;
-  const sunJ2000 = transformVector(transposeMatrix(scene.j2000ToEnu), scene.sunDirectionEnu);
-  return points.filter(
-    ({ index }) =>
-      computeDotProduct(getPackedVector(directions, index), sunJ2000) < SOLAR_ZONE_COSINE
+  const { canvas, style, j2000ToDevice, viewport } = frame;
+  const points = projectGrid(deepSky.grid, j2000ToDevice, viewport).filter(
+    (point) => !isPointInSolarZone(frame, point)
   );
-}
-
-function drawDeepSkyObjects({ canvas, style, scene, j2000ToDevice, viewport }, deepSky) {
-  'worklet';
-  const points = projectGrid(deepSky.grid, j2000ToDevice, viewport);
-  return omitSolarZone(points, deepSky.grid, scene).map((point) => {
+  return points.map((point) => {
     const { id, name, viewClass } = deepSky.objects[point.index];
     const radiusPt = DEEP_SKY_RADIUS_PT;
     const rank =
@@ -145,7 +139,7 @@ export function drawFixedSky(frame, fixedSky) {
   const starPoints = projectGrid(stars.grid, j2000ToDevice, viewport);
   if (showLines) drawConstellationLines(frame, constellations);
   drawStars(frame, stars, starPoints);
-  const deepSkyCandidates = showDeepSky ? drawDeepSkyObjects(frame, deepSky) : [];
+  const deepSkyCandidates = showDeepSky && !frame.isQuiet ? drawDeepSkyObjects(frame, deepSky) : [];
 
   return listStarCandidates(frame, stars, starPoints)
     .concat(deepSkyCandidates, showLines ? listConstellationCandidates(frame, constellations) : [])

@@ -4,6 +4,7 @@ import { drawHorizon, listCompassBadges } from './drawHorizon';
 import { drawSceneObjects } from './drawSceneObjects';
 import { FIXED_SKY } from './fixedSky';
 import { drawLabels } from './labels';
+import { drawRealSun, isPointInSolarZone } from './realSun';
 import { multiplyMatrices, transposeMatrix } from '../../../utils/math/matrix';
 import { layoutLabels } from '../../../utils/projection/labelLayout';
 import { drawGuidance } from '../../guidance/draw/drawGuidance';
@@ -36,7 +37,14 @@ export function drawSky(canvas, input) {
     deviceToEnu,
     enuToDevice,
     j2000ToDevice,
+    isQuiet: Boolean(overlay),
   };
+
+  const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
+  if (overlay?.isSkyHidden) {
+    drawGuidance(frame, overlay, guidance);
+    return guidance.labels;
+  }
 
   const fixedCandidates = drawFixedSky(frame, FIXED_SKY);
   const sceneObjects = drawSceneObjects(frame);
@@ -44,10 +52,16 @@ export function drawSky(canvas, input) {
   let candidates = sceneObjects.candidates.concat(fixedCandidates);
   let obstacles = sceneObjects.obstacles.concat(compassBadges.map((badge) => badge.box));
 
-  const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
+  if (!scene.isLive) {
+    candidates = drawRealSun(frame).concat(
+      candidates.filter((candidate) => !isPointInSolarZone(frame, candidate))
+    );
+  }
   if (guidance) {
-    // The target has its own label, which the horizon does not dim.
-    candidates = candidates.filter((candidate) => candidate.id !== overlay.target?.id);
+    // `guidance.labels` holds the labels of the target and the reference.
+    candidates = candidates.filter(
+      ({ id }) => id !== overlay.target?.id && id !== overlay.reference?.id
+    );
     obstacles = obstacles.concat(guidance.obstacles, guidance.labels);
   }
 

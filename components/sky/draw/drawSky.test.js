@@ -154,6 +154,46 @@ describe('on an isolated UI thread', () => {
   });
 });
 
+describe('with an overlay', () => {
+  const pose = { azimuthDeg: 220, altitudeDeg: 32 };
+  function listTexts(overlayFields) {
+    const overlay = { ...createTestOverlay({ offsetDeg: 100 }), ...overlayFields };
+    return renderFrame({ pose, overlay }).labels.map(({ candidate }) => candidate.text);
+  }
+
+  test.each(['Rigel', 'ORION'])('labels %s', (text) => {
+    expect(listTexts()).toContain(text);
+  });
+
+  test.each(['Saiph', 'Orion Nebula'])('omits the label of %s', (text) => {
+    expect(listTexts()).not.toContain(text);
+  });
+
+  test('omits the ordinary label of overlay.reference', () => {
+    expect(listTexts({ reference: { id: 'hip-24436' } })).not.toContain('Rigel');
+  });
+
+  test('isSkyHidden gives no label', () => {
+    expect(listTexts({ isSkyHidden: true })).toEqual([]);
+  });
+});
+
+test('at a chosen night, only the warning is labelled within 30° of the real Sun', () => {
+  const scene = computeScene({
+    observer: LONDON,
+    timeMs: Date.parse('2027-01-08T03:00Z'),
+    clockTimeMs: Date.parse('2027-01-07T12:00Z'),
+    satellites: [],
+  });
+  const zoneRadiusPt = 365;
+  const pose = { azimuthDeg: 178.5, altitudeDeg: 16.1 };
+  const texts = renderFrame({ scene, pose, draw: isolateWorklet(drawSky) })
+    .labels.map(({ candidate }) => candidate)
+    .filter(({ x, y }) => Math.hypot(x - WIDTH / 2, y - HEIGHT / 2) < zoneRadiusPt)
+    .map(({ text }) => text);
+  expect(texts).toEqual(['The Sun is here now']);
+});
+
 test('the Moon from Sydney on 2024-09-23 is 60% lit, on the right', () => {
   const observer = { lat: -33.9, lon: 151.2, elevationM: 0 };
   const scene = computeScene({ observer, timeMs: Date.parse('2024-09-23T20:00Z'), satellites: [] });
