@@ -15,6 +15,7 @@ const PUBLISHER_VALUES = {
 };
 
 const BACKGROUND_COLOR = '#000000';
+const MICROPHONE_PURPOSE = 'Upyonder never records sound.';
 const MOTION_PURPOSE = 'Upyonder uses the motion sensors to tell where your phone is pointing.';
 
 module.exports = {
@@ -61,10 +62,20 @@ module.exports = {
   // purpose strings because the linked libraries reference those APIs.
   plugins: [
     [
+      'expo-audio',
+      {
+        microphonePermission: MICROPHONE_PURPOSE,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    // iOS 27 aborts an app built with Xcode 27 at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
       'expo-camera',
       {
         cameraPermission: 'Upyonder shows the names of stars and planets over the camera view.',
-        microphonePermission: 'Upyonder never records sound.',
+        microphonePermission: MICROPHONE_PURPOSE,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },

@@ -9,6 +9,7 @@ const APP_FILES = ['App.js', 'screens/**', 'components/**', 'hooks/**', 'localiz
 const BOUNDARY_LIBRARIES = [
   '@react-native-async-storage/*',
   'axios',
+  'expo-audio',
   'expo-camera',
   'expo-constants',
   'expo-file-system',

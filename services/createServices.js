@@ -1,4 +1,5 @@
 import { accessibility } from './accessibility';
+import { createAudioService } from './audio';
 import { camera } from './camera';
 import { clock } from './clock';
 import { readConfig } from './config';
@@ -6,6 +7,7 @@ import { createForecastSource } from './forecastSource';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { logger } from './logger';
 import { mediaLibrary } from './mediaLibrary';
 import { createOrbitalDataSource } from './orbitalDataSource';
 import { createOrientationService } from './orientation';
@@ -21,6 +23,7 @@ export function createServices() {
   const config = readConfig();
   return {
     accessibility,
+    audio: createAudioService(),
     camera,
     clock,
     config,
@@ -28,6 +31,7 @@ export function createServices() {
     haptics,
     keepAwake,
     location,
+    logger,
     mediaLibrary,
     orbitalDataSource: createOrbitalDataSource(config),
     orientation: createOrientationService({ clock }),

@@ -20,7 +20,7 @@ function createConstantFlag(isEnabled) {
  *
  * @param textsByKey the contents of storage
  * @param onOutput receives `{ type, text }` for all that leaves the app: 'speech', 'announcement',
- *   'haptic', 'share', 'gallery' and 'link'. One with a photo also has its `fileUri`.
+ *   'chime', 'haptic', 'share', 'gallery', 'link' and 'error'. One with a photo has its `fileUri`.
  */
 export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
   const { version, extra } = appConfig;
@@ -31,6 +31,7 @@ export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
       subscribeToReduceMotion: createConstantFlag(scenario.reduceMotion),
       announceText: createOutput('announcement'),
     },
+    audio: { playChime: createOutput('chime') },
     camera: createFakeCamera(scenario),
     clock,
     config: { ...extra, version, storeUrl: extra.playStoreUrl },
@@ -38,6 +39,10 @@ export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
     haptics: { playSuccess: createOutput('haptic') },
     keepAwake: { async acquireLock() {}, async releaseLock() {} },
     location: createFakeLocation(scenario, clock),
+    logger: {
+      logError: (operationName, error) =>
+        onOutput({ type: 'error', text: `${operationName}: ${error}` }),
+    },
     mediaLibrary: {
       requestWriteAccess: async () => scenario.gallery === 'granted',
       addPhoto: async (fileUri) => onOutput({ type: 'gallery', text: 'Photo added', fileUri }),

@@ -9,6 +9,7 @@ import { createServices } from '../../services/createServices';
 import { listServiceMethods } from '../support/app/serviceMethods';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

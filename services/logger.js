@@ -1,0 +1,11 @@
+import { formatError } from '../utils/logging/formatError';
+
+/**
+ * Writes to the device's system log (logcat or os_log), in release builds too. The app stores and
+ * sends no log. `operationName` must not contain user data, because only `error` is redacted.
+ */
+export const logger = {
+  logError(operationName, error) {
+    console.error(`[Upyonder] ${operationName}: ${formatError(error)}`);
+  },
+};
