@@ -7,6 +7,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { FONT_FILES } from './components/theme';
 import { ThemeRoot } from './components/ThemeRoot';
 import { ToastHost } from './components/ToastHost';
@@ -34,6 +35,7 @@ const BASE_PROVIDERS = [
   ToastProvider,
   SettingsProvider,
   ThemeRoot,
+  DoubleTapGuard,
 ];
 
 const SKY_PROVIDERS = [

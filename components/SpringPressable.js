@@ -1,10 +1,21 @@
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { PRESS_SPRING } from './theme';
+import { useTapGuard } from './DoubleTapGuard';
 
-/** A button that shrinks and dims while pressed. Wrap it in a View to size it within a row. */
-export function SpringPressable({ pressedScale = 0.96, ...pressableProps }) {
+const FEEDBACK_SPRING_CONFIG = { duration: 160, dampingRatio: 0.7 };
+
+/**
+ * A button that scales to `pressedScale` and dims while pressed. A double tap calls `onPress` once
+ * unless `isRepeatable` is set, as on a stepper. Wrap it in a View to size it within a row.
+ */
+export function SpringPressable({
+  pressedScale = 0.96,
+  isRepeatable = false,
+  onPress,
+  ...pressableProps
+}) {
+  const acceptTap = useTapGuard();
   const pressFraction = useSharedValue(0);
   const restOpacity = pressableProps.disabled ? 0.45 : 1;
   const animatedStyle = useAnimatedStyle(() => ({
@@ -12,12 +23,18 @@ export function SpringPressable({ pressedScale = 0.96, ...pressableProps }) {
     transform: [{ scale: 1 - (1 - pressedScale) * pressFraction.get() }],
   }));
 
+  function handlePress(event) {
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (acceptTap({ pageX, pageY, isRepeatable })) onPress?.();
+  }
+
   return (
     <Animated.View style={animatedStyle}>
       <Pressable
         role="button"
-        onPressIn={() => pressFraction.set(withSpring(1, PRESS_SPRING))}
-        onPressOut={() => pressFraction.set(withSpring(0, PRESS_SPRING))}
+        onPress={handlePress}
+        onPressIn={() => pressFraction.set(withSpring(1, FEEDBACK_SPRING_CONFIG))}
+        onPressOut={() => pressFraction.set(withSpring(0, FEEDBACK_SPRING_CONFIG))}
         {...pressableProps}
       />
     </Animated.View>

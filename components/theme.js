@@ -39,7 +39,6 @@ export const EDGE_MARGIN_PT = 12;
 export const OVERLAY_MAX_FONT_SCALE = 1.4;
 
 export const FADE_DURATION_MS = 180;
-export const PRESS_SPRING = { duration: 160, dampingRatio: 0.7 };
 
 /** A pressed row is scaled less than a button, because it is much wider. */
 export const ROW_PRESSED_SCALE = 0.985;

@@ -31,12 +31,14 @@ function ZoomBar({ zoom, onMultiplyZoom }) {
       <ToolbarButton
         icon="remove"
         label={t('zoomOut')}
+        isRepeatable
         disabled={zoom <= ZOOM_RANGE.minimum}
         onPress={() => onMultiplyZoom(1 / ZOOM_STEP_FACTOR)}
       />
       <ToolbarButton
         icon="add"
         label={t('zoomIn')}
+        isRepeatable
         disabled={zoom >= ZOOM_RANGE.maximum}
         onPress={() => onMultiplyZoom(ZOOM_STEP_FACTOR)}
       />

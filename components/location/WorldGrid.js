@@ -8,6 +8,7 @@ import LAND_RINGS from '../../assets/data/land-outline.json';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 import { toGridCoordinates, toGridPoint } from '../../utils/location/worldGrid';
+import { useTapGuard } from '../DoubleTapGuard';
 import { CARD_CLASSES } from '../theme';
 
 const GRID_STEP_DEG = 30;
@@ -58,10 +59,15 @@ function WorldMap({ size, coordinates }) {
 export function WorldGrid({ coordinates, onPick }) {
   const { t } = useTranslation('location');
   const [size, handleLayout] = useLayoutSize();
+  const acceptTap = useTapGuard();
   const tap = Gesture.Tap()
     .withTestId('world-grid-tap')
     .runOnJS(true)
-    .onStart((point) => onPick(toGridCoordinates(point, size)));
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      if (acceptTap({ pageX: absoluteX, pageY: absoluteY, isRepeatable: true })) {
+        onPick(toGridCoordinates({ x, y }, size));
+      }
+    });
 
   return (
     <View className={`overflow-hidden ${CARD_CLASSES}`}>

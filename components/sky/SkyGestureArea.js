@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-/** A touch that moves further than this is not a tap. */
+import { useTapGuard } from '../DoubleTapGuard';
+
 const MAX_TAP_DISTANCE_PT = 12;
 
-/** Fills the screen and reports taps on the sky and, if `isDragEnabled`, drags. */
+/** Calls `onTap({ x, y })` and, if `isDragEnabled`, `onDrag({ deltaXPt, deltaYPt })`. */
 export function SkyGestureArea({ isDragEnabled, onTap, onDrag }) {
   const { t } = useTranslation('sky');
+  const acceptTap = useTapGuard();
   const tap = Gesture.Tap()
     .withTestId('sky-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE_PT)
-    .onStart(({ x, y }) => onTap({ x, y }));
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      if (acceptTap({ pageX: absoluteX, pageY: absoluteY })) onTap({ x, y });
+    });
   const pan = Gesture.Pan()
     .withTestId('sky-drag')
     .runOnJS(true)

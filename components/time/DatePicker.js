@@ -63,7 +63,12 @@ export function DatePicker({ timeMs, openPart, onOpenPart, onChange }) {
   return (
     <>
       <View className="flex-row items-center gap-1">
-        <ToolbarButton icon="chevron-back" label={t('previousDay')} onPress={() => shiftDate(-1)} />
+        <ToolbarButton
+          icon="chevron-back"
+          label={t('previousDay')}
+          isRepeatable
+          onPress={() => shiftDate(-1)}
+        />
         <View className="flex-1 flex-row flex-wrap gap-1">
           {PART_BUTTONS.map(({ part, firstPart }) => {
             const isOpen = openPart === part || openPart === firstPart;
@@ -82,7 +87,12 @@ export function DatePicker({ timeMs, openPart, onOpenPart, onChange }) {
             );
           })}
         </View>
-        <ToolbarButton icon="chevron-forward" label={t('nextDay')} onPress={() => shiftDate(1)} />
+        <ToolbarButton
+          icon="chevron-forward"
+          label={t('nextDay')}
+          isRepeatable
+          onPress={() => shiftDate(1)}
+        />
       </View>
       {openPart && <ValueGrid timeMs={timeMs} part={openPart} onSelect={selectValue} />}
     </>

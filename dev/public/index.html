@@ -30,6 +30,10 @@
       #root textarea {
         outline: none;
       }
+      /* DoubleTapGuard uses page coordinates, whose origin is the app's corner only on a phone. */
+      #tap-dead-zone {
+        position: fixed;
+      }
       #panel {
         display: none;
         width: 260px;

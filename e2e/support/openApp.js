@@ -77,6 +77,8 @@ async function openApp(scenario = {}, device = {}) {
     aimAt: (pose) => page.evaluate((newPose) => globalThis.simulator.setOrientation(newPose), pose),
     getSpokenPhrases: () => page.evaluate(() => globalThis.simulator.getSpokenPhrases()),
     pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
+    doubleTapControl: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).dblclick({ delay: 60 }),
     typeText: (label, text) => page.getByLabel(label, { exact: true }).fill(text),
 
     /** Waits for a visible element that contains `text`, and resolves to its whole text. */

@@ -107,10 +107,26 @@ export async function launchApp(options = {}) {
       await app.advanceTime(durationMs);
     },
 
-    /** Presses the control with the accessible `name`, a string or a pattern. */
+    /**
+     * Presses the control with the accessible `name`, a string or a pattern. The event has no
+     * position, like a screen reader's, so it is never part of a double tap.
+     */
     async pressControl(name, role = 'button') {
       await act(async () => fireEvent.press(screen.getByRole(role, { name })));
       await app.advanceTime(200);
+    },
+
+    /** Taps the control with the accessible `name` at a screen position, and advances 150 ms. */
+    async tapControl(name, { pageX = 200, pageY = 700, role = 'button' } = {}) {
+      const event = { nativeEvent: { pageX, pageY } };
+      await act(async () => fireEvent.press(screen.getByRole(role, { name }), event));
+      await app.advanceTime(150);
+    },
+
+    /** Taps one position twice. `secondName` is the button that is there after the first tap. */
+    async doubleTapControl(name, secondName = name) {
+      await app.tapControl(name);
+      await app.tapControl(secondName);
     },
 
     async typeText(label, text) {
@@ -130,7 +146,7 @@ export async function launchApp(options = {}) {
 
     /** The two events are the touch and the recognition of the tap gesture with `testId`. */
     tapAt(testId, { x, y }) {
-      const point = { x, y };
+      const point = { x, y, absoluteX: x, absoluteY: y };
       return app.performGesture(testId, [point, point]);
     },
 
