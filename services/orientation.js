@@ -21,11 +21,11 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
     onSourceChange(source);
   }
 
-  function emitSample(deviceToMagneticEnu, source) {
+  function emitSample(measurement, source) {
     const timeMs = clock.getElapsedMs();
     lastActivityTimeMs = timeMs;
     setSource(source);
-    onSample({ deviceToMagneticEnu, source, timeMs });
+    onSample({ ...measurement, source, timeMs });
   }
 
   function startFallback() {
@@ -37,8 +37,8 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
       clock,
       onMagneticField,
       onUnavailable: () => setSource('none'),
-      onOrientation(deviceToMagneticEnu) {
-        if (deviceToMagneticEnu) emitSample(deviceToMagneticEnu, 'compass');
+      onOrientation(measurement) {
+        if (measurement.deviceToMagneticEnu) emitSample(measurement, 'compass');
       },
     });
   }
@@ -52,10 +52,10 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
 
   const unsubscribeDeviceMotion = subscribeToDeviceMotion({
     onUnavailable: startFallback,
-    onOrientation(deviceToMagneticEnu) {
-      if (deviceToMagneticEnu) {
+    onOrientation(measurement) {
+      if (measurement.deviceToMagneticEnu) {
         stopFallback();
-        emitSample(deviceToMagneticEnu, 'deviceMotion');
+        emitSample(measurement, 'deviceMotion');
       } else if (currentSource === 'deviceMotion' && !isFallbackActive) {
         // A working Android sensor reports NaN while the phone is exactly upright.
         lastActivityTimeMs = clock.getElapsedMs();
@@ -78,7 +78,9 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
 
 /**
  * Creates the orientation service. `subscribe(listeners)` returns an unsubscribe function.
- * - `onSample({ deviceToMagneticEnu, source, timeMs })`: each new, valid orientation
+ * - `onSample({ deviceToMagneticEnu, angularVelocityRadPerS, sensorTimeMs, source, timeMs })`: each
+ *   new, valid orientation. The angular velocity is in device axes, or null. `sensorTimeMs` is the
+ *   sensor's timestamp, and `timeMs` is `clock.getElapsedMs()` at delivery.
  * - `onSourceChange(source)`: 'deviceMotion', else 'compass', else 'none'
  * - `onMagneticField({ x, y, z })`: in µT and device axes, at about 5 Hz
  */

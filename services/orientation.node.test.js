@@ -42,10 +42,11 @@ async function subscribeToService() {
   return { ...received, unsubscribe };
 }
 
-function emitRotation(overrides) {
+function emitRotation(overrides, rotationRate) {
   const { rotation } = VECTOR[Platform.OS].deviceMotion;
   DeviceMotion.emitMeasurement({
     rotation: { ...rotation, timestamp: jest.now() / 1000, ...overrides },
+    rotationRate,
   });
 }
 
@@ -89,6 +90,44 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(sources).toEqual([source]);
     expect(samples.at(-1)).toMatchObject({ source, timeMs: 2500 });
     expect(toRotationMatrix(samples.at(-1).deviceToMagneticEnu)).toEqual(EXPECTED_MATRIX);
+  });
+});
+
+describe('angular velocity', () => {
+  const ROTATION_RATE = { alpha: 180, beta: 0, gamma: 0 };
+
+  async function receiveSample(rotationRate) {
+    const { samples } = await subscribeToService();
+    emitRotation({ timestamp: 6 });
+    emitRotation({ timestamp: 7 }, rotationRate);
+    return samples.at(-1);
+  }
+
+  test.each([
+    ['ios', { x: 0, y: 0, z: Math.PI }],
+    ['android', { x: Math.PI, y: 0, z: 0 }],
+  ])(
+    'on %s is reported in device axes with the rotation’s timestamp',
+    async (platform, expected) => {
+      Platform.OS = platform;
+      expect(await receiveSample({ ...ROTATION_RATE, timestamp: 6.99 })).toMatchObject({
+        angularVelocityRadPerS: expected,
+        sensorTimeMs: 7000,
+      });
+    }
+  );
+
+  test.each([
+    ['missing', undefined],
+    ['1 s older than the rotation', { ...ROTATION_RATE, timestamp: 6 }],
+  ])('is null if rotationRate is %s', async (_, rotationRate) => {
+    expect((await receiveSample(rotationRate)).angularVelocityRadPerS).toBeNull();
+  });
+
+  test('is null with the compass source', async () => {
+    const { samples } = await subscribeToService();
+    await runFrames(2500, emitCompass);
+    expect(samples.at(-1).angularVelocityRadPerS).toBeNull();
   });
 });
 

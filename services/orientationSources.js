@@ -1,11 +1,16 @@
 // The sensor streams behind the orientation service. Each function returns its unsubscribe
-// function. `onOrientation` receives a device → magnetic ENU quaternion, or null for a new
-// measurement that is invalid.
+// function. `onOrientation` receives `{ deviceToMagneticEnu, angularVelocityRadPerS,
+// sensorTimeMs }` for each new measurement; `deviceToMagneticEnu` is null if it is invalid.
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { subscribeToSensor } from './sensorSubscription';
-import { convertCompass, convertDeviceMotion } from '../utils/orientation/sensorConversion';
+import { SECOND_MS } from '../utils/math/duration';
+import {
+  convertCompass,
+  convertDeviceMotion,
+  convertRotationRate,
+} from '../utils/orientation/sensorConversion';
 
 /**
  * Android emits on the first display frame after this interval. With 10 ms, displays of 60, 90 and
@@ -15,8 +20,17 @@ const ORIENTATION_INTERVAL_MS = Platform.OS === 'android' ? 10 : 15;
 
 const FIELD_INTERVAL_MS = 200;
 
-/** An older acceleration does not describe the current tilt. It spans two samples at 5 Hz. */
+/** Maximum age of the acceleration that gives a sample its tilt: two intervals at 5 Hz. */
 const MAX_ACCELERATION_AGE_MS = 500;
+
+/** On Android, `rotationRate` is the latest event of a separate sensor, and can be stale. */
+const MAX_ROTATION_RATE_SKEW_S = 0.05;
+
+function getAngularVelocity({ rotation, rotationRate }) {
+  if (!rotationRate) return null;
+  const skewS = Math.abs(rotationRate.timestamp - rotation.timestamp);
+  return skewS <= MAX_ROTATION_RATE_SKEW_S ? convertRotationRate(rotationRate, Platform.OS) : null;
+}
 
 /** Streams the platform's fusion of gyroscope, accelerometer and magnetometer. */
 export function subscribeToDeviceMotion({ onOrientation, onUnavailable }) {
@@ -24,13 +38,18 @@ export function subscribeToDeviceMotion({ onOrientation, onUnavailable }) {
   return subscribeToSensor(DeviceMotion, {
     intervalMs: ORIENTATION_INTERVAL_MS,
     onUnavailable,
-    onMeasurement({ rotation }) {
+    onMeasurement({ rotation, rotationRate }) {
       // Android repeats its latest rotation every frame, and keeps it between subscriptions, so
       // its first one can be minutes old.
       if (!rotation || rotation.timestamp === lastTimestampS) return;
       const mayBeStale = Platform.OS === 'android' && lastTimestampS === null;
       lastTimestampS = rotation.timestamp;
-      if (!mayBeStale) onOrientation(convertDeviceMotion(rotation, Platform.OS));
+      if (mayBeStale) return;
+      onOrientation({
+        deviceToMagneticEnu: convertDeviceMotion(rotation, Platform.OS),
+        angularVelocityRadPerS: getAngularVelocity({ rotation, rotationRate }),
+        sensorTimeMs: rotation.timestamp * SECOND_MS,
+      });
     },
   });
 }
@@ -65,11 +84,15 @@ export function subscribeToCompass({ clock, onOrientation, onMagneticField, onUn
   const unsubscribeMagnetometer = subscribeToSensor(Magnetometer, {
     intervalMs: ORIENTATION_INTERVAL_MS,
     onUnavailable,
-    onMeasurement({ x, y, z }) {
+    onMeasurement({ x, y, z, timestamp }) {
       const fieldDevice = { x, y, z };
       const timeMs = clock.getElapsedMs();
       if (timeMs - accelerationTimeMs <= MAX_ACCELERATION_AGE_MS) {
-        onOrientation(convertCompass({ accelerationDevice, fieldDevice }, Platform.OS));
+        onOrientation({
+          deviceToMagneticEnu: convertCompass({ accelerationDevice, fieldDevice }, Platform.OS),
+          angularVelocityRadPerS: null,
+          sensorTimeMs: timestamp * SECOND_MS,
+        });
       }
       if (timeMs - fieldReportTimeMs >= FIELD_INTERVAL_MS) {
         fieldReportTimeMs = timeMs;

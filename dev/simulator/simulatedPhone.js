@@ -1,7 +1,12 @@
 import { toRadians } from '../../utils/math/angle';
 import { toEnuDirection } from '../../utils/math/direction';
+import { SECOND_MS } from '../../utils/math/duration';
 import { transformVector, transposeMatrix } from '../../utils/math/matrix';
-import { rotateQuaternion } from '../../utils/math/quaternion';
+import {
+  computeRotationBetween,
+  rotateQuaternion,
+  toRotationMatrix,
+} from '../../utils/math/quaternion';
 import { scaleVector } from '../../utils/math/vector';
 import { computeMagneticField } from '../../utils/orientation/magneticField';
 import { createPoseMatrix, createPoseQuaternion } from '../../utils/orientation/pose';
@@ -17,6 +22,14 @@ function sampleNoiseRad(rmsDeg) {
   return toRadians(rmsDeg) * Math.sqrt(12) * (Math.random() - 0.5);
 }
 
+/** Returns the mean angular velocity between two samples, in rad/s and device axes. */
+function computeAngularVelocity(start, end) {
+  const turnRad = computeRotationBetween(start.deviceToMagneticEnu, end.deviceToMagneticEnu);
+  const enuToDevice = transposeMatrix(toRotationMatrix(start.deviceToMagneticEnu));
+  const intervalS = (end.sensorTimeMs - start.sensorTimeMs) / SECOND_MS;
+  return scaleVector(transformVector(enuToDevice, turnRad), 1 / intervalS);
+}
+
 /**
  * Returns `{ getPose, setPose, orientation }`: a phone's true pose, and the service that senses it.
  */
@@ -24,6 +37,7 @@ export function createSimulatedPhone(scenario, clock) {
   const source = scenario.sensors;
   const field = computeMagneticField({ ...scenario, elevationM: 0 }, clock.getTimeMs());
   let pose = { azimuthDeg: 170, altitudeDeg: 35, rollDeg: 0 };
+  let previousSample = null;
 
   function createSample() {
     const azimuthDeg = pose.azimuthDeg - field.declinationDeg + scenario.compassBiasDeg;
@@ -32,7 +46,15 @@ export function createSimulatedPhone(scenario, clock) {
       y: sampleNoiseRad(TILT_NOISE_DEG),
       z: sampleNoiseRad(YAW_NOISE_DEG_BY_SOURCE[source]),
     });
-    return { deviceToMagneticEnu, source, timeMs: clock.getElapsedMs() };
+    const timeMs = clock.getElapsedMs();
+    const sample = { deviceToMagneticEnu, sensorTimeMs: timeMs, source, timeMs };
+    // The angular velocity includes the noise, because a platform integrates the same gyroscope.
+    const angularVelocityRadPerS =
+      source === 'deviceMotion' && previousSample
+        ? computeAngularVelocity(previousSample, sample)
+        : null;
+    previousSample = sample;
+    return { ...sample, angularVelocityRadPerS };
   }
 
   function measureField() {

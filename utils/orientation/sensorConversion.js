@@ -1,5 +1,6 @@
-// Converts expo-sensors measurements to device → magnetic ENU quaternions.
+// Converts expo-sensors measurements to device → magnetic ENU quaternions and angular velocities.
 // `platform` is 'ios' or 'android'.
+import { toRadians } from '../math/angle';
 import { composeRotations, toQuaternion } from '../math/quaternion';
 import { computeCrossProduct, computeLength, normalizeVector, scaleVector } from '../math/vector';
 
@@ -12,6 +13,17 @@ export function convertDeviceMotion({ alpha, beta, gamma }, platform) {
   // The x axis of the reference frame is magnetic north on iOS and east on Android.
   const yawRad = platform === 'ios' ? alpha + Math.PI / 2 : alpha;
   return composeRotations([{ z: yawRad }, { x: beta }, { y: gamma }]);
+}
+
+/**
+ * Converts DeviceMotion's `rotationRate` in °/s to a right-handed angular velocity in rad/s and
+ * device axes. Returns null if a component is not finite.
+ */
+export function convertRotationRate({ alpha, beta, gamma }, platform) {
+  if (![alpha, beta, gamma].every(Number.isFinite)) return null;
+  return platform === 'ios'
+    ? { x: toRadians(gamma), y: toRadians(beta), z: toRadians(alpha) }
+    : { x: toRadians(alpha), y: toRadians(beta), z: toRadians(gamma) };
 }
 
 /** Converts Accelerometer and Magnetometer vectors. Returns null if they define no heading. */

@@ -1,5 +1,5 @@
 import { createPoseMatrix, getCameraDirection } from './pose';
-import { convertCompass, convertDeviceMotion } from './sensorConversion';
+import { convertCompass, convertDeviceMotion, convertRotationRate } from './sensorConversion';
 import { toDeviceToEnu } from './trueNorth';
 import { toleranceDeg, vectors } from '../../tests/fixtures/orientation-vectors.json';
 import { toRadians } from '../math/angle';
@@ -37,6 +37,20 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
 test.each([NaN, null, undefined, Infinity])('convertDeviceMotion rejects beta = %s', (beta) => {
   expect(convertDeviceMotion({ alpha: 0, beta, gamma: 0 }, 'android')).toBeNull();
+});
+
+test.each([
+  ['ios', { x: -Math.PI / 4, y: Math.PI / 2, z: Math.PI }],
+  ['android', { x: Math.PI, y: Math.PI / 2, z: -Math.PI / 4 }],
+])(
+  'convertRotationRate maps the axis order of %s to device axes in rad/s',
+  (platform, expected) => {
+    expect(convertRotationRate({ alpha: 180, beta: 90, gamma: -45 }, platform)).toEqual(expected);
+  }
+);
+
+test('convertRotationRate rejects beta = NaN', () => {
+  expect(convertRotationRate({ alpha: 0, beta: NaN, gamma: 0 }, 'ios')).toBeNull();
 });
 
 test.each([

@@ -67,18 +67,64 @@ function toDeviceVector(axes, vector) {
 }
 
 /**
- * Returns `emitEvents(pose, { compassBiasDeg, compassDisturbed })` for a phone at the scenario's
- * site.
+ * Returns the shortest rotation from `startAxes` to `endAxes`, as `[x, y, z]` in degrees about the
+ * device's axes.
+ */
+function computeRotationDeg(startAxes, endAxes) {
+  // The columns of the rotation matrix.
+  const [x, y, z] = [endAxes.x, endAxes.y, endAxes.z].map((axis) =>
+    toDeviceVector(startAxes, axis)
+  );
+  const antisymmetricPart = [y.z - z.y, z.x - x.z, x.y - y.x];
+  const angleRad = Math.atan2(Math.hypot(...antisymmetricPart), x.x + y.y + z.z - 1);
+  if (angleRad === 0) return [0, 0, 0];
+
+  // At 180°, `antisymmetricPart` is zero, and each column of matrix + identity lies on the axis.
+  const axis =
+    Math.PI - angleRad > 1e-6
+      ? antisymmetricPart
+      : [
+          [x.x + 1, x.y, x.z],
+          [y.x, y.y + 1, y.z],
+          [z.x, z.y, z.z + 1],
+        ].find((column) => Math.hypot(...column) > 1);
+  return axis.map(
+    (component) => (component / Math.hypot(...axis)) * (angleRad / RADIANS_PER_DEGREE)
+  );
+}
+
+/** Returns `measureRotationRate(trueAxes, timestamp)`: the mean rate since its previous call. */
+function createGyroscope(isIos) {
+  let previous = null;
+  return function measureRotationRate(trueAxes, timestamp) {
+    const [x, y, z] = previous
+      ? computeRotationDeg(previous.trueAxes, trueAxes).map(
+          (angleDeg) => angleDeg / (timestamp - previous.timestamp)
+        )
+      : [0, 0, 0];
+    previous = { trueAxes, timestamp };
+    return isIos
+      ? { alpha: z, beta: y, gamma: x, timestamp }
+      : { alpha: x, beta: y, gamma: z, timestamp };
+  };
+}
+
+/**
+ * Returns `emitEvents(truePose, scenario)` for a phone at `lat` and `lon`. The compass reads too
+ * high by `scenario.compassBiasDeg` plus the optional `scenario.getCompassErrorDeg(azimuthDeg)`.
  */
 export function createSensorEmitter({ lat, lon }) {
   const field = geomagnetism.model(FIELD_DATE).point([lat, lon]);
   const isIos = Platform.OS === 'ios';
+  const measureRotationRate = createGyroscope(isIos);
 
   return function emitEvents(
     { azimuthDeg, altitudeDeg, rollDeg = 0 },
-    { compassBiasDeg, compassDisturbed }
+    { compassBiasDeg, getCompassErrorDeg = () => 0, compassDisturbed }
   ) {
-    const axes = computeDeviceAxes(azimuthDeg - field.decl + compassBiasDeg, altitudeDeg, rollDeg);
+    const errorDeg = compassBiasDeg + getCompassErrorDeg(azimuthDeg);
+    const trueAxes = computeDeviceAxes(azimuthDeg, altitudeDeg, rollDeg);
+    const axes = computeDeviceAxes(azimuthDeg - field.decl + errorDeg, altitudeDeg, rollDeg);
     const timestamp = performance.now() / 1000;
     // Intrinsic Z-X-Y angles. The top edge of a flat phone at alpha 0 points west on iOS, north on
     // Android.
@@ -89,7 +135,10 @@ export function createSensorEmitter({ lat, lon }) {
       timestamp,
     };
     const fieldScale = (compassDisturbed ? 2 : 1) / NANOTESLA_PER_MICROTESLA;
-    SENSORS.DeviceMotion.emitMeasurement({ rotation });
+    SENSORS.DeviceMotion.emitMeasurement({
+      rotation,
+      rotationRate: measureRotationRate(trueAxes, timestamp),
+    });
     SENSORS.Accelerometer.emitMeasurement({
       ...toDeviceVector(axes, [0, 0, isIos ? -1 : 1]),
       timestamp,
