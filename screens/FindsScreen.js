@@ -1,25 +1,58 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { DeleteFindDialog } from '../components/finds/DeleteFindDialog';
 import { FindList } from '../components/finds/FindList';
 import { LoadStatus } from '../components/LoadStatus';
 import { Screen } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
-import { useStoredValue } from '../hooks/useStore';
-import { FINDS_STORE } from '../utils/storage/finds';
+import { useFinds } from '../hooks/useFinds';
 
-/** The history of Finds. */
+/** The list of Finds. */
 export function FindsScreen({ navigation }) {
   const { t } = useTranslation('finds');
-  const { value: finds, status, wasCorrupt, store } = useStoredValue(FINDS_STORE);
+  const {
+    finds,
+    unsavedFinds,
+    status,
+    wasCorrupt,
+    hasUnsavedChanges,
+    deleteFind,
+    retryLoad,
+    retrySave,
+  } = useFinds();
+  const [findToDelete, setFindToDelete] = useState(null);
+
+  function confirmDeletion() {
+    deleteFind(findToDelete);
+    setFindToDelete(null);
+  }
+
   return (
-    <Screen title={t('title')}>
-      <LoadStatus
-        namespace="finds"
-        status={status}
-        wasCorrupt={wasCorrupt}
-        onRetry={store.loadValue}
-      />
+    <Screen
+      title={t('title')}
+      dialog={
+        findToDelete && (
+          <DeleteFindDialog
+            find={findToDelete}
+            onConfirm={confirmDeletion}
+            onCancel={() => setFindToDelete(null)}
+          />
+        )
+      }
+    >
+      {status === 'ready' && hasUnsavedChanges && (
+        <View className="px-4 pb-2">
+          <Banner
+            message={t('unsaved.message')}
+            action={{ label: t('common:retry'), onPress: retrySave }}
+          />
+        </View>
+      )}
+      <LoadStatus namespace="finds" status={status} wasCorrupt={wasCorrupt} onRetry={retryLoad} />
       {status === 'ready' && finds.length === 0 && (
         <StatusMessage icon="telescope-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
           <Button
@@ -29,7 +62,9 @@ export function FindsScreen({ navigation }) {
           />
         </StatusMessage>
       )}
-      {status === 'ready' && finds.length > 0 && <FindList finds={finds} />}
+      {status === 'ready' && finds.length > 0 && (
+        <FindList finds={finds} unsavedFinds={unsavedFinds} onDelete={setFindToDelete} />
+      )}
     </Screen>
   );
 }

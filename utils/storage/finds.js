@@ -28,3 +28,9 @@ export function createFind(skyObject, timeMs) {
     foundAt: new Date(timeMs).toISOString(),
   };
 }
+
+/** Returns the elements of `finds` whose `id` is not in `savedFinds`. */
+export function listUnsavedFinds(finds, savedFinds) {
+  const savedIds = new Set(savedFinds.map(({ id }) => id));
+  return finds.filter(({ id }) => !savedIds.has(id));
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from './useServices';
+import { useStoredValue } from './useStore';
+import { useShowToast } from './useToast';
+import { FINDS_STORE, listUnsavedFinds } from '../utils/storage/finds';
+
+/**
+ * Loads the Finds.
+ *
+ * @returns `{ finds, unsavedFinds, deleteFind(find), retryLoad(), retrySave() }`, and the store's
+ *   `status`, `wasCorrupt` and `hasUnsavedChanges`.
+ */
+export function useFinds() {
+  const { t } = useTranslation('finds');
+  const { logger } = useServices();
+  const showToast = useShowToast();
+  const { value, savedValue, status, wasCorrupt, hasUnsavedChanges, store } =
+    useStoredValue(FINDS_STORE);
+
+  /** Uses `updateValue` instead of `commitValue`, so that full storage cannot refuse a deletion. */
+  function deleteFind(find) {
+    store
+      .updateValue((finds) => finds.filter(({ id }) => id !== find.id))
+      .catch((error) => logger.logError('deleteFind', error));
+  }
+
+  function retrySave() {
+    store.flushChanges().catch((error) => {
+      logger.logError('saveFinds', error);
+      showToast(t('unsaved.retryFailed'));
+    });
+  }
+
+  return {
+    finds: value,
+    unsavedFinds: hasUnsavedChanges ? listUnsavedFinds(value, savedValue) : [],
+    status,
+    wasCorrupt,
+    hasUnsavedChanges,
+    deleteFind,
+    retryLoad: store.loadValue,
+    retrySave,
+  };
+}
