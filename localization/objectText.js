@@ -29,5 +29,5 @@ export function formatViewClass(t, { viewClass }) {
 /** Returns why `skyObject` has no position. */
 export function formatUnavailableReason(t, skyObject, orbitalDataStatus) {
   const lacksData = skyObject.kind === 'satellite' && orbitalDataStatus !== 'current';
-  return t(`guidance:unavailableReasons.${lacksData ? orbitalDataStatus : 'otherTime'}`);
+  return t(`objects:unavailableReasons.${lacksData ? orbitalDataStatus : 'otherTime'}`);
 }

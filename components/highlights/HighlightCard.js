@@ -79,7 +79,7 @@ export function StationDataCard({ stationDataStatus }) {
         iconKind="satellite"
         title={t('stationTitle')}
         lines={[]}
-        warning={t(`guidance:unavailableReasons.${stationDataStatus}`)}
+        warning={t(`objects:unavailableReasons.${stationDataStatus}`)}
       >
         {stationDataStatus === 'outOfDate' && (
           <AppText variant="caption" tone="secondary">

@@ -8,6 +8,7 @@ export const objects = {
     probe: 'Spacecraft',
     marker: 'Centre of our galaxy',
     satellite: 'Satellite',
+    radiant: 'Meteor shower',
     galaxy: 'Galaxy',
     openCluster: 'Star cluster',
     globularCluster: 'Globular cluster',
@@ -25,6 +26,12 @@ export const objects = {
     binoculars: 'Binoculars',
     telescope: 'Telescope',
     notVisible: 'Not visible',
+  },
+  unavailableReasons: {
+    missing: 'Connect once to load satellite data',
+    outOfDate: 'Satellite data out of date',
+    clockMismatch: 'Check your phone’s date to see satellites',
+    otherTime: 'No position for this date',
   },
   compassPoints: {
     north: 'north',
