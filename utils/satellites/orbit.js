@@ -4,12 +4,15 @@ import { EQUATORIAL_RADIUS_KM } from '../astronomy/bodies';
 import { toDegrees } from '../math/angle';
 import { DAY_MS, MINUTE_MS } from '../math/duration';
 
-/** Drag and manoeuvres make an element set useless this long before or after its epoch. */
+/** Maximum offset from an element set's `epoch`. Beyond it, drag and manoeuvres dominate. */
 const VALIDITY_MS = 14 * DAY_MS;
+
+/** A satellite with a lower mean perigee re-enters within one revolution. */
+const MIN_PERIGEE_ALTITUDE_KM = 80;
 
 const modelsByElement = new WeakMap();
 
-/** Initializing SGP4 costs several propagations, so it is done once per element set. */
+/** Returns `{ satrec, epochMs }`, memoized because `twoline2satrec` costs several propagations. */
 function getModel(orbitalElement) {
   let model = modelsByElement.get(orbitalElement);
   if (!model) {
@@ -22,25 +25,44 @@ function getModel(orbitalElement) {
   return model;
 }
 
-/** Returns `{ startTimeMs, endTimeMs }`, the 14 days either side of the element set's epoch. */
+/** Returns `{ startTimeMs, endTimeMs }`, which is `orbitalElement.epoch` ± VALIDITY_MS. */
 export function getValidityInterval(orbitalElement) {
   const epochMs = Date.parse(orbitalElement.epoch);
   return { startTimeMs: epochMs - VALIDITY_MS, endTimeMs: epochMs + VALIDITY_MS };
 }
 
 /**
- * Returns the geocentric `{ position, velocity }` in km and km/s, in the equatorial frame of date.
- * Returns null outside the validity interval, after decay, and for unreadable lines.
+ * Tests whether the orbit has decayed at `elapsedMinutes` from the epoch. SGP4 scales the
+ * semi-major axis by `dragFactor` squared, so once `dragFactor` is negative the orbit grows again
+ * and `sgp4` reports no error.
  */
-export function propagateOrbit(orbitalElement, timeMs) {
-  const model = getModel(orbitalElement);
-  const elapsedMs = timeMs - model.epochMs;
-  if (Math.abs(elapsedMs) > VALIDITY_MS) return null;
-  const state = sgp4(model.satrec, elapsedMs / MINUTE_MS);
-  return state && Number.isFinite(state.position.x) ? state : null;
+function hasDecayed({ cc1, d2, d3, d4 }, meanElements, elapsedMinutes) {
+  const dragFactor =
+    1 -
+    cc1 * elapsedMinutes -
+    d2 * elapsedMinutes ** 2 -
+    d3 * elapsedMinutes ** 3 -
+    d4 * elapsedMinutes ** 4;
+  const { am: semiMajorAxisRadii, em: eccentricity } = meanElements;
+  const perigeeAltitudeKm =
+    (semiMajorAxisRadii * (1 - eccentricity) - 1) * EQUATORIAL_RADIUS_KM.earth;
+  return dragFactor <= 0 || perigeeAltitudeKm < MIN_PERIGEE_ALTITUDE_KM;
 }
 
-/** Returns the orbit's greatest geocentric radius and its greatest geocentric angular rate. */
+/**
+ * Returns the geocentric `{ position, velocity }` in km and km/s, in the equatorial frame of date.
+ * Returns null outside the validity interval, after decay, and for a malformed `line1` or `line2`.
+ */
+export function propagateOrbit(orbitalElement, timeMs) {
+  const { satrec, epochMs } = getModel(orbitalElement);
+  if (Math.abs(timeMs - epochMs) > VALIDITY_MS) return null;
+  const elapsedMinutes = (timeMs - epochMs) / MINUTE_MS;
+  const state = sgp4(satrec, elapsedMinutes);
+  if (!state || !Number.isFinite(state.position.x)) return null;
+  return hasDecayed(satrec, state.meanElements, elapsedMinutes) ? null : state;
+}
+
+/** Returns `{ apogeeRadiusKm, perigeeRateDegPerMs }`, the maximum geocentric radius and rate. */
 export function computeOrbitExtremes(orbitalElement) {
   const { satrec } = getModel(orbitalElement);
   const { alta: apogeeAltitudeRadii, ecco: eccentricity, no: meanMotionRadPerMinute } = satrec;

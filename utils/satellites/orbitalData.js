@@ -7,7 +7,7 @@ import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
 const GROUPS = ['stations', 'visual'];
 
-/** The time until a group is requested again, by the outcome of its last request. */
+/** Minimum interval between two requests for a group, by the `outcome` of the first. */
 const REQUEST_INTERVAL_MS = {
   succeeded: DAY_MS,
   // CelesTrak blocks an address after repeated errors within 2 h, and phones share addresses.
@@ -37,20 +37,35 @@ export const ORBITAL_DATA_SCHEMA = v.object({
 
 export const EMPTY_ORBITAL_DATA = { elements: [], lastRequests: { stations: null, visual: null } };
 
-/** Returns 'missing', 'current' if any element set is valid at `realTimeMs`, or 'outOfDate'. */
+/** Tests whether `timeMs` is in the validity interval of any of `orbitalElements`. */
+export function hasValidElement(orbitalElements, timeMs) {
+  return orbitalElements.some((element) => {
+    const { startTimeMs, endTimeMs } = getValidityInterval(element);
+    return timeMs >= startTimeMs && timeMs <= endTimeMs;
+  });
+}
+
+/**
+ * Returns the status of `orbitalElements` at the device time `realTimeMs`:
+ * - 'missing': the array is empty.
+ * - 'current': at least one element set is valid.
+ * - 'clockMismatch': none is valid although one was fetched within 24 h, so the device clock
+ *   disagrees with the provider and another request cannot help.
+ * - 'outOfDate': none is valid otherwise.
+ */
 export function getOrbitalDataStatus(orbitalElements, realTimeMs) {
   if (orbitalElements.length === 0) return 'missing';
-  const hasValidElement = orbitalElements.some((element) => {
-    const { startTimeMs, endTimeMs } = getValidityInterval(element);
-    return realTimeMs >= startTimeMs && realTimeMs <= endTimeMs;
-  });
-  return hasValidElement ? 'current' : 'outOfDate';
+  if (hasValidElement(orbitalElements, realTimeMs)) return 'current';
+  const hasRecentFetch = orbitalElements.some(
+    ({ fetchedAt }) => Math.abs(realTimeMs - Date.parse(fetchedAt)) < REQUEST_INTERVAL_MS.succeeded
+  );
+  return hasRecentFetch ? 'clockMismatch' : 'outOfDate';
 }
 
 function findDueGroups({ lastRequests }, timeMs) {
   return GROUPS.filter((group) => {
     const request = lastRequests[group];
-    // The absolute difference stops a change of the device clock from blocking requests for ever.
+    // Without Math.abs, a `request.timeMs` from a fast device clock would block later requests.
     return !request || Math.abs(timeMs - request.timeMs) >= REQUEST_INTERVAL_MS[request.outcome];
   });
 }
@@ -60,7 +75,7 @@ export function isOrbitalRefreshDue(orbitalData, timeMs) {
   return findDueGroups(orbitalData, timeMs).length > 0;
 }
 
-/** CelesTrak reports some errors as plain text with status 200, so those are refusals too. */
+/** CelesTrak sends some errors as plain text with status 200, so non-TLE `text` is 'refused'. */
 function parseGroupResponse(text, group, timeMs) {
   try {
     const elements = parseOrbitalElements(text, group, new Date(timeMs).toISOString());

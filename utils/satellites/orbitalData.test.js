@@ -35,6 +35,17 @@ describe('refreshOrbitalData', () => {
     );
   });
 
+  test.each(['A0057', '100057'])(
+    'loads the other records when the last catalogue number is %s',
+    async (catalogNumber) => {
+      const lastRecord = ['NEW', ISS_ELEMENT.line1, ISS_ELEMENT.line2, ''].join('\r\n');
+      const text = formatCannedGroup('stations') + lastRecord.replaceAll('25544', catalogNumber);
+      const { elements } = await refreshOrbitalData(EMPTY_ORBITAL_DATA, { get: async () => text }, NOW_MS);
+      const stationElements = elements.filter(({ group }) => group === 'stations');
+      expect(stationElements.map(({ noradId }) => noradId)).toEqual([25544, 48274, 49044, 66515]);
+    }
+  );
+
   test('makes no request within 24 h of a success', async () => {
     const orbitalData = await refreshOrbitalData(STORED_DATA, cannedSource, NOW_MS);
     const get = jest.fn();
@@ -96,6 +107,22 @@ describe('getOrbitalDataStatus', () => {
     ['outOfDate', -20],
   ])('is %s at %d days from the epoch', (expectedStatus, ageDays) => {
     expect(getOrbitalDataStatus([ISS_ELEMENT], epochMs + ageDays * DAY_MS)).toBe(expectedStatus);
+  });
+
+  test.each([
+    ['clockMismatch', 0],
+    ['clockMismatch', 23],
+    ['outOfDate', 24],
+  ])('is %s %d h after a fetch with the clock 5 weeks fast', async (expectedStatus, ageHours) => {
+    const fetchTimeMs = NOW_MS + 35 * DAY_MS;
+    const { elements } = await refreshOrbitalData(STORED_DATA, cannedSource, fetchTimeMs);
+    expect(getOrbitalDataStatus(elements, fetchTimeMs + ageHours * HOUR_MS)).toBe(expectedStatus);
+  });
+
+  test('is clockMismatch after a fetch with the clock 5 weeks slow', async () => {
+    const fetchTimeMs = NOW_MS - 35 * DAY_MS;
+    const { elements } = await refreshOrbitalData(STORED_DATA, cannedSource, fetchTimeMs);
+    expect(getOrbitalDataStatus(elements, fetchTimeMs)).toBe('clockMismatch');
   });
 
   test('is current although one element set has expired', () => {

@@ -4,8 +4,8 @@ const LINE_LENGTH = 69;
 /** Captures the catalogue number, the epoch's two-digit year and its fractional day of the year. */
 const LINE_1_PATTERN = /^1 ([ \d]{4}\d). .{8} (\d\d)([ \d]{2}\d\.\d{8}) [ \d.+-]{35}\d$/;
 const LINE_2_PATTERN = /^2 ([ \d]{4}\d) [ \d.]{60}\d$/;
-/** Two-digit years count from the first launch, in 1957. */
-const FIRST_TWENTIETH_CENTURY_YEAR = 57;
+/** Two-digit years from 57 are 1957–1999, and lower ones are 2000–2056. */
+const TLE_PIVOT_YEAR = 57;
 
 function splitLines(text) {
   return text
@@ -14,7 +14,7 @@ function splitLines(text) {
     .filter((line) => line !== '');
 }
 
-/** The last digit is the sum of the other digits modulo 10, with a minus sign counted as 1. */
+/** The last digit of `line` is the sum of the others modulo 10, where a minus sign counts as 1. */
 function hasValidChecksum(line) {
   let sum = 0;
   for (let index = 0; index < LINE_LENGTH - 1; index++) {
@@ -24,7 +24,7 @@ function hasValidChecksum(line) {
 }
 
 function formatEpoch(twoDigitYear, dayOfYear) {
-  const year = twoDigitYear + (twoDigitYear < FIRST_TWENTIETH_CENTURY_YEAR ? 2000 : 1900);
+  const year = twoDigitYear + (twoDigitYear < TLE_PIVOT_YEAR ? 2000 : 1900);
   return new Date(Date.UTC(year, 0, 1) + Math.round((dayOfYear - 1) * DAY_MS)).toISOString();
 }
 
@@ -37,14 +37,19 @@ function parseElementLines(line1, line2) {
   return { noradId, epoch: formatEpoch(twoDigitYear, dayOfYear), line1, line2 };
 }
 
-/** Tests whether `text` ends with a whole TLE line 2, as a response that is not truncated does. */
+/**
+ * Tests whether `text` ends with a full-length TLE line 2, which a truncated response does not. The
+ * fields are not validated, so a catalogue number such as A0057 or 100057 is accepted.
+ */
 export function hasCompleteLastRecord(text) {
-  return LINE_2_PATTERN.test(text.trimEnd().slice(-LINE_LENGTH));
+  const lastLine = splitLines(text).pop() ?? '';
+  return lastLine.startsWith('2 ') && lastLine.length >= LINE_LENGTH;
 }
 
 /**
  * Parses three-line TLE records into `{ noradId, name, epoch, line1, line2, group, fetchedAt }`,
- * where `epoch` and `fetchedAt` are ISO strings. Skips a malformed record.
+ * where `epoch` and `fetchedAt` are ISO strings. Skips a record that is malformed or has a
+ * catalogue number over 99999.
  *
  * @throws {Error} If `text` holds no valid record.
  */
