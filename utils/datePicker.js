@@ -1,9 +1,11 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { set } from 'date-fns/set';
 
-import { FIRST_YEAR, LAST_YEAR } from './skyTime';
+import { clampSkyTime, FIRST_YEAR, LAST_YEAR } from './skyTime';
 
-/** The picker asks for these in turn, so any date takes at most four choices. */
+/** The order in which `DatePicker` shows its grids. Any date takes at most four selections. */
 const DATE_PARTS = ['decade', 'year', 'month', 'day'];
 
 function listIntegers(first, last, step = 1) {
@@ -17,7 +19,7 @@ export function getDateParts(timeMs) {
   return { decade: year - (year % 10), year, month: date.getMonth(), day: date.getDate() };
 }
 
-/** Returns the part to ask for after `part`, or null after the day. */
+/** Returns the entry of DATE_PARTS after `part`, or null if `part` is 'day'. */
 export function getNextDatePart(part) {
   return DATE_PARTS[DATE_PARTS.indexOf(part) + 1] ?? null;
 }
@@ -31,7 +33,8 @@ export function listDatePartValues(timeMs, part) {
 }
 
 /**
- * Returns `timeMs` with `part` set to `value`. It keeps the time of day, and the day if it exists.
+ * Returns `timeMs` with `part` set to `value`. The local time of day is unchanged, and the day is
+ * clamped to the length of the month.
  */
 export function setDatePart(timeMs, part, value) {
   const { year, month, day } = {
@@ -40,4 +43,9 @@ export function setDatePart(timeMs, part, value) {
   };
   const date = Math.min(day, getDaysInMonth(new Date(year, month)));
   return set(timeMs, { year, month, date }).getTime();
+}
+
+/** Returns the local time of day of `timeMs` on the date of `dateMs`, clamped to 1900–2100. */
+export function setCalendarDate(timeMs, dateMs) {
+  return addDays(timeMs, differenceInCalendarDays(clampSkyTime(dateMs), timeMs)).getTime();
 }

@@ -1,40 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useChosenTimeMs, useSkyTime } from '../../hooks/time/useSkyTime';
+import { useSkyTimeMs } from '../../hooks/time/useClockTimeMs';
+import { useSkyTime } from '../../hooks/time/useSkyTime';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { MINUTE_MS } from '../../utils/math/duration';
-import { clampSkyTime } from '../../utils/skyTime';
+import { useHiddenSatellitesNote } from '../../hooks/useHiddenSatellitesNote';
+import { setCalendarDate } from '../../utils/datePicker';
+import { SECOND_MS } from '../../utils/math/duration';
+import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { ThemedSlider } from '../ThemedSlider';
 import { DatePicker } from './DatePicker';
+import { TimeSlider } from './TimeSlider';
 
-/** The slider treats a `value` of 0 as unset, so its range is not centered on 0. */
-const CENTER_MINUTES = 12 * 60;
-const SLIDER_RANGE_MINUTES = { minimum: 0, maximum: 2 * CENTER_MINUTES };
-
-/**
- * Chooses the sky's time: ±12 h around a base time with the slider, and any date with the picker.
- */
+/** Sets the chosen time: ±12 h with `TimeSlider`, and the date with `DatePicker`. */
 export function TimeSheet({ onClose }) {
   const { t } = useTranslation('time');
   const { formatTime } = useTimeFormat();
-  const { getSkyTimeMs, chooseTime, resetTime } = useSkyTime();
-  const [baseTimeMs, setBaseTimeMs] = useState(getSkyTimeMs);
+  const { chooseTime, resetTime } = useSkyTime();
+  const timeMs = useSkyTimeMs(SECOND_MS);
+  const hiddenSatellitesNote = useHiddenSatellitesNote();
   const [openPart, setOpenPart] = useState(null);
-  const timeMs = useChosenTimeMs() ?? baseTimeMs;
+  // Consecutive date changes take their time of day from `originTimeMs`, because a daylight saving
+  // transition can shift that of `timeMs` by 1 h.
+  const [originTimeMs, setOriginTimeMs] = useState(null);
+  // The `key` of TimeSlider, so that each date change recenters it.
+  const [dateChangeCount, setDateChangeCount] = useState(0);
 
-  function changeDate(newTimeMs) {
-    setBaseTimeMs(clampSkyTime(newTimeMs));
-    chooseTime(newTimeMs);
+  function changeDate(dateMs) {
+    const timeOfDayMs = originTimeMs ?? timeMs;
+    setOriginTimeMs(timeOfDayMs);
+    setDateChangeCount(dateChangeCount + 1);
+    chooseTime(setCalendarDate(timeOfDayMs, dateMs));
   }
 
-  function changeOpenPart(part) {
-    // The slider unmounts while a grid shows, and returns centered on the base time.
-    setBaseTimeMs(getSkyTimeMs());
-    setOpenPart(part);
+  function changeTime(newTimeMs) {
+    setOriginTimeMs(null);
+    chooseTime(newTimeMs);
   }
 
   function returnToNow() {
@@ -50,29 +52,18 @@ export function TimeSheet({ onClose }) {
         <Button variant="secondary" isCompact label={t('common:now')} onPress={returnToNow} />
       }
       onClose={onClose}
-      // Outside the scroll view, which would take a drag that drifts vertically.
-      footer={
-        !openPart && (
-          <View className="px-1">
-            <ThemedSlider
-              key={baseTimeMs}
-              label={t('sliderLabel')}
-              range={SLIDER_RANGE_MINUTES}
-              value={CENTER_MINUTES}
-              hasFill={false}
-              captions={[t('earliest'), formatTime(baseTimeMs), t('latest')]}
-              onValueChange={(minutes) =>
-                chooseTime(baseTimeMs + (minutes - CENTER_MINUTES) * MINUTE_MS)
-              }
-            />
-          </View>
-        )
-      }
+      // `footer` is outside the ScrollView, which would capture a drag with a vertical component.
+      footer={!openPart && <TimeSlider key={dateChangeCount} timeMs={timeMs} onChange={changeTime} />}
     >
+      {hiddenSatellitesNote && !openPart && (
+        <AppText variant="caption" tone="secondary">
+          {hiddenSatellitesNote}
+        </AppText>
+      )}
       <DatePicker
         timeMs={timeMs}
         openPart={openPart}
-        onOpenPart={changeOpenPart}
+        onOpenPart={setOpenPart}
         onChange={changeDate}
       />
     </BottomSheet>

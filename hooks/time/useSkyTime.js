@@ -17,16 +17,14 @@ function createSkyTime(clock) {
   };
 }
 
-/** Holds the time that the sky shows: the clock's, or a chosen one that stays fixed. */
+/** Provides the sky time: the fixed chosen time if one is set, otherwise `clock.getTimeMs()`. */
 export function SkyTimeProvider({ children }) {
   const { clock } = useServices();
   const [skyTime] = useState(() => createSkyTime(clock));
   return <SkyTimeContext value={skyTime}>{children}</SkyTimeContext>;
 }
 
-/**
- * Returns `{ getSkyTimeMs, getChosenTimeMs, chooseTime, resetTime, subscribe }`, which is stable.
- */
+/** Returns the stable `{ getSkyTimeMs, getChosenTimeMs, chooseTime, resetTime, subscribe }`. */
 export function useSkyTime() {
   return useContext(SkyTimeContext);
 }

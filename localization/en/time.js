@@ -5,6 +5,14 @@ export const time = {
   latest: '+12 h',
   previousDay: 'Previous day',
   nextDay: 'Next day',
+  noSatellites: 'Satellites can’t be shown for this date',
+  range: '{{start}}–{{end}}',
+  relativeDays: {
+    yesterday: '{{time}} yesterday',
+    today: '{{time}}',
+    tomorrow: '{{time}} tomorrow',
+    otherDay: '{{time}} on {{day}}',
+  },
   decade: '{{year}}s',
   change: {
     day: 'Change day: {{value}}',

@@ -1,4 +1,4 @@
-/** Two digits, because on a 24-hour clock "4:15" reads as either morning or afternoon. */
+/** `hour` is '2-digit' because "4:15" on a 24-hour clock can be read as 16:15. */
 const TIME_FIELDS = { hour: '2-digit', minute: '2-digit' };
 const DAY_FIELDS = { day: 'numeric', month: 'short' };
 const DATE_FIELDS = { ...DAY_FIELDS, year: 'numeric' };
@@ -14,18 +14,34 @@ const FIELDS_BY_STYLE = {
 const formatterCache = new Map();
 
 /**
- * Formats `timeMs` in the device's locale and time zone.
+ * Returns `deviceLocale` with the Gregorian calendar and Latin digits, which `DatePicker` uses.
+ * They are set in the locale tag because Hermes on iOS can ignore the equivalent options.
+ */
+function toGregorianLocale(deviceLocale) {
+  const [baseLocale] = deviceLocale.split('-u-');
+  return `${baseLocale}-u-ca-gregory-nu-latn`;
+}
+
+function createFormatter(style, hasZoneName) {
+  const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  const fields = FIELDS_BY_STYLE[style];
+  return new Intl.DateTimeFormat(
+    toGregorianLocale(deviceLocale),
+    hasZoneName ? { ...fields, timeZoneName: 'short' } : fields
+  );
+}
+
+/**
+ * Formats `timeMs` in the device's locale and time zone, with the Gregorian calendar.
  *
  * @param style a key of FIELDS_BY_STYLE
  * @param hasZoneName whether the text names the time zone
  */
 export function formatDateTime(timeMs, style, hasZoneName = false) {
-  // A formatter keeps the zone in which it was constructed. The offset in the key replaces it when
-  // the device moves to another zone.
+  // A formatter keeps the time zone of its construction, so `cacheKey` includes the UTC offset.
   const cacheKey = `${style} ${hasZoneName} ${new Date(timeMs).getTimezoneOffset()}`;
   if (!formatterCache.has(cacheKey)) {
-    const fields = { ...FIELDS_BY_STYLE[style], ...(hasZoneName && { timeZoneName: 'short' }) };
-    formatterCache.set(cacheKey, new Intl.DateTimeFormat(undefined, fields));
+    formatterCache.set(cacheKey, createFormatter(style, hasZoneName));
   }
   return formatterCache.get(cacheKey).format(timeMs);
 }

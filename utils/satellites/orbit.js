@@ -31,6 +31,12 @@ export function getValidityInterval(orbitalElement) {
   return { startTimeMs: epochMs - VALIDITY_MS, endTimeMs: epochMs + VALIDITY_MS };
 }
 
+/** Tests whether `timeMs` is within the validity interval of `orbitalElement`. */
+export function isElementValid(orbitalElement, timeMs) {
+  const { startTimeMs, endTimeMs } = getValidityInterval(orbitalElement);
+  return timeMs >= startTimeMs && timeMs <= endTimeMs;
+}
+
 /**
  * Tests whether the orbit has decayed at `elapsedMinutes` from the epoch. SGP4 scales the
  * semi-major axis by `dragFactor` squared, so once `dragFactor` is negative the orbit grows again

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { getValidityInterval } from './orbit';
+import { isElementValid } from './orbit';
 import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
 import { TIMESTAMP_SCHEMA } from '../timestampSchema';
@@ -37,14 +37,6 @@ export const ORBITAL_DATA_SCHEMA = v.object({
 
 export const EMPTY_ORBITAL_DATA = { elements: [], lastRequests: { stations: null, visual: null } };
 
-/** Tests whether `timeMs` is in the validity interval of any of `orbitalElements`. */
-export function hasValidElement(orbitalElements, timeMs) {
-  return orbitalElements.some((element) => {
-    const { startTimeMs, endTimeMs } = getValidityInterval(element);
-    return timeMs >= startTimeMs && timeMs <= endTimeMs;
-  });
-}
-
 /**
  * Returns the status of `orbitalElements` at the device time `realTimeMs`:
  * - 'missing': the array is empty.
@@ -55,7 +47,7 @@ export function hasValidElement(orbitalElements, timeMs) {
  */
 export function getOrbitalDataStatus(orbitalElements, realTimeMs) {
   if (orbitalElements.length === 0) return 'missing';
-  if (hasValidElement(orbitalElements, realTimeMs)) return 'current';
+  if (orbitalElements.some((element) => isElementValid(element, realTimeMs))) return 'current';
   const hasRecentFetch = orbitalElements.some(
     ({ fetchedAt }) => Math.abs(realTimeMs - Date.parse(fetchedAt)) < REQUEST_INTERVAL_MS.succeeded
   );
