@@ -1,23 +1,24 @@
-import { formatCompassPoint, formatDirection, formatNameInSentence } from './objectText';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { formatCompassPoint, formatDirection } from './objectText';
+import { formatDateTime } from '../utils/format/dateTime';
 import { MINUTE_MS } from '../utils/math/duration';
 
-/** An eclipse can be at its deepest as it rises or sets, which needs an open horizon. */
+/** Below this altitude, a position is described as on the horizon. */
 const HORIZON_BAND_DEG = 3;
 
-function formatBestDirection(t, { bestPosition }) {
-  if (bestPosition.altitudeDeg >= HORIZON_BAND_DEG) return formatDirection(t, bestPosition);
-  return t('highlights:onHorizon', {
-    compassPoint: formatCompassPoint(t, bestPosition.azimuthDeg),
-  });
+function formatPosition(t, position) {
+  if (position.altitudeDeg >= HORIZON_BAND_DEG) return formatDirection(t, position);
+  return t('highlights:onHorizon', { compassPoint: formatCompassPoint(t, position.azimuthDeg) });
 }
 
-function describePass(t, card, values, timeMs) {
+function describePass(t, card, { timeMs, formatRelativeTime }) {
   const durationMinutes = (card.endTimeMs - card.startTimeMs) / MINUTE_MS;
   return {
     title: card.skyObject.name,
     lines: [
-      t(`highlights:pass.${card.startTimeMs <= timeMs ? 'now' : 'later'}`, {
-        ...values,
+      t(card.startTimeMs <= timeMs ? 'highlights:pass.now' : 'highlights:pass.later', {
+        start: formatRelativeTime(card.startTimeMs, timeMs),
         compassPoint: formatCompassPoint(t, card.startAzimuthDeg),
       }),
       t('highlights:pass.peak', {
@@ -28,47 +29,98 @@ function describePass(t, card, values, timeMs) {
   };
 }
 
-function describePlanet(t, card, values, timeMs) {
-  const spanLine = t(`highlights:planet.${card.startTimeMs <= timeMs ? 'now' : 'later'}`, {
-    ...values,
-    direction: formatDirection(t, card.currentPosition),
-  });
-  return {
-    title: card.skyObject.name,
-    lines: card.bestTimeMs > timeMs ? [spanLine, t('highlights:planet.best', values)] : [spanLine],
-  };
+function formatPlanetInterval(t, card, { timeMs, formatTime, formatRelativeTime }) {
+  const { startTimeMs, endTimeMs, currentPosition } = card;
+  const end = formatRelativeTime(endTimeMs, timeMs);
+  if (startTimeMs <= timeMs) {
+    return t('highlights:planet.now', { direction: formatPosition(t, currentPosition), end });
+  }
+  const start = isSameDay(startTimeMs, endTimeMs)
+    ? formatTime(startTimeMs)
+    : formatRelativeTime(startTimeMs, timeMs);
+  return t('highlights:planet.later', { start, end });
 }
 
-function describeShower(t, { name, peakOffsetDays, isSparse, isMoonlit }, values) {
+function formatBestTime(t, card, { timeMs, formatRelativeTime }) {
+  return t(`highlights:${card.kind}.best`, {
+    time: formatRelativeTime(card.bestTimeMs, timeMs),
+    direction: formatPosition(t, card.bestPosition),
+  });
+}
+
+function describePlanet(t, card, context) {
+  const lines = [formatPlanetInterval(t, card, context)];
+  if (card.bestTimeMs > context.timeMs) lines.push(formatBestTime(t, card, context));
+  return { title: card.skyObject.name, lines };
+}
+
+function describeShower(t, card, context) {
+  const { name, peakOffsetDays, isSparse, isMoonlit } = card;
   const peakKey = peakOffsetDays < 0 ? 'afterPeak' : 'beforePeak';
+  const lines = [
+    t(`highlights:shower.${peakKey}`, { count: Math.abs(peakOffsetDays) }),
+    formatBestTime(t, card, context),
+  ];
+  if (isSparse) lines.push(t('highlights:shower.sparse'));
   return {
     title: t('highlights:shower.title', { name }),
-    lines: [
-      t(`highlights:shower.${peakKey}`, { count: Math.abs(peakOffsetDays) }),
-      t('highlights:shower.best', values),
-      ...(isSparse ? [t('highlights:shower.sparse')] : []),
-    ],
+    lines,
     warning: isMoonlit ? t('highlights:shower.moonlit') : null,
   };
 }
 
-/** A partial eclipse never reads as 0% or 100%. */
-function formatCoverage(t, { kind, visibleType, visibleObscuration }) {
-  const percent = Math.min(Math.round(100 * visibleObscuration), 99);
-  const key = visibleType === 'partial' && percent === 0 ? 'slight' : visibleType;
+/** A `type` of 'partial' is never described as 0% or 100%. */
+function formatCoverage(t, kind, { type, obscuration }) {
+  const percent = Math.min(Math.round(100 * obscuration), 99);
+  const key = type === 'partial' && percent === 0 ? 'slight' : type;
   return t(`highlights:${kind}.coverage.${key}`, { percent });
 }
 
-function describeEclipse(t, card, values) {
+function listFutureEclipseLines(t, { kind, peak, bestTimeMs, bestPosition }, { formatFullTime }) {
+  return [
+    t('highlights:eclipse.later', {
+      time: formatFullTime(bestTimeMs),
+      direction: formatPosition(t, bestPosition),
+    }),
+    formatCoverage(t, kind, peak),
+  ];
+}
+
+function listCurrentEclipseLines(t, card, { timeMs, formatRelativeTime }) {
+  const { kind, peak, progress, currentPosition } = card;
+  return [
+    t('highlights:eclipse.now', {
+      direction: formatPosition(t, currentPosition),
+      coverage: formatCoverage(t, kind, progress),
+    }),
+    t(`highlights:eclipse.stages.${progress.stage}`, {
+      type: t(`highlights:eclipse.types.${peak.type}`),
+      time: formatRelativeTime(progress.stageEndTimeMs, timeMs),
+    }),
+  ];
+}
+
+function describeEclipse(t, card, context) {
+  const { kind, peak, progress, nextUmbralEclipse } = card;
+  const lines = progress
+    ? listCurrentEclipseLines(t, card, context)
+    : listFutureEclipseLines(t, card, context);
+  if (nextUmbralEclipse) {
+    lines.push(
+      t('highlights:lunarEclipse.nextUmbral', {
+        type: t(`highlights:eclipse.types.${nextUmbralEclipse.visibleType}`),
+        date: formatDateTime(nextUmbralEclipse.visiblePeakTimeMs, 'date'),
+      })
+    );
+  }
+  const { type } = progress ?? peak;
   return {
-    title: t(`highlights:${card.kind}.titles.${card.visibleType}`),
+    title: t(`highlights:${kind}.title`, { type: t(`highlights:eclipse.types.${type}`) }),
     badge: card.isTonight
       ? t('highlights:badges.tonight')
       : t('highlights:badges.days', { count: card.dayCount }),
-    lines: card.isPastPeak
-      ? [t('highlights:eclipsePastPeak', values)]
-      : [t('highlights:eclipseTime', values), formatCoverage(t, card)],
-    warning: card.kind === 'solarEclipse' ? t('highlights:eyeSafety') : null,
+    lines,
+    warning: kind === 'solarEclipse' ? t('highlights:eyeSafety') : null,
   };
 }
 
@@ -81,30 +133,21 @@ const DESCRIBERS_BY_KIND = {
 };
 
 /**
- * Returns the texts of `card` at `timeMs`: `{ title, badge, lines, warning, action }`. `badge` and
- * `warning` are optional. The formatters are those of `useTimeFormat`.
+ * Returns `{ title, badge, lines, warning, action }` for `card`. `badge` and `warning` are
+ * optional.
+ *
+ * @param context the real `timeMs`, and the formatters of `createTimeFormatters`
  */
-export function describeHighlight(t, card, { timeMs, formatTime, formatFullTime }) {
-  const values = {
-    start: formatTime(card.startTimeMs),
-    end: formatTime(card.endTimeMs),
-    best: formatTime(card.bestTimeMs),
-    fullTime: formatFullTime(card.bestTimeMs),
-    direction: formatBestDirection(t, card),
-  };
-  const texts = DESCRIBERS_BY_KIND[card.kind](t, card, values, timeMs);
+export function describeHighlight(t, card, context) {
+  const texts = DESCRIBERS_BY_KIND[card.kind](t, card, context);
   return {
     ...texts,
-    badge: card.startTimeMs <= timeMs ? t('highlights:badges.now') : texts.badge,
-    action: t(card.startsGuidance ? 'highlights:takeMeThere' : 'highlights:showSkyThen'),
+    badge: card.startTimeMs <= context.timeMs ? t('highlights:badges.now') : texts.badge,
+    action: t(card.isLive ? 'highlights:takeMeThere' : 'highlights:showSkyThen'),
   };
 }
 
-/** Says what the Sky screen shows after `card` has set its time, and where to look. */
-export function formatPreviewNotice(t, card, { showSatellites }) {
-  const key = card.kind === 'pass' && !showSatellites ? 'hiddenPass' : card.kind;
-  return t(`highlights:previews.${key}`, {
-    name: card.skyObject ? formatNameInSentence(t, card.skyObject) : card.name,
-    direction: formatBestDirection(t, card),
-  });
+/** Returns the toast that replaces guidance for a `card` of kind 'solarEclipse'. */
+export function formatSolarEclipseNotice(t, card) {
+  return t('highlights:solarEclipse.notice', { direction: formatPosition(t, card.bestPosition) });
 }

@@ -3,12 +3,17 @@ import { getLightAgeYears } from '../utils/catalog/lightAge';
 import { getAbsenceReason, roundUpToMinute } from '../utils/catalog/nextAppearance';
 import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
+import { wrapDegrees } from '../utils/math/angle';
 import { DAY_MS, HOUR_MS } from '../utils/math/duration';
 import { findNextVisiblePass } from '../utils/satellites/passes';
 
-/** Formats to one decimal, with a true minus sign and without a negative zero. */
+function roundToTenth(value) {
+  return Math.round(value * 10) / 10;
+}
+
+/** Formats `value` to one decimal, with a true minus sign and without a negative zero. */
 function formatDecimal(value) {
-  return (Math.round(value * 10) / 10).toFixed(1).replace('-', '−');
+  return roundToTenth(value).toFixed(1).replace('-', '−');
 }
 
 function formatMagnitude(t, { magnitude, isSunlit }) {
@@ -16,14 +21,17 @@ function formatMagnitude(t, { magnitude, isSunlit }) {
   return magnitude === null ? t('details:unknown') : formatDecimal(magnitude);
 }
 
+function formatLightAgeFacts(t, skyObject) {
+  if (skyObject.kind !== 'star') return {};
+  const years = getLightAgeYears(skyObject);
+  if (years === null) return { lightAge: t('details:distanceUnknown') };
+  return { lightAge: t('details:lightAge', { name: skyObject.name, years }) };
+}
+
 function formatAppearanceFacts(t, { skyObject, position }) {
   const { kind, name, designation, constellation, viewClass } = skyObject;
   const facts = {};
   if (viewClass) facts.magnitude = formatMagnitude(t, position);
-  if (kind === 'star') {
-    const years = getLightAgeYears(skyObject);
-    facts.lightAge = years === null ? t('details:distanceUnknown') : t('details:years', { years });
-  }
   if (kind === 'deepsky' || viewClass !== 'eye') facts.viewClass = formatViewClass(t, skyObject);
   if (constellation) facts.constellation = constellation;
   if (designation && designation !== name) facts.designation = designation;
@@ -34,7 +42,8 @@ function formatPositionFacts(t, { altitudeDeg, azimuthDeg }) {
   return {
     altitude: `${formatDecimal(altitudeDeg)}°`,
     azimuth: t('details:azimuth', {
-      degrees: formatDecimal(azimuthDeg),
+      // Wrap after rounding, so that 359.97° is 0.0°.
+      degrees: formatDecimal(wrapDegrees(roundToTenth(azimuthDeg))),
       compassLetters: t(`sky:compassLetters.${getCompassPoint(azimuthDeg)}`),
     }),
   };
@@ -83,6 +92,7 @@ export function formatObjectFacts(t, context) {
         }
       : formatRiseSetFacts(t, context);
   return {
+    ...formatLightAgeFacts(t, skyObject),
     ...formatPositionFacts(t, position),
     ...eventFacts,
     ...formatAppearanceFacts(t, context),

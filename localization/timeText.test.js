@@ -1,11 +1,11 @@
 import { i18n } from './i18n';
 import { createTimeFormatters } from './timeText';
-import { mockDeviceLocale } from '../tests/support/deviceLocale';
+import { setDeviceLocale } from '../tests/support/deviceLocale';
 
 const REAL_TIME_MS = Date.parse('2027-01-07T20:00Z');
 const { formatEventTime, formatRelativeTime, formatTimeRange } = createTimeFormatters(i18n.t, false);
 
-beforeAll(() => mockDeviceLocale('en-GB'));
+beforeAll(() => setDeviceLocale('en-GB'));
 
 test.each([
   ['2027-01-08T04:35Z', 'at 04:35'],

@@ -42,7 +42,7 @@ function CardContent({ iconKind, title, badge, lines, warning, children }) {
   );
 }
 
-/** One `card` of `findHighlights` at `timeMs`. Its last line says what a tap does. */
+/** One `card` of `findHighlights` at `timeMs`. A press calls `onOpen(card)`. */
 export function HighlightCard({ card, timeMs, onOpen }) {
   const { t } = useTranslation();
   const { action, ...texts } = describeHighlight(t, card, { timeMs, ...useTimeFormat() });
@@ -54,10 +54,10 @@ export function HighlightCard({ card, timeMs, onOpen }) {
       className={ROW_CLASSES}
       onPress={() => onOpen(card)}
     >
-      <CardContent iconKind={card.skyObject?.kind ?? 'star'} {...texts}>
+      <CardContent iconKind={card.skyObject.kind} {...texts}>
         <View className="flex-row items-center gap-1.5 pt-1.5">
           <Icon
-            name={card.startsGuidance ? 'navigate' : 'time-outline'}
+            name={card.isLive ? 'navigate' : 'time-outline'}
             tone="accent"
             sizePt={15}
           />
@@ -70,8 +70,8 @@ export function HighlightCard({ card, timeMs, onOpen }) {
   );
 }
 
-/** Says why passes cannot be listed. `stationDataStatus` is 'missing' or 'outOfDate'. */
-export function StationDataCard({ stationDataStatus }) {
+/** Replaces the pass cards when `getStationDataError` returns `stationDataError`. */
+export function StationDataCard({ stationDataError }) {
   const { t } = useTranslation('highlights');
   return (
     <View accessible className={ROW_CLASSES}>
@@ -79,11 +79,11 @@ export function StationDataCard({ stationDataStatus }) {
         iconKind="satellite"
         title={t('stationTitle')}
         lines={[]}
-        warning={t(`objects:unavailableReasons.${stationDataStatus}`)}
+        warning={t(`objects:unavailableReasons.${stationDataError}`)}
       >
-        {stationDataStatus === 'outOfDate' && (
+        {stationDataError !== 'missing' && (
           <AppText variant="caption" tone="secondary">
-            {t('stationOutOfDateHint')}
+            {t(`stationHints.${stationDataError}`)}
           </AppText>
         )}
       </CardContent>

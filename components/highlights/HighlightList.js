@@ -8,17 +8,17 @@ import { ListRow } from '../ListRow';
 import { StatusMessage } from '../StatusMessage';
 import { HighlightCard, StationDataCard } from './HighlightCard';
 
-/** Tonight's cards for `observer`, and then the next eclipses. */
+/** The `tonightCards` and `eclipseCards` of `findHighlights` for `observer`. */
 export function HighlightList({ observer }) {
   const { t } = useTranslation('highlights');
-  const { formatTime } = useTimeFormat();
+  const { formatRelativeTime } = useTimeFormat();
   const highlights = useHighlights(observer);
   const openHighlight = useOpenHighlight();
   if (!highlights) return <StatusMessage isLoading title={t('loading')} />;
 
-  const { timeMs, night, tonightCards, eclipseCards, stationDataStatus } = highlights;
+  const { timeMs, night, tonightCards, eclipseCards, stationDataError } = highlights;
   const hasNight = night.kind !== 'midnightSun';
-  const nightTimes = { start: formatTime(night.startTimeMs), end: formatTime(night.endTimeMs) };
+  const nightTimes = { start: formatRelativeTime(night.startTimeMs, timeMs), end: formatRelativeTime(night.endTimeMs, timeMs) };
   const renderCard = (card) => (
     <HighlightCard key={card.id} card={card} timeMs={timeMs} onOpen={openHighlight} />
   );
@@ -33,8 +33,8 @@ export function HighlightList({ observer }) {
           <ListRow icon="sparkles-outline" title={t('empty')} />
         )}
         {tonightCards.map(renderCard)}
-        {stationDataStatus !== 'current' && (
-          <StationDataCard stationDataStatus={stationDataStatus} />
+        {stationDataError && (
+          <StationDataCard stationDataError={stationDataError} />
         )}
       </CardGroup>
       {eclipseCards.length > 0 && (

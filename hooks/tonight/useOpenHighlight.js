@@ -22,7 +22,7 @@ export function useOpenHighlight() {
   const settings = useSettings();
 
   return function openHighlight(card) {
-    if (card.startsGuidance) {
+    if (card.isLive) {
       resetTime();
       takeMeTo(card.skyObject);
       return;

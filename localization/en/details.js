@@ -19,7 +19,7 @@ export const details = {
   unknown: 'Unknown',
   inShadow: 'In Earth’s shadow',
   distanceUnknown: 'distance unknown',
-  years: '{{years, number}} years',
+  lightAge: 'This light left {{name}} {{years, number}} years ago.',
   azimuth: '{{degrees}}° {{compassLetters}}',
   alwaysUp: 'Always up',
   staysUp: 'Stays up for days',

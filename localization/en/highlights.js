@@ -10,7 +10,10 @@ export const highlights = {
     polarNight: 'It’s polar night, so this looks up to 24 hours ahead.',
   },
   stationTitle: 'Space Station',
-  stationOutOfDateHint: 'Go online to see tonight’s passes.',
+  stationHints: {
+    outOfDate: 'Go online to see tonight’s passes.',
+    clockMismatch: 'Check the date and time in your phone’s settings.',
+  },
   showSkyThen: 'Show the sky then',
   takeMeThere: 'Take me there',
   badges: {
@@ -30,7 +33,7 @@ export const highlights = {
   planet: {
     now: '{{direction, capitalize}}. Visible until {{end}}.',
     later: 'Visible from {{start}} to {{end}}.',
-    best: 'Best around {{best}}, {{direction}}.',
+    best: 'Best around {{time}}, {{direction}}.',
   },
   shower: {
     title: '{{name}} meteor shower',
@@ -39,19 +42,25 @@ export const highlights = {
     beforePeak_other: 'Peaks in {{count}} nights, with far fewer tonight.',
     afterPeak_one: 'A night past its peak, and fading.',
     afterPeak_other: '{{count}} nights past its peak, with far fewer now.',
-    best: 'Best around {{best}}, coming from {{direction}}.',
+    best: 'Best around {{time}}, coming from {{direction}}.',
     sparse: 'Expect only a few an hour.',
     moonlit: 'Moonlight will hide the fainter ones.',
   },
   onHorizon: 'on the horizon in the {{compassPoint}}',
-  eclipseTime: '{{fullTime}}, {{direction}}.',
-  eclipsePastPeak: 'Past its deepest, {{direction}}. Over by {{end}}.',
-  lunarEclipse: {
-    titles: {
-      penumbral: 'Penumbral lunar eclipse',
-      partial: 'Partial lunar eclipse',
-      total: 'Total lunar eclipse',
+  eclipse: {
+    types: { penumbral: 'penumbral', partial: 'partial', annular: 'annular', total: 'total' },
+    later: '{{time}}, {{direction}}.',
+    now: '{{direction, capitalize}}. {{coverage}}',
+    stages: {
+      beforePeakPhase: 'Becomes {{type}} at about {{time}}.',
+      central: '{{type, capitalize}} until about {{time}}.',
+      beforePeak: 'Deepest at {{time}}.',
+      afterPeak: 'Past its deepest. Over by {{time}}.',
     },
+  },
+  lunarEclipse: {
+    title: '{{type, capitalize}} lunar eclipse',
+    nextUmbral: 'A {{type}} one follows on {{date}}.',
     coverage: {
       penumbral: 'Faint: the Moon dims only slightly, and you may not notice.',
       slight: 'Earth’s shadow just touches the edge of the Moon.',
@@ -60,11 +69,9 @@ export const highlights = {
     },
   },
   solarEclipse: {
-    titles: {
-      partial: 'Partial solar eclipse',
-      annular: 'Annular solar eclipse',
-      total: 'Total solar eclipse',
-    },
+    title: '{{type, capitalize}} solar eclipse',
+    notice:
+      'This is the sky during the eclipse, with the Sun {{direction}}. Never look at the real Sun.',
     coverage: {
       slight: 'The Moon just touches the edge of the Sun.',
       partial: 'The Moon covers {{percent}}% of the Sun.',
@@ -73,13 +80,4 @@ export const highlights = {
     },
   },
   eyeSafety: 'Never look at the Sun without certified eclipse glasses.',
-  previews: {
-    pass: 'This is the sky during the pass. {{name, capitalize}} will be {{direction}}.',
-    hiddenPass: 'This is the sky during the pass. Turn on satellites in Settings to see it here.',
-    planet: 'This is the sky when {{name}} is at its best, {{direction}}.',
-    shower: 'This is the sky when the {{name}} are at their best, coming from {{direction}}.',
-    lunarEclipse: 'This is the sky during the eclipse, with the Moon {{direction}}.',
-    solarEclipse:
-      'This is the sky during the eclipse, with the Sun {{direction}}. Never look at the real Sun.',
-  },
 };

@@ -1,10 +1,8 @@
-const NativeDateTimeFormat = Intl.DateTimeFormat;
+const { DateTimeFormat } = Intl;
 
-/** Makes `deviceLocale` the default locale of every later `Intl.DateTimeFormat`. */
-export function mockDeviceLocale(deviceLocale) {
-  jest
-    .spyOn(Intl, 'DateTimeFormat')
-    .mockImplementation(
-      (locale, options) => new NativeDateTimeFormat(locale ?? deviceLocale, options)
-    );
+/** Makes `deviceLocale` the default locale of every `Intl.DateTimeFormat` constructed later. */
+export function setDeviceLocale(deviceLocale) {
+  Intl.DateTimeFormat = function createFormatter(locale = deviceLocale, options) {
+    return new DateTimeFormat(locale, options);
+  };
 }

@@ -21,6 +21,10 @@ import { clampValue } from '../math/scalar';
  * @property {number} visiblePeakTimeMs
  * @property {number} visibleEndTimeMs
  * @property {number} visibleObscuration
+ * @property {number} peakPhaseStartTimeMs Start of the visible interval that has `visibleType`.
+ * @property {number} peakPhaseEndTimeMs
+ * @property {?{ type: string, obscuration: number }} currentPhase The phase at the search's
+ *   `timeMs`. Null before `visibleStartTimeMs`.
  */
 
 /** Every contact, at any location, is within this time of the tabulated peak. */
@@ -89,6 +93,27 @@ function findVisiblePart(computePosition, observer, contacts, timeMs) {
     .sort((first, second) => computePeakOffsetMs(first) - computePeakOffsetMs(second))[0];
 }
 
+/** Returns the interval within `visiblePart` in which the phase has `peakType`. */
+function findPeakPhase(computePhase, visiblePart, peakType) {
+  const { startTimeMs, peakTimeMs, endTimeMs } = visiblePart;
+  const hasPeakType = (timeMs) => computePhase(timeMs).type === peakType;
+  return {
+    peakPhaseStartTimeMs: hasPeakType(startTimeMs)
+      ? startTimeMs
+      : bisectTime(hasPeakType, startTimeMs, peakTimeMs),
+    peakPhaseEndTimeMs: hasPeakType(endTimeMs)
+      ? endTimeMs
+      : bisectTime((timeMs) => !hasPeakType(timeMs), peakTimeMs, endTimeMs),
+  };
+}
+
+/** Returns the phase at `timeMs`, or null before `visiblePart`. */
+function computeCurrentPhase(computePhase, visiblePart, timeMs) {
+  if (timeMs < visiblePart.startTimeMs) return null;
+  // `visiblePart.endTimeMs` is up to 1 s after the last contact, where `type` is already null.
+  return computePhase(Math.min(timeMs, visiblePart.endTimeMs - 2 * SECOND_MS));
+}
+
 function computeLocalEclipse(tabulatedTimeMs, createModel, observer, timeMs) {
   const windowStartTimeMs = tabulatedTimeMs - HALF_WINDOW_MS;
   const windowEndTimeMs = tabulatedTimeMs + HALF_WINDOW_MS;
@@ -112,6 +137,8 @@ function computeLocalEclipse(tabulatedTimeMs, createModel, observer, timeMs) {
     visiblePeakTimeMs: visiblePart.peakTimeMs,
     visibleEndTimeMs: visiblePart.endTimeMs,
     visibleObscuration: visiblePhase.obscuration,
+    ...findPeakPhase(computePhase, visiblePart, visiblePhase.type),
+    currentPhase: computeCurrentPhase(computePhase, visiblePart, timeMs),
   };
 }
 

@@ -33,8 +33,8 @@ test.each([
   [false, 'lunarEclipse', 'before it, with the Moon up', '2027-02-20T20:00Z'],
   [true, 'lunarEclipse', 'in progress', '2027-02-20T23:00Z'],
   [false, 'solarEclipse', 'in progress', '2027-08-02T08:30Z'],
-])('startsGuidance is %s for a %s %s', (expected, kind, _, timeUtc) => {
-  expect(findEclipse(kind, timeUtc).startsGuidance).toBe(expected);
+])('isLive is %s for a %s %s', (expected, kind, _, timeUtc) => {
+  expect(findEclipse(kind, timeUtc).isLive).toBe(expected);
 });
 
 test('bestTimeMs is the current time after the peak', () => {

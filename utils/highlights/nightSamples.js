@@ -1,15 +1,16 @@
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { MINUTE_MS } from '../math/duration';
 
-/** Below this altitude, buildings, trees and haze hide most things. */
+/** Minimum altitude of a card's object. Buildings, trees and haze usually hide a lower one. */
 export const MIN_ALTITUDE_DEG = 10;
 
-/** An interval of visibility needs a start and an end. */
+/** A card needs separate samples for `startTimeMs` and `endTimeMs`. */
 export const MIN_SAMPLE_COUNT = 2;
 
-/**
- * Samples fall on multiples of this step, so a card's times do not depend on when it is computed.
- */
+/** A pass or shower that is at most this far ahead sets `isLive`. */
+export const LIVE_LEAD_TIME_MS = 30 * MINUTE_MS;
+
+/** Sample times are multiples of this step, so a card's times are stable between updates. */
 const SAMPLE_STEP_MS = 5 * MINUTE_MS;
 
 function getNextSampleTimeMs(timeMs) {
@@ -17,10 +18,11 @@ function getNextSampleTimeMs(timeMs) {
 }
 
 /**
- * Returns `[{ timeMs, sunAltitudeDeg }]` for the rest of `night`. If the night is in progress, the
- * first sample is at `timeMs`.
+ * Returns `[{ timeMs, sunAltitudeDeg }]` for the rest of `night`, which is empty under the
+ * midnight sun. If `night` is in progress, the first sample is at `timeMs`.
  */
 export function sampleRemainingNight({ observer, night, timeMs }) {
+  if (night.kind === 'midnightSun') return [];
   const computeSunPosition = createTopocentricInterpolator('sun', observer, timeMs);
   const samples = [];
   let sampleTimeMs = timeMs >= night.startTimeMs ? timeMs : getNextSampleTimeMs(night.startTimeMs);

@@ -1,11 +1,9 @@
+import { LIVE_LEAD_TIME_MS } from './nightSamples';
+import { CIVIL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { STATION_ID } from '../catalog/skyObjects';
-import { MINUTE_MS } from '../math/duration';
 import { getValidityInterval } from '../satellites/orbit';
 import { findVisiblePasses } from '../satellites/passes';
 import { computeSatellitePosition } from '../satellites/satellitePositions';
-
-/** This long before a pass, Take me to's countdown is more useful than a preview. */
-const GUIDANCE_LEAD_TIME_MS = 30 * MINUTE_MS;
 
 function createPassCard(station, pass, { observer, timeMs }) {
   return {
@@ -15,11 +13,11 @@ function createPassCard(station, pass, { observer, timeMs }) {
     skyObject: station,
     bestTimeMs: pass.peakTimeMs,
     bestPosition: computeSatellitePosition(station.orbitalElement, observer, pass.peakTimeMs),
-    startsGuidance: pass.startTimeMs - timeMs <= GUIDANCE_LEAD_TIME_MS,
+    isLive: pass.startTimeMs - timeMs <= LIVE_LEAD_TIME_MS,
   };
 }
 
-/** Returns a Card for each visible pass of a crewed station in the rest of the night. */
+/** Returns a Card for each visible pass of a crewed station from `timeMs` to the end of `night`. */
 export function findPassCards(conditions) {
   const { observer, night, timeMs, satellites } = conditions;
   const startTimeMs = Math.max(night.startTimeMs, timeMs);
@@ -33,13 +31,16 @@ export function findPassCards(conditions) {
 }
 
 /**
- * Returns 'current' if the Space Station's element set is valid until the end of `night`, and
- * otherwise 'missing' or 'outOfDate'. It can expire while other element sets are still valid.
+ * Returns why the passes in `night` are unknown: 'missing', 'outOfDate' or 'clockMismatch'. Returns
+ * null if they are known, which includes a night too bright for any pass to be visible.
  */
-export function getStationDataStatus({ night, satellites, orbitalDataStatus }) {
+export function getStationDataError({ night, samples, satellites, orbitalDataStatus }) {
+  if (samples.every(({ sunAltitudeDeg }) => sunAltitudeDeg > CIVIL_TWILIGHT_END_DEG)) return null;
   if (orbitalDataStatus !== 'current') return orbitalDataStatus;
+
+  // The element set of STATION_ID can be absent or expire while `orbitalDataStatus` is 'current'.
   const station = satellites.find(({ id }) => id === STATION_ID);
   if (!station) return 'missing';
   const { endTimeMs } = getValidityInterval(station.orbitalElement);
-  return endTimeMs >= night.endTimeMs ? 'current' : 'outOfDate';
+  return endTimeMs < night.endTimeMs ? 'outOfDate' : null;
 }

@@ -32,8 +32,8 @@ test.each([
   [false, '31 min before', '2027-01-07T15:25Z'],
   [true, '29 min before', '2027-01-07T15:27Z'],
   [true, 'during', '2027-01-07T15:58Z'],
-])('startsGuidance is %s %s the pass', (expected, _, timeUtc) => {
-  expect(findCards('pass', SITES.luxor, timeUtc)[0].startsGuidance).toBe(expected);
+])('isLive is %s %s the pass', (expected, _, timeUtc) => {
+  expect(findCards('pass', SITES.luxor, timeUtc)[0].isLive).toBe(expected);
 });
 
 test.each([

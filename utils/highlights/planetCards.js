@@ -9,7 +9,8 @@ import { getSkyObject } from '../catalog/skyObjects';
 const MAGNITUDE_LIMIT = 0;
 
 /**
- * Returns the first consecutive `samples` in which the planet is high enough and outshines the sky.
+ * Returns the first consecutive `samples` in which the planet is above MIN_ALTITUDE_DEG and
+ * `magnitude` is within the limiting magnitude.
  */
 function findVisibleSamples(samples, computePosition, magnitude) {
   let visibleSamples = [];
@@ -26,7 +27,7 @@ function findVisibleSamples(samples, computePosition, magnitude) {
   return visibleSamples;
 }
 
-/** Returns the highest sample after civil twilight or, if there is none, the darkest one. */
+/** Returns the highest sample with the Sun below -6°, otherwise the one with the lowest Sun. */
 function findBestSample(visibleSamples) {
   const darkSamples = visibleSamples.filter(
     ({ sunAltitudeDeg }) => sunAltitudeDeg <= CIVIL_TWILIGHT_END_DEG
@@ -51,13 +52,13 @@ function createPlanetCard({ id, magnitude }, { observer, night, timeMs, samples 
     endTimeMs: visibleSamples[visibleSamples.length - 1].timeMs,
     bestTimeMs,
     bestPosition: computeBodyPosition(id, observer, bestTimeMs),
-    // Before sunset a planet that is up cannot be seen.
-    startsGuidance: timeMs >= night.startTimeMs && isAboveHorizon(currentPosition),
+    // Before `night.startTimeMs`, daylight hides a planet that is above the horizon.
+    isLive: timeMs >= night.startTimeMs && isAboveHorizon(currentPosition),
     currentPosition,
   };
 }
 
-/** Returns a Card for each planet brighter than magnitude 0 that can still be seen tonight. */
+/** Returns a Card for each planet brighter than magnitude 0 that is visible in `samples`. */
 export function findPlanetCards(conditions) {
   return computeBodyPositions(conditions.observer, conditions.night.startTimeMs)
     .filter(({ id, magnitude }) => PLANET_IDS.includes(id) && magnitude < MAGNITUDE_LIMIT)

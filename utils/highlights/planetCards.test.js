@@ -125,6 +125,6 @@ test.each([
   [true, 'up but below 10°', 'venus', '2027-01-08T05:00Z'],
   [false, 'below the horizon', 'venus', '2027-01-07T22:00Z'],
   [false, 'up in daylight', 'venus', '2027-01-07T10:00Z'],
-])('startsGuidance is %s for a planet that is %s', (expected, _, planetId, timeUtc) => {
-  expect(findPlanet(planetId, SITES.london, timeUtc).startsGuidance).toBe(expected);
+])('isLive is %s for a planet that is %s', (expected, _, planetId, timeUtc) => {
+  expect(findPlanet(planetId, SITES.london, timeUtc).isLive).toBe(expected);
 });

@@ -1,21 +1,23 @@
-import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findMaxSample, LIVE_LEAD_TIME_MS, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
 import { findShowersNearPeak } from './showerPeaks';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { computeFixedPosition } from '../astronomy/fixedPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { NAUTICAL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
+import { getRadiantId } from '../catalog/radiants';
+import { getSkyObject } from '../catalog/skyObjects';
 import { toRadians } from '../math/angle';
 
 const BRIGHT_MOON_ILLUMINATED_FRACTION = 0.5;
 
-/** A rough share of meteors that stay visible under a bright Moon: about one magnitude is lost. */
+/** Approximate factor on `hourlyRate` under a bright Moon, which costs about one magnitude. */
 const MOONLIT_RATE_FRACTION = 0.4;
 
-/** Below this estimate for a dark site, most people see only a few meteors in an hour. */
+/** A dark-site `hourlyRate` below this sets `isSparse`: most sites give a few meteors an hour. */
 const SPARSE_HOURLY_RATE = 15;
 
-/** Returns the samples after nautical twilight. A brighter sky hides nearly all meteors. */
+/** Returns `{ timeMs, isMoonlit }` for each sample with the Sun at or below -12°. */
 function findDarkSamples({ observer, night, samples }) {
   const { illuminatedFraction } = computeBodyPosition('moon', observer, night.startTimeMs);
   const isMoonBright = illuminatedFraction >= BRIGHT_MOON_ILLUMINATED_FRACTION;
@@ -37,7 +39,7 @@ function sampleShower(shower, observer, { timeMs, isMoonlit }) {
   return { timeMs, isMoonlit, radiant, hourlyRate };
 }
 
-function createShowerCard(shower, observer, darkSamples) {
+function createShowerCard(shower, darkSamples, { observer, timeMs }) {
   const visibleSamples = darkSamples
     .map((sample) => sampleShower(shower, observer, sample))
     .filter(({ radiant }) => radiant.altitudeDeg > MIN_ALTITUDE_DEG);
@@ -48,12 +50,12 @@ function createShowerCard(shower, observer, darkSamples) {
   return {
     id,
     kind: 'shower',
-    skyObject: null,
+    skyObject: getSkyObject(getRadiantId(id)),
     startTimeMs: visibleSamples[0].timeMs,
     endTimeMs: visibleSamples[visibleSamples.length - 1].timeMs,
     bestTimeMs: bestSample.timeMs,
     bestPosition: bestSample.radiant,
-    startsGuidance: false,
+    isLive: bestSample.timeMs - timeMs <= LIVE_LEAD_TIME_MS && visibleSamples[0].timeMs <= timeMs,
     name,
     peakOffsetDays,
     isMoonlit: bestSample.isMoonlit,
@@ -61,12 +63,12 @@ function createShowerCard(shower, observer, darkSamples) {
   };
 }
 
-/** Returns a Card for each shower near its peak whose radiant is up in a dark sky tonight. */
+/** Returns a Card for each shower near its peak with the radiant above 10° in darkness. */
 export function findShowerCards(conditions) {
   const showers = findShowersNearPeak(conditions.night);
   if (showers.length === 0) return [];
   const darkSamples = findDarkSamples(conditions);
   return showers
-    .map((shower) => createShowerCard(shower, conditions.observer, darkSamples))
+    .map((shower) => createShowerCard(shower, darkSamples, conditions))
     .filter(Boolean);
 }

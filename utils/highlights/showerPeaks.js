@@ -28,7 +28,7 @@ export function findShowersNearPeak(night) {
   );
   return METEOR_SHOWERS.map((shower) => {
     const offsetDeg = wrapSignedDegrees(shower.peakSolarLongitudeDeg - longitudeDeg);
-    // Adding 0 turns a negative zero into zero.
+    // Adding 0 converts -0 to 0.
     return { ...shower, peakOffsetDays: Math.round(offsetDeg / rateDegPerDay) + 0 };
   }).filter(({ peakOffsetDays }) => Math.abs(peakOffsetDays) <= MAX_PEAK_OFFSET_DAYS);
 }

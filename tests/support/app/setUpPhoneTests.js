@@ -1,3 +1,5 @@
+import { setDeviceLocale } from '../deviceLocale';
+
 jest.mock('@shopify/react-native-skia', () => require('./skiaMock').createSkiaMock());
 jest.mock('expo-sensors', () => require('./sensors').SENSORS);
 jest.mock(
@@ -5,11 +7,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-// The device's locale is British English, whatever the computer's is.
-const { DateTimeFormat } = Intl;
-Intl.DateTimeFormat = function createFormatter(locale = 'en-GB', options) {
-  return new DateTimeFormat(locale, options);
-};
+setDeviceLocale('en-GB');
 
 afterEach(() => {
   jest.restoreAllMocks();
