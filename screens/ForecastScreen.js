@@ -8,7 +8,7 @@ import { StatusMessage } from '../components/StatusMessage';
 import { useObserver } from '../hooks/location/useObserver';
 import { useSettings } from '../hooks/useSettings';
 
-/** The cloud cover of the next 24 hours, and whether tonight is worth it. */
+/** The Forecast route: `ForecastDetails`, or a prompt if `cloudSharing` or `observer` is unset. */
 export function ForecastScreen({ navigation }) {
   const { t } = useTranslation('forecast');
   const { observer } = useObserver();
@@ -19,7 +19,7 @@ export function ForecastScreen({ navigation }) {
         <ScreenContent>
           <StatusMessage
             icon="cloud-offline-outline"
-            title={t('statuses.off')}
+            title={t('offTitle')}
             message={t('offMessage')}
           >
             <Button label={t('openSettings')} onPress={() => navigation.navigate('Settings')} />

@@ -7,7 +7,7 @@ import { LocationNeeded } from '../components/location/LocationNeeded';
 import { Screen, ScreenContent } from '../components/Screen';
 import { useObserver } from '../hooks/location/useObserver';
 
-/** What is worth going out for tonight, whatever time the sky shows. */
+/** The Highlights route. It uses the real time and ignores the chosen time. */
 export function HighlightsScreen() {
   const { t } = useTranslation('highlights');
   const { observer } = useObserver();

@@ -7,18 +7,18 @@ import { AppText } from '../AppText';
 
 const PLOT_HEIGHT_PT = 160;
 
-/** A cloudless hour keeps a visible bar. */
+/** Keeps the bar visible when `cloudPct` is 0. */
 const MIN_BAR_HEIGHT_PT = 3;
 
-/** Each group has one time label, and is one stop for a screen reader. */
+/** Hours per `HourGroup`, which has one axis label and is one accessibility element. */
 const GROUP_HOUR_COUNT = 6;
 
-/** Larger axis labels would overlap on a narrow phone. */
+/** At a larger font scale, the axis labels overlap on a 320 pt screen. */
 const AXIS_MAX_FONT_SCALE = 1.2;
 
 const AXIS_PERCENTAGES = [0, MAX_CLEAR_CLOUD_PCT, 100];
 
-/** The bars differ in fill as well as in hue, because night mode has only one hue. */
+/** `clear` and `cloudy` differ in fill as well as hue, because the night palette has one hue. */
 const BAR_CLASSES = {
   clear: 'rounded-t-sm border-hairline border-accent bg-accent',
   cloudy: 'rounded-t-sm border-hairline border-secondary bg-track',
@@ -38,7 +38,7 @@ function formatHourLabel(t, hour) {
   return t('chart.hourLabel', {
     time: formatDateTime(hour.timeMs, 'time'),
     period: t(hour.isNight ? 'chart.periods.night' : 'chart.periods.day'),
-    // Rounding up keeps a cloudy 30.4% from reading as a clear 30%.
+    // Math.ceil keeps a `cloudPct` of 30.4 above MAX_CLEAR_CLOUD_PCT.
     cover: t(`chart.covers.${getCover(hour)}`, { percent: Math.ceil(hour.cloudPct) }),
   });
 }

@@ -5,6 +5,7 @@ import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useForecast } from '../../hooks/tonight/useForecast';
 import { CC_BY_URL } from '../../localization/licenseUrls';
 import { MAX_CLEAR_CLOUD_PCT } from '../../utils/forecast/summarizeForecast';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { CardGroup } from '../CardGroup';
@@ -13,24 +14,26 @@ import { StatusMessage } from '../StatusMessage';
 import { CloudChart } from './CloudChart';
 import { VerdictCard } from './VerdictCard';
 
-/**
- * The verdict, chart and credit for `observer`, or the loading or error state. Sharing must be on.
- */
+const FAILURE_STATUSES = ['failed', 'refused', 'clockMismatch'];
+
+/** The forecast for `observer`, or its loading or error state. Requires `cloudSharing`. */
 export function ForecastDetails({ observer }) {
   const { t } = useTranslation('forecast');
   const { formatTime, formatFullTime } = useTimeFormat();
-  const { forecastStatus, summary, retryRequest } = useForecast(observer);
-  const hasFailed = forecastStatus === 'failed';
+  const { forecastStatus, summary, backoffMinutes, retryRequest } = useForecast(observer);
+  const hasFailed = FAILURE_STATUSES.includes(forecastStatus);
+  const failureMessage = hasFailed && t(`failures.${forecastStatus}`, { backoffMinutes });
+  const canRetry = hasFailed && backoffMinutes === 0;
 
-  if (!summary && !hasFailed) return <StatusMessage isLoading title={t('statuses.loading')} />;
+  if (!summary && !hasFailed) return <StatusMessage isLoading title={t('loading')} />;
   if (!summary) {
     return (
       <StatusMessage
         icon="cloud-offline-outline"
-        title={t('statuses.failed')}
-        message={t('failedMessage')}
+        title={t('unavailable')}
+        message={failureMessage}
       >
-        <Button label={t('common:retry')} onPress={retryRequest} />
+        <Button disabled={!canRetry} label={t('common:retry')} onPress={retryRequest} />
       </StatusMessage>
     );
   }
@@ -42,12 +45,13 @@ export function ForecastDetails({ observer }) {
         <View className="gap-2">
           <Banner
             icon={hasFailed ? 'cloud-offline-outline' : 'refresh'}
-            message={t(`expired.${forecastStatus}`, { time: fetchedTime })}
+            message={t(hasFailed ? 'expired.failed' : 'expired.loading', { time: fetchedTime })}
           />
+          {hasFailed && (<AppText variant="caption" tone="secondary" className="px-1">{failureMessage}</AppText>)}
           <Button
             variant="secondary"
             isCompact
-            disabled={!hasFailed}
+            disabled={!canRetry}
             label={t('common:retry')}
             onPress={retryRequest}
           />

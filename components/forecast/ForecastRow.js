@@ -3,23 +3,29 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useForecast } from '../../hooks/tonight/useForecast';
+import { formatClearRanges } from '../../localization/forecastText';
 import { ListRow } from '../ListRow';
 
-function useSubtitle({ forecastStatus, summary }) {
-  const { t } = useTranslation('forecast');
-  const { formatFullTime } = useTimeFormat();
+function formatSubtitle(t, { forecastStatus, summary }, { formatFullTime, formatTimeRange }) {
   if (forecastStatus === 'off') return t('offSubtitle');
-  if (!summary) return t(`statuses.${forecastStatus}`);
+  if (forecastStatus === 'clockMismatch') return t('clockSubtitle');
+  if (!summary) return t(forecastStatus === 'loading' ? 'loading' : 'unavailable');
+
   const verdict = t(`verdicts.${summary.verdict}`);
-  if (!summary.isExpired) return verdict;
-  return t('expiredVerdict', { verdict, time: formatFullTime(summary.fetchedTimeMs) });
+  if (summary.isExpired) {
+    return t('expiredVerdict', { verdict, time: formatFullTime(summary.fetchedTimeMs) });
+  }
+  const clearRanges = formatClearRanges(t, summary, formatTimeRange);
+  return clearRanges ? t('verdictWithRanges', { verdict, clearRanges }) : verdict;
 }
 
-/** The row that gives tonight's verdict for `observer` and opens the Forecast screen. */
+/** A row with the forecast verdict for `observer`. A press opens the Forecast route. */
 export function ForecastRow({ observer }) {
   const { t } = useTranslation('forecast');
   const navigation = useNavigation();
-  const subtitle = useSubtitle(useForecast(observer));
+  const forecast = useForecast(observer);
+  const timeFormat = useTimeFormat();
+  const subtitle = formatSubtitle(t, forecast, timeFormat);
   return (
     <ListRow
       aria-label={`${t('title')}. ${subtitle}`}

@@ -2,28 +2,30 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { formatClearRanges } from '../../localization/forecastText';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CARD_CLASSES } from '../theme';
 
 const ICONS_BY_VERDICT = {
   worthIt: 'sparkles',
+  worthItInTwilight: 'moon',
   cloudy: 'cloudy',
   tooShort: 'partly-sunny',
   midnightSun: 'sunny',
   unknown: 'cloud-offline',
 };
 
-/** The verdict of a forecast `summary`, and the reason for it. */
+/** The `verdict` of a forecast `summary`, with its `clearRanges` and its reason. */
 export function VerdictCard({ summary }) {
   const { t } = useTranslation('forecast');
-  const { formatTime } = useTimeFormat();
-  const { verdict, night, clearHourCount } = summary;
+  const { formatRelativeTime, formatTimeRange } = useTimeFormat();
+  const { verdict, night, timeMs } = summary;
   const isWorthIt = verdict === 'worthIt';
+  const clearRangesText = formatClearRanges(t, summary, formatTimeRange);
   const reason = t(`reasons.${verdict}`, {
-    clearHourCount,
     period: t(night.kind === 'polarNight' ? 'periods.polarNight' : 'periods.night'),
-    sunrise: formatTime(night.endTimeMs),
+    sunrise: formatRelativeTime(night.endTimeMs, timeMs),
   });
   return (
     <View accessible className={`flex-row items-center gap-3 p-4 ${CARD_CLASSES}`}>
@@ -34,6 +36,7 @@ export function VerdictCard({ summary }) {
       </View>
       <View className="flex-1 gap-0.5">
         <AppText variant="title">{t(`verdicts.${verdict}`)}</AppText>
+        {clearRangesText && <AppText>{clearRangesText}</AppText>}
         <AppText variant="caption" tone="secondary">
           {reason}
         </AppText>

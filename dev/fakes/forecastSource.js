@@ -1,4 +1,6 @@
 import { listHourTimesMs } from '../../utils/forecast/hourTimes';
+import { ClockMismatchError } from '../../utils/forecast/parseForecast';
+import { HOUR_MS } from '../../utils/math/duration';
 
 /** Cloud cover for 24 hours from the current one, by the scenario's `forecast`. */
 const CLOUD_PCT_SERIES = {
@@ -11,13 +13,15 @@ const CLOUD_PCT_SERIES = {
   ],
 };
 
-/**
- * Returns a forecast source that answers with fixed values, or rejects in the 'failing' scenario.
- */
+/** Returns a forecast source that resolves or rejects according to `scenario.forecast`. */
 export function createFakeForecastSource(scenario, clock) {
   return {
     async get() {
       if (scenario.forecast === 'failing') throw new Error('Simulated forecast network failure');
+      if (scenario.forecast === 'refused') {
+        throw Object.assign(new Error('Simulated forecast status 429'), { status: 429 });
+      }
+      if (scenario.forecast === 'clockMismatch') throw new ClockMismatchError(-2 * HOUR_MS);
       return listHourTimesMs(clock.getTimeMs()).map((timeMs, index) => ({
         time: new Date(timeMs).toISOString(),
         cloudPct: CLOUD_PCT_SERIES[scenario.forecast][index],

@@ -1,42 +1,36 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
-import { createForecastLoader } from '../../utils/forecast/forecastLoader';
-import { isSameArea, summarizeForecast } from '../../utils/forecast/summarizeForecast';
+import { createForecastLoader, getBackoffMinutes, getRequestStatus } from '../../utils/forecast/forecastLoader';
+import { summarizeForecast } from '../../utils/forecast/summarizeForecast';
 import { MINUTE_MS } from '../../utils/math/duration';
 import { FORECAST_CACHE_STORE } from '../../utils/storage/forecastCache';
 import { useClockTimeMs } from '../time/useClockTimeMs';
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
 import { useSettings } from '../useSettings';
-import { useStoredValue } from '../useStore';
+import { useStore, useStoredValue } from '../useStore';
 
-/** Screens that share a cache share a loader, which remembers a failure after they close. */
-const loadersByStore = new WeakMap();
+const ForecastLoaderContext = createContext(null);
 
-function getLoader(store, { forecastSource, clock }) {
-  if (!loadersByStore.has(store)) {
-    loadersByStore.set(store, createForecastLoader({ forecastSource, clock, store }));
-  }
-  return loadersByStore.get(store);
-}
-
-function getForecastStatus({ cloudSharing, needsRefresh, hasFailed }) {
-  if (!cloudSharing) return 'off';
-  if (!needsRefresh) return 'current';
-  return hasFailed ? 'failed' : 'loading';
+/** Provides one forecast loader, so that a retry delay or back-off outlives the screens. */
+export function ForecastProvider({ children }) {
+  const { forecastSource, clock, logger } = useServices();
+  const store = useStore(FORECAST_CACHE_STORE);
+  const [loader] = useState(() => createForecastLoader({ forecastSource, clock, logger, store }));
+  return <ForecastLoaderContext value={loader}>{children}</ForecastLoaderContext>;
 }
 
 /**
- * Returns `{ forecastStatus, summary, retryRequest }` for `observer`, and requests a forecast when
- * the cache has no current one. `forecastStatus` is 'off', 'loading', 'failed' or 'current'.
- * `summary` (see `summarizeForecast`) is null or expired unless the status is 'current'.
+ * Returns `{ forecastStatus, summary, backoffMinutes, retryRequest }` for `observer`, and requests
+ * a forecast when the cache has no current one. `forecastStatus` is 'off', 'current' or a result of
+ * `getRequestStatus`. `summary` (see `summarizeForecast`) is null or expired unless it is 'current'.
  */
 export function useForecast(observer) {
   const { cloudSharing, hasCompletedFirstRun } = useSettings();
   const isForeground = useIsForeground();
   const timeMs = useClockTimeMs(MINUTE_MS);
-  const { value: cache, status, store } = useStoredValue(FORECAST_CACHE_STORE);
-  const loader = getLoader(store, useServices());
+  const { value: cache, status } = useStoredValue(FORECAST_CACHE_STORE);
+  const loader = useContext(ForecastLoaderContext);
   const request = useSyncExternalStore(loader.subscribe, loader.getRequest);
 
   const summary = useMemo(
@@ -47,15 +41,20 @@ export function useForecast(observer) {
   const canRequest = cloudSharing && hasCompletedFirstRun && isForeground && status !== 'loading';
   const { roundedLat, roundedLon } = observer;
 
-  // Neither a failure nor a clock tick changes these dependencies, so a failure is not retried.
+  // `request` and `timeMs` are not dependencies, so a failure is not retried by a timer.
   useEffect(() => {
     if (canRequest && needsRefresh) loader.requestForecastIfDue({ roundedLat, roundedLon });
   }, [canRequest, loader, needsRefresh, roundedLat, roundedLon]);
 
-  const hasFailed = isSameArea(request, observer) && request.status === 'failed';
+  function getForecastStatus() {
+    if (!cloudSharing) return 'off';
+    return needsRefresh ? getRequestStatus(request, observer, timeMs) : 'current';
+  }
+
   return {
-    forecastStatus: getForecastStatus({ cloudSharing, needsRefresh, hasFailed }),
+    forecastStatus: getForecastStatus(),
     summary,
+    backoffMinutes: getBackoffMinutes(request, timeMs),
     retryRequest() {
       if (canRequest) loader.requestForecast(observer);
     },

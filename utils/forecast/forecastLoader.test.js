@@ -1,4 +1,4 @@
-import { createForecastLoader } from './forecastLoader';
+import { createForecastLoader, getRequestStatus } from './forecastLoader';
 import { MINUTE_MS } from '../math/duration';
 
 const LONDON = { roundedLat: 51.5, roundedLon: -0.1 };
@@ -17,6 +17,7 @@ beforeEach(() => {
   loader = createForecastLoader({
     forecastSource: { get: getForecast },
     clock: { getTimeMs: () => timeMs },
+    logger: { logError: jest.fn() },
     store: { updateValue: async (updater) => (cache = updater(cache)) },
   });
 });
@@ -55,4 +56,28 @@ test('discards a late response for a previous area', async () => {
   resolveLondon(HOURS);
   await londonRequest;
   expect(cache).toMatchObject(OSLO);
+});
+
+describe.each([403, 429])('after status %i', (status) => {
+  beforeEach(async () => {
+    getForecast.mockRejectedValue({ status });
+    await loader.requestForecast(LONDON);
+  });
+
+  test.each([
+    [14, LONDON, 1],
+    [14, OSLO, 1],
+    [15, LONDON, 2],
+  ])('a retry after %i min for %j makes %i requests in total', async (minutes, area, expectedCount) => {
+    timeMs = minutes * MINUTE_MS;
+    await loader.requestForecast(area);
+    expect(getForecast).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test.each([
+    [14, 'refused'],
+    [15, 'failed'],
+  ])('the status for another area after %i min is %s', (minutes, expectedStatus) => {
+    expect(getRequestStatus(loader.getRequest(), OSLO, minutes * MINUTE_MS)).toBe(expectedStatus);
+  });
 });

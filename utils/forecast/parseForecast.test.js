@@ -7,7 +7,7 @@ const RESPONSE_BODY = formatForecastResponse(START_UTC, (hourOffset) => hourOffs
 const formatWithValue = (hourIndex, value) =>
   formatForecastResponse(START_UTC, (hourOffset) => (hourOffset === hourIndex ? value : 50));
 
-test('returns 24 hours, starting with the current one', () => {
+test('at 13:40, returns the 24 hours from 13:00', () => {
   const hours = parseForecast(RESPONSE_BODY, Date.parse('2026-09-01T13:40Z'));
   expect(hours).toHaveLength(24);
   expect(hours[0]).toEqual({ time: '2026-09-01T13:00:00Z', cloudPct: 0.5 });
@@ -22,9 +22,13 @@ test('ignores a missing value after the 24 hours', () => {
   expect(parseForecast(formatWithValue(24, undefined), Date.parse(START_UTC))).toHaveLength(24);
 });
 
-test('throws when the 24 hours reach the entries that are 6 h apart', () => {
-  expect(() => parseForecast(RESPONSE_BODY, Date.parse('2026-09-03T11:00Z'))).toThrow(
-    'time=2026-09-03T19:00'
+test.each([
+  ['2 h slow', '2026-09-01T09:59Z'],
+  ['2 days fast', '2026-09-03T11:00Z'],
+  ['5 weeks fast', '2026-10-06T11:00Z'],
+])('throws with the code clockMismatch for a clock that is %s', (_description, timeUtc) => {
+  expect(() => parseForecast(RESPONSE_BODY, Date.parse(timeUtc))).toThrow(
+    expect.objectContaining({ code: 'clockMismatch' })
   );
 });
 

@@ -1,72 +1,69 @@
 import { listHourTimesMs } from './hourTimes';
+import { computeVerdict } from './verdict';
+import { EQUATORIAL_RADIUS_KM } from '../astronomy/bodies';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { isAboveHorizon } from '../astronomy/horizon';
 import { findTonight } from '../astronomy/night';
+import { toRadians } from '../math/angle';
+import { toEquatorialDirection } from '../math/direction';
 import { HOUR_MS } from '../math/duration';
+import { computeSeparationDeg } from '../math/vector';
 
 export const MAX_CLEAR_CLOUD_PCT = 30;
-const MIN_CLEAR_HOUR_COUNT = 2;
 const CACHE_LIFETIME_MS = 3 * HOUR_MS;
 
-/** An hour belongs to an interval if its middle does. */
-const HALF_HOUR_MS = HOUR_MS / 2;
+/**
+ * Maximum distance from the observer to the cache's rounded location. Rounding to 0.1° adds at most
+ * 7.9 km, so a move of 2 km never invalidates the cache.
+ */
+const MAX_CACHE_DISTANCE_KM = 10;
 
-/** Tests whether `record`, which may be null, has the `roundedLat` and `roundedLon` of `area`. */
-export function isSameArea(record, area) {
-  return record?.roundedLat === area.roundedLat && record?.roundedLon === area.roundedLon;
+function computeCacheDistanceKm({ roundedLat, roundedLon }, { lat, lon }) {
+  const separationDeg = computeSeparationDeg(
+    toEquatorialDirection({ raDeg: roundedLon, decDeg: roundedLat }),
+    toEquatorialDirection({ raDeg: lon, decDeg: lat })
+  );
+  return toRadians(separationDeg) * EQUATORIAL_RADIUS_KM.earth;
 }
 
-function listComingHours(cache, observer, timeMs) {
+function listForecastHours(cache, computeSunPosition, timeMs) {
   const cloudPctByTimeMs = new Map(
     cache.hours.map((hour) => [Date.parse(hour.time), hour.cloudPct])
   );
-  const computeSunPosition = createTopocentricInterpolator('sun', observer, timeMs);
   return listHourTimesMs(timeMs).map((hourTimeMs) => {
     const cloudPct = cloudPctByTimeMs.get(hourTimeMs) ?? null;
     return {
       timeMs: hourTimeMs,
       cloudPct,
       isClear: cloudPct !== null && cloudPct <= MAX_CLEAR_CLOUD_PCT,
-      isNight: !isAboveHorizon(computeSunPosition(hourTimeMs + HALF_HOUR_MS)),
+      isNight: !isAboveHorizon(computeSunPosition(hourTimeMs + HOUR_MS / 2)),
     };
   });
 }
 
-function computeVerdict({ hours, night, timeMs, isExpired }) {
-  if (night.kind === 'midnightSun') return { verdict: 'midnightSun', clearHourCount: 0 };
-
-  const startTimeMs = Math.max(night.startTimeMs, timeMs);
-  const nightHours = hours.filter((hour) => {
-    const middleTimeMs = hour.timeMs + HALF_HOUR_MS;
-    return middleTimeMs >= startTimeMs && middleTimeMs < night.endTimeMs;
-  });
-  const clearHourCount = nightHours.filter(({ isClear }) => isClear).length;
-  // A current forecast can lack only the last 3 of the next 24 hours, which count as not clear.
-  const coversTonight = !isExpired || nightHours.every(({ cloudPct }) => cloudPct !== null);
-
-  if (!coversTonight) return { verdict: 'unknown', clearHourCount: 0 };
-  if (nightHours.length < MIN_CLEAR_HOUR_COUNT) return { verdict: 'tooShort', clearHourCount };
-  return { verdict: clearHourCount >= MIN_CLEAR_HOUR_COUNT ? 'worthIt' : 'cloudy', clearHourCount };
-}
-
 /**
- * Returns what `cache` says about the 24 hours from `timeMs`, or null if it is null, is for another
- * area, or has none of those hours.
+ * Summarizes `cache` for the 24 hours from `timeMs`. Returns null if `cache` is null, is for a
+ * location over 10 km from `observer`, or has none of those hours.
  *
- * @returns `{ fetchedTimeMs, isExpired, night, hours, clearHourCount, verdict }`. An hour is
- *   `{ timeMs, cloudPct, isClear, isNight }`, with a null `cloudPct` past the end of the forecast.
- *   `clearHourCount` is tonight's. `verdict` is 'worthIt', 'cloudy', 'tooShort', 'midnightSun' or
- *   'unknown'.
+ * @returns `{ timeMs, fetchedTimeMs, isExpired, night, hours }` and the result of `computeVerdict`.
+ *   An hour is `{ timeMs, cloudPct, isClear, isNight }`. `cloudPct` is null if `cache` lacks it.
  */
 export function summarizeForecast(cache, observer, timeMs) {
-  if (!isSameArea(cache, observer)) return null;
-  const hours = listComingHours(cache, observer, timeMs);
+  if (!cache || computeCacheDistanceKm(cache, observer) > MAX_CACHE_DISTANCE_KM) return null;
+  const computeSunPosition = createTopocentricInterpolator('sun', observer, timeMs);
+  const hours = listForecastHours(cache, computeSunPosition, timeMs);
   if (hours.every(({ cloudPct }) => cloudPct === null)) return null;
 
   const fetchedTimeMs = Date.parse(cache.fetchedAt);
-  // The absolute difference expires the cache when the device clock is set back.
+  // Math.abs also expires the cache when the device clock is set back.
   const isExpired = Math.abs(timeMs - fetchedTimeMs) >= CACHE_LIFETIME_MS;
   const night = findTonight(observer, timeMs);
-  const { verdict, clearHourCount } = computeVerdict({ hours, night, timeMs, isExpired });
-  return { fetchedTimeMs, isExpired, night, hours, clearHourCount, verdict };
+  return {
+    timeMs,
+    fetchedTimeMs,
+    isExpired,
+    night,
+    hours,
+    ...computeVerdict({ hours, night, timeMs, isExpired, computeSunPosition }),
+  };
 }

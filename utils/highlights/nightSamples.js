@@ -7,9 +7,6 @@ export const MIN_ALTITUDE_DEG = 10;
 /** A card needs separate samples for `startTimeMs` and `endTimeMs`. */
 export const MIN_SAMPLE_COUNT = 2;
 
-/** A pass or shower that is at most this far ahead sets `isLive`. */
-export const LIVE_LEAD_TIME_MS = 30 * MINUTE_MS;
-
 /** Sample times are multiples of this step, so a card's times are stable between updates. */
 const SAMPLE_STEP_MS = 5 * MINUTE_MS;
 

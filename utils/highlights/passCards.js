@@ -1,9 +1,12 @@
-import { LIVE_LEAD_TIME_MS } from './nightSamples';
 import { CIVIL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { STATION_ID } from '../catalog/skyObjects';
+import { MINUTE_MS } from '../math/duration';
 import { getValidityInterval } from '../satellites/orbit';
 import { findVisiblePasses } from '../satellites/passes';
 import { computeSatellitePosition } from '../satellites/satellitePositions';
+
+/** A pass that starts within this time has `isLive`, so a tap starts a run with a countdown. */
+const LIVE_LEAD_TIME_MS = 30 * MINUTE_MS;
 
 function createPassCard(station, pass, { observer, timeMs }) {
   return {

@@ -1,4 +1,4 @@
-import { findMaxSample, LIVE_LEAD_TIME_MS, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
 import { findShowersNearPeak } from './showerPeaks';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
@@ -55,7 +55,7 @@ function createShowerCard(shower, darkSamples, { observer, timeMs }) {
     endTimeMs: visibleSamples[visibleSamples.length - 1].timeMs,
     bestTimeMs: bestSample.timeMs,
     bestPosition: bestSample.radiant,
-    isLive: bestSample.timeMs - timeMs <= LIVE_LEAD_TIME_MS && visibleSamples[0].timeMs <= timeMs,
+    isLive: bestSample.timeMs === timeMs,
     name,
     peakOffsetDays,
     isMoonlit: bestSample.isMoonlit,

@@ -1,0 +1,9 @@
+/**
+ * Returns "Clear 22:00–05:00" for the `clearRanges` of a forecast `summary`, or null if it has
+ * none. `formatTimeRange` is that of `createTimeFormatters`.
+ */
+export function formatClearRanges(t, { clearRanges, timeMs }, formatTimeRange) {
+  if (clearRanges.length === 0) return null;
+  const ranges = clearRanges.map((range) => formatTimeRange(range, timeMs)).join(', ');
+  return t('forecast:clearRanges', { ranges });
+}
