@@ -8,7 +8,7 @@ export const forecast = {
   openSettings: 'Open Settings',
   clockSubtitle: 'Your phone’s clock looks wrong',
   failures: {
-    failed: 'Couldn’t reach the weather service. Check your connection, or try later.',
+    failed: 'The weather service didn’t send a forecast. Check your connection, or try later.',
     refused: 'The weather service is turning requests away. Try again in {{backoffMinutes}} min.',
     clockMismatch: 'Your phone’s clock looks wrong. Check its date and time, or the sky will be wrong too.',
   },

@@ -8,6 +8,9 @@ export const SITES = {
   luxor: LUXOR,
   sydney: SYDNEY,
   tromso: TROMSO,
+  honolulu: { lat: 21.3, lon: -157.9, elevationM: 0 },
+  reykjavik: { lat: 64.1, lon: -21.9, elevationM: 0 },
+  svalbard: { lat: 78.2, lon: 15.6, elevationM: 0 },
   eastOfDateLine: { lat: -16.8, lon: -179.9, elevationM: 0 },
   westOfDateLine: { lat: -16.8, lon: 179.9, elevationM: 0 },
 };

@@ -1,5 +1,5 @@
 import reference from '../../tests/fixtures/eclipses.json';
-import { toObserver } from '../../tests/support/astronomyReference';
+import { computeErrorSeconds, toObserver } from '../../tests/support/astronomyReference';
 import { findCards, SITES } from '../../tests/support/highlights';
 
 const findEclipse = (kind, timeUtc) => findCards(kind, SITES.london, timeUtc)[0];
@@ -26,7 +26,7 @@ test.each([
 });
 
 test('a partial lunar eclipse whose umbral phase ends before moonrise is penumbral', () => {
-  expect(findEclipse('lunarEclipse', '2028-07-01T00:00Z').visibleType).toBe('penumbral');
+  expect(findEclipse('lunarEclipse', '2028-07-01T00:00Z').peak.type).toBe('penumbral');
 });
 
 test.each([
@@ -40,4 +40,13 @@ test.each([
 test('bestTimeMs is the current time after the peak', () => {
   const timeUtc = '2027-08-02T09:30Z';
   expect(findEclipse('solarEclipse', timeUtc).bestTimeMs).toBe(Date.parse(timeUtc));
+});
+
+const penumbralCases = reference.cases.filter(
+  ({ nextLunar, nextUmbralLunar }) => nextLunar.type === 'penumbral' && !nextUmbralLunar.isMarginal
+);
+
+test.each(penumbralCases)('nextUmbralEclipse matches the reference at $site after $timeUtc', (row) => {
+  const [{ nextUmbralEclipse }] = findCards('lunarEclipse', toObserver(row), row.timeUtc);
+  expect(computeErrorSeconds(nextUmbralEclipse.peakTimeMs, row.nextUmbralLunar.peakUtc)).toBeLessThan(120);
 });

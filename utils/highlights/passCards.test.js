@@ -36,12 +36,13 @@ test.each([
   expect(findCards('pass', SITES.luxor, timeUtc)[0].isLive).toBe(expected);
 });
 
-test.each([
-  ['current', '2027-01-15T22:00Z'],
-  ['outOfDate', '2027-01-16T09:00Z'],
-])(
-  'an element set that expires on 2027-01-16T10:32Z is %s for the night at %s',
-  (expected, timeUtc) => {
-    expect(findHighlightsAt(SITES.london, timeUtc).stationDataStatus).toBe(expected);
-  }
-);
+describe('stationDataError for an element set that expires on 2027-01-16T10:32Z', () => {
+  test.each([
+    [null, 'the night before', SITES.london, '2027-01-15T22:00Z'],
+    ['outOfDate', 'the night after', SITES.london, '2027-01-16T09:00Z'],
+    [null, 'midnight sun', SITES.tromso, '2027-06-21T22:00Z'],
+    [null, 'a night with the Sun above -6°', SITES.reykjavik, '2027-06-21T22:00Z'],
+  ])('is %s for %s', (expected, _description, observer, timeUtc) => {
+    expect(findHighlightsAt(observer, timeUtc).stationDataError).toBe(expected);
+  });
+});

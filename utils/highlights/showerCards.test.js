@@ -82,3 +82,15 @@ test.each([
 ])('isSparse is %s for the %s', (expected, showerId, timeUtc) => {
   expect(findShower(showerId, SITES.london, timeUtc).isSparse).toBe(expected);
 });
+
+test('skyObject of the Geminids is the radiant at RA 112°, Dec +33°', () => {
+  const { skyObject } = findShower('geminids', SITES.london, '2029-12-13T19:00Z');
+  expect(skyObject).toMatchObject({ kind: 'radiant', raDeg: 112, decDeg: 33 });
+});
+
+test.each([
+  [false, 'before', '2028-12-13T20:00Z'],
+  [true, 'after', '2028-12-14T03:00Z'],
+])('isLive is %s %s the transit of the radiant', (expected, _description, timeUtc) => {
+  expect(findShower('geminids', SITES.london, timeUtc).isLive).toBe(expected);
+});

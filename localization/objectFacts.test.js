@@ -1,0 +1,29 @@
+import { i18n } from './i18n';
+import { formatObjectFacts } from './objectFacts';
+import { LONDON } from '../tests/support/observers';
+import { computeObjectPosition } from '../utils/catalog/objectPosition';
+import { getSkyObject } from '../utils/catalog/skyObjects';
+
+const POLARIS_ID = 'hip-11767';
+const SIRIUS_ID = 'hip-32349';
+
+function formatFactsAt(objectId, timeUtc) {
+  const skyObject = getSkyObject(objectId);
+  const timeMs = Date.parse(timeUtc);
+  return formatObjectFacts(i18n.t, {
+    skyObject,
+    position: computeObjectPosition(skyObject, LONDON, timeMs),
+    observer: LONDON,
+    timeMs,
+    formatShortEventTime: String,
+  });
+}
+
+test('the first fact of Sirius is its light age as a sentence', () => {
+  const [firstFact] = Object.values(formatFactsAt(SIRIUS_ID, '2027-01-07T22:00Z'));
+  expect(firstFact).toBe('This light left Sirius 8.6 years ago.');
+});
+
+test('an azimuth that rounds to 360.0° reads 0.0°', () => {
+  expect(formatFactsAt(POLARIS_ID, '2027-01-07T20:05Z').azimuth).toBe('0.0° N');
+});
