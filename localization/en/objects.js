@@ -8,6 +8,7 @@ export const objects = {
     probe: 'Spacecraft',
     marker: 'Centre of our galaxy',
     satellite: 'Satellite',
+    constellation: 'Constellation',
     radiant: 'Meteor shower',
     galaxy: 'Galaxy',
     openCluster: 'Star cluster',
