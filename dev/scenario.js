@@ -20,7 +20,7 @@ export const DEFAULT_SCENARIO = {
   compassDisturbed: false,
   /** 'canned' or 'failing' */
   orbitalData: 'canned',
-  /** 'clear', 'cloudy' or 'failing' */
+  /** 'clear', 'cloudy', 'failing', 'refused' or 'clockMismatch' */
   forecast: 'clear',
   /** 'unlocked', 'locked' or 'failing' */
   purchase: 'unlocked',

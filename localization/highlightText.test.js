@@ -51,12 +51,16 @@ describe('a total eclipse in progress', () => {
     ['10:05', /covers the whole Sun\. Total until about 11:07\.$/],
     ['10:30', /covers \d\d% of the Sun\. Past its deepest\. Over by 12:26\.$/],
   ])('in Luxor at %s UTC matches %p', (timeUtc, expected) => {
-    const { lines } = describeCard('solarEclipse', `2027-08-02T${timeUtc}Z`, { observer: SITES.luxor });
+    const { lines } = describeCard('solarEclipse', `2027-08-02T${timeUtc}Z`, {
+      observer: SITES.luxor,
+    });
     expect(lines.join(' ')).toMatch(expected);
   });
 
   test('keeps the eye-safety warning during solar totality', () => {
-    const { warning } = describeCard('solarEclipse', '2027-08-02T10:05Z', { observer: SITES.luxor });
+    const { warning } = describeCard('solarEclipse', '2027-08-02T10:05Z', {
+      observer: SITES.luxor,
+    });
     expect(warning).toMatch(/^Never look at the Sun/);
   });
 

@@ -3,7 +3,10 @@ import { createTimeFormatters } from './timeText';
 import { setDeviceLocale } from '../tests/support/deviceLocale';
 
 const REAL_TIME_MS = Date.parse('2027-01-07T20:00Z');
-const { formatEventTime, formatRelativeTime, formatTimeRange } = createTimeFormatters(i18n.t, false);
+const { formatEventTime, formatRelativeTime, formatTimeRange } = createTimeFormatters(
+  i18n.t,
+  false
+);
 
 beforeAll(() => setDeviceLocale('en-GB'));
 

@@ -18,7 +18,11 @@ function FactGrid({ facts }) {
   return (
     <View className="flex-row flex-wrap gap-y-2.5 pb-1">
       {Object.entries(facts).map(([labelKey, text]) => (
-        <View key={labelKey} accessible className="w-1/2 grow pr-2">
+        <View
+          key={labelKey}
+          accessible
+          className={`grow pr-2 ${labelKey === 'lightAge' ? 'w-full' : 'w-1/2'}`}
+        >
           <AppText variant="footnote" tone="secondary">
             {t(`labels.${labelKey}`)}
           </AppText>

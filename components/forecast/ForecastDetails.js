@@ -28,11 +28,7 @@ export function ForecastDetails({ observer }) {
   if (!summary && !hasFailed) return <StatusMessage isLoading title={t('loading')} />;
   if (!summary) {
     return (
-      <StatusMessage
-        icon="cloud-offline-outline"
-        title={t('unavailable')}
-        message={failureMessage}
-      >
+      <StatusMessage icon="cloud-offline-outline" title={t('unavailable')} message={failureMessage}>
         <Button disabled={!canRetry} label={t('common:retry')} onPress={retryRequest} />
       </StatusMessage>
     );
@@ -47,7 +43,11 @@ export function ForecastDetails({ observer }) {
             icon={hasFailed ? 'cloud-offline-outline' : 'refresh'}
             message={t(hasFailed ? 'expired.failed' : 'expired.loading', { time: fetchedTime })}
           />
-          {hasFailed && (<AppText variant="caption" tone="secondary" className="px-1">{failureMessage}</AppText>)}
+          {hasFailed && (
+            <AppText variant="caption" tone="secondary" className="px-1">
+              {failureMessage}
+            </AppText>
+          )}
           <Button
             variant="secondary"
             isCompact

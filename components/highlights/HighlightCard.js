@@ -3,18 +3,19 @@ import { View } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { describeHighlight } from '../../localization/highlightText';
+import { getSkyObject, STATION_ID } from '../../utils/catalog/skyObjects';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { ObjectIcon } from '../ObjectIcon';
+import { ObjectPicture } from '../ObjectPicture';
 import { SpringPressable } from '../SpringPressable';
 import { ROW_PRESSED_SCALE } from '../theme';
 
 const ROW_CLASSES = 'flex-row items-start gap-3 p-4';
 
-function CardContent({ iconKind, title, badge, lines, warning, children }) {
+function CardContent({ skyObject, title, badge, lines, warning, children }) {
   return (
     <>
-      <ObjectIcon kind={iconKind} />
+      <ObjectPicture skyObject={skyObject} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pb-0.5">
           <AppText variant="heading" className="shrink">
@@ -54,13 +55,9 @@ export function HighlightCard({ card, timeMs, onOpen }) {
       className={ROW_CLASSES}
       onPress={() => onOpen(card)}
     >
-      <CardContent iconKind={card.skyObject.kind} {...texts}>
+      <CardContent skyObject={card.skyObject} {...texts}>
         <View className="flex-row items-center gap-1.5 pt-1.5">
-          <Icon
-            name={card.isLive ? 'navigate' : 'time-outline'}
-            tone="accent"
-            sizePt={15}
-          />
+          <Icon name={card.isLive ? 'navigate' : 'time-outline'} tone="accent" sizePt={15} />
           <AppText variant="label" tone="accent" className="shrink">
             {action}
           </AppText>
@@ -76,7 +73,7 @@ export function StationDataCard({ stationDataError }) {
   return (
     <View accessible className={ROW_CLASSES}>
       <CardContent
-        iconKind="satellite"
+        skyObject={getSkyObject(STATION_ID)}
         title={t('stationTitle')}
         lines={[]}
         warning={t(`objects:unavailableReasons.${stationDataError}`)}

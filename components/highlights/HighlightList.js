@@ -18,7 +18,10 @@ export function HighlightList({ observer }) {
 
   const { timeMs, night, tonightCards, eclipseCards, stationDataError } = highlights;
   const hasNight = night.kind !== 'midnightSun';
-  const nightTimes = { start: formatRelativeTime(night.startTimeMs, timeMs), end: formatRelativeTime(night.endTimeMs, timeMs) };
+  const nightTimes = {
+    start: formatRelativeTime(night.startTimeMs, timeMs),
+    end: formatRelativeTime(night.endTimeMs, timeMs),
+  };
   const renderCard = (card) => (
     <HighlightCard key={card.id} card={card} timeMs={timeMs} onOpen={openHighlight} />
   );
@@ -33,9 +36,7 @@ export function HighlightList({ observer }) {
           <ListRow icon="sparkles-outline" title={t('empty')} />
         )}
         {tonightCards.map(renderCard)}
-        {stationDataError && (
-          <StationDataCard stationDataError={stationDataError} />
-        )}
+        {stationDataError && <StationDataCard stationDataError={stationDataError} />}
       </CardGroup>
       {eclipseCards.length > 0 && (
         <CardGroup title={t('eclipsesTitle')}>{eclipseCards.map(renderCard)}</CardGroup>

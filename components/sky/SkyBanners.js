@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useObserver } from '../../hooks/location/useObserver';
+import { useHiddenSatellitesNote } from '../../hooks/useHiddenSatellitesNote';
 import { usePermissions } from '../../hooks/usePermissions';
-import { useSatellites } from '../../hooks/useSatellites';
-import { useSettings } from '../../hooks/useSettings';
 import { useToast } from '../../hooks/useToast';
 import { Banner } from '../Banner';
 
@@ -19,8 +18,7 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   const navigation = useNavigation();
   const { cameraPermission } = usePermissions();
   const { locationStatus } = useObserver();
-  const { orbitalDataStatus } = useSatellites();
-  const { showSatellites } = useSettings();
+  const hiddenSatellitesNote = useHiddenSatellitesNote();
   const toast = useToast();
   const [dismissedIds, setDismissedIds] = useState([]);
 
@@ -49,9 +47,10 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
     },
     { id: 'cameraFailed', icon: 'videocam-off-outline', isApplicable: hasCameraFailed },
     {
-      id: 'satellitesOutOfDate',
-      icon: 'cloud-offline-outline',
-      isApplicable: showSatellites && orbitalDataStatus === 'outOfDate',
+      id: 'hiddenSatellites',
+      icon: 'rocket-outline',
+      isApplicable: hiddenSatellitesNote !== null,
+      message: hiddenSatellitesNote,
     },
     { id: 'basicCompass', icon: 'compass-outline', isApplicable: sky.sensorSource === 'compass' },
   ];
@@ -59,11 +58,11 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   return banners
     .filter(({ id, isApplicable }) => isApplicable && !dismissedIds.includes(id))
     .slice(0, maxCount)
-    .map(({ id, icon, action }) => (
+    .map(({ id, icon, message, action }) => (
       <Banner
         key={id}
         icon={icon}
-        message={t(id)}
+        message={message ?? t(id)}
         action={action}
         onDismiss={() => setDismissedIds([...dismissedIds, id])}
       />

@@ -53,7 +53,9 @@ export function TimeSheet({ onClose }) {
       }
       onClose={onClose}
       // `footer` is outside the ScrollView, which would capture a drag with a vertical component.
-      footer={!openPart && <TimeSlider key={dateChangeCount} timeMs={timeMs} onChange={changeTime} />}
+      footer={
+        !openPart && <TimeSlider key={dateChangeCount} timeMs={timeMs} onChange={changeTime} />
+      }
     >
       {hiddenSatellitesNote && !openPart && (
         <AppText variant="caption" tone="secondary">

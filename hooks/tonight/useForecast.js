@@ -1,6 +1,17 @@
-import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
-import { createForecastLoader, getBackoffMinutes, getRequestStatus } from '../../utils/forecast/forecastLoader';
+import {
+  createForecastLoader,
+  getBackoffMinutes,
+  getRequestStatus,
+} from '../../utils/forecast/forecastLoader';
 import { summarizeForecast } from '../../utils/forecast/summarizeForecast';
 import { MINUTE_MS } from '../../utils/math/duration';
 import { FORECAST_CACHE_STORE } from '../../utils/storage/forecastCache';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatPreviewNotice } from '../../localization/highlightText';
+import { formatSolarEclipseNotice } from '../../localization/highlightText';
 import { useGuidanceRun } from '../guidance/useGuidanceRun';
 import { useTakeMeTo } from '../guidance/useTakeMeTo';
 import { useSkyTime } from '../time/useSkyTime';
-import { useSettings } from '../useSettings';
 import { useShowToast } from '../useToast';
 
 /**
@@ -19,20 +18,16 @@ export function useOpenHighlight() {
   const showToast = useShowToast();
   const { endRun } = useGuidanceRun();
   const { chooseTime, resetTime } = useSkyTime();
-  const settings = useSettings();
 
   return function openHighlight(card) {
-    if (card.isLive) {
-      resetTime();
+    if (card.isLive) resetTime();
+    else chooseTime(card.bestTimeMs);
+    if (card.kind !== 'solarEclipse') {
       takeMeTo(card.skyObject);
       return;
     }
     endRun();
-    chooseTime(card.bestTimeMs);
-    showToast(
-      formatPreviewNotice(t, card, settings),
-      card.kind === 'solarEclipse' ? 'warning' : 'accent'
-    );
+    showToast(formatSolarEclipseNotice(t, card));
     navigation.popTo('Sky');
   };
 }

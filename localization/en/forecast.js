@@ -10,7 +10,8 @@ export const forecast = {
   failures: {
     failed: 'The weather service didn’t send a forecast. Check your connection, or try later.',
     refused: 'The weather service is turning requests away. Try again in {{backoffMinutes}} min.',
-    clockMismatch: 'Your phone’s clock looks wrong. Check its date and time, or the sky will be wrong too.',
+    clockMismatch:
+      'Your phone’s clock looks wrong. Check its date and time, or the sky will be wrong too.',
   },
   expired: {
     loading: 'Updating the forecast from {{time}}…',

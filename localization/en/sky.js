@@ -37,7 +37,6 @@ export const sky = {
     cameraOff: 'The camera is off, so this is a drawn sky.',
     cameraFailed: 'The camera couldn’t start, so this is a drawn sky.',
     staleLocation: 'Couldn’t update your location. Using the last one.',
-    satellitesOutOfDate: 'Satellite data out of date',
     allow: 'Allow',
     align: 'Align',
     setLocation: 'Set',

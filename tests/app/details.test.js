@@ -19,7 +19,7 @@ function readFact(label) {
 describe('acceptance check 5', () => {
   test('Vega, 25 light-years away, has a light age of 25 years', async () => {
     await openDetails('Vega', { timeUtc: '2027-01-07T18:00Z' });
-    expect(readFact('Light age')).toBe('25 years');
+    expect(readFact('Light age')).toBe('This light left Vega 25 years ago.');
   });
 });
 

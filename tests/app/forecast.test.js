@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '../../utils/math/duration';
+import { HOUR_MS, MINUTE_MS } from '../../utils/math/duration';
 import { launchApp } from '../support/app/launchApp';
 
 let getForecast;
@@ -23,9 +23,9 @@ async function relaunchWithCache(options) {
 /** Unlike `app.advanceTime`, emits no sensor events. */
 const skipTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
 
-test('shows the verdict with its count of clear hours', async () => {
+test('a forecast with 7 clear hours from 22:00 names them', async () => {
   await launchForecast();
-  expect(screen.getByText('7 clear hours of night before sunrise.')).toBeOnTheScreen();
+  expect(screen.getByText('Clear 22:00–05:00')).toBeOnTheScreen();
 });
 
 test('an overcast night is not worth it', async () => {
@@ -75,6 +75,26 @@ describe('after a failed request', () => {
     await app.pressControl('Try again');
     expect(screen.getByText('Worth it tonight')).toBeOnTheScreen();
   });
+});
+
+describe('after status 429', () => {
+  test('Try again is disabled', async () => {
+    await launchForecast({ scenario: { forecast: 'refused' } });
+    expect(screen.getByText(/Try again in 15 min/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  });
+
+  test('Try again makes a request after 16 min', async () => {
+    const app = await launchForecast({ scenario: { forecast: 'refused' } });
+    await skipTime(16 * MINUTE_MS);
+    await app.pressControl('Try again');
+    expect(getForecast).toHaveBeenCalledTimes(2);
+  });
+});
+
+test('a ClockMismatchError shows a message that names the clock', async () => {
+  await launchForecast({ scenario: { forecast: 'clockMismatch' } });
+  expect(screen.getByText(/^Your phone’s clock looks wrong\./)).toBeOnTheScreen();
 });
 
 describe('the cache', () => {

@@ -66,3 +66,38 @@ test('scrubbing across the end of daylight saving moves the sky by the elapsed t
   expect(screen.getByText('31 Oct 2027, 01:30')).toBeOnTheScreen();
   expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-10-31T01:30Z')).toBeLessThan(3);
 });
+
+test('the heading advances with the clock in the live sky', async () => {
+  const app = await openTimeSheet({ scenario: { timeUtc: '2027-01-07T22:00:58Z' } });
+  await app.advanceTime(2200);
+  expect(screen.getByRole('heading', { name: '22:01' })).toBeOnTheScreen();
+});
+
+test('a step to a day without 01:30 and back restores 01:30', async () => {
+  const app = await openTimeSheet({ scenario: { timeUtc: '2027-03-27T01:30Z' } });
+  await app.pressControl('Next day');
+  await app.pressControl('Previous day');
+  expect(screen.getByText('27 Mar 2027, 01:30')).toBeOnTheScreen();
+});
+
+describe('a date 26 days after the orbital epoch', () => {
+  const EXPECTED_NOTE = 'Satellites can’t be shown for this date';
+
+  async function chooseJanuary28() {
+    const app = await openTimeSheet();
+    await app.pressControl(/^Change day/);
+    await app.pressControl('28');
+    return app;
+  }
+
+  test('shows a note in the time sheet', async () => {
+    await chooseJanuary28();
+    expect(screen.getByText(EXPECTED_NOTE)).toBeOnTheScreen();
+  });
+
+  test('shows a banner after the time sheet closes', async () => {
+    const app = await chooseJanuary28();
+    await app.pressControl('Close');
+    expect(screen.getByRole('alert', { name: EXPECTED_NOTE })).toBeOnTheScreen();
+  });
+});

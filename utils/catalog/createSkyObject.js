@@ -4,7 +4,7 @@
  * @typedef {object} SkyObject
  * @property {string} id Stored in Finds, so it never changes between releases.
  * @property {'star'|'planet'|'moon'|'sun'|'deepsky'|'probe'|'marker'|'satellite'|'constellation'|
- *   'asterism'} kind
+ *   'asterism'|'radiant'} kind
  * @property {string} name
  * @property {boolean} hasArticle Whether `name` takes "the" in a sentence.
  * @property {string[]} aliases Other names that the search accepts.

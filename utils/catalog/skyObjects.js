@@ -1,5 +1,6 @@
 import { FIGURES } from './constellations';
 import { createSkyObject } from './createSkyObject';
+import { RADIANTS } from './radiants';
 import { findStarIndex, getStar } from './starCatalog';
 import { getViewClass } from './viewClass';
 import deepSkyRecords from '../../assets/data/deep-sky-objects.json';
@@ -83,6 +84,7 @@ const OBJECTS_BY_ID = new Map(
     ...INVISIBLE_OBJECTS,
     ...DEEP_SKY_OBJECTS,
     ...FIGURES,
+    ...RADIANTS,
   ].map((skyObject) => [skyObject.id, skyObject])
 );
 

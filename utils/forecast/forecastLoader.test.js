@@ -68,11 +68,14 @@ describe.each([403, 429])('after status %i', (status) => {
     [14, LONDON, 1],
     [14, OSLO, 1],
     [15, LONDON, 2],
-  ])('a retry after %i min for %j makes %i requests in total', async (minutes, area, expectedCount) => {
-    timeMs = minutes * MINUTE_MS;
-    await loader.requestForecast(area);
-    expect(getForecast).toHaveBeenCalledTimes(expectedCount);
-  });
+  ])(
+    'a retry after %i min for %j makes %i requests in total',
+    async (minutes, area, expectedCount) => {
+      timeMs = minutes * MINUTE_MS;
+      await loader.requestForecast(area);
+      expect(getForecast).toHaveBeenCalledTimes(expectedCount);
+    }
+  );
 
   test.each([
     [14, 'refused'],

@@ -141,12 +141,25 @@ describe('cache', () => {
   });
 
   test.each([
-    [{ lat: 51.54, lon: -0.1 }, { lat: 51.56, lon: -0.1 }],
-    [{ lat: 0.049, lon: 0.049 }, { lat: 0.062, lon: 0.062 }],
-    [{ lat: -16.8, lon: 179.99 }, { lat: -16.8, lon: -179.99 }],
+    [
+      { lat: 51.54, lon: -0.1 },
+      { lat: 51.56, lon: -0.1 },
+    ],
+    [
+      { lat: 0.049, lon: 0.049 },
+      { lat: 0.062, lon: 0.062 },
+    ],
+    [
+      { lat: -16.8, lon: 179.99 },
+      { lat: -16.8, lon: -179.99 },
+    ],
   ])('is used after a 2 km move from %j to %j', (origin, destination) => {
     const cache = createCache(createObserver(origin), '2027-01-07T12:00Z');
-    const summary = summarizeForecast(cache, createObserver(destination), Date.parse(cache.fetchedAt));
+    const summary = summarizeForecast(
+      cache,
+      createObserver(destination),
+      Date.parse(cache.fetchedAt)
+    );
     expect(summary.isExpired).toBe(false);
   });
 

@@ -46,7 +46,12 @@ const penumbralCases = reference.cases.filter(
   ({ nextLunar, nextUmbralLunar }) => nextLunar.type === 'penumbral' && !nextUmbralLunar.isMarginal
 );
 
-test.each(penumbralCases)('nextUmbralEclipse matches the reference at $site after $timeUtc', (row) => {
-  const [{ nextUmbralEclipse }] = findCards('lunarEclipse', toObserver(row), row.timeUtc);
-  expect(computeErrorSeconds(nextUmbralEclipse.peakTimeMs, row.nextUmbralLunar.peakUtc)).toBeLessThan(120);
-});
+test.each(penumbralCases)(
+  'nextUmbralEclipse matches the reference at $site after $timeUtc',
+  (row) => {
+    const [{ nextUmbralEclipse }] = findCards('lunarEclipse', toObserver(row), row.timeUtc);
+    expect(
+      computeErrorSeconds(nextUmbralEclipse.peakTimeMs, row.nextUmbralLunar.peakUtc)
+    ).toBeLessThan(120);
+  }
+);

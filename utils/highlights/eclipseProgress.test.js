@@ -6,7 +6,10 @@ import { findNextLunarEclipse, findNextSolarEclipse } from '../astronomy/eclipse
 import { MINUTE_MS, SECOND_MS } from '../math/duration';
 
 describe('the total solar eclipse of 2027-08-02 in Luxor', () => {
-  const reference = SearchLocalSolarEclipse(new Date('2027-08-01'), new Observer(LUXOR.lat, LUXOR.lon, 0));
+  const reference = SearchLocalSolarEclipse(
+    new Date('2027-08-01'),
+    new Observer(LUXOR.lat, LUXOR.lon, 0)
+  );
   const totalityStartMs = reference.total_begin.time.date.getTime();
   const totalityEndMs = reference.total_end.time.date.getTime();
 

@@ -68,7 +68,5 @@ export function findShowerCards(conditions) {
   const showers = findShowersNearPeak(conditions.night);
   if (showers.length === 0) return [];
   const darkSamples = findDarkSamples(conditions);
-  return showers
-    .map((shower) => createShowerCard(shower, darkSamples, conditions))
-    .filter(Boolean);
+  return showers.map((shower) => createShowerCard(shower, darkSamples, conditions)).filter(Boolean);
 }

@@ -40,7 +40,11 @@ describe('refreshOrbitalData', () => {
     async (catalogNumber) => {
       const lastRecord = ['NEW', ISS_ELEMENT.line1, ISS_ELEMENT.line2, ''].join('\r\n');
       const text = formatCannedGroup('stations') + lastRecord.replaceAll('25544', catalogNumber);
-      const { elements } = await refreshOrbitalData(EMPTY_ORBITAL_DATA, { get: async () => text }, NOW_MS);
+      const { elements } = await refreshOrbitalData(
+        EMPTY_ORBITAL_DATA,
+        { get: async () => text },
+        NOW_MS
+      );
       const stationElements = elements.filter(({ group }) => group === 'stations');
       expect(stationElements.map(({ noradId }) => noradId)).toEqual([25544, 48274, 49044, 66515]);
     }
