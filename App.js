@@ -14,6 +14,7 @@ import { ToastHost } from './components/ToastHost';
 import { GuidanceRunProvider } from './hooks/guidance/useGuidanceRun';
 import { ObserverProvider } from './hooks/location/useObserver';
 import { SkyTimeProvider } from './hooks/time/useSkyTime';
+import { ForecastProvider } from './hooks/tonight/useForecast';
 import { AccessibilityProvider } from './hooks/useAccessibility';
 import { PermissionsProvider } from './hooks/usePermissions';
 import { usePurchase } from './hooks/usePurchase';
@@ -43,6 +44,7 @@ const SKY_PROVIDERS = [
   ObserverProvider,
   SkyTimeProvider,
   SatellitesProvider,
+  ForecastProvider,
   GuidanceRunProvider,
 ];
 

@@ -27,6 +27,7 @@ const BOUNDARY_LIBRARIES = [
 /** Directories that each layer must not import from. */
 const FORBIDDEN_IMPORTS = {
   'index.js': ['dev'],
+  dev: ['tests'],
   scripts: ['dev'],
   'App.js': ['services', 'dev'],
   screens: ['services', 'dev'],

@@ -6,6 +6,7 @@ import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 import { useStoredValue } from './useStore';
 import { getSkyObject } from '../utils/catalog/skyObjects';
+import { ignoreLoggedError } from '../utils/logging/serviceErrors';
 import { MINUTE_MS } from '../utils/math/duration';
 import {
   getOrbitalDataStatus,
@@ -17,9 +18,9 @@ import { ORBITAL_DATA_STORE } from '../utils/storage/orbitalData';
 
 const SatellitesContext = createContext(null);
 
-/** Loads the stored orbital data, and refreshes it when due while the app is in use. */
+/** Loads the stored orbital data, and refreshes it when due while in the foreground. */
 export function SatellitesProvider({ children }) {
-  const { orbitalDataSource } = useServices();
+  const services = useServices();
   const { hasCompletedFirstRun } = useSettings();
   const isForeground = useIsForeground();
   const timeMs = useClockTimeMs(MINUTE_MS);
@@ -30,12 +31,12 @@ export function SatellitesProvider({ children }) {
   useEffect(() => {
     if (!canRefresh || isRefreshingRef.current || !isOrbitalRefreshDue(orbitalData, timeMs)) return;
     isRefreshingRef.current = true;
-    refreshOrbitalData(orbitalData, orbitalDataSource, timeMs).then((refreshedData) => {
+    refreshOrbitalData(orbitalData, services, timeMs).then((refreshedData) => {
       isRefreshingRef.current = false;
-      // The stored data is a cache: after a failed write, the value in memory is still used.
-      store.updateValue(() => refreshedData).catch(() => {});
+      // `updateValue` keeps `refreshedData` in memory if the write fails.
+      store.updateValue(() => refreshedData).catch(ignoreLoggedError);
     });
-  }, [canRefresh, orbitalData, orbitalDataSource, store, timeMs]);
+  }, [canRefresh, orbitalData, services, store, timeMs]);
 
   const { elements } = orbitalData;
   const orbitalDataStatus = getOrbitalDataStatus(elements, timeMs);
@@ -50,7 +51,8 @@ export function SatellitesProvider({ children }) {
 }
 
 /**
- * Returns `{ satellites, orbitalDataStatus }`. The status is 'missing', 'outOfDate' or 'current'.
+ * Returns `{ satellites, orbitalDataStatus }`; see `getOrbitalDataStatus`. `satellites` is empty
+ * unless the status is 'current'.
  */
 export function useSatellites() {
   return useContext(SatellitesContext);

@@ -1,5 +1,5 @@
 import { createOrbitalDataSource } from './orbitalDataSource';
-import { formatCannedGroup } from '../tests/fixtures/cannedOrbitalData';
+import { formatCannedGroup } from '../dev/fakes/cannedOrbitalData';
 import { CANNED_ORBITAL_ELEMENTS } from '../tests/support/cannedOrbitalElements';
 import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
 import { EMPTY_ORBITAL_DATA, refreshOrbitalData } from '../utils/satellites/orbitalData';
@@ -12,8 +12,12 @@ let server;
 
 async function refreshFromServer(sendResponse) {
   server = await startRecordingServer((request, response) => sendResponse(response));
-  const source = createOrbitalDataSource({ orbitalDataUrl: `${server.url}/gp.php` });
-  return refreshOrbitalData(STORED_DATA, source, NOW_MS);
+  const orbitalDataSource = createOrbitalDataSource({ orbitalDataUrl: `${server.url}/gp.php` });
+  return refreshOrbitalData(
+    STORED_DATA,
+    { orbitalDataSource, logger: { logError: jest.fn() } },
+    NOW_MS
+  );
 }
 
 beforeEach(installFakeTimeouts);

@@ -1,4 +1,4 @@
-import { formatCannedGroup } from '../../tests/fixtures/cannedOrbitalData';
+import { formatCannedGroup } from './cannedOrbitalData';
 
 /** Returns an orbital data source that answers with the canned element sets. */
 export function createCannedOrbitalDataSource() {

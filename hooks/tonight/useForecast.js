@@ -25,16 +25,17 @@ const ForecastLoaderContext = createContext(null);
 
 /** Provides one forecast loader, so that a retry delay or back-off outlives the screens. */
 export function ForecastProvider({ children }) {
-  const { forecastSource, clock, logger } = useServices();
+  const { forecastSource, clock } = useServices();
   const store = useStore(FORECAST_CACHE_STORE);
-  const [loader] = useState(() => createForecastLoader({ forecastSource, clock, logger, store }));
+  const [loader] = useState(() => createForecastLoader({ forecastSource, clock, store }));
   return <ForecastLoaderContext value={loader}>{children}</ForecastLoaderContext>;
 }
 
 /**
  * Returns `{ forecastStatus, summary, backoffMinutes, retryRequest }` for `observer`, and requests
  * a forecast when the cache has no current one. `forecastStatus` is 'off', 'current' or a result of
- * `getRequestStatus`. `summary` (see `summarizeForecast`) is null or expired unless it is 'current'.
+ * `getRequestStatus`. `summary` (see `summarizeForecast`) is null or expired unless
+ * `forecastStatus` is 'current'.
  */
 export function useForecast(observer) {
   const { cloudSharing, hasCompletedFirstRun } = useSettings();

@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
 
+import { formatCannedGroup } from '../../dev/fakes/cannedOrbitalData';
 import { createForecastSource } from '../../services/forecastSource';
 import { createOrbitalDataSource } from '../../services/orbitalDataSource';
-import { formatCannedGroup } from '../fixtures/cannedOrbitalData';
 import { launchApp } from '../support/app/launchApp';
 import { visitEveryScreen } from '../support/app/visitEveryScreen';
 import { formatForecastResponse } from '../support/forecastResponse';

@@ -1,5 +1,5 @@
+import { formatCannedGroup } from '../../dev/fakes/cannedOrbitalData';
 import { parseOrbitalElements } from '../../utils/satellites/orbitalElements';
-import { formatCannedGroup } from '../fixtures/cannedOrbitalData';
 
 /** The element sets of the canned orbital data source. Their epochs are near 2027-01-02. */
 export const CANNED_ORBITAL_ELEMENTS = ['stations', 'visual'].flatMap((group) =>

@@ -1,3 +1,4 @@
+import { ignoreLoggedError } from '../logging/serviceErrors';
 import { MINUTE_MS } from '../math/duration';
 import { createObservable } from '../observable';
 
@@ -43,13 +44,13 @@ export function getRequestStatus(request, area, timeMs) {
  * `getRequest()` returns the latest request as `{ roundedLat, roundedLon, timeMs, status }`, or
  * null if there is none or it succeeded.
  */
-export function createForecastLoader({ forecastSource, clock, logger, store }) {
+export function createForecastLoader({ forecastSource, clock, store }) {
   const latestRequest = createObservable(null);
 
   function storeForecast({ roundedLat, roundedLon, timeMs }, hours) {
     const cache = { roundedLat, roundedLon, fetchedAt: new Date(timeMs).toISOString(), hours };
     // `updateValue` keeps `cache` in memory if the write fails.
-    store.updateValue(() => cache).catch((error) => logger.logError('storeForecast', error));
+    store.updateValue(() => cache).catch(ignoreLoggedError);
   }
 
   /** Requests the forecast for `area`, except during a back-off. */
@@ -65,7 +66,6 @@ export function createForecastLoader({ forecastSource, clock, logger, store }) {
       storeForecast(request, hours);
       latestRequest.setValue(null);
     } catch (error) {
-      logger.logError('requestForecast', error);
       if (latestRequest.getValue() !== request) return;
       latestRequest.setValue({ ...request, status: classifyError(error) });
     }

@@ -17,7 +17,6 @@ beforeEach(() => {
   loader = createForecastLoader({
     forecastSource: { get: getForecast },
     clock: { getTimeMs: () => timeMs },
-    logger: { logError: jest.fn() },
     store: { updateValue: async (updater) => (cache = updater(cache)) },
   });
 });

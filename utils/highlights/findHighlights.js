@@ -15,7 +15,7 @@ import { findTonight } from '../astronomy/night';
  * @property {number} startTimeMs
  * @property {number} endTimeMs
  * @property {number} bestTimeMs The time of best visibility.
- * @property {{ altitudeDeg: number, azimuthDeg: number }} bestPosition The position at `bestTimeMs`.
+ * @property {{ altitudeDeg: number, azimuthDeg: number }} bestPosition At `bestTimeMs`.
  * @property {boolean} isLive Whether a tap opens the live sky instead of the sky at `bestTimeMs`.
  */
 

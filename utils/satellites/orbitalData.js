@@ -68,20 +68,21 @@ export function isOrbitalRefreshDue(orbitalData, timeMs) {
 }
 
 /** CelesTrak sends some errors as plain text with status 200, so non-TLE `text` is 'refused'. */
-function parseGroupResponse(text, group, timeMs) {
+function parseGroupResponse(text, group, timeMs, logger) {
   try {
     const elements = parseOrbitalElements(text, group, new Date(timeMs).toISOString());
     return hasCompleteLastRecord(text)
       ? { outcome: 'succeeded', elements }
       : { outcome: 'refused' };
-  } catch {
+  } catch (error) {
+    logger.logError('parseOrbitalElements', error);
     return { outcome: 'refused' };
   }
 }
 
-async function requestGroup(orbitalDataSource, group, timeMs) {
+async function requestGroup({ orbitalDataSource, logger }, group, timeMs) {
   try {
-    return parseGroupResponse(await orbitalDataSource.get(group), group, timeMs);
+    return parseGroupResponse(await orbitalDataSource.get(group), group, timeMs, logger);
   } catch (error) {
     const hasResponse = Boolean(error?.status) || error?.code === 'tooLarge';
     return { outcome: hasResponse ? 'refused' : 'unreachable' };
@@ -92,13 +93,15 @@ async function requestGroup(orbitalDataSource, group, timeMs) {
  * Requests each group that is due from `orbitalDataSource.get(group)`, and resolves to the value to
  * store. A group that fails keeps its elements, and `elements` keeps its identity unless a group
  * succeeds. Never rejects.
+ *
+ * @param services `{ orbitalDataSource, logger }`
  */
-export async function refreshOrbitalData(orbitalData, orbitalDataSource, timeMs) {
+export async function refreshOrbitalData(orbitalData, services, timeMs) {
   const dueGroups = findDueGroups(orbitalData, timeMs);
   if (dueGroups.length === 0) return orbitalData;
 
   const results = await Promise.all(
-    dueGroups.map((group) => requestGroup(orbitalDataSource, group, timeMs))
+    dueGroups.map((group) => requestGroup(services, group, timeMs))
   );
   let { elements } = orbitalData;
   const lastRequests = { ...orbitalData.lastRequests };

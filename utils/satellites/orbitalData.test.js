@@ -7,11 +7,11 @@ import {
   ORBITAL_DATA_SCHEMA,
   refreshOrbitalData,
 } from './orbitalData';
+import { formatCannedGroup } from '../../dev/fakes/cannedOrbitalData';
 import {
   createCannedOrbitalDataSource,
   createFailingOrbitalDataSource,
 } from '../../dev/fakes/orbitalDataSource';
-import { formatCannedGroup } from '../../tests/fixtures/cannedOrbitalData';
 import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
 
@@ -19,17 +19,22 @@ const NOW_MS = Date.parse('2027-01-07T22:00Z');
 const STORED_DATA = { ...EMPTY_ORBITAL_DATA, elements: CANNED_ORBITAL_ELEMENTS };
 const cannedSource = createCannedOrbitalDataSource();
 
+function refreshFromSource(orbitalData, orbitalDataSource, timeMs) {
+  const services = { orbitalDataSource, logger: { logError: jest.fn() } };
+  return refreshOrbitalData(orbitalData, services, timeMs);
+}
+
 describe('refreshOrbitalData', () => {
-  test('loads both groups on first use', async () => {
-    const { elements } = await refreshOrbitalData(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
+  test('loads both groups into EMPTY_ORBITAL_DATA', async () => {
+    const { elements } = await refreshFromSource(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
     expect(elements.filter(({ noradId }) => noradId === 25544)).toMatchObject([
       { group: 'stations', fetchedAt: '2027-01-07T22:00:00.000Z' },
       { group: 'visual', fetchedAt: '2027-01-07T22:00:00.000Z' },
     ]);
   });
 
-  test('returns a value that survives JSON and the schema', async () => {
-    const orbitalData = await refreshOrbitalData(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
+  test('returns a value that passes ORBITAL_DATA_SCHEMA after a JSON round trip', async () => {
+    const orbitalData = await refreshFromSource(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
     expect(v.parse(ORBITAL_DATA_SCHEMA, JSON.parse(JSON.stringify(orbitalData)))).toEqual(
       orbitalData
     );
@@ -40,7 +45,7 @@ describe('refreshOrbitalData', () => {
     async (catalogNumber) => {
       const lastRecord = ['NEW', ISS_ELEMENT.line1, ISS_ELEMENT.line2, ''].join('\r\n');
       const text = formatCannedGroup('stations') + lastRecord.replaceAll('25544', catalogNumber);
-      const { elements } = await refreshOrbitalData(
+      const { elements } = await refreshFromSource(
         EMPTY_ORBITAL_DATA,
         { get: async () => text },
         NOW_MS
@@ -51,9 +56,9 @@ describe('refreshOrbitalData', () => {
   );
 
   test('makes no request within 24 h of a success', async () => {
-    const orbitalData = await refreshOrbitalData(STORED_DATA, cannedSource, NOW_MS);
+    const orbitalData = await refreshFromSource(STORED_DATA, cannedSource, NOW_MS);
     const get = jest.fn();
-    expect(await refreshOrbitalData(orbitalData, { get }, NOW_MS + 23 * HOUR_MS)).toBe(orbitalData);
+    expect(await refreshFromSource(orbitalData, { get }, NOW_MS + 23 * HOUR_MS)).toBe(orbitalData);
     expect(get).not.toHaveBeenCalled();
   });
 
@@ -61,7 +66,7 @@ describe('refreshOrbitalData', () => {
     const source = { get: async (group) => (group === 'visual' ? '' : formatCannedGroup(group)) };
 
     test('replaces the elements of the stations group only', async () => {
-      const { elements } = await refreshOrbitalData(STORED_DATA, source, NOW_MS);
+      const { elements } = await refreshFromSource(STORED_DATA, source, NOW_MS);
       expect(elements.filter(({ noradId }) => noradId === 25544)).toMatchObject([
         { group: 'visual', fetchedAt: '2027-01-03T00:00:00.000Z' },
         { group: 'stations', fetchedAt: '2027-01-07T22:00:00.000Z' },
@@ -69,9 +74,9 @@ describe('refreshOrbitalData', () => {
     });
 
     test('retries the visual group only', async () => {
-      const orbitalData = await refreshOrbitalData(STORED_DATA, source, NOW_MS);
+      const orbitalData = await refreshFromSource(STORED_DATA, source, NOW_MS);
       const get = jest.fn(cannedSource.get);
-      await refreshOrbitalData(orbitalData, { get }, NOW_MS + 2 * HOUR_MS);
+      await refreshFromSource(orbitalData, { get }, NOW_MS + 2 * HOUR_MS);
       expect(get.mock.calls).toEqual([['visual']]);
     });
   });
@@ -84,7 +89,7 @@ describe('isOrbitalRefreshDue', () => {
     ['2 h after an error sent as text', { get: async () => 'No GP data found' }, 2 * HOUR_MS],
     ['5 min after a network failure', createFailingOrbitalDataSource(), 5 * MINUTE_MS],
   ])('becomes true %s', async (description, source, intervalMs) => {
-    const orbitalData = await refreshOrbitalData(STORED_DATA, source, NOW_MS);
+    const orbitalData = await refreshFromSource(STORED_DATA, source, NOW_MS);
     expect(isOrbitalRefreshDue(orbitalData, NOW_MS + intervalMs - 1)).toBe(false);
     expect(isOrbitalRefreshDue(orbitalData, NOW_MS + intervalMs)).toBe(true);
   });
@@ -92,7 +97,7 @@ describe('isOrbitalRefreshDue', () => {
   test.each(['2001-01-01', '2040-01-01'])(
     'is true after a refresh at the wrong clock date %s',
     async (date) => {
-      const orbitalData = await refreshOrbitalData(STORED_DATA, cannedSource, Date.parse(date));
+      const orbitalData = await refreshFromSource(STORED_DATA, cannedSource, Date.parse(date));
       expect(isOrbitalRefreshDue(orbitalData, NOW_MS)).toBe(true);
     }
   );
@@ -119,13 +124,13 @@ describe('getOrbitalDataStatus', () => {
     ['outOfDate', 24],
   ])('is %s %d h after a fetch with the clock 5 weeks fast', async (expectedStatus, ageHours) => {
     const fetchTimeMs = NOW_MS + 35 * DAY_MS;
-    const { elements } = await refreshOrbitalData(STORED_DATA, cannedSource, fetchTimeMs);
+    const { elements } = await refreshFromSource(STORED_DATA, cannedSource, fetchTimeMs);
     expect(getOrbitalDataStatus(elements, fetchTimeMs + ageHours * HOUR_MS)).toBe(expectedStatus);
   });
 
   test('is clockMismatch after a fetch with the clock 5 weeks slow', async () => {
     const fetchTimeMs = NOW_MS - 35 * DAY_MS;
-    const { elements } = await refreshOrbitalData(STORED_DATA, cannedSource, fetchTimeMs);
+    const { elements } = await refreshFromSource(STORED_DATA, cannedSource, fetchTimeMs);
     expect(getOrbitalDataStatus(elements, fetchTimeMs)).toBe('clockMismatch');
   });
 

@@ -1,5 +1,5 @@
 import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
-import { formatCannedGroup } from '../../tests/fixtures/cannedOrbitalData';
+import { formatCannedGroup } from '../../dev/fakes/cannedOrbitalData';
 import reference from '../../tests/fixtures/satellite-passes.json';
 
 const FETCHED_AT = '2027-01-03T00:00:00.000Z';
