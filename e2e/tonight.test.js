@@ -2,7 +2,7 @@ const { openApp } = require('./support/openApp');
 const { expectOnlyRedPixels } = require('./support/pixels');
 
 describe('acceptance check 12', () => {
-  test('Highlights is red in night mode, from the first card to the last', async () => {
+  test('in night mode, Highlights has only red pixels at both scroll ends', async () => {
     const app = await openApp({ nightMode: true, timeUtc: '2027-01-03T22:00:00Z' });
     await app.pressControl('Tonight');
     await app.readText('Quadrantids meteor shower');
@@ -11,7 +11,7 @@ describe('acceptance check 12', () => {
     await expectOnlyRedPixels(app.page);
   });
 
-  test('Forecast is red in night mode', async () => {
+  test('in night mode, Forecast has only red pixels', async () => {
     const app = await openApp({ nightMode: true });
     await app.pressControl('Tonight');
     await app.pressControl(/^Cloud forecast/);

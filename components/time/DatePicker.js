@@ -13,7 +13,7 @@ import { Button } from '../Button';
 import { SpringPressable } from '../SpringPressable';
 import { ToolbarButton } from '../ToolbarButton';
 
-/** The part that each button shows, and the part at which it opens the grid. */
+/** Each button displays `part`, and opens the grid of `firstPart`. */
 const PART_BUTTONS = [
   { part: 'day', firstPart: 'day' },
   { part: 'month', firstPart: 'month' },

@@ -8,7 +8,7 @@ import { Icon } from '../Icon';
 import { SpringPressable } from '../SpringPressable';
 import { TOOLBAR_CLASSES } from '../theme';
 
-/** Shows "Now", or the chosen time in the warning colour because that sky is not the live one. */
+/** Shows "Now" if `chosenTimeMs` is null, and otherwise `chosenTimeMs` in the 'warning' tone. */
 export function TimeChip({ onPress }) {
   const { t } = useTranslation('sky');
   const { formatFullTime } = useTimeFormat();

@@ -28,12 +28,12 @@ test('a forecast with 7 clear hours from 22:00 names them', async () => {
   expect(screen.getByText('Clear 22:00–05:00')).toBeOnTheScreen();
 });
 
-test('an overcast night is not worth it', async () => {
+test('a cloudy forecast shows "Not worth it tonight"', async () => {
   await launchForecast({ scenario: { forecast: 'cloudy' } });
   expect(screen.getByText('Not worth it tonight')).toBeOnTheScreen();
 });
 
-test('the chart gives a screen reader all 24 values', async () => {
+test('the accessibility labels of the chart contain all 24 values', async () => {
   await launchForecast();
   const label = screen
     .getAllByLabelText(/% cloud/)
@@ -43,7 +43,7 @@ test('the chart gives a screen reader all 24 values', async () => {
   expect(label.match(/% cloud/g)).toHaveLength(24);
 });
 
-test('the credit opens the licence', async () => {
+test('pressing the credit opens the CC BY 4.0 URL', async () => {
   const app = await launchForecast();
   await app.pressControl(/Based on data from MET Norway/, 'link');
   expect(app.getOutputs('link')).toEqual(['https://creativecommons.org/licenses/by/4.0/']);
@@ -98,7 +98,7 @@ test('a ClockMismatchError shows a message that names the clock', async () => {
 });
 
 describe('the cache', () => {
-  test('replaces a request for 3 h, also after a restart', async () => {
+  test('is used without a request after a restart 175 min later', async () => {
     await relaunchWithCache({ scenario: { timeUtc: '2027-01-08T00:55Z' } });
     expect(screen.getByText(/Updated 7 Jan 2027, 22:00/)).toBeOnTheScreen();
     expect(getForecast).not.toHaveBeenCalled();
@@ -113,12 +113,12 @@ describe('the cache', () => {
     expect(getForecast).toHaveBeenCalledTimes(2);
   });
 
-  test('is not shown for another location', async () => {
+  test('is not shown 2° further north', async () => {
     await relaunchWithCache({ scenario: { lat: 53.5, forecast: 'failing' } });
     expect(screen.getByText('No forecast available')).toBeOnTheScreen();
   });
 
-  test('gives no verdict if it does not cover tonight', async () => {
+  test('that ends before sunrise shows "No verdict for tonight"', async () => {
     await relaunchWithCache({ scenario: { timeUtc: '2027-01-08T15:00Z', forecast: 'failing' } });
     expect(screen.getByText('No verdict for tonight')).toBeOnTheScreen();
   });

@@ -47,13 +47,13 @@ test('a chosen time does not advance', async () => {
   expect(screen.getByText('7 Jan 2027, 10:00')).toBeOnTheScreen();
 });
 
-test('five taps reach a date in another century', async () => {
+test('picking 29 Feb 1908 draws Jupiter at its position on that date', async () => {
   const app = await openTimeSheet();
   await pickDate(app, ['1900s', '1908', 'Feb', '29']);
   expect(await measureLabelErrorDeg(app, 'Jupiter', '1908-02-29T22:00Z')).toBeLessThan(3);
 });
 
-test('the time stops at the end of 2100', async () => {
+test('scrubbing past the end of 2100 clamps to 31 Dec, 23:59', async () => {
   const app = await openTimeSheet({ scenario: { timeUtc: '2100-12-31T20:00Z' } });
   await scrubHours(app, 12);
   expect(screen.getByText('31 Dec 2100, 23:59')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { findHighlightsAt, SITES } from '../../tests/support/highlights';
 
 const listIds = (cards) => cards.map(({ id }) => id);
 
-test('midnight sun leaves only the eclipses', () => {
+test('under the midnight sun, returns only eclipseCards', () => {
   const { night, tonightCards, eclipseCards } = findHighlightsAt(SITES.tromso, '2027-06-21T22:00Z');
   expect(night.kind).toBe('midnightSun');
   expect(tonightCards).toEqual([]);

@@ -2,7 +2,7 @@ import reference from '../../tests/fixtures/satellite-passes.json';
 import { computeErrorSeconds } from '../../tests/support/astronomyReference';
 import { findCards, findHighlightsAt, SITES } from '../../tests/support/highlights';
 
-/** They last from 15:56:11 to 16:00:41, and from 17:33:02 to 17:33:37. */
+/** The `visible` intervals are 15:56:11–16:00:41 and 17:33:02–17:33:37 UTC. */
 const LUXOR_PASSES = reference.passes
   .filter(({ site, visible }) => site === 'Luxor' && visible?.startUtc.startsWith('2027-01-07'))
   .map(({ visible }) => visible);

@@ -27,8 +27,8 @@ const findPlanet = (planetId, site, timeUtc) =>
   findCards('planet', site, timeUtc).find(({ id }) => id === planetId);
 
 /**
- * Astronomy Engine's planets brighter than 0 that are over 10° before sunrise, with the Sun below
- * -4.5°.
+ * Returns the ids of the planets that, by Astronomy Engine, are brighter than magnitude 0 and above
+ * 10° between `timeUtc` and sunrise, with the Sun below -4.5°.
  */
 function listReferencePlanetIds(site, timeUtc) {
   const sunrise = SearchRiseSet('Sun', toReferenceObserver(site), 1, new Date(timeUtc), 1);
@@ -87,7 +87,7 @@ test('omits an evening planet after it has set', () => {
   expect(findPlanetIds(SITES.london, '2028-03-23T02:00Z')).not.toContain('venus');
 });
 
-test('omits a planet that is above 10° only while twilight outshines it', () => {
+test('omits a planet that is above 10° only while fainter than the limiting magnitude', () => {
   const sunset = SearchRiseSet(
     'Sun',
     toReferenceObserver(SITES.london),
@@ -102,7 +102,7 @@ test('omits a planet that is above 10° only while twilight outshines it', () =>
   expect(findPlanetIds(SITES.london, '2027-01-26T12:00Z')).not.toContain('mercury');
 });
 
-test('ends the interval of a fainter planet earlier in the dawn', () => {
+test('endTimeMs of Mars is limited by twilight, with the Sun below -4°', () => {
   const { endTimeMs } = findPlanet('mars', SITES.london, '2027-01-07T22:00Z');
   expect(computeReferenceAltitudeDeg('Mars', SITES.london, endTimeMs)).toBeGreaterThan(20);
   expect(computeReferenceAltitudeDeg('Sun', SITES.london, endTimeMs)).toBeLessThan(-4);

@@ -3,7 +3,7 @@ import { EQUATORIAL_RADIUS_KM } from '../astronomy/bodies';
 import { toRadians } from '../math/angle';
 import { computeCrossProduct, computeDotProduct, computeLength } from '../math/vector';
 
-/** Intrinsic magnitudes are stated for this range and for full phase. */
+/** `intrinsicMagnitudes` apply at this range and a phase angle of 0°. */
 const REFERENCE_RANGE_KM = 1000;
 
 /** Returns how far geocentric `positionKm` is inside Earth's cylindrical shadow; 0 if sunlit. */
@@ -13,7 +13,7 @@ export function computeShadowDepthKm(positionKm, sunDirection) {
   return Math.max(0, EQUATORIAL_RADIUS_KM.earth - axisDistanceKm);
 }
 
-/** Returns the magnitude of a sunlit satellite as a diffuse sphere, or null if it is not listed. */
+/** Returns the magnitude of a sunlit diffuse sphere, or null for an unknown `noradId`. */
 export function computeSatelliteMagnitude(noradId, rangeKm, phaseAngleDeg) {
   const intrinsicMagnitude = intrinsicMagnitudes[noradId];
   if (intrinsicMagnitude === undefined) return null;

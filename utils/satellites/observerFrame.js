@@ -4,7 +4,7 @@ import { computeEquatorialToEnu } from '../astronomy/skyRotation';
 import { transformVector } from '../math/matrix';
 import { scaleVector, subtractVectors } from '../math/vector';
 
-/** Returns the observer's axes and offset from Earth's center, shared by all satellites. */
+/** Returns the rotation `equatorialToEnu`, and `offsetEnuKm` from Earth's center to `observer`. */
 export function computeObserverFrame(observer, timeMs) {
   return {
     equatorialToEnu: computeEquatorialToEnu(observer, timeMs),

@@ -47,10 +47,10 @@ test.each(['', 'No GP data found', '<html>\n<body>\nForbidden\n</body>\n</html>'
 );
 
 test.each([
-  ['a whole response', STATIONS_TEXT, true],
-  ['a response cut in a name', `${STATIONS_TEXT}ISS (ZA`, false],
-  ['a response cut after line 1', `${STATIONS_TEXT}ISS\r\n${line1}\r\n`, false],
-  ['a response cut in line 2', STATIONS_TEXT.trim().slice(0, -1), false],
-])('hasCompleteLastRecord classifies %s', (description, text, expected) => {
+  ['a complete response', STATIONS_TEXT, true],
+  ['a response truncated in a name', `${STATIONS_TEXT}ISS (ZA`, false],
+  ['a response truncated after line 1', `${STATIONS_TEXT}ISS\r\n${line1}\r\n`, false],
+  ['a response truncated in line 2', STATIONS_TEXT.trim().slice(0, -1), false],
+])('hasCompleteLastRecord detects %s', (description, text, expected) => {
   expect(hasCompleteLastRecord(text)).toBe(expected);
 });

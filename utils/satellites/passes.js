@@ -5,8 +5,8 @@ import { bisectTime } from '../astronomy/bisectTime';
 import { SECOND_MS } from '../math/duration';
 
 /**
- * The search samples only multiples of this step, so a pass has the same times whenever the search
- * starts. A pass that is visible for less than one step can be omitted.
+ * Sample times are multiples of this step, so a Pass does not depend on the search's `startTimeMs`.
+ * A pass that is visible for less than STEP_MS can be omitted.
  */
 const STEP_MS = 10 * SECOND_MS;
 

@@ -139,7 +139,7 @@ describe('findNextVisiblePass', () => {
     ['more than 14 days after the epoch', ISS_ELEMENT, LUXOR, '2027-01-17'],
     ['more than 14 days before the epoch', ISS_ELEMENT, LUXOR, '1950-01-01'],
     ['after decay', DECAYING_ELEMENT, LUXOR, '2027-01-11'],
-    ['for unreadable lines', { ...ISS_ELEMENT, line2: 'corrupt' }, LUXOR, '2027-01-07'],
+    ['for a malformed line2', { ...ISS_ELEMENT, line2: 'corrupt' }, LUXOR, '2027-01-07'],
   ])('returns null %s', (description, element, observer, date) => {
     expect(findNextVisiblePass(element, observer, Date.parse(date))).toBeNull();
   });

@@ -28,7 +28,7 @@ describe('computeSatellitePosition', () => {
     expect(position.isSunlit).toBe(expected.isSunlit);
   });
 
-  test('returns the rate of change of the direction', () => {
+  test('directionRateEnuPerS equals the central difference of directionEnu', () => {
     const [before, current, after] = [-500, 0, 500].map((offsetMs) =>
       computeSatellitePosition(ISS_ELEMENT, LUXOR, SUNLIT_PEAK_MS + offsetMs)
     );
@@ -38,7 +38,7 @@ describe('computeSatellitePosition', () => {
     );
   });
 
-  test.each([-1, 1])('ends 14 days from the epoch in time direction %d', (sign) => {
+  test.each([-1, 1])('returns null beyond %d × 14 days from the epoch', (sign) => {
     const limitMs = Date.parse(ISS_ELEMENT.epoch) + sign * 14 * DAY_MS;
     expect(computeSatellitePosition(ISS_ELEMENT, LUXOR, limitMs)).not.toBeNull();
     expect(computeSatellitePosition(ISS_ELEMENT, LUXOR, limitMs + sign)).toBeNull();
@@ -70,12 +70,12 @@ describe('computeSatellitePositions', () => {
     expect(computeSatellitePositions(satellites, LUXOR, BELOW_HORIZON_MS)).toEqual([]);
   });
 
-  test('is unaffected by a decayed, an unreadable or a missing element set', () => {
-    const faultySatellites = createSatellites([
+  test('skips a decayed, malformed or null element set', () => {
+    const invalidSatellites = createSatellites([
       { ...DECAYING_ELEMENT, group: 'visual' },
       { ...companionElement, noradId: 2, line1: 'corrupt', line2: '' },
     ]);
-    const allSatellites = [STATION_WITHOUT_DATA, ...faultySatellites, ...satellites];
+    const allSatellites = [STATION_WITHOUT_DATA, ...invalidSatellites, ...satellites];
     const positions = computeSatellitePositions(allSatellites, LUXOR, SUNLIT_PEAK_MS);
     expect(positions.map(({ id }) => id)).toEqual(['satellite-25544', 'satellite-1']);
   });

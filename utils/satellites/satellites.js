@@ -4,7 +4,7 @@ const ISS_NORAD_ID = 25544;
 const TIANGONG_NORAD_ID = 48274;
 const HUBBLE_NORAD_ID = 20580;
 
-/** The rest of the `stations` group is mostly docked craft, whose labels would cover these. */
+/** The only ids used from the `stations` group. The others are mostly docked at these two. */
 const STATION_NORAD_IDS = [ISS_NORAD_ID, TIANGONG_NORAD_ID];
 
 const COMMON_NAMES = {

@@ -5,20 +5,22 @@ function createGroupSatellites(group) {
   return createSatellites(CANNED_ORBITAL_ELEMENTS.filter((element) => element.group === group));
 }
 
-test('takes only the two crewed stations from the stations group', () => {
+test('returns only the two crewed stations from the stations group', () => {
   expect(createGroupSatellites('stations')).toMatchObject([
     { id: 'satellite-25544', kind: 'satellite', name: 'Space Station', isStation: true },
     { id: 'satellite-48274', kind: 'satellite', name: 'Tiangong', isStation: true },
   ]);
 });
 
-test('takes every object of the visual group', () => {
+test('returns all 11 objects of the visual group', () => {
   expect(createGroupSatellites('visual')).toHaveLength(11);
 });
 
 test('keeps objects that share a name', () => {
-  const namesakes = createGroupSatellites('visual').filter(({ name }) => name === 'SL-16 R/B');
-  expect(namesakes.map(({ id }) => id)).toEqual(['satellite-22285', 'satellite-23405']);
+  const sameNameSatellites = createGroupSatellites('visual').filter(
+    ({ name }) => name === 'SL-16 R/B'
+  );
+  expect(sameNameSatellites.map(({ id }) => id)).toEqual(['satellite-22285', 'satellite-23405']);
 });
 
 test('uses the newer element set of an object that is in both groups', () => {

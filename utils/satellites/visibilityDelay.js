@@ -14,11 +14,11 @@ import { computeCrossProduct, computeSeparationDeg } from '../math/vector';
 
 const MIN_ALTITUDE_DEG = 10;
 const POLAR_RADIUS_KM = 6356.752;
-/** Covers Earth's flattening, and the perturbations and decay that change the apogee. */
+/** Covers Earth's flattening, and changes of `apogeeRadiusKm` from perturbations and decay. */
 const FOOTPRINT_MARGIN_DEG = 1.5;
 /** Earth's rotation, plus the precession of the orbital plane by at most 10° a day. */
 const MAX_PLANE_RATE_DEG_PER_MS = SIDEREAL_RATE_DEG_PER_MS + 10 / DAY_MS;
-/** The escape speed, which no satellite reaches. */
+/** Earth's escape speed, 11.2 km/s, is an upper bound on a satellite's speed. */
 const MAX_SPEED_KM_PER_MS = 11.2 / SECOND_MS;
 
 /** Returns the geocentric angle from the observer within which the satellite can be 10° high. */
@@ -27,7 +27,7 @@ function computeFootprintRadiusDeg(apogeeRadiusKm) {
   return toDegrees(Math.acos(cosine)) - MIN_ALTITUDE_DEG + FOOTPRINT_MARGIN_DEG;
 }
 
-/** Returns the angle at Earth's center between the observer and an equatorial vector. */
+/** Returns the angle at Earth's center between the observer and the equatorial `vector`. */
 function computeObserverAngleDeg(vector, { equatorialToEnu, offsetEnuKm }) {
   return computeSeparationDeg(transformVector(equatorialToEnu, vector), offsetEnuKm);
 }
