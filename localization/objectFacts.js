@@ -16,7 +16,8 @@ function formatDecimal(value) {
   return roundToTenth(value).toFixed(1).replace('-', '−');
 }
 
-function formatMagnitude(t, { magnitude, isSunlit }) {
+function formatMagnitude(t, { magnitude, isSunlit, eclipse }) {
+  if (eclipse) return t('details:dimmedByEclipse');
   if (isSunlit === false) return t('details:inShadow');
   return magnitude === null ? t('details:unknown') : formatDecimal(magnitude);
 }
@@ -26,6 +27,10 @@ function formatLightAgeFacts(t, skyObject) {
   const years = getLightAgeYears(skyObject);
   if (years === null) return { lightAge: t('details:distanceUnknown') };
   return { lightAge: t('details:lightAge', { name: skyObject.name, years }) };
+}
+
+function formatEclipseFacts(t, { eclipse }) {
+  return eclipse ? { eclipse: t(`details:eclipse.${eclipse.type}`) } : {};
 }
 
 function formatAppearanceFacts(t, { skyObject, position }) {
@@ -93,6 +98,7 @@ export function formatObjectFacts(t, context) {
       : formatRiseSetFacts(t, context);
   return {
     ...formatLightAgeFacts(t, skyObject),
+    ...formatEclipseFacts(t, position),
     ...formatPositionFacts(t, position),
     ...eventFacts,
     ...formatAppearanceFacts(t, context),

@@ -27,3 +27,10 @@ test('the first fact of Sirius is its light age as a sentence', () => {
 test('an azimuth that rounds to 360.0° reads 0.0°', () => {
   expect(formatFactsAt(POLARIS_ID, '2027-01-07T20:05Z').azimuth).toBe('0.0° N');
 });
+
+test.each([
+  ['eclipse', 'Total: all in Earth’s shadow'],
+  ['magnitude', 'Dimmed by the eclipse'],
+])("the Moon's %s fact during the total eclipse of 2028-12-31 is '%s'", (labelKey, expected) => {
+  expect(formatFactsAt('moon', '2028-12-31T16:52Z')[labelKey]).toBe(expected);
+});

@@ -26,12 +26,13 @@ export const DAY_PALETTE = {
   yellowStar: '#fff0cf',
   orangeStar: '#ffc896',
   skyLabel: '#e4e4e7',
-  constellation: '#8aa4c8',
-  deepSky: '#c4b5fd',
+  constellation: '#9dbcf0',
+  deepSky: '#a59ad0',
   satellite: '#7dd3fc',
   sun: '#fde68a',
   moonLit: '#f4f4f5',
   moonDark: '#27272a',
+  moonEclipsed: '#8a3418',
   ground: 'rgba(9, 14, 12, 0.66)',
 };
 
@@ -69,6 +70,7 @@ export const NIGHT_PALETTE = {
   sun: '#f00000',
   moonLit: '#e00000',
   moonDark: '#300000',
+  moonEclipsed: '#700000',
   ground: 'rgba(14, 0, 0, 0.66)',
 };
 

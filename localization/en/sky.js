@@ -8,6 +8,7 @@ export const sky = {
   brighten: 'Brighten',
   brightenLevel: 'Brighten level',
   brightenOff: 'Off',
+  raisePhone: 'Hold your phone up to the sky',
   timeChipLabel: 'Change time: {{time}}',
   notes: {
     eye: 'naked eye',

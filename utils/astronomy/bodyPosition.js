@@ -1,4 +1,5 @@
 import { BODY_IDS, computeAngularRadiusDeg } from './bodies';
+import { computeLunarEclipsePhase } from './eclipseGeometry';
 import { computeApparentVectors, computeEarthState } from './geocentricPosition';
 import { computeMagnitude } from './magnitude';
 import { computeObserverOffsetEnu } from './observerOffset';
@@ -6,7 +7,17 @@ import { computeEquatorialToEnu } from './skyRotation';
 import { toRadians } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { multiplyMatrices, transformVector } from '../math/matrix';
-import { computeLength, computeSeparationDeg, scaleVector, subtractVectors } from '../math/vector';
+import {
+  addVectors,
+  computeLength,
+  computeSeparationDeg,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+} from '../math/vector';
+
+/** The Moon cannot touch Earth's umbra at a phase angle above 1.1°. */
+const MAX_ECLIPSE_PHASE_ANGLE_DEG = 1.1;
 
 function computeObserverState(observer, timeMs) {
   const earthState = computeEarthState(timeMs);
@@ -18,7 +29,16 @@ function computeObserverState(observer, timeMs) {
   };
 }
 
-function computeTopocentricPosition(bodyId, { earthState, eclipticToEnu, offsetEnu }) {
+function computeUmbralEclipse(moonEcliptic, { earthState, eclipticToEnu }) {
+  const sunEcliptic = computeApparentVectors('sun', earthState).geocentricEcliptic;
+  const phase = computeLunarEclipsePhase(sunEcliptic, moonEcliptic);
+  if (phase.obscuration === 0) return null;
+  const umbraToMoon = addVectors(normalizeVector(moonEcliptic), normalizeVector(sunEcliptic));
+  return { ...phase, umbraOffsetEnu: transformVector(eclipticToEnu, scaleVector(umbraToMoon, -1)) };
+}
+
+function computeTopocentricPosition(bodyId, observerState) {
+  const { earthState, eclipticToEnu, offsetEnu } = observerState;
   const vectors = computeApparentVectors(bodyId, earthState);
   const geocentricEnu = transformVector(eclipticToEnu, vectors.geocentricEcliptic);
   const topocentricEnu = subtractVectors(geocentricEnu, offsetEnu);
@@ -28,6 +48,7 @@ function computeTopocentricPosition(bodyId, { earthState, eclipticToEnu, offsetE
     bodyId === 'sun'
       ? 0
       : computeSeparationDeg(vectors.geocentricEcliptic, vectors.heliocentricEcliptic);
+  const canBeEclipsed = bodyId === 'moon' && phaseAngleDeg < MAX_ECLIPSE_PHASE_ANGLE_DEG;
   return {
     id: bodyId,
     directionEnu: scaleVector(topocentricEnu, 1 / distanceAu),
@@ -37,13 +58,17 @@ function computeTopocentricPosition(bodyId, { earthState, eclipticToEnu, offsetE
     distanceAu,
     angularRadiusDeg: computeAngularRadiusDeg(bodyId, distanceAu),
     illuminatedFraction: (1 + Math.cos(toRadians(phaseAngleDeg))) / 2,
+    eclipse: canBeEclipsed ? computeUmbralEclipse(vectors.geocentricEcliptic, observerState) : null,
   };
 }
 
 /**
  * Returns the apparent, topocentric, airless position of one of `BODY_IDS`: `{ id, directionEnu,
- * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction }`.
- * Magnitude and phase are geocentric, as in almanacs.
+ * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction,
+ * eclipse }`. `magnitude` and `illuminatedFraction` are geocentric and ignore eclipses.
+ *
+ * `eclipse` is null unless the body is the Moon in Earth's umbra. Then it is the result of
+ * `computeLunarEclipsePhase` with `umbraOffsetEnu`, a vector from the Moon to the umbra's center.
  */
 export function computeBodyPosition(bodyId, observer, timeMs) {
   return computeTopocentricPosition(bodyId, computeObserverState(observer, timeMs));

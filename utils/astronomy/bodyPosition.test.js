@@ -1,3 +1,5 @@
+import { SearchLunarEclipse } from 'astronomy-engine';
+
 import { BODY_IDS, PLANET_IDS } from './bodies';
 import { computeBodyPosition, computeBodyPositions } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
@@ -51,7 +53,7 @@ describe('computeBodyPosition', () => {
     expect(computeBodyPosition('venus', observer, timeMs).altitudeDeg).toBeCloseTo(12.42, 2);
   });
 
-  test('the position is independent of the device time zone', () => {
+  test('Jupiter is at altitude 21.7°, azimuth 85.9° from Los Angeles at 2023-08-19T08:00Z', () => {
     const losAngeles = { lat: 34.1, lon: -118.2, elevationM: 0 };
     const jupiter = computeBodyPosition('jupiter', losAngeles, Date.parse('2023-08-19T08:00Z'));
     expect(Math.abs(jupiter.altitudeDeg - 21.7)).toBeLessThan(0.1);
@@ -80,6 +82,25 @@ describe('computeBodyPosition', () => {
       // A turn to the right is clockwise about the up axis.
       expect(computeCrossProduct(moon.directionEnu, sun.directionEnu).z).toBeLessThan(0);
     });
+  });
+});
+
+describe("the Moon's eclipse field on 2028-07-06", () => {
+  const reference = SearchLunarEclipse(new Date('2028-07-01'));
+  const computeEclipse = (minutesAfterPeak) =>
+    computeBodyPosition('moon', LONDON, reference.peak.date.getTime() + minutesAfterPeak * 60000)
+      .eclipse;
+
+  test("has Astronomy Engine's obscuration at the peak, within 0.02", () => {
+    expect(Math.abs(computeEclipse(0).obscuration - reference.obscuration)).toBeLessThan(0.02);
+  });
+
+  test("has the type 'partial' 2 min before the last umbral contact", () => {
+    expect(computeEclipse(reference.sd_partial - 2).type).toBe('partial');
+  });
+
+  test('is null 2 min after the last umbral contact', () => {
+    expect(computeEclipse(reference.sd_partial + 2)).toBeNull();
   });
 });
 

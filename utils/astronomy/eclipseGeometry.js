@@ -37,7 +37,10 @@ export function computeSolarEclipsePhase(sun, moon) {
   return computeOccultationPhase(sun.angularRadiusDeg, moon.angularRadiusDeg, separationDeg);
 }
 
-/** Returns the phase of a lunar eclipse from geocentric vectors in AU. Only the umbra obscures. */
+/**
+ * Returns the phase of a lunar eclipse, with `moonRadiusDeg` and `umbraRadiusDeg`, from geocentric
+ * vectors in AU. `obscuration` counts only the umbra.
+ */
 export function computeLunarEclipsePhase(sunPosition, moonPosition) {
   const sunDistanceAu = computeLength(sunPosition);
   const moonDistanceAu = computeLength(moonPosition);
@@ -52,5 +55,6 @@ export function computeLunarEclipsePhase(sunPosition, moonPosition) {
 
   const phase = computeOccultationPhase(moonRadiusDeg, umbraRadiusDeg, separationDeg);
   const isPenumbral = phase.type === null && separationDeg < penumbraRadiusDeg + moonRadiusDeg;
-  return isPenumbral ? { separationDeg, type: 'penumbral', obscuration: 0 } : phase;
+  const type = isPenumbral ? 'penumbral' : phase.type;
+  return { separationDeg, type, obscuration: phase.obscuration, moonRadiusDeg, umbraRadiusDeg };
 }
