@@ -3,6 +3,7 @@ import './localization/i18n';
 
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ import { AccessibilityProvider } from './hooks/useAccessibility';
 import { PermissionsProvider } from './hooks/usePermissions';
 import { usePurchase } from './hooks/usePurchase';
 import { SatellitesProvider } from './hooks/useSatellites';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesProvider } from './hooks/useServices';
 import { SettingsProvider } from './hooks/useSettings';
 import { StoreProvider } from './hooks/useStore';
 import { ToastProvider } from './hooks/useToast';
@@ -27,29 +28,25 @@ import { AppNavigator } from './screens/AppNavigator';
 import { LockedScreen } from './screens/LockedScreen';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 
-/** Outermost first. These outlive a render error, so the recovery screen keeps night mode. */
-const BASE_PROVIDERS = [
-  GestureHandlerRootView,
-  SafeAreaProvider,
-  StoreProvider,
-  AccessibilityProvider,
-  ToastProvider,
-  SettingsProvider,
-  ThemeRoot,
-  DoubleTapGuard,
-];
-
-const SKY_PROVIDERS = [
-  PermissionsProvider,
-  ObserverProvider,
-  SkyTimeProvider,
-  SatellitesProvider,
-  ForecastProvider,
-  GuidanceRunProvider,
-];
-
-function Providers({ providers, children }) {
-  return providers.reduceRight((content, Provider) => <Provider>{content}</Provider>, children);
+/** These providers are outside the error boundary, so that RecoveryScreen keeps night mode. */
+function BaseProviders({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider>
+          <AccessibilityProvider>
+            <ToastProvider>
+              <SettingsProvider>
+                <ThemeRoot>
+                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                </ThemeRoot>
+              </SettingsProvider>
+            </ToastProvider>
+          </AccessibilityProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
 
 function AppContent() {
@@ -57,24 +54,42 @@ function AppContent() {
   if (purchase.purchaseStatus === 'checking') return null;
   if (purchase.purchaseStatus !== 'unlocked') return <LockedScreen {...purchase} />;
   return (
-    <Providers providers={SKY_PROVIDERS}>
-      <AppNavigator />
-    </Providers>
+    <PermissionsProvider>
+      <ObserverProvider>
+        <SkyTimeProvider>
+          <SatellitesProvider>
+            <ForecastProvider>
+              <GuidanceRunProvider>
+                <AppNavigator />
+              </GuidanceRunProvider>
+            </ForecastProvider>
+          </SatellitesProvider>
+        </SkyTimeProvider>
+      </ObserverProvider>
+    </PermissionsProvider>
   );
 }
 
-/** The whole app. `services` holds one adapter for each device or network boundary. */
+/** The root component. `services` holds one adapter for each device or network boundary. */
 export function App({ services }) {
+  const { logger } = services;
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  useEffect(() => {
+    if (fontError) logger.logError('useFonts', fontError);
+  }, [fontError, logger]);
+
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <ServicesContext value={services}>
-      <Providers providers={BASE_PROVIDERS}>
-        <ErrorBoundary FallbackComponent={RecoveryScreen}>
+    <ServicesProvider services={services}>
+      <BaseProviders>
+        <ErrorBoundary
+          FallbackComponent={RecoveryScreen}
+          onError={(error) => logger.logError('render', error)}
+        >
           <AppContent />
         </ErrorBoundary>
         <ToastHost />
-      </Providers>
-    </ServicesContext>
+      </BaseProviders>
+    </ServicesProvider>
   );
 }
