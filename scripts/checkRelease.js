@@ -1,10 +1,8 @@
+// Exits with code 1 if PUBLISHER_VALUES in app.config.js has a missing or malformed value.
+const { listPublisherErrors } = require('./publisherErrors');
 const { extra } = require('../app.config');
 
-const unsetNames = Object.keys(extra).filter((name) => !extra[name]);
-
-if (unsetNames.length > 0) {
-  console.error(`PUBLISHER_VALUES in app.config.js has no value for: ${unsetNames.join(', ')}`);
+for (const errorMessage of listPublisherErrors(extra)) {
+  console.error(`PUBLISHER_VALUES in app.config.js: ${errorMessage}`);
   process.exitCode = 1;
-} else {
-  console.log('All publisher values are set.');
 }
