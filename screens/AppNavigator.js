@@ -8,6 +8,8 @@ import { ForecastScreen } from './ForecastScreen';
 import { GlobeScreen } from './GlobeScreen';
 import { HelpScreen } from './HelpScreen';
 import { HighlightsScreen } from './HighlightsScreen';
+import { LicenseScreen } from './LicenseScreen';
+import { LicensesScreen } from './LicensesScreen';
 import { LocationScreen } from './LocationScreen';
 import { MoreScreen } from './MoreScreen';
 import { PhotoScreen } from './PhotoScreen';
@@ -23,18 +25,18 @@ const Stack = createNativeStackNavigator();
 /** The native header cannot be fully tinted, so each screen renders a `ScreenHeader`. */
 const SCREEN_OPTIONS = {
   headerShown: false,
-  // iOS 26 swipes back from anywhere, which would take drags from sliders and the globe.
+  // The default on iOS 26, true, intercepts the pan gestures of sliders and the globe.
   fullScreenGestureEnabled: false,
 };
 
 /** Every route of the app. */
 export function AppNavigator() {
-  const { hasCompletedFirstRun } = useSettings();
+  const { hasCompletedFirstRun, nightMode } = useSettings();
   const { background } = usePalette();
   const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background, card: background } };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, statusBarHidden: nightMode }}>
         {hasCompletedFirstRun ? (
           <>
             <Stack.Screen name="Sky" component={SkyScreen} />
@@ -50,6 +52,8 @@ export function AppNavigator() {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Location" component={LocationScreen} />
             <Stack.Screen name="Help" component={HelpScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="License" component={LicenseScreen} />
           </>
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunScreen} />

@@ -12,8 +12,8 @@ function renderNote({ title, text, url }) {
   return <ListRow key={title} title={title} subtitle={text} />;
 }
 
-/** Usage notes, limits, privacy and data credits. */
-export function HelpScreen() {
+/** Usage notes, limits, privacy, data credits and the link to the Licenses route. */
+export function HelpScreen({ navigation }) {
   const { t } = useTranslation('help');
   const recommendApp = useRecommend();
   return (
@@ -32,6 +32,13 @@ export function HelpScreen() {
         />
         <CardGroup title={t('creditsTitle')} footer={t('creditsFooter')}>
           {t('credits', { returnObjects: true }).map(renderNote)}
+        </CardGroup>
+        <CardGroup>
+          <ListRow
+            icon="document-text-outline"
+            title={t('licenses.title')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
         </CardGroup>
       </ScreenContent>
     </Screen>

@@ -1,20 +1,25 @@
-// Checks the output of `npm run export:bundles`, and exits with 1 if a bundle has a fault.
-const { readFileSync } = require('node:fs');
-const path = require('node:path');
+// Exits with code 1 if an exported bundle has an error, or if assets/licenses.json is stale.
+const { isDeepStrictEqual } = require('node:util');
 
-const { listBundleFaults } = require('./bundleFaults');
+const { listBundleErrors } = require('./bundleErrors');
+const { collectNotices } = require('./licenses/collectNotices');
+const { readBundles } = require('./readBundles');
+const COMMITTED_NOTICES = require('../assets/licenses.json');
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../dist/bundles');
+function reportError(message) {
+  console.error(message);
+  process.exitCode = 1;
+}
 
-const { fileMetadata } = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')));
+const bundles = readBundles();
 
-for (const platform of ['android', 'ios']) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-  const bytes = readFileSync(bundlePath);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`));
+for (const { platform, bytes, sources } of bundles) {
   console.log(`${platform}: ${(bytes.length / 1e6).toFixed(2)} MB, ${sources.length} modules`);
-  for (const fault of listBundleFaults({ bytes, sources })) {
-    console.error(`${platform}: ${fault}`);
-    process.exitCode = 1;
+  for (const message of listBundleErrors({ bytes, sources })) {
+    reportError(`${platform}: ${message}`);
   }
+}
+
+if (!isDeepStrictEqual(collectNotices(bundles), COMMITTED_NOTICES)) {
+  reportError('assets/licenses.json does not match the bundles. Run `npm run build:licenses`.');
 }

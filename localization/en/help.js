@@ -20,7 +20,7 @@ export const help = {
         },
         {
           title: 'If you hear nothing',
-          text: 'Turn up the volume. On an iPhone, also turn off silent mode.',
+          text: 'Turn up the volume, and check that the voice is on in Take me to.',
         },
         {
           title: 'Other nights',
@@ -60,9 +60,18 @@ export const help = {
           title: 'What leaves your phone',
           text: 'For the cloud forecast, your area rounded to about 10 km goes to MET Norway, which logs it with your internet address. You can turn this off in Settings. Satellite data is downloaded from CelesTrak without your location.',
         },
+        {
+          title: 'Backups',
+          text: 'If your phone backs up Upyonder, that backup holds your finds, photos, settings and saved location.',
+        },
       ],
     },
   ],
+  licenses: {
+    title: 'Open-source licences',
+    introduction: 'Upyonder is built with this open-source work. Thank you to its authors.',
+    noticeTitle: 'Licence',
+  },
   creditsTitle: 'Data credits',
   creditsFooter: 'The data is selected and rounded, and the planet maps are resized.',
   credits: [

@@ -31,9 +31,15 @@ test('Help states the limits of the app', async () => {
   for (const text of [
     /^Not for navigation/,
     /not exact to the second/,
-    /silent mode/,
     /can’t tint your keyboard/,
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('Help leads to the licence text of astronomy-engine', async () => {
+  const app = await openFromMore(/Help/);
+  await app.pressControl(/Open-source licences/);
+  await app.pressControl(/^astronomy-engine/);
+  expect(screen.getByText(/^Copyright .* Don Cross$/)).toBeOnTheScreen();
 });

@@ -17,6 +17,7 @@ const CONTROLS_BY_VIEW = {
   Finds: ['More', /Finds/],
   Settings: ['More', /Settings/],
   Help: ['More', /Help/],
+  License: ['More', /Help/, /Open-source licences/, /^abort-controller/],
 };
 
 const NIGHT_COLORS = [

@@ -1,12 +1,12 @@
-const { listBundleFaults } = require('./bundleFaults');
+const { listBundleErrors } = require('./bundleErrors');
 
 const VALID_BUNDLE = {
   bytes: Buffer.from('c61fbc03c103191f', 'hex'),
   sources: ['/App.js', '/node_modules/library/dev/index.js'],
 };
 
-test('a valid bundle has no fault', () => {
-  expect(listBundleFaults(VALID_BUNDLE)).toEqual([]);
+test('returns no error for a valid bundle', () => {
+  expect(listBundleErrors(VALID_BUNDLE)).toEqual([]);
 });
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
   ['not Hermes bytecode', { bytes: Buffer.from('var bundle;') }],
   ['6000001 bytes', { bytes: Buffer.concat([VALID_BUNDLE.bytes], 6000001) }],
 ])('reports "%s"', (expectedText, changes) => {
-  expect(listBundleFaults({ ...VALID_BUNDLE, ...changes })).toEqual([
+  expect(listBundleErrors({ ...VALID_BUNDLE, ...changes })).toEqual([
     expect.stringContaining(expectedText),
   ]);
 });
