@@ -2,10 +2,10 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.upyonder.app';
 
-/** Both stores require a higher number for every upload. */
+/** `ios.buildNumber` and `android.versionCode`. Both stores require an increase for each upload. */
 const BUILD_NUMBER = 1;
 
-/** `npm run check:release` fails while any of these is empty. See docs/releasing.md. */
+/** `npm run check:release` rejects an empty or malformed value. See docs/releasing.md. */
 const PUBLISHER_VALUES = {
   appStoreUrl: '',
   playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
@@ -33,21 +33,25 @@ module.exports = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocationDefaultAccuracyReduced: true,
-      // Local networking is for the development server.
+      // NSAllowsLocalNetworking lets a development build reach Metro.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // The default, true, omits Finds, captions and settings from the owner's backup.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // Required by native-stack's `statusBarHidden`. iOS 27 ignores the UIApplication setter.
+      UIViewControllerBasedStatusBarAppearance: true,
     },
   },
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,
-    // Cloud backup would send stored coordinates and photos off the phone.
+    // The default, true, uploads stored coordinates and photos to the Google account's backup.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
-    // Without it, Android 12 and later deliver orientation samples at about 5 Hz.
+    // Without this permission, expo-sensors samples at about 5 Hz on Android 12 and later.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
@@ -101,6 +105,7 @@ module.exports = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
     ],
+    './plugins/withLargeScreenPortraitLock',
     './plugins/withoutBarcodeMetadata',
   ],
   extra: PUBLISHER_VALUES,

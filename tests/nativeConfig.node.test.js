@@ -1,7 +1,8 @@
 const { execFileSync } = require('node:child_process');
-const { existsSync, readFileSync } = require('node:fs');
+const { existsSync, readdirSync, readFileSync } = require('node:fs');
 
 const { packages } = require('../package-lock.json');
+const { expo } = require('../package.json');
 
 const configText = execFileSync(process.execPath, [
   require.resolve('expo/bin/cli'),
@@ -13,7 +14,7 @@ const configText = execFileSync(process.execPath, [
 const { android, ios } = JSON.parse(configText)._internal.modResults;
 const { manifest } = android.manifest;
 
-/** Gradle merges the manifest of every library into the app's. */
+/** Returns the permissions of the libraries' manifests, which Gradle merges into the app's. */
 function listLibraryPermissions() {
   return Object.keys(packages)
     .filter(Boolean)
@@ -37,26 +38,57 @@ function listResolvedPermissions() {
   return [...names].map((name) => name.replace('android.permission.', '')).sort();
 }
 
+/** A patch's file name is "<package>+<version>.patch". */
+function listPatchedAndroidModules() {
+  return readdirSync('patches')
+    .filter((fileName) => readFileSync(`patches/${fileName}`, 'utf8').includes('/android/'))
+    .map((fileName) => fileName.split('+')[0]);
+}
+
 describe('Android', () => {
-  test('has exactly these permissions', () => {
+  test('has exactly the permissions listed in docs/privacy.md', () => {
     expect(listResolvedPermissions()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'CAMERA',
       'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
-  test('has cloud backup off', () => {
+  test('sets allowBackup to false', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });
 
-  test('excludes ML Kit', () => {
+  test('declares no background service', () => {
+    expect(manifest.application[0].service).toBeUndefined();
+  });
+
+  test('sets the property that keeps the portrait lock on large screens', () => {
+    expect(manifest.application[0].property).toEqual([
+      {
+        $: {
+          'android:name': 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+          'android:value': 'true',
+        },
+      },
+    ]);
+  });
+
+  // Gradle links a prebuilt, unpatched archive of any Expo module that is not in the list.
+  test.each(listPatchedAndroidModules())('lists the patched %s in buildFromSource', (name) => {
+    expect(expo.autolinking.android.buildFromSource).toContain(name);
+  });
+
+  test('disables the ML Kit barcode scanner in the Gradle properties', () => {
     expect(android.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'expo.camera.barcode-scanner-enabled', value: 'false' })
     );
+  });
+
+  test('removes the ML Kit download entry from the manifest', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
     });
@@ -64,14 +96,14 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('has exactly these purpose strings', () => {
+  test('has exactly the expected purpose strings', () => {
     const purposes = Object.entries(ios.infoPlist).filter(([key]) =>
       key.endsWith('UsageDescription')
     );
     expect(Object.fromEntries(purposes)).toEqual({
       NSCameraUsageDescription:
         'Upyonder shows the names of stars and planets over the camera view.',
-      // expo-dev-launcher removes this one from release builds.
+      // expo-dev-launcher removes NSLocalNetworkUsageDescription from release builds.
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
       NSLocationWhenInUseUsageDescription:
         'Upyonder needs your rough location to work out your sky.',
@@ -84,7 +116,22 @@ describe('iOS', () => {
     });
   });
 
-  test('asks for reduced location accuracy', () => {
-    expect(ios.infoPlist.NSLocationDefaultAccuracyReduced).toBe(true);
+  test('has a scene manifest with the Expo scene delegate', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+      expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+    ]);
+  });
+
+  test.each([
+    ['NSLocationDefaultAccuracyReduced', true],
+    ['RCTAsyncStorageExcludeFromBackup', false],
+    ['UIViewControllerBasedStatusBarAppearance', true],
+  ])('sets %s to %s', (key, expectedValue) => {
+    expect(ios.infoPlist[key]).toBe(expectedValue);
+  });
+
+  test('has no background mode', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
   });
 });
