@@ -25,5 +25,6 @@ export function readStoredSettings(textsByKey) {
 
 /** Merges `changes` into the settings in `textsByKey`, before the app starts. */
 export function writeStoredSettings(textsByKey, changes) {
-  textsByKey[SETTINGS_KEY] = encodeStoredValue({ ...readStoredSettings(textsByKey), ...changes });
+  const settings = readStoredSettings(textsByKey) ?? SETTINGS_STORE.defaultValue;
+  textsByKey[SETTINGS_KEY] = encodeStoredValue({ ...settings, ...changes });
 }
