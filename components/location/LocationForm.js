@@ -8,7 +8,7 @@ import { WorldGrid } from './WorldGrid';
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
-/** The world grid and the two coordinate fields. `form` is from `useLocationForm`. */
+/** Renders `form` (from `useLocationForm`), and calls `onSaved` after a valid submission. */
 export function LocationForm({ form, onSaved }) {
   const { t } = useTranslation('location');
   const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
@@ -29,13 +29,14 @@ export function LocationForm({ form, onSaved }) {
             <TextField
               label={t(`${axis}.label`)}
               placeholder={t(`${axis}.placeholder`)}
-              error={form.errors[axis] && t(`${axis}.${form.errors[axis]}`)}
+              error={form.errors[axis] && t([`${axis}.${form.errors[axis]}`, form.errors[axis]])}
               value={form.texts[axis]}
               onChangeText={(text) => form.setText(axis, text)}
-              // Numeric keypads lack a minus sign or the hemisphere letters. Android shows its
-              // full keyboard for this type.
+              // 'numeric' and 'decimal-pad' lack a minus sign or the hemisphere letters. Android
+              // shows its default keyboard for this iOS-only type.
               keyboardType="numbers-and-punctuation"
-              autoCapitalize="characters"
+              // Capitalizing would turn the seconds suffix "s" into the hemisphere "S".
+              autoCapitalize="none"
               autoCorrect={false}
               returnKeyType="done"
             />

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { parseCoordinate, validateCoordinate } from '../../utils/location/parseCoordinate';
+import { splitCoordinatePair, validateCoordinate } from '../../utils/location/parseCoordinate';
 import { useSettings, useUpdateSettings } from '../useSettings';
 
-/** Six decimals are 0.1 m, and no such number is written with an exponent. */
+/** Rounds to six decimals (0.1 m), at which `String` never uses exponent notation. */
 function formatCoordinate(coordinateDeg) {
   return coordinateDeg === null ? '' : String(Number(coordinateDeg.toFixed(6)));
 }
@@ -12,9 +12,15 @@ function formatFields(lat, lon) {
   return { lat: formatCoordinate(lat), lon: formatCoordinate(lon) };
 }
 
+/** If only one field of `texts` was edited and it holds a pair, returns that pair, else null. */
+function findTypedPair(texts, initialTexts) {
+  const editedAxes = ['lat', 'lon'].filter((axis) => texts[axis] !== initialTexts[axis]);
+  return editedAxes.length === 1 ? splitCoordinatePair(texts[editedAxes[0]]) : null;
+}
+
 /**
  * Returns the state of the manual location form. `texts` and `errors` are keyed by axis, and
- * `coordinates` is null unless both texts are valid. `submitForm()` returns whether it saved.
+ * `coordinates` is null unless both are valid. `submitForm()` returns whether it saved.
  */
 export function useLocationForm() {
   const { manualLat, manualLon } = useSettings();
@@ -23,30 +29,43 @@ export function useLocationForm() {
   const [texts, setTexts] = useState(initialTexts);
   const [errors, setErrors] = useState({});
 
-  const lat = parseCoordinate(texts.lat, 'lat');
-  const lon = parseCoordinate(texts.lon, 'lon');
-  const coordinates = lat === null || lon === null ? null : { lat, lon };
+  const resolvedTexts = findTypedPair(texts, initialTexts) ?? texts;
+  const lat = validateCoordinate(resolvedTexts.lat, 'lat');
+  const lon = validateCoordinate(resolvedTexts.lon, 'lon');
+  const coordinates = lat.error || lon.error ? null : { lat: lat.valueDeg, lon: lon.valueDeg };
+
+  function replaceTexts(newTexts) {
+    setTexts(newTexts);
+    setErrors({});
+  }
+
+  function setText(axis, text) {
+    // A pair that is typed one character at a time is incomplete, so only `submitForm` splits it.
+    const isPasted = Math.abs(text.length - texts[axis].length) !== 1;
+    const pastedPair = isPasted ? splitCoordinatePair(text) : null;
+    if (pastedPair) {
+      replaceTexts(pastedPair);
+    } else {
+      setTexts({ ...texts, [axis]: text });
+      setErrors({ ...errors, [axis]: undefined });
+    }
+  }
+
+  function submitForm() {
+    setTexts(resolvedTexts);
+    setErrors({ lat: lat.error, lon: lon.error });
+    if (!coordinates) return false;
+    updateSettings({ locationMode: 'manual', manualLat: lat.valueDeg, manualLon: lon.valueDeg });
+    return true;
+  }
 
   return {
     texts,
     errors,
     coordinates,
     isDirty: texts.lat !== initialTexts.lat || texts.lon !== initialTexts.lon,
-    setText(axis, text) {
-      setTexts({ ...texts, [axis]: text });
-      setErrors({ ...errors, [axis]: undefined });
-    },
-    setCoordinates(picked) {
-      setTexts(formatFields(picked.lat, picked.lon));
-      setErrors({});
-    },
-    submitForm() {
-      setErrors({
-        lat: validateCoordinate(texts.lat, 'lat').error,
-        lon: validateCoordinate(texts.lon, 'lon').error,
-      });
-      if (coordinates) updateSettings({ locationMode: 'manual', manualLat: lat, manualLon: lon });
-      return coordinates !== null;
-    },
+    setText,
+    setCoordinates: (picked) => replaceTexts(formatFields(picked.lat, picked.lon)),
+    submitForm,
   };
 }
