@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
 import { CardGroup } from '../components/CardGroup';
+import { CameraIllustration } from '../components/firstRun/CameraIllustration';
 import { FirstRunStep } from '../components/firstRun/FirstRunStep';
+import { ForecastIllustration } from '../components/firstRun/ForecastIllustration';
+import { LocationIllustration } from '../components/firstRun/LocationIllustration';
 import { LocationForm } from '../components/location/LocationForm';
 import { CloudSharingRow } from '../components/settings/CloudSharingRow';
 import { useLocationForm } from '../hooks/location/useLocationForm';
 import { usePermissions } from '../hooks/usePermissions';
 import { useUpdateSettings } from '../hooks/useSettings';
 
-/** Prompts only if the user has never answered, and resolves to whether access is granted. */
+/** Calls `requestAccess` only if `status` is 'undetermined'. Resolves to true if it is granted. */
 async function requestPermissionOnce({ status, requestAccess }) {
   return (status === 'undetermined' ? await requestAccess() : status) === 'granted';
 }
 
-/** Explains and requests the camera and the location, then shows the forecast-sharing switch. */
+/** Requests the camera and location permissions, then displays the `cloudSharing` switch. */
 export function FirstRunScreen() {
   const { t } = useTranslation('firstRun');
   const { cameraPermission, locationPermission } = usePermissions();
@@ -37,7 +40,7 @@ export function FirstRunScreen() {
       return (
         <FirstRunStep
           stepNumber={1}
-          icon="camera-outline"
+          illustration={<CameraIllustration />}
           title={t('camera.title')}
           message={t('camera.message')}
         >
@@ -48,7 +51,7 @@ export function FirstRunScreen() {
       return (
         <FirstRunStep
           stepNumber={2}
-          icon="location-outline"
+          illustration={<LocationIllustration />}
           title={t('location.title')}
           message={t('location.message')}
         >
@@ -71,7 +74,7 @@ export function FirstRunScreen() {
       return (
         <FirstRunStep
           stepNumber={3}
-          icon="cloudy-night-outline"
+          illustration={<ForecastIllustration />}
           title={t('forecast.title')}
           message={t('forecast.message')}
         >

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppMark } from '../AppMark';
 import { AppText } from '../AppText';
 import { Screen, ScreenContent } from '../Screen';
-import { StepIllustration } from './StepIllustration';
 
 const STEP_NUMBERS = [1, 2, 3];
 
@@ -32,13 +31,13 @@ function StepHeader({ stepNumber }) {
   );
 }
 
-/** One page of the first run. `children` are its controls, and `icon` selects its illustration. */
-export function FirstRunStep({ stepNumber, icon, title, message, children }) {
+/** One page of the first run. `illustration` is optional, and `children` are the controls. */
+export function FirstRunStep({ stepNumber, illustration, title, message, children }) {
   return (
     <Screen>
       <StepHeader stepNumber={stepNumber} />
       <ScreenContent>
-        {icon && <StepIllustration key={icon} icon={icon} />}
+        {illustration}
         <View className="gap-3 px-1">
           <AppText variant="display" role="heading">
             {title}
