@@ -1,30 +1,51 @@
-import { useEffect, useState } from 'react';
+import pTimeout from 'p-timeout';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from './useServices';
+import { MINUTE_MS, SECOND_MS } from '../utils/math/duration';
+
+const UNLOCK_CHECK_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Includes the time that the user spends in the store's payment sheet. */
+const PURCHASE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+function checkUnlocked(purchases) {
+  return pTimeout(purchases.isUnlocked(), { milliseconds: UNLOCK_CHECK_TIMEOUT_MS });
+}
 
 /**
- * Returns `{ purchaseStatus, unlockApp() }`. The status is 'checking', 'unlocked', 'locked',
- * 'purchasing', or 'failed' if the store was unreachable or refused.
+ * Returns `{ purchaseStatus, unlockApp() }`. `purchaseStatus` is 'checking', 'unlocked', 'locked',
+ * 'purchasing', or 'failed' if a `purchases` call rejected, timed out or declined the purchase.
  */
 export function usePurchase() {
-  const { purchases } = useServices();
+  const { logger, purchases } = useServices();
   const [purchaseStatus, setPurchaseStatus] = useState('checking');
 
+  const handleError = useCallback(
+    (error) => {
+      logger.logError('usePurchase', error);
+      setPurchaseStatus('failed');
+    },
+    [logger]
+  );
+
   useEffect(() => {
-    purchases.isUnlocked().then(
+    checkUnlocked(purchases).then(
       (isUnlocked) => setPurchaseStatus(isUnlocked ? 'unlocked' : 'locked'),
-      () => setPurchaseStatus('failed')
+      handleError
     );
-  }, [purchases]);
+  }, [handleError, purchases]);
 
   async function unlockApp() {
     setPurchaseStatus('purchasing');
     try {
-      // The first check may have failed for someone who has already paid.
-      const isUnlocked = (await purchases.isUnlocked()) || (await purchases.purchase());
+      // Repeat `checkUnlocked`, because an earlier call can have failed for a user who has paid.
+      const isUnlocked =
+        (await checkUnlocked(purchases)) ||
+        (await pTimeout(purchases.purchase(), { milliseconds: PURCHASE_TIMEOUT_MS }));
       setPurchaseStatus(isUnlocked ? 'unlocked' : 'failed');
-    } catch {
-      setPurchaseStatus('failed');
+    } catch (error) {
+      handleError(error);
     }
   }
 

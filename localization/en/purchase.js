@@ -1,4 +1,5 @@
 export const purchase = {
+  checking: 'Checking your purchase…',
   title: 'Unlock Upyonder',
   message:
     'One payment, and the whole sky is yours. No subscription, no account and no advertising.',
