@@ -1,16 +1,24 @@
 import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 
-import { TEXT_TONE_CLASSES, TEXT_VARIANT_CLASSES } from './theme';
+import { TEXT_TONE_CLASSES, TEXT_VARIANTS } from './theme';
+import { usePalette } from '../hooks/usePalette';
+import { NIGHT_PALETTE } from '../utils/palettes';
 
-/** The largest factor by which the system text size scales the `AppText` elements below it. */
+/** The `maxFontSizeMultiplier` of descendant `AppText` elements. */
 export const MaxFontScaleContext = createContext(2);
 
-/** Text in a `variant` and `tone` of the theme. */
+/**
+ * Text in a `variant` of `TEXT_VARIANTS` and a `tone` of `TEXT_TONE_CLASSES`. With `NIGHT_PALETTE`,
+ * `tone` sets the font weight, because a visibly dimmer red would have a contrast below 4.5.
+ */
 export function AppText({ variant = 'body', tone = 'primary', className = '', ...textProps }) {
+  const { isStrong, classes } = TEXT_VARIANTS[variant];
+  const isSemibold = usePalette() === NIGHT_PALETTE ? tone !== 'secondary' : isStrong;
+  const fontClass = isSemibold ? 'font-strong' : 'font-regular';
   return (
     <Text
-      className={`${TEXT_VARIANT_CLASSES[variant]} ${TEXT_TONE_CLASSES[tone]} ${className}`}
+      className={`${fontClass} ${classes} ${TEXT_TONE_CLASSES[tone]} ${className}`}
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       {...textProps}
     />

@@ -9,7 +9,7 @@ import { TOOLBAR_CLASSES } from '../theme';
 import { ThemedSlider } from '../ThemedSlider';
 import { ToolbarButton } from '../ToolbarButton';
 
-/** A button on the right edge that opens the Brighten slider beside it. */
+/** A right-aligned button that expands the slider of the `brighten` setting. */
 export function BrightenControl() {
   const { t } = useTranslation('sky');
   const { brighten } = useSettings();
@@ -19,11 +19,14 @@ export function BrightenControl() {
     <View pointerEvents="box-none" className="mb-3 flex-row items-center justify-end gap-2">
       {isOpen && (
         <View
-          className={`h-11 w-56 flex-row items-center gap-1 rounded-full px-4 ${TOOLBAR_CLASSES}`}
+          className={`min-h-11 w-60 flex-row items-center gap-3 rounded-full px-4 ${TOOLBAR_CLASSES}`}
         >
-          <AppText variant="label" className="min-w-8">
-            {brighten > 0 ? `+${brighten}` : t('brightenOff')}
-          </AppText>
+          <View>
+            <AppText variant="label">{t('brighten')}</AppText>
+            <AppText variant="footnote" tone="secondary">
+              {brighten > 0 ? `+${brighten}` : t('brightenOff')}
+            </AppText>
+          </View>
           <View className="flex-1">
             <ThemedSlider
               label={t('brightenLevel')}
