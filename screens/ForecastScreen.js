@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { ForecastDetails } from '../components/forecast/ForecastDetails';
 import { LocationNeeded } from '../components/location/LocationNeeded';
+import { StaleLocationBanner } from '../components/location/StaleLocationBanner';
 import { Screen, ScreenContent } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
 import { useObserver } from '../hooks/location/useObserver';
@@ -29,6 +30,7 @@ export function ForecastScreen({ navigation }) {
       {cloudSharing && !observer && <LocationNeeded />}
       {cloudSharing && observer && (
         <ScreenContent>
+          <StaleLocationBanner />
           <ForecastDetails observer={observer} />
         </ScreenContent>
       )}

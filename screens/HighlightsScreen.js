@@ -4,6 +4,7 @@ import { CardGroup } from '../components/CardGroup';
 import { ForecastRow } from '../components/forecast/ForecastRow';
 import { HighlightList } from '../components/highlights/HighlightList';
 import { LocationNeeded } from '../components/location/LocationNeeded';
+import { StaleLocationBanner } from '../components/location/StaleLocationBanner';
 import { Screen, ScreenContent } from '../components/Screen';
 import { useObserver } from '../hooks/location/useObserver';
 
@@ -15,6 +16,7 @@ export function HighlightsScreen() {
     <Screen title={t('title')}>
       {observer ? (
         <ScreenContent>
+          <StaleLocationBanner />
           <CardGroup>
             <ForecastRow observer={observer} />
           </CardGroup>

@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 import { createPermissionMethods } from './permission';
 
 /** `getCurrentPositionAsync` has no timeout option and can stay pending on both platforms. */
-const FIX_TIMEOUT_MS = 10000;
+const POSITION_REQUEST_TIMEOUT_MS = 10000;
 
 function toFix({ coords, timestamp }) {
   return {
@@ -14,7 +14,7 @@ function toFix({ coords, timestamp }) {
   };
 }
 
-/** The rough device location. A fix is `{ lat, lon, fixTime }`. */
+/** The coarse device location. A fix is `{ lat, lon, fixTime }`. */
 export const location = {
   ...createPermissionMethods(
     Location.getForegroundPermissionsAsync,
@@ -27,12 +27,12 @@ export const location = {
     return position && toFix(position);
   },
 
-  /** Resolves to a new fix, or rejects after FIX_TIMEOUT_MS. */
+  /** Resolves to a new fix, or rejects after POSITION_REQUEST_TIMEOUT_MS. */
   async getCurrentFix() {
     const request = Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Low,
       mayShowUserSettingsDialog: false,
     });
-    return toFix(await pTimeout(request, { milliseconds: FIX_TIMEOUT_MS }));
+    return toFix(await pTimeout(request, { milliseconds: POSITION_REQUEST_TIMEOUT_MS }));
   },
 };

@@ -6,6 +6,13 @@ export const settings = {
     outdoors: 'Outdoors',
     privacy: 'Privacy',
   },
+  locating: 'Finding your location…',
+  locationFailures: {
+    noPermission:
+      'Upyonder doesn’t have permission to use your location. Allow it in your phone’s settings.',
+    noFix: 'Couldn’t find your location. Check that location is turned on for your phone.',
+  },
+  manualLocationKept: '{{reason}} Your place stays in use.',
   manualLocation: 'Place set by hand',
   notSet: 'Not set',
   notInUse: '{{coordinates}} (not in use)',

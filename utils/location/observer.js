@@ -9,13 +9,13 @@ function createCoordinateSchema(limitDeg) {
 export const LATITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lat);
 export const LONGITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lon);
 
-/** Rounds to 0.1°, about 10 km. Adding 0 turns a negative zero into zero. */
+/** Rounds `coordinateDeg` to 0.1°, about 10 km. Adding 0 converts -0 to 0. */
 export function roundCoordinate(coordinateDeg) {
   return Math.round(coordinateDeg * 10) / 10 + 0;
 }
 
 /**
- * Returns the observer at `lat` and `lon`. `source` is 'gps' or 'manual'. Elevation is sea level: a
+ * Returns the observer at `lat` and `lon`. `source` is 'gps' or 'manual'. `elevationM` is 0: a
  * coarse fix has none, and 1 km moves the Moon by less than 1″ and the station by about 0.1°.
  */
 export function createObserver({ lat, lon, source, fixTime = null }) {

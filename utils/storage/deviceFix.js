@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
 import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
-/** The latest device location, so that the sky appears before a new fix arrives. */
+/** The latest fix, rounded by `roundFix`. It is used at launch until a new fix arrives. */
 export const DEVICE_FIX_STORE = {
   name: 'deviceFix',
   schema: v.nullable(
