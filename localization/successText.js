@@ -1,29 +1,44 @@
-import { formatDirection, formatNameInSentence } from './objectText';
-import { getSkyObject } from '../utils/catalog/skyObjects';
+import { formatDirection, formatNameInSentence, formatObjectType } from './objectText';
 
-/** At arm's length a finger covers about 1.5° and a fist about 10°. */
-function getSeparationKey(separationDeg) {
-  if (separationDeg < 3) return 'close';
-  return separationDeg < 7.5 ? 'fingers' : 'fist';
-}
-
-/** Returns the line that follows "You found …", from the result of `computeSuccessLine`. */
-export function formatSuccessLine(t, { hint, position }, context) {
-  const { key, neighborId, direction, separationDeg } = hint;
-  if (key === 'chosenTime') {
-    return t('success:hints.chosenTime', { time: context.formatFullTime(context.chosenTimeMs) });
-  }
-  if (neighborId) {
-    return t(`success:hints.${key}`, {
-      neighbor: formatNameInSentence(t, getSkyObject(neighborId)),
-      separation: t(`success:separations.${getSeparationKey(separationDeg)}`),
-      side: t(`success:sides.${direction}`),
+/** Returns where the target is: from `hint.reference`, else from the aim, else in the sky. */
+function formatLocation(t, { hint, position }, isPointingAtTarget) {
+  if (hint.reference) {
+    return t('success:fromReference', {
+      handSpan: t(`success:handSpans.${hint.handSpan}`),
+      side: t(`success:sides.${hint.direction ?? 'unspecified'}`),
+      reference: formatNameInSentence(t, hint.reference.skyObject),
     });
   }
-  // In drag mode the phone does not point at the target.
-  const where =
-    context.isDragMode && position
-      ? t('success:inSkyRegion', { direction: formatDirection(t, position) })
-      : t('success:nearAim');
-  return t(`success:hints.${key}`, { where });
+  if (isPointingAtTarget) return t('success:nearAim');
+  const direction = formatDirection(t, position);
+  // 'brightest' holds only within 15° of the target, not in all of "the east".
+  return hint.key === 'brightest' ? t('success:inSkyRegion', { direction }) : direction;
+}
+
+/**
+ * Returns the line that follows "You found …", from the `line` of `computeSuccessLine`. Only with
+ * `isPointingAtTarget` can it say "where you’re pointing".
+ */
+export function formatSuccessLine(t, line, { isPointingAtTarget, chosenTimeMs, formatFullTime }) {
+  const { key, reference, figurePart } = line.hint;
+  if (key === 'unknownPosition') return t('success:hints.unknownPosition');
+  if (key === 'chosenTime') {
+    return t('success:hints.chosenTime', { time: formatFullTime(chosenTimeMs) });
+  }
+  if (key === 'brightFigure') {
+    return t('success:hints.brightFigure', {
+      star: reference.skyObject.name,
+      figurePart: t(`success:figureParts.${figurePart}`),
+    });
+  }
+  return t(`success:hints.${key}`, { where: formatLocation(t, line, isPointingAtTarget) });
+}
+
+/** Returns the sentence for the `fact` of `computeSuccessLine`. */
+export function formatFact(t, { key, skyObject, ...values }) {
+  if (key !== 'typeAndConstellation') return t(`success:facts.${key}`, values);
+  return t('success:facts.typeAndConstellation', {
+    type: formatObjectType(t, skyObject).toLowerCase(),
+    constellation: skyObject.constellation,
+  });
 }

@@ -1,9 +1,12 @@
+import { selectObjectFact } from './objectFact';
+import { NEIGHBOR_MAX_MAGNITUDE } from './referenceSearch';
 import { isInSolarZone } from './solarZone';
-import { NEIGHBOR_MAX_MAGNITUDE, selectSuccessHint } from './successHint';
+import { selectSuccessHint } from './successHint';
 import { listBrightObjects } from '../catalog/brightObjects';
+import { isFigure, listFigureStars } from '../catalog/constellations';
 import { computeObjectPosition, computeSunPosition } from '../catalog/objectPosition';
 
-/** The hints that say that there is nothing to look for. */
+/** The hint keys for which the real sky shows nothing at the target's position. */
 const UNOBSERVABLE_KEYS = [
   'unknownPosition',
   'belowHorizon',
@@ -15,6 +18,7 @@ const UNOBSERVABLE_KEYS = [
   'moonNew',
   'probe',
   'galacticCenter',
+  'radiant',
 ];
 
 function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position) {
@@ -22,26 +26,42 @@ function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position)
   if (!position) return { key: 'unknownPosition' };
   if (!position.isUp) return { key: 'belowHorizon' };
   if (isInSolarZone(position.directionEnu, sunPosition)) return { key: 'nearSun' };
-  // The other hints describe the real sky, where the same words could point at the Sun.
+  // The remaining hints describe the sky at `realTimeMs`, so they are false at `chosenTimeMs`.
   if (chosenTimeMs !== null) return { key: 'chosenTime' };
 
-  const neighbors = listBrightObjects({
-    observer,
-    timeMs: realTimeMs,
-    maxMagnitude: NEIGHBOR_MAX_MAGNITUDE,
+  const figureStars = isFigure(skyObject) ? listFigureStars(skyObject) : [];
+  return selectSuccessHint({
+    target: { skyObject, position },
+    neighbors: listBrightObjects({
+      observer,
+      timeMs: realTimeMs,
+      maxMagnitude: NEIGHBOR_MAX_MAGNITUDE,
+    }),
+    figureStars: figureStars.map((star) => ({
+      skyObject: star,
+      position: computeObjectPosition(star, observer, realTimeMs),
+    })),
+    sunAltitudeDeg: sunPosition.altitudeDeg,
   });
-  return selectSuccessHint({ skyObject, position, sunPosition, neighbors });
 }
 
 /**
- * Returns `{ hint, position, isObservable }` for a target that was found, at any later time too.
+ * Returns `{ hint, fact, position, isObservable }` for a found target, also long after the Find.
+ * `position` is at `chosenTimeMs` if there is one; `fact` is always at `realTimeMs`.
  *
- * @param conditions `{ skyObject, observer, realTimeMs, chosenTimeMs }`; the last is null in the
- *   live sky
+ * @param conditions `{ skyObject, observer, realTimeMs, chosenTimeMs }`; `chosenTimeMs` is null in
+ *   the live sky
  */
 export function computeSuccessLine(conditions) {
   const { skyObject, observer, realTimeMs, chosenTimeMs } = conditions;
-  const position = computeObjectPosition(skyObject, observer, chosenTimeMs ?? realTimeMs);
+  const realPosition = computeObjectPosition(skyObject, observer, realTimeMs);
+  const position =
+    chosenTimeMs === null ? realPosition : computeObjectPosition(skyObject, observer, chosenTimeMs);
   const hint = selectHint(conditions, position);
-  return { hint, position, isObservable: !UNOBSERVABLE_KEYS.includes(hint.key) };
+  return {
+    hint,
+    fact: selectObjectFact(skyObject, realPosition, realTimeMs),
+    position,
+    isObservable: !UNOBSERVABLE_KEYS.includes(hint.key),
+  };
 }
