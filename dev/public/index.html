@@ -34,6 +34,17 @@
       #tap-dead-zone {
         position: fixed;
       }
+      #camera-lights {
+        position: absolute;
+        inset: 0;
+        overflow: hidden;
+      }
+      .camera-light {
+        position: absolute;
+        aspect-ratio: 1;
+        translate: -50% -50%;
+        background: radial-gradient(closest-side, #fff 20%, #ffffff55 45%, transparent);
+      }
       #panel {
         display: none;
         width: 260px;
@@ -83,9 +94,11 @@
     <div id="root"></div>
     <aside id="panel">
       <h2>Phone simulator</h2>
+      <p>Drag over the sky, with the mouse or a finger, the way you want to turn.</p>
       <p><kbd>←</kbd> <kbd>→</kbd> turn</p>
       <p><kbd>↑</kbd> <kbd>↓</kbd> tilt</p>
       <p><kbd>Q</kbd> <kbd>E</kbd> roll</p>
+      <p>The soft white lights are the real sky, as the camera sees it.</p>
       <h2>Speech and other output</h2>
       <ol id="outputs"></ol>
     </aside>

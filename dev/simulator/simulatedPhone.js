@@ -8,6 +8,7 @@ import {
   toRotationMatrix,
 } from '../../utils/math/quaternion';
 import { scaleVector } from '../../utils/math/vector';
+import { createObservable } from '../../utils/observable';
 import { computeMagneticField } from '../../utils/orientation/magneticField';
 import { createPoseMatrix, createPoseQuaternion } from '../../utils/orientation/pose';
 
@@ -31,15 +32,17 @@ function computeAngularVelocity(start, end) {
 }
 
 /**
- * Returns `{ getPose, setPose, orientation }`: a phone's true pose, and the service that senses it.
+ * Returns `{ getPose, setPose, subscribeToPose, orientation }`: a phone's true pose, and the
+ * orientation service that measures it with noise and `scenario.compassBiasDeg`.
  */
 export function createSimulatedPhone(scenario, clock) {
   const source = scenario.sensors;
   const field = computeMagneticField({ ...scenario, elevationM: 0 }, clock.getTimeMs());
-  let pose = { azimuthDeg: 170, altitudeDeg: 35, rollDeg: 0 };
+  const truePose = createObservable({ azimuthDeg: 170, altitudeDeg: 35, rollDeg: 0 });
   let previousSample = null;
 
   function createSample() {
+    const pose = truePose.getValue();
     const azimuthDeg = pose.azimuthDeg - field.declinationDeg + scenario.compassBiasDeg;
     const deviceToMagneticEnu = rotateQuaternion(createPoseQuaternion({ ...pose, azimuthDeg }), {
       x: sampleNoiseRad(TILT_NOISE_DEG),
@@ -62,7 +65,7 @@ export function createSimulatedPhone(scenario, clock) {
       toEnuDirection({ azimuthDeg: field.declinationDeg, altitudeDeg: -field.inclinationDeg }),
       field.intensityMicrotesla * (scenario.compassDisturbed ? 2 : 1)
     );
-    return transformVector(transposeMatrix(createPoseMatrix(pose)), fieldEnu);
+    return transformVector(transposeMatrix(createPoseMatrix(truePose.getValue())), fieldEnu);
   }
 
   function subscribe({ onSample, onSourceChange, onMagneticField }) {
@@ -76,10 +79,11 @@ export function createSimulatedPhone(scenario, clock) {
   }
 
   return {
-    getPose: () => pose,
+    getPose: truePose.getValue,
     setPose({ azimuthDeg, altitudeDeg, rollDeg = 0 }) {
-      pose = { azimuthDeg, altitudeDeg, rollDeg };
+      truePose.setValue({ azimuthDeg, altitudeDeg, rollDeg });
     },
+    subscribeToPose: truePose.subscribe,
     orientation: { subscribe },
   };
 }

@@ -7,12 +7,14 @@ import { readStoredSettings, writeStoredSettings } from '../fakes/storage';
 import { parseScenario } from '../scenario';
 import { createCanvasCapture } from './canvasCapture';
 import { attachKeyboardControl } from './keyboardControl';
+import { attachPointerControl } from './pointerControl';
+import { createSimulatedCamera } from './simulatedCamera';
 import { createSimulatedPhone } from './simulatedPhone';
 
 const scenario = parseScenario(window.location.search);
 if (scenario.skipFirstRun) writeStoredSettings(localStorage, { hasCompletedFirstRun: true });
 if (scenario.nightMode) writeStoredSettings(localStorage, { nightMode: true });
-// A reload is a restart of the app, so prompts that were answered stay answered.
+// The fake permissions read `skipFirstRun`, so this keeps their answers across a page reload.
 scenario.skipFirstRun = readStoredSettings(localStorage)?.hasCompletedFirstRun ?? false;
 
 const outputs = [];
@@ -30,13 +32,16 @@ function recordOutput({ type, text, fileUri }) {
 
 const clock = createFakeClock(scenario);
 const phone = createSimulatedPhone(scenario, clock);
+const fakeServices = createFakeServices({ scenario, clock, textsByKey: localStorage, onOutput: recordOutput });
 const services = {
-  ...createFakeServices({ scenario, clock, textsByKey: localStorage, onOutput: recordOutput }),
+  ...fakeServices,
+  camera: createSimulatedCamera(fakeServices.camera, { phone, clock, scenario }),
   orientation: phone.orientation,
   viewCapture: createCanvasCapture(),
 };
 
 attachKeyboardControl(phone);
+attachPointerControl(phone);
 globalThis.simulator = {
   setOrientation: phone.setPose,
   getOutputs: () => outputs,
