@@ -20,7 +20,8 @@ async function dragWithMouse(page, start, end) {
 
 async function dragWithTouch(page, start, end) {
   const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await sendTouch('touchStart', [start]);
   for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex++) {
     const fraction = moveIndex / MOVE_COUNT;
@@ -63,7 +64,9 @@ test.each([
   await app.pickTarget('Jupiter');
   const center = await findSkyCenter(app.page);
   await dragPointer(app.page, center, { x: center.x, y: center.y - 20 * DRAG_PT_PER_DEG });
-  expect(await waitUntil(() => app.readStoredValue('finds'))).toMatchObject([{ objectId: 'jupiter' }]);
+  expect(await waitUntil(() => app.readStoredValue('finds'))).toMatchObject([
+    { objectId: 'jupiter' },
+  ]);
 });
 
 test('a drag that starts on a button does not turn the phone', async () => {

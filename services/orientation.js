@@ -4,15 +4,15 @@ import {
   subscribeToMagneticField,
 } from './orientationSources';
 
-/** A source that is silent for this long counts as missing until it resumes. */
-const SILENCE_TIMEOUT_MS = 2000;
+/** A source that emits no sample for this long is treated as missing until its next sample. */
+const SAMPLE_TIMEOUT_MS = 2000;
 const WATCHDOG_INTERVAL_MS = 250;
 
 function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticField }) {
   let currentSource = null;
   let isFallbackActive = false;
   let lastActivityTimeMs = clock.getElapsedMs();
-  // Stops the field stream or, while the fallback is active, the compass.
+  // From `subscribeToCompass` while `isFallbackActive`, else from `subscribeToMagneticField`.
   let unsubscribeSecondary = subscribeToMagneticField(onMagneticField);
 
   function setSource(source) {
@@ -57,14 +57,14 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
         stopFallback();
         emitSample(measurement, 'deviceMotion');
       } else if (currentSource === 'deviceMotion' && !isFallbackActive) {
-        // A working Android sensor reports NaN while the phone is exactly upright.
+        // Android reports a NaN `rotation.beta` while the phone is upright, which is no timeout.
         lastActivityTimeMs = clock.getElapsedMs();
       }
     },
   });
 
   const watchdogId = setInterval(() => {
-    if (clock.getElapsedMs() - lastActivityTimeMs < SILENCE_TIMEOUT_MS) return;
+    if (clock.getElapsedMs() - lastActivityTimeMs < SAMPLE_TIMEOUT_MS) return;
     if (isFallbackActive) setSource('none');
     else startFallback();
   }, WATCHDOG_INTERVAL_MS);

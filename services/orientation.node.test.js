@@ -83,7 +83,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test.each([
     ['deviceMotion', emitRotation],
     ['compass', emitCompass],
-  ])('reports %s orientations with the time of the clock', async (source, emitMeasurement) => {
+  ])('reports %s orientations with timeMs from the clock', async (source, emitMeasurement) => {
     Platform.OS = platform;
     const { samples, sources } = await subscribeToService();
     await runFrames(2500, emitMeasurement);
@@ -136,7 +136,7 @@ describe('invalid DeviceMotion events', () => {
     ['events without a rotation', () => DeviceMotion.emitMeasurement({})],
     ['a rotation retained from an earlier subscription', () => emitRotation({ timestamp: 7 })],
     ['rotations that are never finite', () => emitRotation({ beta: NaN })],
-  ])('%s count as silence', async (_, emitMeasurement) => {
+  ])('%s give the source none after the timeout', async (_, emitMeasurement) => {
     const { samples, sources } = await subscribeToService();
     await runFrames(4000, emitMeasurement);
     expect(samples).toEqual([]);
@@ -157,14 +157,14 @@ describe('fallback', () => {
     ['is unavailable', () => DeviceMotion.isAvailableAsync.mockResolvedValue(false)],
     ['rejects', () => DeviceMotion.isAvailableAsync.mockRejectedValue(new Error('Sensor failure'))],
     ['throws', () => DeviceMotion.addListener.mockImplementation(throwSensorError)],
-  ])('uses the compass at once if DeviceMotion %s', async (_, breakSensor) => {
+  ])('uses the compass without a timeout if DeviceMotion %s', async (_, breakSensor) => {
     breakSensor();
     const { sources } = await subscribeToService();
     emitCompass();
     expect(sources).toEqual(['compass']);
   });
 
-  test('uses the compass 2 s after DeviceMotion freezes', async () => {
+  test('uses the compass 2 s after the last new DeviceMotion timestamp', async () => {
     const { samples } = await subscribeToService();
     await runFrames(500, emitRotation);
     await runFrames(3000, () => emitRotation({ timestamp: 0.5 }), emitCompass);
@@ -174,25 +174,31 @@ describe('fallback', () => {
     });
   });
 
-  test('returns to DeviceMotion when it resumes, and releases the compass', async () => {
+  test('returns to DeviceMotion when it resumes', async () => {
     const { sources } = await subscribeToService();
     await runFrames(2500, emitCompass);
     await runFrames(500, emitRotation, emitCompass);
     expect(sources).toEqual(['compass', 'deviceMotion']);
+  });
+
+  test('keeps only the 5 Hz magnetometer of the fallback after DeviceMotion resumes', async () => {
+    await subscribeToService();
+    await runFrames(2500, emitCompass);
+    await runFrames(500, emitRotation, emitCompass);
     expect(Accelerometer.listeners.size).toBe(0);
     expect(Magnetometer.setUpdateInterval).toHaveBeenLastCalledWith(200);
   });
 
-  test('reports none at once without a gyroscope and a magnetometer', async () => {
+  test('reports none without a timeout if DeviceMotion and Magnetometer are unavailable', async () => {
     DeviceMotion.isAvailableAsync.mockResolvedValue(false);
     Magnetometer.isAvailableAsync.mockResolvedValue(false);
     expect((await subscribeToService()).sources).toEqual(['none']);
   });
 
   test.each([
-    ['both sensors are silent', () => {}],
+    ['neither sensor emits events', () => {}],
     [
-      'the accelerometer is silent',
+      'the accelerometer emits no events',
       () => Magnetometer.emitMeasurement(VECTOR.android.magnetometer),
     ],
     ['the field is zero', () => emitCompass({ x: 0, y: 0, z: 0 })],

@@ -1,4 +1,4 @@
-// The sensor streams behind the orientation service. Each function returns its unsubscribe
+// The orientation service's sensor streams. Each function returns its unsubscribe
 // function. `onOrientation` receives `{ deviceToMagneticEnu, angularVelocityRadPerS,
 // sensorTimeMs }` for each new measurement; `deviceToMagneticEnu` is null if it is invalid.
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
@@ -39,8 +39,8 @@ export function subscribeToDeviceMotion({ onOrientation, onUnavailable }) {
     intervalMs: ORIENTATION_INTERVAL_MS,
     onUnavailable,
     onMeasurement({ rotation, rotationRate }) {
-      // Android repeats its latest rotation every frame, and keeps it between subscriptions, so
-      // its first one can be minutes old.
+      // Android repeats its latest `rotation` every frame, and retains it between subscriptions,
+      // so the first one can be minutes old.
       if (!rotation || rotation.timestamp === lastTimestampS) return;
       const mayBeStale = Platform.OS === 'android' && lastTimestampS === null;
       lastTimestampS = rotation.timestamp;
@@ -54,7 +54,7 @@ export function subscribeToDeviceMotion({ onOrientation, onUnavailable }) {
   });
 }
 
-/** Streams the magnetic field at 5 Hz. Without a magnetometer it streams nothing. */
+/** Streams the magnetic field at 5 Hz. Without a magnetometer, it emits no event. */
 export function subscribeToMagneticField(onMagneticField) {
   return subscribeToSensor(Magnetometer, {
     intervalMs: FIELD_INTERVAL_MS,

@@ -2,7 +2,7 @@ const CAPTURED_VIEW_SELECTOR = '[data-testid="captured-view"]';
 
 /** Returns a view capture service that reads the pixels of the Skia canvas in a DOM element. */
 export function createCanvasCapture() {
-  // A WebGL canvas discards its pixels after display, and Skia has no option to keep them.
+  // `toDataURL` needs WebGL's `preserveDrawingBuffer`, for which Skia has no option.
   const { getContext } = HTMLCanvasElement.prototype;
   HTMLCanvasElement.prototype.getContext = function (type, attributes) {
     const preserveDrawingBuffer = this.closest(CAPTURED_VIEW_SELECTOR) !== null;

@@ -18,7 +18,9 @@ const DIAMETER_PT_PER_MAGNITUDE = 4;
 
 /** Returns `{ directionEnu, diameterPt }` for each object that the preview shows at `timeMs`. */
 function listLights(observer, timeMs) {
-  const skyMaxMagnitude = computeLimitingMagnitude(computeSunPosition(observer, timeMs).altitudeDeg);
+  const skyMaxMagnitude = computeLimitingMagnitude(
+    computeSunPosition(observer, timeMs).altitudeDeg
+  );
   const maxMagnitude = Math.min(MAX_MAGNITUDE, skyMaxMagnitude);
   return listBrightObjects({ observer, timeMs, maxMagnitude })
     .map(({ position }) => position)
@@ -35,7 +37,11 @@ function listLights(observer, timeMs) {
 function createLightElement({ point, diameterPt }) {
   const element = document.createElement('div');
   element.className = 'camera-light';
-  Object.assign(element.style, { left: `${point.x}px`, top: `${point.y}px`, width: `${diameterPt}px` });
+  Object.assign(element.style, {
+    left: `${point.x}px`,
+    top: `${point.y}px`,
+    width: `${diameterPt}px`,
+  });
   return element;
 }
 

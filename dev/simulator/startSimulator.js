@@ -32,7 +32,12 @@ function recordOutput({ type, text, fileUri }) {
 
 const clock = createFakeClock(scenario);
 const phone = createSimulatedPhone(scenario, clock);
-const fakeServices = createFakeServices({ scenario, clock, textsByKey: localStorage, onOutput: recordOutput });
+const fakeServices = createFakeServices({
+  scenario,
+  clock,
+  textsByKey: localStorage,
+  onOutput: recordOutput,
+});
 const services = {
   ...fakeServices,
   camera: createSimulatedCamera(fakeServices.camera, { phone, clock, scenario }),

@@ -1,4 +1,4 @@
-// expo-sensors reports no compass accuracy, so the measured field is compared with the model's.
+// expo-sensors reports no compass accuracy, so `fieldDevice` is compared with `expectedField`.
 import { toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
 import { computeLength } from '../math/vector';
@@ -6,7 +6,7 @@ import { computeLength } from '../math/vector';
 const MAX_INTENSITY_ERROR_FRACTION = 0.2;
 const MAX_INCLINATION_ERROR_DEG = 10;
 
-/** The result changes only after the field has contradicted it for this long. */
+/** `needsCalibration` changes only after every reading has contradicted it for this long. */
 const DEBOUNCE_MS = 2000;
 
 /** A longer gap between readings, such as time in the background, restarts the debounce. */

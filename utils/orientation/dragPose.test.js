@@ -6,7 +6,7 @@ import { transformVector, transposeMatrix } from '../math/matrix';
 const FOCAL_LENGTH_PT = 634;
 
 test.each([-30, 0, 60])(
-  'the point at the center follows the finger at altitude %d°',
+  'a drag of (8, −5) pt moves the center point by (8, −5) pt at altitude %d°',
   (altitudeDeg) => {
     const startPose = { azimuthDeg: 100, altitudeDeg };
     const pose = applyDrag(startPose, { deltaXPt: 8, deltaYPt: -5 }, FOCAL_LENGTH_PT);
@@ -19,7 +19,7 @@ test.each([-30, 0, 60])(
   }
 );
 
-test('the altitude stops short of the zenith', () => {
+test('a 500 pt drag from altitude 80° is clamped to 89.9°', () => {
   const pose = applyDrag(
     { azimuthDeg: 0, altitudeDeg: 80 },
     { deltaXPt: 0, deltaYPt: 500 },
@@ -28,7 +28,7 @@ test('the altitude stops short of the zenith', () => {
   expect(pose).toEqual({ azimuthDeg: 0, altitudeDeg: 89.9 });
 });
 
-test('a small drag at the zenith turns the sky by a few degrees, across north', () => {
+test('a 10 pt drag at the zenith changes azimuth 0° to more than 355°', () => {
   const pose = applyDrag(
     { azimuthDeg: 0, altitudeDeg: 90 },
     { deltaXPt: 10, deltaYPt: 0 },

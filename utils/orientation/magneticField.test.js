@@ -34,7 +34,7 @@ test('magnetic north in Wellington is true azimuth 23.3°', () => {
 });
 
 test.each(['1970-01-01', '2029-11-14', '2040-01-01'])(
-  'gives a usable declination on %s, outside the model',
+  'gives a declination within 2° of the 2027 value on %s, outside the model’s interval',
   (date) => {
     const { declinationDeg } = computeMagneticField(WELLINGTON, Date.parse(date));
     expect(Math.abs(declinationDeg - 23.3)).toBeLessThan(2);

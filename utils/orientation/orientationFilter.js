@@ -1,5 +1,5 @@
 // The One Euro filter (Casiez, Roussel and Vogel, 2012) on a quaternion: a low-pass whose cutoff
-// rises with angular speed, so the sky is steady at rest and does not lag in a turn.
+// rises with angular speed, which limits jitter at rest and lag in a turn.
 import { toDegrees } from '../math/angle';
 import { SECOND_MS } from '../math/duration';
 import { computeRotationBetween, isFiniteQuaternion, rotateQuaternion } from '../math/quaternion';
@@ -12,10 +12,10 @@ const PARAMETERS_BY_SOURCE = {
 };
 const VELOCITY_CUTOFF_HZ = 0.5;
 
-/** Samples that were queued arrive together, but were measured at least this far apart. */
+/** Lower bound of `intervalS`, because queued samples are delivered with equal `timeMs`. */
 const MIN_INTERVAL_S = 1 / 120;
 
-/** After a longer gap, the previous orientation says nothing about the current one. */
+/** Maximum interval between samples. A longer one resets the filter state. */
 const MAX_GAP_MS = 1000;
 
 function toTimeConstantS(cutoffHz) {
@@ -42,7 +42,7 @@ function advanceState(state, sample, stepRad) {
   const elapsedS = (sample.timeMs - state.acceptedSample.timeMs) / SECOND_MS;
   const intervalS = Math.max(elapsedS, MIN_INTERVAL_S);
 
-  // The velocity is low-passed as a vector, so that noise cancels instead of adding up as speed.
+  // `velocityRadPerS` is filtered as a vector, so that zero-mean noise adds nothing to the speed.
   const velocityTimeConstantS = toTimeConstantS(VELOCITY_CUTOFF_HZ);
   const velocityRadPerS = scaleVector(
     addVectors(scaleVector(state.velocityRadPerS, velocityTimeConstantS), stepRad),

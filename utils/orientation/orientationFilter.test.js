@@ -48,12 +48,12 @@ test('drops non-finite samples, including the first', () => {
   ]);
 });
 
-test('follows a real jump from its second sample', () => {
+test('is within 5° of a 90° jump from its second sample', () => {
   const errorsDeg = computeFilterErrors(toInputs([0, 90, 90, 90]));
   expectTracking(errorsDeg.slice(2), 5);
 });
 
-test('drops only the first sample of a fast turn at 5 Hz', () => {
+test('drops only the first sample of a 90°/s turn at 5 Hz', () => {
   const errorsDeg = computeFilterErrors(toInputs([0, 18, 36, 54, 72, 90]), { rateHz: 5 });
   expect(errorsDeg[1]).toBeNull();
   expectTracking(errorsDeg.slice(2), 1);
@@ -81,7 +81,7 @@ test('tracks a turn delivered in bursts of six samples with equal timestamps', (
   expectTracking(computeFilterErrors(inputs).slice(60), 0.75);
 });
 
-test('does not spin when the azimuth wraps from 359° to 1°', () => {
+test('stays within 2° when the azimuth wraps from 359° to 1°', () => {
   expectTracking(computeFilterErrors(toInputs([359, 359.5, 0, 0.5, 1, 1, 1])), 2);
 });
 
@@ -93,12 +93,12 @@ test.each([0, 90, 180, 270])(
   }
 );
 
-test('restarts from the first sample after a long gap', () => {
+test('resets to the first sample after a 5 s gap', () => {
   const inputs = [{ azimuthDeg: 0 }, { azimuthDeg: 120, timeMs: 5000 }];
   expect(computeFilterErrors(inputs)).toEqual([NO_ERROR, NO_ERROR]);
 });
 
-test('restarts when the source changes', () => {
+test('resets to the first sample of a new source', () => {
   const inputs = [{ azimuthDeg: 0 }, { azimuthDeg: 8, source: 'compass' }];
   expect(computeFilterErrors(inputs)).toEqual([NO_ERROR, NO_ERROR]);
 });

@@ -33,7 +33,7 @@ export const SENSORS = {
   Magnetometer: createSensor(),
 };
 
-/** Makes every sensor work, except those named in `missingSensors`. */
+/** Clears `isSilent`, and sets `isAvailable` on each sensor that is not in `missingSensors`. */
 export function resetSensors(missingSensors) {
   for (const [name, sensor] of Object.entries(SENSORS)) {
     Object.assign(sensor, { isAvailable: !missingSensors.includes(name), isSilent: false });
