@@ -1,11 +1,13 @@
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import { logger } from './logger';
 import { createOrientationService } from './orientation';
 import { vectors } from '../tests/fixtures/orientation-vectors.json';
 import { toRotationMatrix } from '../utils/math/quaternion';
 
 jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('./logger');
 jest.mock('expo-sensors', () => ({ Accelerometer: {}, DeviceMotion: {}, Magnetometer: {} }));
 
 const SENSORS = [Accelerometer, DeviceMotion, Magnetometer];
@@ -162,6 +164,13 @@ describe('fallback', () => {
     const { sources } = await subscribeToService();
     emitCompass();
     expect(sources).toEqual(['compass']);
+  });
+
+  test('logs the error if DeviceMotion rejects', async () => {
+    const error = new Error('Sensor permission failure');
+    DeviceMotion.isAvailableAsync.mockRejectedValue(error);
+    await subscribeToService();
+    expect(logger.logError).toHaveBeenLastCalledWith('subscribeToSensor', error);
   });
 
   test('uses the compass 2 s after the last new DeviceMotion timestamp', async () => {

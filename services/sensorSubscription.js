@@ -1,3 +1,5 @@
+import { logger } from './logger';
+
 /**
  * Listens to an expo-sensors `sensor` and returns a function that stops listening.
  * `onUnavailable` is called, never synchronously, if the sensor is missing, throws or rejects.
@@ -15,7 +17,10 @@ export function subscribeToSensor(sensor, { intervalMs, onMeasurement, onUnavail
   }
 
   startListening()
-    .catch(() => false)
+    .catch((error) => {
+      logger.logError('subscribeToSensor', error);
+      return false;
+    })
     .then((isListening) => {
       if (isActive && !isListening) onUnavailable();
     });

@@ -1,6 +1,6 @@
 import { AU_KM } from '../astronomy/bodies';
-import { listFigureStars } from '../catalog/constellations';
 import { getLightAgeYears } from '../catalog/lightAge';
+import { getStar } from '../catalog/starCatalog';
 import { JULIAN_YEAR_MS } from '../math/duration';
 
 const LIGHT_SPEED_KM_PER_S = 299792.458;
@@ -22,8 +22,9 @@ function roundToTenth(value) {
 function selectLightTimeFact({ distanceAu }) {
   const minutes = distanceAu * LIGHT_MINUTES_PER_AU;
   if (minutes < 1) return { key: 'lightSeconds', seconds: roundToTenth(minutes * 60) };
-  if (minutes < MAX_LIGHT_TIME_MINUTES)
+  if (minutes < MAX_LIGHT_TIME_MINUTES) {
     return { key: 'lightMinutes', minutes: Math.round(minutes) };
+  }
   return { key: 'lightHours', hours: roundToTenth(minutes / 60) };
 }
 
@@ -43,6 +44,11 @@ function selectStarFact(star) {
   return years === null
     ? { key: 'typeAndConstellation', skyObject: star }
     : { key: 'lightYears', years };
+}
+
+/** Returns the stars of a figure, brightest first. */
+export function listFigureStars({ lineStarIndices }) {
+  return [...new Set(lineStarIndices)].sort((first, second) => first - second).map(getStar);
 }
 
 function selectFigureFact(figure) {

@@ -80,8 +80,9 @@ function selectInvisibilityReason({
 
   const effectiveMagnitude = magnitude + (isExtended ? EXTENDED_OBJECT_PENALTY_MAGNITUDES : 0);
   const isTwilight = sunAltitudeDeg >= DARK_SKY_SUN_ALTITUDE_DEG;
-  if (isTwilight && effectiveMagnitude > computeLimitingMagnitude(sunAltitudeDeg))
+  if (isTwilight && effectiveMagnitude > computeLimitingMagnitude(sunAltitudeDeg)) {
     return 'twilight';
+  }
   return position.altitudeDeg < OBSTRUCTED_MAX_ALTITUDE_DEG ? 'lowOnHorizon' : null;
 }
 

@@ -16,7 +16,7 @@ const RIGEL = { id: 'hip-24436', kind: 'star', magnitude: 0.2 };
 const UNNAMED_STAR = { id: 'hip-66657', kind: 'star', magnitude: 2.3 };
 const FIGURE = { id: 'figure', kind: 'constellation', magnitude: null };
 
-/** Splits flat test data into `{ skyObject, position }`, by default at azimuth 180°, altitude 40°. */
+/** Splits its fields into `{ skyObject, position }`, by default at azimuth 180°, altitude 40°. */
 function createCandidate({ id, kind, viewClass = 'eye', deepSkyType, ...fields }) {
   const position = { azimuthDeg: 180, altitudeDeg: 40, ...fields };
   return {

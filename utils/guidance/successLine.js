@@ -1,9 +1,9 @@
-import { selectObjectFact } from './objectFact';
+import { listFigureStars, selectObjectFact } from './objectFact';
 import { NEIGHBOR_MAX_MAGNITUDE } from './referenceSearch';
 import { isInSolarZone } from './solarZone';
 import { selectSuccessHint } from './successHint';
 import { listBrightObjects } from '../catalog/brightObjects';
-import { isFigure, listFigureStars } from '../catalog/constellations';
+import { isFigure } from '../catalog/constellations';
 import { computeObjectPosition, computeSunPosition } from '../catalog/objectPosition';
 
 /** The hint keys for which the real sky shows nothing at the target's position. */
