@@ -1,4 +1,5 @@
 import { createSkyObject } from './createSkyObject';
+import { getStar } from './starCatalog';
 import records from '../../assets/data/constellations.json';
 
 /** Line segments: two consecutive values are the STAR_CATALOG indices of a segment's ends. */
@@ -28,4 +29,9 @@ export const FIGURES = [
 /** Returns whether `skyObject` is a constellation or an asterism. */
 export function isFigure({ kind }) {
   return kind === 'constellation' || kind === 'asterism';
+}
+
+/** Returns the sky objects of the stars that a figure's lines connect, brightest first. */
+export function listFigureStars({ lineStarIndices }) {
+  return [...new Set(lineStarIndices)].sort((first, second) => first - second).map(getStar);
 }
