@@ -1,4 +1,6 @@
-import { formatViewClass } from './objectText';
+import { formatViewClass, formatViewingRequirement } from './objectText';
+import { isFigure, listFigureStars } from '../utils/catalog/constellations';
+import { computeFigureSpanDeg } from '../utils/catalog/figureOutline';
 import { getLightAgeYears } from '../utils/catalog/lightAge';
 import { getAbsenceReason, roundUpToMinute } from '../utils/catalog/nextAppearance';
 import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
@@ -33,7 +35,23 @@ function formatEclipseFacts(t, { eclipse }) {
   return eclipse ? { eclipse: t(`details:eclipse.${eclipse.type}`) } : {};
 }
 
+function formatFigureFacts(t, figure) {
+  const stars = listFigureStars(figure);
+  const facts = {
+    brightestStar: stars[0].name,
+    size: t('details:size', { spanDeg: Math.round(computeFigureSpanDeg(figure)) }),
+    viewClass: formatViewingRequirement(t, figure),
+  };
+  if (figure.kind === 'asterism') {
+    facts.constellation = [...new Set(stars.map((star) => star.constellation))].join(', ');
+  } else if (figure.aliases.length > 0) {
+    facts.alias = figure.aliases[0];
+  }
+  return facts;
+}
+
 function formatAppearanceFacts(t, { skyObject, position }) {
+  if (isFigure(skyObject)) return formatFigureFacts(t, skyObject);
   const { kind, name, designation, constellation, viewClass } = skyObject;
   const facts = {};
   if (viewClass) facts.magnitude = formatMagnitude(t, position);

@@ -34,3 +34,15 @@ test.each([
 ])("the Moon's %s fact during the total eclipse of 2028-12-31 is '%s'", (labelKey, expected) => {
   expect(formatFactsAt('moon', '2028-12-31T16:52Z')[labelKey]).toBe(expected);
 });
+
+test.each([
+  ['constellation-ori', 'brightestStar', 'Rigel'],
+  ['constellation-ori', 'alias', 'Hunter'],
+  ['constellation-ori', 'magnitude', undefined],
+  ['constellation-cnc', 'viewClass', 'Dark sky'],
+  ['asterism-big-dipper', 'size', '26° across'],
+  ['asterism-big-dipper', 'constellation', 'Ursa Major'],
+  ['asterism-summer-triangle', 'constellation', 'Lyra, Aquila, Cygnus'],
+])('for %s, the %s fact is %p', (objectId, labelKey, expected) => {
+  expect(formatFactsAt(objectId, '2027-01-07T22:00Z')[labelKey]).toBe(expected);
+});

@@ -1,3 +1,4 @@
+import { getViewingRequirement } from '../utils/catalog/viewingRequirement';
 import { getAltitudeBand, getCompassPoint } from '../utils/format/skyDirection';
 
 /** Returns the name as used within a sentence: "Jupiter", "the Moon". */
@@ -21,9 +22,14 @@ export function formatObjectType(t, { kind, deepSkyType }) {
   return t(`objects:types.${deepSkyType ?? kind}`);
 }
 
-/** Returns what it takes to see the object: "Binoculars", "Not visible". */
+/** Returns the catalogue's `viewClass`: "Binoculars", "Not visible". */
 export function formatViewClass(t, { viewClass }) {
   return t(`objects:viewClasses.${viewClass ?? 'notVisible'}`);
+}
+
+/** Returns the text of `getViewingRequirement(skyObject)`: "Dark sky", "Binoculars". */
+export function formatViewingRequirement(t, skyObject) {
+  return t(`objects:viewClasses.${getViewingRequirement(skyObject)}`);
 }
 
 /** Returns why `skyObject` has no position. */

@@ -6,10 +6,10 @@ import { SpringPressable } from '../SpringPressable';
 import { ThemedTextInput } from '../TextField';
 import { CARD_CLASSES } from '../theme';
 
-/** Longer than any name in the catalogue. */
+/** Maximum length of `query`, in characters. The longest catalogue name has 28. */
 const MAX_QUERY_LENGTH = 60;
 
-/** The filter of the target list. It never takes focus by itself, because a keyboard is bright. */
+/** The input for `query`. It has no `autoFocus`, because night mode cannot tint the keyboard. */
 export function SearchField({ query, onChange }) {
   const { t } = useTranslation('targets');
   return (

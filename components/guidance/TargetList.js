@@ -1,68 +1,104 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { FlatList, SectionList, View } from 'react-native';
 
 import { useTargetList } from '../../hooks/guidance/useTargetList';
 import { useChosenTimeMs } from '../../hooks/time/useSkyTime';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { isSunQuery } from '../../utils/catalog/targetSearch';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { StatusMessage } from '../StatusMessage';
 import { SearchField } from './SearchField';
 import { TargetRow } from './TargetRow';
 
-function renderSectionHeader({ section }) {
-  if (!section.title) return null;
-  return (
-    <AppText variant="overline" tone="secondary" role="heading" className="px-4 pb-1 pt-4">
-      {section.title}
-    </AppText>
-  );
-}
+const LIST_PROPS = {
+  keyExtractor: (row) => row.skyObject.id,
+  initialNumToRender: 14,
+  windowSize: 5,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'on-drag',
+  showsVerticalScrollIndicator: false,
+};
 
-/** The filterable list of targets. A tap on a row calls `onSelect(skyObject)`. */
-export function TargetList({ observer, onSelect }) {
+function SectionHeader({ section }) {
   const { t } = useTranslation('targets');
   const { formatFullTime } = useTimeFormat();
   const chosenTimeMs = useChosenTimeMs();
+  const isEasySection = section.key === 'easy';
+  const title =
+    isEasySection && chosenTimeMs !== null
+      ? t('sections.easyAtChosenTime', { time: formatFullTime(chosenTimeMs) })
+      : t(`sections.${section.key}`);
+  return (
+    <View className="gap-2 px-4 pb-1 pt-4">
+      <AppText variant="overline" tone={isEasySection ? 'accent' : 'secondary'} role="heading">
+        {title}
+      </AppText>
+      {isEasySection && section.data.length === 0 && (
+        <AppText tone="secondary">{t('nothingEasy')}</AppText>
+      )}
+    </View>
+  );
+}
+
+function TargetSections({ rowsBySection, renderItem }) {
+  return (
+    <SectionList
+      {...LIST_PROPS}
+      sections={Object.entries(rowsBySection).map(([key, data]) => ({ key, data }))}
+      renderItem={renderItem}
+      renderSectionHeader={({ section }) => <SectionHeader section={section} />}
+      stickySectionHeadersEnabled={false}
+    />
+  );
+}
+
+function SearchResults({ query, rows, renderItem }) {
+  const { t } = useTranslation('targets');
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  let notice = null;
+  if (isSunQuery(query)) {
+    notice = (
+      <View className="px-4 py-2">
+        <Banner icon="sunny" message={t('sunNotOffered')} />
+      </View>
+    );
+  } else if (rows.length === 0) {
+    notice = (
+      <StatusMessage icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />
+    );
+  }
+  return (
+    <FlatList
+      {...LIST_PROPS}
+      ref={listRef}
+      data={rows}
+      renderItem={renderItem}
+      ListHeaderComponent={notice}
+    />
+  );
+}
+
+/** The searchable list of targets. A tap on a row calls `onSelect(skyObject)`. */
+export function TargetList({ observer, onSelect }) {
   const [query, setQuery] = useState('');
-  const { rows, conditions, isFiltered } = useTargetList(observer, query);
-
-  const upTitle =
-    chosenTimeMs === null
-      ? t('sections.up')
-      : t('sections.upAtChosenTime', { time: formatFullTime(chosenTimeMs) });
-  const sections = isFiltered
-    ? [{ key: 'matches', data: rows }]
-    : [
-        { key: 'up', title: upTitle, data: rows.filter((row) => row.position?.isUp) },
-        { key: 'unknown', title: t('sections.unknown'), data: rows.filter((row) => !row.position) },
-        {
-          key: 'down',
-          title: t('sections.down'),
-          data: rows.filter((row) => row.position?.isUp === false),
-        },
-      ];
-
+  const { rowsBySection, matchingRows, conditions } = useTargetList(observer, query);
+  const renderItem = ({ item }) => (
+    <TargetRow row={item} conditions={conditions} onSelect={onSelect} />
+  );
   return (
     <>
       <SearchField query={query} onChange={setQuery} />
-      <SectionList
-        sections={sections.filter(({ data }) => data.length > 0)}
-        keyExtractor={(row) => row.skyObject.id}
-        renderItem={({ item }) => (
-          <TargetRow row={item} conditions={conditions} onSelect={onSelect} />
-        )}
-        renderSectionHeader={renderSectionHeader}
-        ListEmptyComponent={
-          <StatusMessage icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />
-        }
-        initialNumToRender={14}
-        windowSize={5}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-      />
+      {matchingRows ? (
+        <SearchResults query={query} rows={matchingRows} renderItem={renderItem} />
+      ) : (
+        <TargetSections rowsBySection={rowsBySection} renderItem={renderItem} />
+      )}
     </>
   );
 }

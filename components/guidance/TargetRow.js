@@ -1,16 +1,17 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useSatellites } from '../../hooks/useSatellites';
+import { formatUnavailableReason } from '../../localization/objectText';
 import {
-  formatDirection,
-  formatUnavailableReason,
-  formatViewClass,
-} from '../../localization/objectText';
-import { findNextAppearance, getAbsenceReason } from '../../utils/catalog/nextAppearance';
-import { isInSolarZone } from '../../utils/guidance/solarZone';
+  formatRowDirection,
+  formatRowEvent,
+  formatRowRequirement,
+  getRowAlias,
+} from '../../localization/targetText';
+import { findNextAppearance } from '../../utils/catalog/nextAppearance';
 import { AppText } from '../AppText';
 import { ObjectPicture } from '../ObjectPicture';
 import { SpringPressable } from '../SpringPressable';
@@ -21,35 +22,30 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   const { orbitalDataStatus } = useSatellites();
   const { formatEventTime } = useTimeFormat();
 
+  // A satellite's pass search can take a whole frame, so it runs in a deferred render after mount.
+  const isEventDeferred = useDeferredValue(false, skyObject.kind === 'satellite');
+  const needsEvent = position?.isUp === false && !isEventDeferred;
+  const nextEvent = useMemo(
+    () => (needsEvent ? findNextAppearance(skyObject, observer, timeMs) : null),
+    [needsEvent, observer, skyObject, timeMs]
+  );
+
   if (!position) return formatUnavailableReason(t, skyObject, orbitalDataStatus);
-  if (position.isUp) {
-    if (isInSolarZone(position.directionEnu, realSun)) return t('nearSun');
-    return t(position.isSunlit === false ? 'inShadow' : 'direction', {
-      direction: formatDirection(t, position),
-    });
-  }
-  const appearance = findNextAppearance(skyObject, observer, timeMs);
-  if (!appearance) return t(getAbsenceReason(skyObject));
-  return t(skyObject.kind === 'satellite' ? 'nextPass' : 'rises', {
-    time: formatEventTime(appearance.timeMs, timeMs),
-  });
+  if (position.isUp) return formatRowDirection(t, position, realSun);
+  if (isEventDeferred) return t('belowHorizon');
+  return formatRowEvent(t, skyObject, nextEvent && formatEventTime(nextEvent.timeMs, timeMs));
 }
 
-/** One `row` of the target list. The rise time is computed here, so only for rendered rows. */
+/** One `row` of the target list. It finds its own rise or pass, so only mounted rows search. */
 export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) {
   const { t } = useTranslation();
   const { skyObject, position } = row;
-  const { name, designation } = skyObject;
-  const messierNumber = designation !== name && /^M\d+$/.exec(designation)?.[0];
+  const alias = getRowAlias(row);
   const locationText = useLocationText(row, conditions);
-  const isHiddenByDaylight =
-    conditions.isDaytime && position?.isUp && skyObject.viewClass && skyObject.kind !== 'moon';
-  const viewClassText = isHiddenByDaylight
-    ? t('targets:lostInDaylight')
-    : formatViewClass(t, skyObject);
+  const requirementText = formatRowRequirement(t, row, conditions.sun);
   return (
     <SpringPressable
-      aria-label={`${name}. ${locationText}. ${viewClassText}`}
+      aria-label={`${skyObject.name}. ${locationText}. ${requirementText}`}
       pressedScale={ROW_PRESSED_SCALE}
       className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
       onPress={() => onSelect(skyObject)}
@@ -57,15 +53,22 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
       <ObjectPicture skyObject={skyObject} isMuted={!position?.isUp} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
-          <AppText variant="heading" className="flex-1">
-            {name}
-          </AppText>
+          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+            <AppText variant="heading" className="shrink">
+              {skyObject.name}
+            </AppText>
+            {alias && (
+              <AppText variant="footnote" tone="secondary" className="shrink">
+                {alias}
+              </AppText>
+            )}
+          </View>
           <AppText variant="footnote" tone="secondary" maxFontSizeMultiplier={1.3}>
-            {viewClassText}
+            {requirementText}
           </AppText>
         </View>
         <AppText variant="caption" tone="secondary">
-          {messierNumber ? `${locationText} · ${messierNumber}` : locationText}
+          {locationText}
         </AppText>
       </View>
     </SpringPressable>

@@ -3,6 +3,9 @@ export const details = {
   sunWarning: 'Never look at the Sun, with or without binoculars. It can blind you.',
   labels: {
     constellation: 'Constellation',
+    alias: 'Also called',
+    brightestStar: 'Brightest star',
+    size: 'Size',
     designation: 'Catalogue',
     magnitude: 'Magnitude',
     altitude: 'Altitude',
@@ -24,6 +27,7 @@ export const details = {
   distanceUnknown: 'distance unknown',
   lightAge: 'This light left {{name}} {{years, number}} years ago.',
   azimuth: '{{degrees}}° {{compassLetters}}',
+  size: '{{spanDeg}}° across',
   alwaysUp: 'Always up',
   staysUp: 'Stays up for days',
   passInProgress: 'Now',

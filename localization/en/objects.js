@@ -24,6 +24,7 @@ export const objects = {
   },
   viewClasses: {
     eye: 'Naked eye',
+    darkSky: 'Dark sky',
     binoculars: 'Binoculars',
     telescope: 'Telescope',
     notVisible: 'Not visible',

@@ -21,7 +21,14 @@ const SUN = createSkyObject({
  * The Moon and the seven planets, most familiar first. Each `id` is also the ephemeris `bodyId`.
  */
 export const MOON_AND_PLANETS = [
-  { id: 'moon', kind: 'moon', name: 'Moon', viewClass: 'eye', hasArticle: true },
+  {
+    id: 'moon',
+    kind: 'moon',
+    name: 'Moon',
+    viewClass: 'eye',
+    hasArticle: true,
+    aliases: ['Luna', 'Supermoon'],
+  },
   {
     id: 'venus',
     kind: 'planet',
@@ -63,6 +70,7 @@ const GALACTIC_CENTER = createSkyObject({
     'Centre of the Milky Way',
     'Center of the Milky Way',
     'Sagittarius A*',
+    'Black Hole',
   ],
   raDeg: 266.4041,
   decDeg: -28.9362,

@@ -15,6 +15,10 @@ describe('getSkyObject', () => {
     ['voyager-1', 'probe', 'Voyager 1', false],
     ['galactic-center', 'marker', 'Galactic Centre', true],
     ['satellite-25544', 'satellite', 'Space Station', true],
+    ['satellite-48274', 'satellite', 'Tiangong', false],
+    ['satellite-20580', 'satellite', 'Hubble', false],
+    ['constellation-ori', 'constellation', 'Orion', false],
+    ['asterism-big-dipper', 'asterism', 'Big Dipper', true],
   ])('resolves the stored id %s', (id, kind, name, hasArticle) => {
     expect(getSkyObject(id)).toMatchObject({ id, kind, name, hasArticle });
   });

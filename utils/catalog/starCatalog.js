@@ -71,3 +71,20 @@ export function getStar(index) {
   if (!starsByIndex.has(index)) starsByIndex.set(index, createStar(index));
   return starsByIndex.get(index);
 }
+
+/**
+ * Returns the sky objects of the stars to `maxMagnitude`, brightest first. It omits a star whose
+ * label is '', because the eye does not resolve it from its brighter companion.
+ */
+export function listBrightStars(maxMagnitude) {
+  const brightStars = [];
+  for (let index = 0; stars.magnitudes[index] <= maxMagnitude; index++) {
+    if (stars.labels[index] !== '') brightStars.push(getStar(index));
+  }
+  return brightStars;
+}
+
+/** Returns the sky objects of the stars in STAR_PROPER_NAMES, brightest first. */
+export function listNamedStars() {
+  return Object.keys(STAR_PROPER_NAMES).map((index) => getStar(Number(index)));
+}

@@ -1,4 +1,5 @@
-import { computeObjectPosition } from './objectPosition';
+import { EASY_STAR_MAX_MAGNITUDE, selectEasyRows, WELL_KNOWN_FIGURE_IDS } from './easyTargets';
+import { computeObjectPosition, computeSunPosition } from './objectPosition';
 import {
   DEEP_SKY_OBJECTS,
   getSkyObject,
@@ -7,60 +8,73 @@ import {
   STATION_ID,
 } from './skyObjects';
 import { sortByKey } from './sortByKey';
+import { listBrightStars } from './starCatalog';
+import { getViewingRequirement } from './viewingRequirement';
 import { isInSolarZone } from '../guidance/solarZone';
 
-/** Easiest first; null is an object that cannot be seen. */
-const VIEW_CLASS_ORDER = ['eye', 'binoculars', 'telescope', null];
-/** Below this altitude, haze, trees and buildings usually hide a faint object. */
-const LOW_ALTITUDE_DEG = 10;
-/** Sorts an object without a magnitude, such as a dark nebula, after those that have one. */
+const REQUIREMENTS_BY_DIFFICULTY = ['eye', 'darkSky', 'binoculars', 'telescope'];
+
+/** Below this altitude, haze usually hides a deep-sky object. */
+const HAZE_ALTITUDE_DEG = 10;
+
+/** Sorts an object with `mag: null`, such as a dark nebula, after the others. */
 const UNKNOWN_MAGNITUDE = 99;
 
-function hasCommonName({ name, designation }) {
-  return name !== designation;
+/**
+ * Returns the `conditions` parameter of `buildTargetSections` and `searchTargets`. `sun` is the
+ * Sun's position at `timeMs`, the displayed time, and `realSun` is its position at `realTimeMs`.
+ */
+export function computeListConditions({ observer, timeMs, realTimeMs, satellites }) {
+  return {
+    observer,
+    timeMs,
+    satellites,
+    sun: computeSunPosition(observer, timeMs),
+    realSun: computeSunPosition(observer, realTimeMs),
+  };
 }
 
-function getFamiliarityKey(skyObject) {
+/**
+ * Returns the row `{ skyObject, position }`. `position` is null if it is unknown. A satellite is
+ * replaced by the entry of `satellites` with its `id`, which has an element set.
+ */
+export function createTargetRow(catalogObject, { observer, timeMs, satellites = [] }) {
+  const skyObject =
+    catalogObject.kind === 'satellite'
+      ? (satellites.find(({ id }) => id === catalogObject.id) ?? catalogObject)
+      : catalogObject;
+  return { skyObject, position: computeObjectPosition(skyObject, observer, timeMs) };
+}
+
+function getDeepSkySortKey({ skyObject, position }, realSun) {
+  const hasCommonName = skyObject.name !== skyObject.designation;
   return [
-    !hasCommonName(skyObject),
-    VIEW_CLASS_ORDER.indexOf(skyObject.viewClass),
+    !position.isUp,
+    position.isUp && isInSolarZone(position.directionEnu, realSun),
+    position.altitudeDeg < HAZE_ALTITUDE_DEG,
+    REQUIREMENTS_BY_DIFFICULTY.indexOf(getViewingRequirement(skyObject)),
+    !hasCommonName,
     skyObject.mag ?? UNKNOWN_MAGNITUDE,
   ];
 }
 
-function getDifficultyKey({ skyObject, position }, realSun) {
-  const isInShadow = position.isSunlit === false;
-  const isDeepSky = skyObject.kind === 'deepsky';
-  return [
-    Boolean(realSun) && isInSolarZone(position.directionEnu, realSun),
-    VIEW_CLASS_ORDER.indexOf(isInShadow ? null : skyObject.viewClass),
-    isDeepSky,
-    isDeepSky && position.altitudeDeg < LOW_ALTITUDE_DEG,
-    !hasCommonName(skyObject),
-    position.magnitude ?? UNKNOWN_MAGNITUDE,
-  ];
-}
-
-const DEEP_SKY_BY_FAMILIARITY = sortByKey(DEEP_SKY_OBJECTS, getFamiliarityKey);
-
-/** Returns the row `{ skyObject, position }`. `position` is null if it is unknown. */
-export function createTargetRow(skyObject, { observer, timeMs }) {
-  return { skyObject, position: computeObjectPosition(skyObject, observer, timeMs) };
-}
-
 /**
- * Returns the rows of the Take me to list. Objects that are up come first, easiest first; the rest
- * follow, most familiar first. `station` is the station from `createSatellites`, if there is one.
- * Objects too close to `realSun`, a position, are the last of those that are up.
+ * Returns the Take me to list as `{ easy, solarSystem, invisible, deepSky }`, in display order.
+ * Each value is an array of rows from `createTargetRow`, and no object is in two of them.
  */
-export function buildTargetList({ observer, timeMs, station, realSun }) {
-  const rows = [
-    ...MOON_AND_PLANETS,
-    station ?? getSkyObject(STATION_ID),
-    ...INVISIBLE_OBJECTS,
-    ...DEEP_SKY_BY_FAMILIARITY,
-  ].map((skyObject) => createTargetRow(skyObject, { observer, timeMs }));
-  const upRows = rows.filter(({ position }) => position?.isUp);
-  const downRows = rows.filter(({ position }) => !position?.isUp);
-  return [...sortByKey(upRows, (row) => getDifficultyKey(row, realSun)), ...downRows];
+export function buildTargetSections(conditions) {
+  const createRows = (skyObjects) =>
+    skyObjects.map((skyObject) => createTargetRow(skyObject, conditions));
+  const solarSystemRows = createRows([...MOON_AND_PLANETS, getSkyObject(STATION_ID)]);
+  const figureRows = createRows(WELL_KNOWN_FIGURE_IDS.map(getSkyObject));
+  const starRows = createRows(listBrightStars(EASY_STAR_MAX_MAGNITUDE));
+  const easyRows = selectEasyRows({ solarSystemRows, figureRows, starRows }, conditions);
+  return {
+    easy: easyRows,
+    solarSystem: solarSystemRows.filter((row) => !easyRows.includes(row)),
+    invisible: createRows(INVISIBLE_OBJECTS),
+    deepSky: sortByKey(createRows(DEEP_SKY_OBJECTS), (row) =>
+      getDeepSkySortKey(row, conditions.realSun)
+    ),
+  };
 }

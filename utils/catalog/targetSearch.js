@@ -1,64 +1,94 @@
-import { MATCH_RANK, rankMatch, toNameTerm, toQueryTerm } from './searchTerm';
+import { WELL_KNOWN_FIGURE_IDS } from './easyTargets';
+import { WELL_KNOWN_STAR_MAX_MAGNITUDE } from './searchIndex';
+import { findMatches } from './searchMatches';
+import { toQueryWords } from './searchTerm';
 import { sortByKey } from './sortByKey';
-import { getStar, STAR_PROPER_NAMES } from './starCatalog';
 import { createTargetRow } from './targetList';
 
-/** Among equal matches these follow the other kinds, so "sat" finds Saturn before its nebula. */
-const SECONDARY_KINDS = ['deepsky', 'star'];
+/** Words of a request such as "where is the moon tonight". They are not matched on their own. */
+const STOP_WORDS = new Set(
+  'a and at can find i in is me my now of see show take the to tonight what where'.split(' ')
+);
 
-const termsBySkyObject = new WeakMap();
-let namedStars = null;
+/** Each word scans the whole index, so this limit bounds the duration of a keystroke. */
+const MAX_WORD_COUNT = 4;
 
-/** Returns the terms of the name, the designation and the aliases, in that order. */
-function getObjectTerms(skyObject) {
-  let terms = termsBySkyObject.get(skyObject);
-  if (!terms) {
-    const { name, designation, aliases } = skyObject;
-    terms = [name, designation, ...aliases].filter(Boolean).map(toNameTerm);
-    termsBySkyObject.set(skyObject, terms);
+/** Exceeds any sum of MAX_WORD_COUNT ranks, so one more matching word always scores higher. */
+const SCORE_PER_WORD = 100;
+
+const SUN_WORD_PATTERN = /^sun(s|rise|set)?$/;
+
+const WELL_KNOWN_IDS = new Set([...WELL_KNOWN_FIGURE_IDS, 'm31', 'm42', 'm45']);
+
+function isWellKnown({ id, kind, mag }) {
+  if (kind === 'star') return mag <= WELL_KNOWN_STAR_MAX_MAGNITUDE;
+  return kind === 'constellation' || kind === 'deepsky' ? WELL_KNOWN_IDS.has(id) : true;
+}
+
+/** Returns the match with the lowest `rank` for each sky object that `term` matches. */
+function findBestMatches(term) {
+  const matchesById = new Map();
+  for (const match of findMatches(term)) {
+    const previousMatch = matchesById.get(match.skyObject.id);
+    if (!previousMatch || match.rank < previousMatch.rank) {
+      matchesById.set(match.skyObject.id, match);
+    }
   }
-  return terms;
+  return [...matchesById.values()];
 }
 
-function getNamedStars() {
-  namedStars ??= Object.entries(STAR_PROPER_NAMES).map(([starIndex, names]) => ({
-    starIndex: Number(starIndex),
-    terms: names.map(toNameTerm),
-  }));
-  return namedStars;
-}
-
-function rankBestMatch(terms, queryTerm) {
-  let bestRank = MATCH_RANK.none;
-  for (let index = 0; index < terms.length; index++) {
-    bestRank = Math.min(bestRank, rankMatch(terms[index], queryTerm));
+/**
+ * Returns one match for each of the objects that match `words` best: the most words, and among
+ * those the lowest sum of ranks.
+ */
+function findWordMatches(words) {
+  const searchWords = words.filter((word) => !STOP_WORDS.has(word)).slice(0, MAX_WORD_COUNT);
+  const scoredMatchesById = new Map();
+  for (const match of searchWords.flatMap(findBestMatches)) {
+    const scoredMatch = scoredMatchesById.get(match.skyObject.id) ?? { match, score: 0 };
+    scoredMatch.score += SCORE_PER_WORD - match.rank;
+    scoredMatchesById.set(match.skyObject.id, scoredMatch);
   }
-  return bestRank;
+  const scoredMatches = [...scoredMatchesById.values()];
+  const maxScore = Math.max(...scoredMatches.map(({ score }) => score));
+  return scoredMatches.filter(({ score }) => score === maxScore).map(({ match }) => match);
 }
 
-function getRelevanceKey({ skyObject, position }, queryTerm) {
-  const terms = getObjectTerms(skyObject);
-  const isAliasMatch = rankMatch(terms[0], queryTerm) === MATCH_RANK.none;
+/** Matches `words` as one name. If that fails, as with an extra word, matches them separately. */
+function findQueryMatches(words) {
+  if (words.length === 0) return [];
+  const nameMatches = findBestMatches(words.join(''));
+  return nameMatches.length > 0 || words.length === 1 ? nameMatches : findWordMatches(words);
+}
+
+function getRelevanceKey({ match, position }) {
+  const { skyObject, rank, entry, entryIndex } = match;
   return [
-    rankBestMatch(terms, queryTerm),
-    isAliasMatch,
-    SECONDARY_KINDS.includes(skyObject.kind),
-    !position?.isUp,
+    rank,
+    entry.source === 'category' && !position?.isUp,
+    !isWellKnown(skyObject),
+    entry.source === 'alias',
+    entryIndex,
   ];
 }
 
 /**
- * Returns those of `rows` (from `buildTargetList`) and of the named stars that match `query`, best
- * match first. Case, spacing, punctuation and accents are ignored. An empty query returns `rows`.
+ * Returns `{ skyObject, position, matchedAlias }` for the targets that match `query`, best first.
+ * `matchedAlias` is null unless the match is by an alias. See docs/targets.md for the rules.
  */
-export function searchTargets(query, rows, { observer, timeMs }) {
-  const queryTerm = toQueryTerm(query);
-  if (queryTerm.letters === '') return rows;
+export function searchTargets(query, conditions) {
+  const results = findQueryMatches(toQueryWords(query)).map((match) => {
+    const { skyObject, position } = createTargetRow(match.skyObject, conditions);
+    return { skyObject, position, match };
+  });
+  return sortByKey(results, getRelevanceKey).map(({ skyObject, position, match: { entry } }) => ({
+    skyObject,
+    position,
+    matchedAlias: entry.source === 'alias' ? entry.name : null,
+  }));
+}
 
-  const hasMatch = (terms) => rankBestMatch(terms, queryTerm) !== MATCH_RANK.none;
-  const listRows = rows.filter(({ skyObject }) => hasMatch(getObjectTerms(skyObject)));
-  const starRows = getNamedStars()
-    .filter(({ terms }) => hasMatch(terms))
-    .map(({ starIndex }) => createTargetRow(getStar(starIndex), { observer, timeMs }));
-  return sortByKey([...listRows, ...starRows], (row) => getRelevanceKey(row, queryTerm));
+/** Returns whether `query` asks for the Sun, which is never a target. */
+export function isSunQuery(query) {
+  return toQueryWords(query).some((word) => SUN_WORD_PATTERN.test(word));
 }
