@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from './useServices';
 import { useStoredValue } from './useStore';
 import { useShowToast } from './useToast';
+import { ignoreLoggedError } from '../utils/logging/serviceErrors';
 import { FINDS_STORE, listUnsavedFinds } from '../utils/storage/finds';
 
 /**
@@ -13,23 +13,17 @@ import { FINDS_STORE, listUnsavedFinds } from '../utils/storage/finds';
  */
 export function useFinds() {
   const { t } = useTranslation('finds');
-  const { logger } = useServices();
   const showToast = useShowToast();
   const { value, savedValue, status, wasCorrupt, hasUnsavedChanges, store } =
     useStoredValue(FINDS_STORE);
 
   /** Uses `updateValue` instead of `commitValue`, so that full storage cannot refuse a deletion. */
   function deleteFind(find) {
-    store
-      .updateValue((finds) => finds.filter(({ id }) => id !== find.id))
-      .catch((error) => logger.logError('deleteFind', error));
+    store.updateValue((finds) => finds.filter(({ id }) => id !== find.id)).catch(ignoreLoggedError);
   }
 
   function retrySave() {
-    store.flushChanges().catch((error) => {
-      logger.logError('saveFinds', error);
-      showToast(t('unsaved.retryFailed'));
-    });
+    store.flushChanges().catch(() => showToast(t('unsaved.retryFailed')));
   }
 
   return {

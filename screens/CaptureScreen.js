@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { ConfirmDialog } from '../components/ConfirmDialog';
@@ -15,20 +16,25 @@ import { usePhotoPicture } from '../components/photos/usePhotoPicture';
 import { Screen } from '../components/Screen';
 import { useCaptionDraft } from '../hooks/photos/useCaptionDraft';
 import { useCaptureSave } from '../hooks/photos/useCaptureSave';
+import { usePendingCapture } from '../hooks/photos/usePendingCapture';
 
-/** The preview of a new photo. The route's parameters are described in `useShutter`. */
-export function CaptureScreen({ navigation, route }) {
+/** Above this `turnAngleDeg`, labels can be visibly offset from the objects in the still. */
+const MAX_TURN_ANGLE_DEG = 3;
+
+/** The preview of the pending capture. Every back action needs confirmation until it is saved. */
+export function CaptureScreen({ navigation }) {
   const { t } = useTranslation('photos');
-  const { frameInput, takenAtMs } = route.params;
+  const capture = usePendingCapture();
+  const { frameInput, takenAtMs, turnAngleDeg } = capture;
   const { viewport, deviceToEnu } = frameInput;
-  const { status, picture, labels } = usePhotoPicture(route.params);
+  const { status, picture, labels } = usePhotoPicture(capture);
   const { capturedViewRef, phase, saveCapture } = useCaptureSave(usePhotoLibrary());
   const draft = useCaptionDraft();
   const [blockedAction, setBlockedAction] = useState(null);
   const isUnsaved = phase === 'unsaved';
   const canSave = isUnsaved && status === 'ready' && draft.isValid;
 
-  usePreventRemove(phase === 'saving' || (isUnsaved && draft.isDirty), ({ data }) => {
+  usePreventRemove(phase === 'saving' || (isUnsaved && status !== 'unreadable'), ({ data }) => {
     Keyboard.dismiss();
     if (isUnsaved) setBlockedAction(data.action);
   });
@@ -69,6 +75,12 @@ export function CaptureScreen({ navigation, route }) {
         )}
       />
       <PhotoControls>
+        {turnAngleDeg > MAX_TURN_ANGLE_DEG && (
+          <Banner
+            message={t('turned')}
+            action={{ label: t('retake'), onPress: () => navigation.goBack() }}
+          />
+        )}
         <CaptionField draft={draft} backgroundClass="bg-background" readOnly={!isUnsaved} />
         <ButtonRow>
           <Button

@@ -9,7 +9,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const MESSAGE = 'Orion\nhttps://store.example/upyonder';
 
-// The JavaScript of react-native-share runs, over this replacement for its native module.
+// Replaces only the native module RNShare; the JavaScript of react-native-share is not mocked.
 const nativeShare = { getConstants: () => ({}), isBase64File: async () => false };
 
 function sharePhoto(fileName) {
@@ -35,7 +35,7 @@ describe('with the native module of react-native-share', () => {
     registerShareModule(nativeShare);
   });
 
-  test('the payload holds a cache copy of the photo, and the link', async () => {
+  test('sharePhoto sends a cache copy of the file with the message', async () => {
     await sharePhoto('a.jpg');
     const url = 'file:///cache/share/a.jpg';
     expect(nativeShare.open.mock.lastCall[0]).toMatchObject({
@@ -46,20 +46,26 @@ describe('with the native module of react-native-share', () => {
     expect(disk.contentsByUri[url]).toBe('pixels');
   });
 
-  test('the cache keeps only the latest copy', async () => {
+  test('a second share deletes the first cache copy', async () => {
     await sharePhoto('a.jpg');
     await sharePhoto('b.jpg');
     const cacheUris = Object.keys(disk.contentsByUri).filter((uri) => uri.includes('/cache/'));
     expect(cacheUris).toEqual(['file:///cache/share/b.jpg']);
   });
 
-  test('cancelling the sheet does not reject', async () => {
-    nativeShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+  test('a cancelled share resolves', async () => {
+    const message = Platform.select({ ios: '', android: 'CANCELED' });
+    nativeShare.open.mockResolvedValue({ success: false, message });
     await expect(sharePhoto('a.jpg')).resolves.toBeUndefined();
+  });
+
+  test('a native error rejects', async () => {
+    nativeShare.open.mockRejectedValue(new Error('activityError'));
+    await expect(sharePhoto('a.jpg')).rejects.toThrow('activityError');
   });
 });
 
-test('without that native module, expo-sharing sends the photo', async () => {
+test('without the native module RNShare, sharePhoto calls expo-sharing', async () => {
   registerShareModule(null);
   await sharePhoto('a.jpg');
   expect(shareAsync).toHaveBeenCalledWith('file:///document/a.jpg', {
@@ -68,7 +74,7 @@ test('without that native module, expo-sharing sends the photo', async () => {
   });
 });
 
-test('text is shared as the message, which both platforms send', async () => {
+test('shareText passes its text in the message field', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await sharing.shareText(MESSAGE);
   expect(share).toHaveBeenCalledWith({ message: MESSAGE });

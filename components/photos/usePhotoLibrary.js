@@ -1,18 +1,24 @@
+import { createContext, useContext, useState } from 'react';
+
 import { createThumbnails } from './images';
 import { useServices } from '../../hooks/useServices';
 import { useStore } from '../../hooks/useStore';
 import { createPhotoLibrary } from '../../utils/photos/photoLibrary';
 import { PHOTOS_STORE } from '../../utils/storage/photos';
 
-const librariesByStore = new WeakMap();
+const PhotoLibraryContext = createContext(null);
 
-/** Returns the photo library. All screens get the same one, so its operations never overlap. */
-export function usePhotoLibrary() {
-  const { photoStorage, mediaLibrary } = useServices();
+/** Holds the one photo library, so that the operations of all screens share its mutex. */
+export function PhotoLibraryProvider({ children }) {
+  const { photoStorage, mediaLibrary, logger } = useServices();
   const store = useStore(PHOTOS_STORE);
-  if (!librariesByStore.has(store)) {
-    const library = createPhotoLibrary({ store, photoStorage, mediaLibrary, createThumbnails });
-    librariesByStore.set(store, library);
-  }
-  return librariesByStore.get(store);
+  const [library] = useState(() =>
+    createPhotoLibrary({ store, photoStorage, mediaLibrary, logger, createThumbnails })
+  );
+  return <PhotoLibraryContext value={library}>{children}</PhotoLibraryContext>;
+}
+
+/** Returns the result of `createPhotoLibrary`. */
+export function usePhotoLibrary() {
+  return useContext(PhotoLibraryContext);
 }

@@ -9,8 +9,8 @@ import { useSettings } from '../../hooks/useSettings';
 import { DAY_PALETTE } from '../../utils/palettes';
 import { useSkyStyle } from '../sky/useSkyStyle';
 
-/** A shared photo is read in other time zones, so it names its own. */
-const IMPRINT_TIME_FIELDS = {
+/** Includes `timeZoneName`, because a photo's recipient can be in another time zone. */
+const WATERMARK_TIME_FIELDS = {
   day: 'numeric',
   month: 'short',
   year: 'numeric',
@@ -19,18 +19,18 @@ const IMPRINT_TIME_FIELDS = {
   timeZoneName: 'short',
 };
 
-function formatImprint(t, { scene, takenAtMs, storeUrl }) {
-  // Not the device's locale, because Skia has no fallback for a script that the font lacks.
-  const formatter = new Intl.DateTimeFormat(t('imprint.dateLocale'), IMPRINT_TIME_FIELDS);
+function formatWatermark(t, { scene, takenAtMs, storeUrl }) {
+  // `dateLocale` replaces the device locale, because Skia's `drawText` has no font fallback.
+  const formatter = new Intl.DateTimeFormat(t('watermark.dateLocale'), WATERMARK_TIME_FIELDS);
   return {
-    title: t('imprint.title', { time: formatter.format(takenAtMs) }),
-    note: scene.isLive ? null : t('imprint.chosenTime', { time: formatter.format(scene.timeMs) }),
+    title: t('watermark.title', { time: formatter.format(takenAtMs) }),
+    note: scene.isLive ? null : t('watermark.chosenTime', { time: formatter.format(scene.timeMs) }),
     link: storeUrl,
   };
 }
 
 /**
- * Records the photo of a capture (see `useShutter`) in natural colours.
+ * Records a capture (see `usePendingCapture`) as a Skia picture with DAY_PALETTE.
  *
  * @returns `{ status, picture, labels }`. `status` is 'loading', 'ready' or 'unreadable'.
  */
@@ -50,8 +50,8 @@ export function usePhotoPicture({ frameInput, still, takenAtMs }) {
     const picture = createPicture((canvas) => {
       labels = drawPhoto(canvas, {
         frameInput: { ...frameInput, style },
-        still: still && { image, lastTiltedUp: still.lastTiltedUp, brighten },
-        imprint: formatImprint(t, {
+        still: still && { image, rotationDeg: still.rotationDeg, brighten },
+        watermark: formatWatermark(t, {
           scene: frameInput.scene,
           takenAtMs,
           storeUrl: config.storeUrl,

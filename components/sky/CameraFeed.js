@@ -9,12 +9,12 @@ const ISOLATED_STYLE = [StyleSheet.absoluteFill, { isolation: 'isolate' }];
 /**
  * The camera preview under its Brighten gain and its night tint. `camera` is from `useSkyCamera`.
  */
-export function CameraFeed({ camera: { previewRef, reportFailure } }) {
+export function CameraFeed({ camera }) {
   const { Preview, isGainAvailable } = useServices().camera;
   const { brighten, nightMode } = useSettings();
   return (
     <View style={ISOLATED_STYLE} collapsable={false}>
-      <Preview ref={previewRef} onError={reportFailure} />
+      <Preview {...camera.previewProps} />
       {isGainAvailable && brighten > 0 && (
         <View
           testID="camera-gain"

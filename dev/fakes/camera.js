@@ -13,7 +13,7 @@ export function createFakeCamera(scenario) {
     }),
     isGainAvailable: true,
     /** A method of the service, unlike the real one, so that a test can replace it. */
-    captureStill: async () => ({ base64: SKY_IMAGE_BASE64, lastTiltedUp: null }),
+    captureStill: async () => ({ base64: SKY_IMAGE_BASE64, rotationDeg: 0 }),
     Preview({ ref, onError }) {
       const reportError = useEffectEvent(onError);
       useImperativeHandle(ref, () => ({ captureStill: () => camera.captureStill() }));

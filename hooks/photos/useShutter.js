@@ -4,32 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { useExclusiveTask } from '../useExclusiveTask';
 import { useServices } from '../useServices';
 import { useShowToast } from '../useToast';
+import { useSetPendingCapture } from './usePendingCapture';
 
 /**
- * Returns `{ isCapturing, captureSky() }`. A capture records the frame at the shutter, takes a
- * still if the camera is running, and opens the Capture route with
- * `{ frameInput, still, takenAtMs }`. `still` is null on the black sky.
+ * Returns `{ isCapturing, captureSky() }`. `captureSky` creates a capture (see `usePendingCapture`)
+ * and opens the Capture route.
+ *
+ * @param options.canvasRef the ref of `SkyCanvas`
+ * @param options.previewRef the ref of `camera.Preview`; see `useSkyCamera`
  */
 export function useShutter({ canvasRef, previewRef }) {
   const { t } = useTranslation('sky');
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const { clock, logger } = useServices();
   const showToast = useShowToast();
+  const setPendingCapture = useSetPendingCapture();
   const [isCapturing, runTask] = useExclusiveTask();
 
-  async function captureSky() {
-    const currentInput = canvasRef.current.getFrameInput();
-    if (!currentInput) {
-      showToast(t('captureFailed'));
-      return;
-    }
-    // The photo has a style of its own, and route parameters must be plain data.
-    const { style, ...frameInput } = currentInput;
+  async function captureStill() {
+    return previewRef.current ? previewRef.current.captureStill() : null;
+  }
+
+  async function createCapture() {
+    const frameInput = canvasRef.current.getFrameInput();
+    if (!frameInput) throw new Error('frameInput is null: no frame has been drawn');
     const takenAtMs = clock.getTimeMs();
+    return { frameInput, takenAtMs, still: await captureStill() };
+  }
+
+  async function captureSky() {
     try {
-      const still = (await previewRef.current?.captureStill()) ?? null;
-      navigation.navigate('Capture', { frameInput, still, takenAtMs });
-    } catch {
+      setPendingCapture(await createCapture());
+      navigation.navigate('Capture');
+    } catch (error) {
+      logger.logError('captureSky', error);
       showToast(t('captureFailed'));
     }
   }

@@ -1,23 +1,39 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { usePermissions } from '../usePermissions';
 
 /**
- * Decides whether the camera runs. In drag mode it does not, because its image would not match the
- * labels. After a failure it is tried again on the next activation.
+ * Holds the state of the camera preview. It is disabled in drag mode, where its image would not
+ * match the labels. After `onTimeout` it stays mounted, so that `onReady` can still arrive. After
+ * `onError` it is unmounted until the next activation.
  *
- * @returns `{ previewRef, isRunning, hasFailed, reportFailure }`
+ * @returns `{ isRunning, hasFailed, previewRef, previewProps }`. `previewProps` are for
+ *   `camera.Preview`. `previewRef.current` is null if the preview is not running or has failed.
  */
 export function useSkyCamera({ isActive, isDragMode }) {
   const isGranted = usePermissions().cameraPermission.status === 'granted';
   const previewRef = useRef(null);
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed && !isActive) setHasFailed(false);
+  const [hasError, setHasError] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const isEnabled = isActive && isGranted && !isDragMode;
+  const hasFailed = hasError || hasTimedOut;
+
+  useEffect(() => {
+    return function resetFailure() {
+      setHasError(false);
+      setHasTimedOut(false);
+    };
+  }, [isEnabled]);
 
   return {
-    previewRef,
-    isRunning: isActive && isGranted && !isDragMode && !hasFailed,
+    isRunning: isEnabled && !hasError,
     hasFailed,
-    reportFailure: () => setHasFailed(true),
+    previewRef,
+    previewProps: {
+      ref: hasFailed ? null : previewRef,
+      onError: () => setHasError(true),
+      onTimeout: () => setHasTimedOut(true),
+      onReady: () => setHasTimedOut(false),
+    },
   };
 }

@@ -13,6 +13,9 @@ export const photos = {
   skyPhoto: 'Sky photo',
   unreadableTitle: 'Couldn’t show this photo',
   unreadableMessage: 'It may be damaged. Go back and try again.',
+  turned:
+    'Your phone moved, so the names may not line up. Retake it, holding still until it appears.',
+  retake: 'Retake',
   save: 'Save',
   share: 'Share',
   saveFailed: 'Couldn’t save photo. Check that your phone has free space.',
@@ -33,7 +36,7 @@ export const photos = {
   discard: {
     action: 'Discard',
     photoTitle: 'Discard this photo?',
-    photoMessage: 'The photo and your caption won’t be saved.',
+    photoMessage: 'It hasn’t been saved, and you can’t get it back.',
     captionTitle: 'Discard your changes?',
     captionMessage: 'The caption will stay as it was.',
   },
@@ -46,11 +49,11 @@ export const photos = {
     action: 'Delete',
     title: 'Delete this photo?',
     message: 'This can’t be undone. Any copy in your gallery stays there.',
-    failed: 'Couldn’t delete photo. If your phone is full, free some space first.',
+    failed: 'Couldn’t delete photo. Try again.',
   },
 
-  // Printed on the photo, whose font has only Latin, Greek and Cyrillic glyphs.
-  imprint: {
+  // Drawn by Skia in Inter, which has only Latin, Greek and Cyrillic glyphs.
+  watermark: {
     dateLocale: 'en-GB',
     title: 'Upyonder · {{time}}',
     chosenTime: 'Sky shown for a chosen time: {{time}}',

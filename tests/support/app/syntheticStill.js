@@ -2,34 +2,47 @@ import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 export const STILL_GRAY_LEVEL = 40;
 const MARKER_RADIUS_PX = 30;
+const JPEG_START_MARKER_LENGTH = 2;
 
-/** A JPEG APP1 segment with one EXIF tag: orientation 6, which turns the pixels 90° clockwise. */
-const EXIF_ROTATION_SEGMENT = Buffer.from(
-  'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000',
-  'hex'
-);
+/** Returns a JPEG APP1 segment whose only EXIF tag is `orientation` (1 to 8). */
+function createExifSegment(orientation) {
+  return Buffer.from(
+    `ffe100224578696600004d4d002a0000000800010112000300000001000${orientation}000000000000`,
+    'hex'
+  );
+}
 
-/**
- * Returns a camera still of a grey sky, with a pure green marker `markerOffsetPx` above its center.
- * With `hasExifRotation` its pixels are stored sideways, as in a portrait still from an iPhone.
- */
-export function createStill({ width, height, markerOffsetPx, hasExifRotation = false }) {
-  const surface = hasExifRotation
-    ? Skia.Surface.Make(height, width)
-    : Skia.Surface.Make(width, height);
+function encodeMarkerJpeg({ width, height }, markerCenter) {
+  const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   const markerPaint = Skia.Paint();
   markerPaint.setColor(Skia.Color('#00ff00'));
   canvas.drawColor(
     Skia.Color(`rgb(${STILL_GRAY_LEVEL}, ${STILL_GRAY_LEVEL}, ${STILL_GRAY_LEVEL})`)
   );
-  canvas.translate(surface.width() / 2, surface.height() / 2);
-  canvas.rotate(hasExifRotation ? -90 : 0, 0, 0);
-  canvas.drawCircle(0, -markerOffsetPx, MARKER_RADIUS_PX, markerPaint);
+  canvas.drawCircle(markerCenter.x, markerCenter.y, MARKER_RADIUS_PX, markerPaint);
+  return Buffer.from(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100));
+}
 
-  const jpeg = surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100);
-  const segments = hasExifRotation
-    ? [jpeg.slice(0, 2), EXIF_ROTATION_SEGMENT, jpeg.slice(2)]
-    : [jpeg];
-  return { base64: Buffer.concat(segments).toString('base64'), lastTiltedUp: null };
+/**
+ * Returns a grey base64 JPEG in the preview's orientation, as on Android. It has a green marker
+ * `markerOffsetPx` above its center.
+ */
+export function createPortraitJpeg({ width, height, markerOffsetPx }) {
+  const markerCenter = { x: width / 2, y: height / 2 - markerOffsetPx };
+  return encodeMarkerJpeg({ width, height }, markerCenter).toString('base64');
+}
+
+/**
+ * Returns the scene of `createPortraitJpeg` as on iOS: tagged with `exifOrientation`, and in the
+ * sensor's orientation, whose left edge is the preview's top edge.
+ */
+export function createSensorJpeg({ width, height, markerOffsetPx }, exifOrientation) {
+  const markerCenter = { x: height / 2 - markerOffsetPx, y: width / 2 };
+  const jpeg = encodeMarkerJpeg({ width: height, height: width }, markerCenter);
+  return Buffer.concat([
+    jpeg.subarray(0, JPEG_START_MARKER_LENGTH),
+    createExifSegment(exifOrientation),
+    jpeg.subarray(JPEG_START_MARKER_LENGTH),
+  ]).toString('base64');
 }

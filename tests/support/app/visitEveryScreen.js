@@ -38,10 +38,7 @@ export async function visitEveryScreen(app) {
     await app.typeText('Caption', 'New photo');
     await pressControls('Share');
   }
-  if (hasControl('Discard')) {
-    await app.typeText('Caption', '');
-    await pressControls('Discard');
-  }
+  if (hasControl('Discard')) await pressControls('Discard', 'Discard');
   await pressControls('More', /^Photos/);
   if (hasControl(/^New photo/)) await pressControls(/^New photo/, 'Delete', 'Delete');
   if (hasControl('Rename')) await pressControls('Back');
