@@ -6,6 +6,8 @@ const CHARACTERS = {
   'letter with a combining accent': 'e\u0301',
   'Han character outside the basic plane': '𠮷',
   'Devanagari syllable': 'कि',
+  'Devanagari conjunct': 'क्षि',
+  'decomposed Hangul syllable': '\u1107\u1167\u11af',
   emoji: '🌌',
   'emoji with a skin tone': '👍🏽',
   'joined emoji': '👨‍👩‍👧‍👦',
@@ -16,12 +18,12 @@ const CHARACTERS = {
 };
 
 describe('parseCaption', () => {
-  test.each(Object.entries(CHARACTERS))('counts a %s once', (_name, character) => {
+  test.each(Object.entries(CHARACTERS))('%s counts as 1 character', (_name, character) => {
     expect(parseCaption(character.repeat(200)).excessCount).toBe(0);
     expect(parseCaption(character.repeat(201)).excessCount).toBe(1);
   });
 
-  test('does not truncate a caption that exceeds the limit', () => {
+  test('250 characters give the whole caption with excessCount=50', () => {
     const text = '🌌'.repeat(250);
     expect(parseCaption(text)).toEqual({ caption: text, excessCount: 50 });
   });
@@ -30,7 +32,7 @@ describe('parseCaption', () => {
     expect(parseCaption('  Orion  rising\n').caption).toBe('Orion  rising');
   });
 
-  test('an unbounded run of combining marks exceeds the limit', () => {
+  test('one letter with 10,000 combining marks exceeds the limit', () => {
     expect(parseCaption(`a${'\u0301'.repeat(10000)}`).excessCount).toBeGreaterThan(0);
   });
 });
