@@ -2,7 +2,7 @@ import { fetchText } from './httpClient';
 import { parseForecast } from '../utils/forecast/parseForecast';
 import { roundCoordinate } from '../utils/location/observer';
 
-/** Rounds again, so that no caller can send a finer location or "-0.0". */
+/** Rounds `coordinateDeg` to 0.1°, so that no caller can send more precision or "-0.0". */
 function formatCoordinate(coordinateDeg) {
   return roundCoordinate(coordinateDeg).toFixed(1);
 }
@@ -12,7 +12,7 @@ function formatCoordinate(coordinateDeg) {
  * MET Norway's Locationforecast 2.0, or from a proxy of it, at `config.forecastUrl`.
  */
 export function createForecastSource({ config, clock }) {
-  // The provider refuses a generic User-Agent. This one is the same on every phone.
+  // MET Norway rejects a generic User-Agent. This value contains no device identifier.
   const headers = { 'User-Agent': `Upyonder/${config.version} ${config.forecastContact}`.trim() };
   return {
     async get(roundedLat, roundedLon) {

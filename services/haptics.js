@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-/** iOS may suppress the haptic, without an error, while the camera runs or in Low Power Mode. */
+/** On iOS, `playSuccess` can resolve with no haptic while the camera runs or in Low Power Mode. */
 export const haptics = {
   playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../utils/math/duration';
 
 const TIMEOUT_MS = 8 * SECOND_MS;
 const MAX_BODY_BYTES = 1024 * 1024;
-/** MET Norway answers 203, with valid data, from an API version that is deprecated. */
+/** MET Norway returns status 203, with a valid body, for a deprecated API version. */
 const ACCEPTED_STATUSES = [200, 203];
 
 /**
@@ -26,7 +26,7 @@ function createSizeError(url) {
 
 /**
  * On a phone axios uses XHR, which ignores `maxContentLength` and on iOS treats `timeout` as idle
- * time. Both limits therefore abort the request by signal.
+ * time. An AbortController therefore enforces TIMEOUT_MS and MAX_BODY_BYTES.
  */
 async function sendRequest(url, params, headers) {
   const controller = new AbortController();
@@ -68,7 +68,7 @@ export async function fetchText(url, { params, headers } = {}) {
   if (!ACCEPTED_STATUSES.includes(status)) {
     throw new HttpError(`GET ${url}: status ${status}`, { code: 'badStatus', status });
   }
-  // Progress events can count compressed bytes.
+  // `loaded` in `onDownloadProgress` can count compressed bytes, so check the decoded length too.
   if (text.length > MAX_BODY_BYTES) throw createSizeError(url);
   return text;
 }

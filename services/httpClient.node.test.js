@@ -34,7 +34,7 @@ test('sends params and headers', async () => {
   expect(server.requests).toMatchObject([{ url: '/?lat=51.5', headers: { accept: 'text/plain' } }]);
 });
 
-test('turns off withCredentials, which React Native turns on by default', async () => {
+test('sets withCredentials to false; the React Native default is true', async () => {
   await startServer((response) => response.end());
   const setWithCredentials = jest.spyOn(XMLHttpRequest.prototype, 'withCredentials', 'set');
   await fetchText(server.url);
@@ -53,13 +53,13 @@ test('rejects without a status when the connection fails', async () => {
   await expect(fetchText(server.url)).rejects.toMatchObject({ code: 'network', status: null });
 });
 
-test('times out 8 s after the start, although the body has begun', async () => {
+test('rejects with code timeout if the body is incomplete after 8 s', async () => {
   installFakeTimeouts();
   await startServer((response) => response.write('x', () => jest.advanceTimersByTime(8000)));
   await expect(fetchText(server.url)).rejects.toMatchObject({ code: 'timeout' });
 });
 
-test('accepts a response that completes just within 8 s', async () => {
+test('accepts a response that completes after 7,999 ms', async () => {
   installFakeTimeouts();
   await startServer((response) => {
     jest.advanceTimersByTime(7999);

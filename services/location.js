@@ -6,7 +6,7 @@ import { createPermissionMethods } from './permission';
 /** `getCurrentPositionAsync` has no timeout option and can stay pending on both platforms. */
 const POSITION_REQUEST_TIMEOUT_MS = 10000;
 
-function toFix({ coords, timestamp }) {
+function convertToFix({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
@@ -24,7 +24,7 @@ export const location = {
   /** Resolves to the fix that the system has cached, or null. */
   async getLastKnownFix() {
     const position = await Location.getLastKnownPositionAsync();
-    return position && toFix(position);
+    return position && convertToFix(position);
   },
 
   /** Resolves to a new fix, or rejects after POSITION_REQUEST_TIMEOUT_MS. */
@@ -33,6 +33,6 @@ export const location = {
       accuracy: Location.Accuracy.Low,
       mayShowUserSettingsDialog: false,
     });
-    return toFix(await pTimeout(request, { milliseconds: POSITION_REQUEST_TIMEOUT_MS }));
+    return convertToFix(await pTimeout(request, { milliseconds: POSITION_REQUEST_TIMEOUT_MS }));
   },
 };

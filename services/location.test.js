@@ -40,7 +40,7 @@ test('rejects after 10 s without a position', async () => {
   await expect(request).rejects.toThrow('timed out');
 });
 
-test('has no last known fix if the system has no cached position', async () => {
+test('getLastKnownFix resolves to null without a cached position', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   expect(await location.getLastKnownFix()).toBeNull();
 });

@@ -58,7 +58,7 @@ describe.each([
   ['plain-text error', 'refused', (response) => response.end('No GP data found')],
   ['web page', 'refused', (response) => response.end('<html><body>Sign in</body></html>')],
 ])('a %s response', (description, expectedOutcome, sendResponse) => {
-  test('leaves the stored elements untouched', async () => {
+  test('does not modify the stored elements', async () => {
     const { elements } = await refreshFromServer(sendResponse);
     expect(elements).toBe(CANNED_ORBITAL_ELEMENTS);
   });

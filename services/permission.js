@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-function toPermissionStatus({ status, canAskAgain }) {
+function getPermissionStatus({ status, canAskAgain }) {
   return status === 'denied' && !canAskAgain ? 'blocked' : status;
 }
 
@@ -10,8 +10,8 @@ function toPermissionStatus({ status, canAskAgain }) {
  */
 export function createPermissionMethods(getResponse, requestResponse) {
   return {
-    getPermission: async () => toPermissionStatus(await getResponse()),
-    requestPermission: async () => toPermissionStatus(await requestResponse()),
+    getPermission: async () => getPermissionStatus(await getResponse()),
+    requestPermission: async () => getPermissionStatus(await requestResponse()),
     openSystemSettings: () => Linking.openSettings(),
   };
 }

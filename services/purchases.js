@@ -1,6 +1,6 @@
 /**
- * Both methods resolve to whether the app is unlocked. Upyonder is paid for in the store before
- * download, so every installed copy is.
+ * `isUnlocked` and `purchase` resolve to whether the app is unlocked. The result is always true,
+ * because the store charges before download.
  */
 export const purchases = {
   isUnlocked: async () => true,

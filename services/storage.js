@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 /** Android writes a value larger than its 2 MB cursor window, but cannot read it back. */
 const MAX_VALUE_BYTES = 1.9e6;
 
-/** Text by key. `getItem` resolves to null for an unused key. */
+/** A persistent key-value store of strings. `getItem` resolves to null for a missing `key`. */
 export const storage = {
   getItem: (key) => AsyncStorage.getItem(key),
 

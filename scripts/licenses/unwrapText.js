@@ -1,7 +1,7 @@
 /** A leading comment marker or Markdown heading marker, or a whole line of '-' or '='. */
 const MARKUP_PATTERN = /^(\/\/|#+)|^[-=]{3,}$/;
-/** A copyright line, a bullet or a numbered clause. */
-const PARAGRAPH_START_PATTERN = /^(Copyright (\(c\)|©|\d)|[*-] |\d\. )/i;
+/** A copyright or rights line, a bullet or a numbered clause. */
+const PARAGRAPH_START_PATTERN = /^(Copyright (\(c\)|©|\d)|All rights reserved|[*-] |\d\. )/i;
 
 /**
  * Returns `licenseText` without markup and hard wrapping, so that it reflows on a phone. One empty
