@@ -12,7 +12,7 @@ import { DoubleTapGuard } from './components/DoubleTapGuard';
 import { FONT_FILES } from './components/theme';
 import { ThemeRoot } from './components/ThemeRoot';
 import { ToastHost } from './components/ToastHost';
-import { GuidanceRunProvider } from './hooks/guidance/useGuidanceRun';
+import { GuidanceProvider } from './hooks/guidance/useGuidance';
 import { ObserverProvider } from './hooks/location/useObserver';
 import { SkyTimeProvider } from './hooks/time/useSkyTime';
 import { ForecastProvider } from './hooks/tonight/useForecast';
@@ -59,9 +59,9 @@ function AppContent() {
         <SkyTimeProvider>
           <SatellitesProvider>
             <ForecastProvider>
-              <GuidanceRunProvider>
+              <GuidanceProvider>
                 <AppNavigator />
-              </GuidanceRunProvider>
+              </GuidanceProvider>
             </ForecastProvider>
           </SatellitesProvider>
         </SkyTimeProvider>

@@ -9,7 +9,7 @@ const JUPITER = computeReferencePose('Jupiter');
 const DISTANCE_LABEL = /^\d+°$/;
 
 describe('acceptance check 3', () => {
-  test('the arrow and the voice lead to Jupiter', async () => {
+  test('from 44° below Jupiter, guidance leads upward', async () => {
     const app = await openApp();
     await app.aimAt(offsetPose(JUPITER, { altitudeDeg: -44 }));
     await app.pickTarget('Jupiter');
@@ -20,7 +20,7 @@ describe('acceptance check 3', () => {
     expect((await app.getSpokenPhrases()).at(-1)).toBe('A long way up');
   });
 
-  test('centering Jupiter shows the success moment and stores a Find', async () => {
+  test('centering Jupiter stores a Find', async () => {
     const app = await openApp();
     await app.pickTarget('Jupiter');
     await app.aimAt(JUPITER);

@@ -1,7 +1,5 @@
-// The texts of Take me to, which the card and the voice share. A `context` is `{ skyObject,
-// observer, realTimeMs, chosenTimeMs, appearance, isDragMode, orbitalDataStatus }` with the
-// formatters of `useTimeFormat`. `chosenTimeMs` is null in the live sky, and `appearance` is from
-// `findNextAppearance`.
+// The texts of Take me to, which the cards and the voice share. A `context` is the result of
+// `useGuidanceStatus`. For an utterance it also has the target's `position`.
 import {
   formatCompassPoint,
   formatDirection,
@@ -10,27 +8,9 @@ import {
 } from './objectText';
 import { formatSuccessLine } from './successText';
 import { getAbsenceReason } from '../utils/catalog/nextAppearance';
-import { computeSuccessLine } from '../utils/guidance/successLine';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 
-/** A station is up for about this long, so an appearance within it belongs to the current pass. */
-const MAX_PASS_DURATION_MS = 12 * MINUTE_MS;
-
-/** Returns the time from the sky's time to the target's next appearance, or Infinity. */
-export function getAppearanceDelayMs({ appearance, chosenTimeMs, realTimeMs }) {
-  return appearance ? Math.max(appearance.timeMs - (chosenTimeMs ?? realTimeMs), 0) : Infinity;
-}
-
-function formatAppearance(t, { skyObject, appearance, chosenTimeMs, realTimeMs, formatEventTime }) {
-  if (!appearance) return t(`guidance:${getAbsenceReason(skyObject)}`);
-  return t(skyObject.kind === 'satellite' ? 'guidance:nextPass' : 'guidance:rises', {
-    time: formatEventTime(appearance.timeMs, chosenTimeMs ?? realTimeMs),
-    compassPoint: formatCompassPoint(t, appearance.position.azimuthDeg),
-    direction: formatDirection(t, appearance.position),
-  });
-}
-
-/** Returns the time until a pass in its two largest units. */
+/** Returns `remainingMs` in its two largest units. */
 export function formatCountdown(t, remainingMs) {
   const parts = {
     days: Math.floor(remainingMs / DAY_MS),
@@ -38,34 +18,90 @@ export function formatCountdown(t, remainingMs) {
     minutes: Math.floor((remainingMs % HOUR_MS) / MINUTE_MS),
     seconds: Math.floor((remainingMs % MINUTE_MS) / SECOND_MS),
   };
-  const largestUnit = ['days', 'hours'].find((unit) => parts[unit] > 0) ?? 'minutes';
+  const largestUnit = ['days', 'hours', 'minutes'].find((unit) => parts[unit] > 0) ?? 'seconds';
   return t(`guidance:countdown.${largestUnit}`, parts);
 }
 
-/** Returns the words of an instruction, a notice or a state. An instruction needs no `context`. */
+/** Returns the direction, peak altitude and duration of `pass`, from `updatePassSearch`. */
+export function formatPassSummary(t, pass) {
+  const start = formatCompassPoint(t, pass.startAzimuthDeg);
+  const end = formatCompassPoint(t, pass.endAzimuthDeg);
+  const minuteCount = Math.round((pass.endTimeMs - pass.startTimeMs) / MINUTE_MS);
+  return t('guidance:passSummary', {
+    path: start === end ? start : t('guidance:passPath', { start, end }),
+    altitudeDeg: Math.round(pass.peakAltitudeDeg),
+    duration: t('guidance:passDuration', { count: minuteCount }),
+  });
+}
+
+/** Returns the sentence that says why the target is not in view. */
+export function formatHiddenReason(t, { skyObject, invisibilityReason }) {
+  const name = formatNameInSentence(t, skyObject);
+  return t(`guidance:hidden.${invisibilityReason ?? 'belowHorizon'}`, { name });
+}
+
+/** Returns the confirmation that Align has added `correctionDeg`. */
+export function formatCorrection(t, correctionDeg) {
+  return t('guidance:align.correction', { correctionDeg: Math.abs(correctionDeg).toFixed(1) });
+}
+
+function formatNextEvent(t, { skyObject, nextEvent, eventDelayMs, formatEventTime }) {
+  if (!nextEvent) return t(`guidance:${getAbsenceReason(skyObject)}`);
+  return t(skyObject.kind === 'satellite' ? 'guidance:nextPass' : 'guidance:rises', {
+    time: formatEventTime(nextEvent.timeMs, nextEvent.timeMs - eventDelayMs),
+    compassPoint: formatCompassPoint(t, nextEvent.position.azimuthDeg),
+    direction: formatDirection(t, nextEvent.position),
+  });
+}
+
+function formatImminentPass(t, { nextEvent, eventDelayMs }) {
+  return t('guidance:appearsIn', {
+    count: Math.round(eventDelayMs / MINUTE_MS),
+    direction: formatDirection(t, nextEvent.position),
+  });
+}
+
+function formatNameAndDirection(t, { skyObject, position }) {
+  return { name: formatNameInSentence(t, skyObject), direction: formatDirection(t, position) };
+}
+
+/** Returns the text of a phrase: an instruction, or the `{ type }` of a notice, state or step. */
 export function formatPhrase(t, { type, direction, size }, context) {
-  const name = context && formatNameInSentence(t, context.skyObject);
+  const key = `guidance:${type}`;
   switch (type) {
     case 'move':
-      return t(`guidance:move.${size}`, { direction: t(`guidance:directions.${direction}`) });
-    case 'inShadow':
-      return t(
-        getAppearanceDelayMs(context) < MAX_PASS_DURATION_MS
-          ? 'guidance:leavingShadow'
-          : 'guidance:inShadow'
-      );
-    case 'belowHorizon':
-      return `${t('guidance:belowHorizon', { name })} ${formatAppearance(t, context)}`;
-    case 'solarExclusion':
-      return t(
-        context.chosenTimeMs === null ? 'guidance:solarExclusion' : 'guidance:realSunExclusion',
-        { name }
-      );
+    case 'drag':
+      return t(`${key}.${size}`, { direction: t(`guidance:directions.${direction}`) });
+    case 'opening':
+      return t(key, formatNameAndDirection(t, context));
+    case 'openingAtChosenTime':
+      return t(key, {
+        ...formatNameAndDirection(t, context),
+        time: context.formatFullTime(context.chosenTimeMs),
+      });
     case 'unavailable':
       return formatUnavailableReason(t, context.skyObject, context.orbitalDataStatus);
+    case 'belowHorizon':
+      return `${formatHiddenReason(t, context)} ${formatNextEvent(t, context)}`;
+    case 'awaitingPass':
+      return `${formatHiddenReason(t, context)} ${formatImminentPass(t, context)}`;
+    case 'solarExclusion':
+      return context.chosenTimeMs === null
+        ? t(key, { name: formatNameInSentence(t, context.skyObject) })
+        : t('guidance:realSunExclusion');
     case 'found':
-      return `${t('guidance:found', { name })} ${formatSuccessLine(t, computeSuccessLine(context), context)}`;
+      return t(key, { name: formatNameInSentence(t, context.skyObject) });
+    case 'successLine':
+      return formatSuccessLine(t, context.successLine, context);
+    case 'alignLeading':
+    case 'alignMismatch':
+      return t(key, formatNameAndDirection(t, context.reference));
     default:
-      return t(`guidance:${type}`);
+      return t(key);
   }
+}
+
+/** Returns the text that the voice says for `phrases`. */
+export function formatUtterance(t, phrases, context) {
+  return phrases.map((phrase) => formatPhrase(t, phrase, context)).join(' ');
 }

@@ -6,6 +6,7 @@ import { AppText } from '../components/AppText';
 import { CardGroup } from '../components/CardGroup';
 import { ListRow } from '../components/ListRow';
 import { Screen, ScreenContent } from '../components/Screen';
+import { useGuidanceController } from '../hooks/guidance/useGuidance';
 import { useRecommend } from '../hooks/useRecommend';
 import { useServices } from '../hooks/useServices';
 
@@ -14,6 +15,13 @@ export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
   const { version } = useServices().config;
   const recommendApp = useRecommend();
+  const guidanceController = useGuidanceController();
+
+  function openAlignment() {
+    guidanceController.openAlignment();
+    navigation.popTo('Sky');
+  }
+
   return (
     <Screen title={t('title')}>
       <ScreenContent>
@@ -30,6 +38,7 @@ export function MoreScreen({ navigation }) {
           />
         </CardGroup>
         <CardGroup>
+          <ListRow icon="locate" title={t('guidance:align.menuTitle')} onPress={openAlignment} />
           <ListRow
             icon="settings-outline"
             title={t('settings:title')}

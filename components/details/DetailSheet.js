@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGuidanceRun } from '../../hooks/guidance/useGuidanceRun';
+import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { useObjectFacts } from '../../hooks/sky/useObjectFacts';
 import { useSkyTimeMs } from '../../hooks/time/useClockTimeMs';
 import { formatObjectType } from '../../localization/objectText';
@@ -37,7 +37,7 @@ function FactGrid({ facts }) {
 export function DetailSheet({ skyObject, observer, onClose }) {
   const { t } = useTranslation('details');
   const navigation = useNavigation();
-  const { startRun } = useGuidanceRun();
+  const { startRun } = useGuidanceController();
   const timeMs = useSkyTimeMs(SECOND_MS);
   const facts = useObjectFacts(skyObject, observer, timeMs);
   const { id, kind, name } = skyObject;

@@ -4,11 +4,11 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 /** A small line with an icon on a guidance card. */
-export function CardNote({ icon, text, tone = 'secondary' }) {
+export function CardNote({ icon, text, tone = 'secondary', variant = 'caption' }) {
   return (
     <View className="flex-row items-center gap-2">
-      <Icon name={icon} tone={tone} sizePt={17} />
-      <AppText variant="caption" tone={tone} className="flex-1">
+      <Icon name={icon} tone={tone} sizePt={15} />
+      <AppText variant={variant} tone={tone} className="flex-1">
         {text}
       </AppText>
     </View>

@@ -1,52 +1,39 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
-import { formatPhrase } from '../../localization/guidanceText';
-import { listNotices } from '../../utils/guidance/speechSchedule';
-import { MINUTE_MS } from '../../utils/math/duration';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { CardNote } from './CardNote';
-import { NowButton } from './NowButton';
+import { InstructionRow } from './InstructionRow';
+import { formatPassSummary, formatPhrase } from '../../localization/guidanceText';
 
 const NOTE_PROPS_BY_NOTICE = {
   sunWarning: { icon: 'sunny', tone: 'warning' },
+  sunDetour: { icon: 'sunny-outline' },
   inShadow: { icon: 'eye-off-outline' },
+  tooLow: { icon: 'eye-off-outline' },
+  brightSky: { icon: 'eye-off-outline' },
   screenRelative: { icon: 'phone-portrait-outline' },
 };
 
-/** The current instruction and the most urgent notice. More would make the card cover the arrow. */
-export function Directions({ status, textContext, onAlign }) {
+/** Shows at most one note, because a second would make the card cover the arrow. */
+function DirectionsNote({ status }) {
+  const { t } = useTranslation();
+  const { noticeType, pass, invisibilityReason } = status;
+  if (noticeType) {
+    const text = formatPhrase(t, { type: noticeType }, status);
+    return <CardNote {...NOTE_PROPS_BY_NOTICE[noticeType]} text={text} />;
+  }
+  const isInPass = pass !== null && !invisibilityReason;
+  return isInPass && <CardNote icon="trending-up" text={formatPassSummary(t, pass)} />;
+}
+
+/** The content of the card in the states 'guiding' and 'onTarget'. */
+export function Directions({ status }) {
   const { t } = useTranslation('guidance');
-  const context = { ...textContext, realTimeMs: useClockTimeMs(MINUTE_MS) };
-  const isLive = context.chosenTimeMs === null;
-  const waitingText = t(context.isDragMode ? 'waitingForDrag' : 'waiting');
-  const [noticeType] = listNotices(status);
   return (
     <>
-      {/* The row fits two lines, so that a longer instruction does not resize the card. */}
-      <View className="min-h-11 flex-row items-center gap-2">
-        <AppText variant="instruction" tone="accent" className="flex-1">
-          {status.instruction ? formatPhrase(t, status.instruction) : waitingText}
-        </AppText>
-        {!isLive && <NowButton />}
-        {isLive && !context.isDragMode && (
-          <Button
-            variant="secondary"
-            isCompact
-            icon="locate"
-            label={t('align.button')}
-            onPress={onAlign}
-          />
-        )}
-      </View>
-      {noticeType && (
-        <CardNote
-          {...NOTE_PROPS_BY_NOTICE[noticeType]}
-          text={formatPhrase(t, { type: noticeType }, context)}
-        />
-      )}
+      <InstructionRow status={status}>
+        {status.instruction ? formatPhrase(t, status.instruction) : t('waiting')}
+      </InstructionRow>
+      <DirectionsNote status={status} />
     </>
   );
 }

@@ -1,70 +1,104 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { useAnnouncer } from '../../hooks/guidance/useAnnouncer';
-import { useClockTimeMs } from '../../hooks/time/useClockTimeMs';
-import { formatSuccessLine } from '../../localization/successText';
-import { computeSuccessLine } from '../../utils/guidance/successLine';
-import { SECOND_MS } from '../../utils/math/duration';
+import { useGuidanceController } from '../../hooks/guidance/useGuidance';
+import { useSaveStatus } from '../../hooks/guidance/useSaveStatus';
+import { formatPhrase } from '../../localization/guidanceText';
+import { formatFact } from '../../localization/successText';
 import { AppText } from '../AppText';
-import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { ObjectPicture } from '../ObjectPicture';
 import { CardNote } from './CardNote';
 import { NowButton } from './NowButton';
+import { RunSheet } from './RunSheet';
 
 const NOTE_PROPS_BY_SAVE_STATUS = {
-  none: { icon: 'time-outline' },
+  chosenTime: { icon: 'time-outline' },
   saving: { icon: 'checkmark-circle-outline' },
   saved: { icon: 'checkmark-circle' },
   failed: { icon: 'alert-circle-outline', tone: 'warning' },
 };
 
-/** The user is looking up, so the line is spoken again when its `hintKey` changes. */
-function useAnnouncedChange({ hintKey, text, isVoiceOn, isActive }) {
-  const { announceText } = useAnnouncer();
-  const previousKeyRef = useRef(hintKey);
-  const announceChange = useEffectEvent(() => {
-    if (isActive && hintKey !== previousKeyRef.current) announceText(text, isVoiceOn);
-    previousKeyRef.current = hintKey;
-  });
-  useEffect(() => announceChange(), [hintKey]);
-}
+/** In a shorter window the card uses COMPACT_SIZES, so that it fits below the screen center. */
+const MIN_REGULAR_HEIGHT_PT = 700;
+const REGULAR_SIZES = { pictureSizePt: 56, lineVariant: 'body', noteVariant: 'caption' };
+const COMPACT_SIZES = { pictureSizePt: 40, lineVariant: 'caption', noteVariant: 'footnote' };
 
-/** The name of the found target and a line that stays true as time passes. */
-export function SuccessCard({ guidance, isActive, onAlign, onClose }) {
+/** The result of a run. While the target is out of view, it offers the way back. */
+export function SuccessCard({ status, onOpenDetails }) {
   const { t } = useTranslation('guidance');
-  const { textContext, isVoiceOn, saveStatus, retrySave } = guidance;
-  const context = { ...textContext, realTimeMs: useClockTimeMs(SECOND_MS) };
-  const line = computeSuccessLine(context);
-  const text = formatSuccessLine(t, line, context);
+  const navigation = useNavigation();
+  const controller = useGuidanceController();
+  const { saveStatus, retrySave } = useSaveStatus(status);
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_PT;
+  const { pictureSizePt, lineVariant, noteVariant } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
+  const { skyObject, successLine, hasArrow: canResume, noticeType } = status;
   const hasSaveFailed = saveStatus === 'failed';
-  useAnnouncedChange({ hintKey: line.hint.key, text, isVoiceOn, isActive });
+  const isAimNearSun = noticeType === 'sunWarning';
+
+  function openCloserLook() {
+    if (skyObject.kind === 'planet') navigation.navigate('Globe', { planetId: skyObject.id });
+    else onOpenDetails(skyObject);
+  }
+
+  const buttons = (
+    <ButtonRow>
+      {status.chosenTimeMs !== null && <NowButton />}
+      {hasSaveFailed && (
+        <Button variant="secondary" isCompact label={t('common:retry')} onPress={retrySave} />
+      )}
+      {!canResume && successLine.isObservable && !status.isDragMode && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('notThere')}
+          onPress={controller.openAlignment}
+        />
+      )}
+      {canResume && <Button isCompact label={t('guideBack')} onPress={controller.resumeRun} />}
+      <Button
+        variant={canResume ? 'secondary' : 'primary'}
+        isCompact
+        label={t('lookCloser')}
+        onPress={openCloserLook}
+      />
+    </ButtonRow>
+  );
 
   return (
-    <BottomSheet
+    <RunSheet
+      status={status}
+      picture={<ObjectPicture skyObject={skyObject} sizePt={pictureSizePt} />}
       overline={t('foundOverline')}
-      title={context.skyObject.name}
       isEmphasized
       closeLabel={t('done')}
-      onClose={onClose}
+      footer={buttons}
+      onOpenDetails={onOpenDetails}
     >
-      <AppText tone={line.hint.key === 'nearSun' ? 'warning' : 'primary'}>{text}</AppText>
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className={hasSaveFailed ? 'w-full' : 'flex-1'}>
+      <View className="gap-1">
+        <AppText
+          variant={lineVariant}
+          tone={isAimNearSun || successLine.hint.key === 'nearSun' ? 'warning' : 'primary'}
+        >
+          {formatPhrase(t, { type: isAimNearSun ? 'sunWarning' : 'successLine' }, status)}
+        </AppText>
+        {successLine.fact && (
+          <CardNote
+            icon="sparkles-outline"
+            variant={noteVariant}
+            text={formatFact(t, successLine.fact)}
+          />
+        )}
+        {saveStatus && (hasSaveFailed || !canResume) && (
           <CardNote
             {...NOTE_PROPS_BY_SAVE_STATUS[saveStatus]}
+            variant={noteVariant}
             text={t(`saveStatus.${saveStatus}`)}
           />
-        </View>
-        {hasSaveFailed && (
-          <Button variant="secondary" isCompact label={t('common:retry')} onPress={retrySave} />
         )}
-        {line.isObservable && !context.isDragMode && (
-          <Button variant="secondary" isCompact label={t('notThere')} onPress={onAlign} />
-        )}
-        {context.chosenTimeMs !== null && <NowButton />}
       </View>
-    </BottomSheet>
+    </RunSheet>
   );
 }

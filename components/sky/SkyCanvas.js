@@ -39,6 +39,7 @@ function readFrameInput(sharedInputs) {
     sceneAgeMs: getSceneAgeMs(scene, orientation.timeMs),
     deviceToEnu: orientation.deviceToEnu,
     overlay: sharedInputs.overlay.get(),
+    successAgeMs: sharedInputs.successAgeMs.get(),
     clearArea: {
       left: 0,
       top: sharedInputs.topInsetPt.get(),
@@ -50,7 +51,7 @@ function readFrameInput(sharedInputs) {
 
 /**
  * Draws the sky on the UI thread whenever an input changes. `scene`, `orientation` and `overlay`
- * are observables, and `topInsetPt` and `bottomInsetPt` are shared values.
+ * are observables, and `successAgeMs`, `topInsetPt` and `bottomInsetPt` are shared values.
  *
  * `ref.getLabels()` returns the labels on screen, and `ref.getFrameInput()` the current input of
  * `drawSky`, or null before the first frame.
@@ -61,6 +62,7 @@ export const SkyCanvas = memo(function SkyCanvas({
   scene,
   orientation,
   overlay,
+  successAgeMs,
   topInsetPt,
   bottomInsetPt,
 }) {
@@ -72,6 +74,7 @@ export const SkyCanvas = memo(function SkyCanvas({
     scene: useSharedObservable(scene),
     orientation: useSharedObservable(orientation),
     overlay: useSharedObservable(overlay),
+    successAgeMs,
     topInsetPt,
     bottomInsetPt,
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { BottomBar } from './BottomBar';
@@ -9,37 +9,34 @@ import { SkyCanvas } from './SkyCanvas';
 import { SkyChrome } from './SkyChrome';
 import { SkyGestureArea } from './SkyGestureArea';
 import { TopBar } from './TopBar';
-import { useGuidanceRun } from '../../hooks/guidance/useGuidanceRun';
+import { useGuidanceController, useGuidanceField } from '../../hooks/guidance/useGuidance';
+import { useGuidanceInput } from '../../hooks/guidance/useGuidanceInput';
+import { useSuccessAgeMs } from '../../hooks/guidance/useSuccessAgeMs';
 import { useShutter } from '../../hooks/photos/useShutter';
 import { useSky } from '../../hooks/sky/useSky';
 import { useSkyCamera } from '../../hooks/sky/useSkyCamera';
+import { useSkySheet } from '../../hooks/sky/useSkySheet';
 import { useFindSkyObject } from '../../hooks/useSatellites';
-import { RETICLE_OVERLAY } from '../../utils/guidance/overlay';
-import { createObservable } from '../../utils/observable';
+import { ARROW_CLEARANCE_PT } from '../../utils/projection/arrowPlacement';
 import { findTappedObjectId } from '../../utils/projection/labelLayout';
 import { DetailSheet } from '../details/DetailSheet';
-import { AlignSheet } from '../guidance/AlignSheet';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { TimeChip } from '../time/TimeChip';
 import { TimeSheet } from '../time/TimeSheet';
 
-const ALIGN_OVERLAY = createObservable(RETICLE_OVERLAY);
-
-/**
- * The guidance card and the Align sheet end this far below the screen center, clear of the reticle.
- */
+/** Distance from the screen center to a guidance card while there is no arrow. */
 const RETICLE_CLEARANCE_PT = 32;
-const TALL_SHEET_FRACTION = 0.8;
+const MAX_SHEET_HEIGHT_FRACTION = 0.8;
 
-function getMaxBottomInsetPt(sheet, { height }) {
-  const isTall = sheet?.type === 'details' || sheet?.type === 'time';
-  return isTall ? height * TALL_SHEET_FRACTION : height / 2 - RETICLE_CLEARANCE_PT;
+function getMaxBottomInsetPt({ sheet, hasArrow }, { height }) {
+  if (sheet) return height * MAX_SHEET_HEIGHT_FRACTION;
+  return height / 2 - (hasArrow ? ARROW_CLEARANCE_PT : RETICLE_CLEARANCE_PT);
 }
 
-/** Fewer banners leave room for a sheet or for the arrow. */
-function getMaxBannerCount(sheet, run) {
-  if (sheet) return 0;
-  return run ? 1 : 2;
+/** A lower count leaves space for `sheet` or for the arrow. */
+function getMaxBannerCount({ sheet, isAligning, hasRun }) {
+  if (sheet || isAligning) return 0;
+  return hasRun ? 1 : 2;
 }
 
 /** The camera, the drawn sky and the controls over them. One sheet is open at a time. */
@@ -47,25 +44,27 @@ export function SkyView({ observer, viewport }) {
   const sky = useSky({ observer, viewport });
   const camera = useSkyCamera(sky);
   const canvasRef = useRef(null);
-  const shutter = useShutter({ canvasRef, previewRef: camera.previewRef });
+  const shutter = useShutter({
+    canvasRef,
+    previewRef: camera.previewRef,
+    orientation: sky.orientation,
+  });
   const findSkyObject = useFindSkyObject();
-  const { run } = useGuidanceRun();
   const insets = { topInsetPt: useSharedValue(0), bottomInsetPt: useSharedValue(0) };
-
-  const [sheet, setSheet] = useState(null);
+  const [sheet, setSheet] = useSkySheet();
   const closeSheet = () => setSheet(null);
-  const openAlignSheet = () => setSheet({ type: 'align' });
-  const isBrowsing = !sheet && !run;
+  const openDetails = (skyObject) => setSheet({ type: 'details', skyObject });
 
-  // A run can start from any screen, and a sheet that is still open would pause it.
-  const [previousRun, setPreviousRun] = useState(run);
-  if (run !== previousRun) {
-    setPreviousRun(run);
-    closeSheet();
-  }
+  const controller = useGuidanceController();
+  const successAgeMs = useSuccessAgeMs();
+  const hasRun = useGuidanceField('skyObject') !== null;
+  const isAligning = useGuidanceField('alignmentStep') !== null;
+  const hasArrow = useGuidanceField('hasArrow');
+  const isToolbarVisible = !sheet && !hasRun && !isAligning;
+  useGuidanceInput(sky, sheet !== null);
 
   function handleSkyTap(point) {
-    if (sheet?.type === 'align') return;
+    if (isAligning) return;
     const objectId = findTappedObjectId(canvasRef.current.getLabels(), point);
     const skyObject = objectId && findSkyObject(objectId);
     setSheet(skyObject ? { type: 'details', skyObject } : null);
@@ -79,14 +78,15 @@ export function SkyView({ observer, viewport }) {
         viewport={viewport}
         scene={sky.scene}
         orientation={sky.orientation}
-        overlay={sheet?.type === 'align' ? ALIGN_OVERLAY : sky.overlay}
+        overlay={controller.overlay}
+        successAgeMs={successAgeMs}
         {...insets}
       />
       <SkyGestureArea isDragEnabled={sky.isDragMode} onTap={handleSkyTap} onDrag={sky.dragSky} />
       <SkyChrome
         viewport={viewport}
         {...insets}
-        maxBottomInsetPt={getMaxBottomInsetPt(sheet, viewport)}
+        maxBottomInsetPt={getMaxBottomInsetPt({ sheet, hasArrow }, viewport)}
         top={
           <>
             <TopBar>
@@ -97,25 +97,16 @@ export function SkyView({ observer, viewport }) {
             <SkyBanners
               sky={sky}
               hasCameraFailed={camera.hasFailed}
-              maxCount={getMaxBannerCount(sheet, run)}
-              onAlign={openAlignSheet}
+              maxCount={getMaxBannerCount({ sheet, isAligning, hasRun })}
+              onAlign={controller.openAlignment}
             />
           </>
         }
-        aboveBottom={isBrowsing && <BrightenControl />}
+        aboveBottom={isToolbarVisible && <BrightenControl />}
         bottom={
           <>
-            {isBrowsing && <BottomBar shutter={shutter} />}
-            {run && (
-              <GuidanceCard
-                key={run.runId}
-                target={run.skyObject}
-                sky={sky}
-                isCovered={sheet !== null}
-                onAlign={openAlignSheet}
-              />
-            )}
-            {sheet?.type === 'align' && <AlignSheet sky={sky} onClose={closeSheet} />}
+            {isToolbarVisible && <BottomBar shutter={shutter} />}
+            {!sheet && <GuidanceCard onOpenDetails={openDetails} />}
             {sheet?.type === 'time' && <TimeSheet onClose={closeSheet} />}
             {sheet?.type === 'details' && (
               <DetailSheet skyObject={sheet.skyObject} observer={observer} onClose={closeSheet} />

@@ -62,6 +62,7 @@ function createPaints(palette, brighten) {
     badge: createFillPaint(palette.surface),
 
     reticle: createStrokePaint(palette.primary, 1.5, 0.7),
+    guideLine: createStrokePaint(palette.accent, 2, 0.7),
     holdRing: createStrokePaint(palette.accent, 4),
     marker: createStrokePaint(palette.accent, 2.5),
     accent: createFillPaint(palette.accent),

@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useGuidanceRun } from './useGuidanceRun';
+import { useGuidanceController } from './useGuidance';
 
-/** Returns `takeMeTo(skyObject)`, which starts a run and returns to the Sky screen. */
+/**
+ * Returns `takeMeTo(skyObject, chosenTimeMs)`, which starts a run and returns to the Sky screen.
+ * The sky shows the optional `chosenTimeMs` until the run ends.
+ */
 export function useTakeMeTo() {
   const navigation = useNavigation();
-  const { startRun } = useGuidanceRun();
+  const controller = useGuidanceController();
   return useCallback(
-    (skyObject) => {
-      startRun(skyObject);
+    (skyObject, chosenTimeMs) => {
+      controller.startRun(skyObject, chosenTimeMs);
       navigation.popTo('Sky');
     },
-    [navigation, startRun]
+    [controller, navigation]
   );
 }

@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createObservable } from '../../utils/observable';
 import { createCompassMonitor } from '../../utils/orientation/compassAccuracy';
 import { computeMagneticField } from '../../utils/orientation/magneticField';
-import { createOrientationFilter } from '../../utils/orientation/orientationFilter';
-import { toDeviceToEnu } from '../../utils/orientation/trueNorth';
+import { useOrientationPipeline } from '../guidance/useGuidance';
 import { useServices } from '../useServices';
 
 /**
@@ -13,13 +12,13 @@ import { useServices } from '../useServices';
  * @returns `orientation`, an observable of `{ deviceToEnu, timeMs, source }` that is filtered and
  *   relative to true north; `sensorSource` (null at first); and `needsCalibration`.
  */
-export function useOrientation({ observer, alignmentOffsetDeg, isActive }) {
+export function useOrientation({ observer, isActive }) {
   const services = useServices();
+  const pipeline = useOrientationPipeline();
   const [orientation] = useState(() => createObservable(null));
   const [sensorSource, setSensorSource] = useState(null);
   const [needsCalibration, setNeedsCalibration] = useState(false);
 
-  const getAlignmentOffsetDeg = useEffectEvent(() => alignmentOffsetDeg);
   const reportCalibration = useEffectEvent((isNeeded) => {
     if (isNeeded !== needsCalibration) setNeedsCalibration(isNeeded);
   });
@@ -28,15 +27,12 @@ export function useOrientation({ observer, alignmentOffsetDeg, isActive }) {
   useEffect(() => {
     if (!isActive) return undefined;
     const expectedField = computeMagneticField(observer, services.clock.getTimeMs());
-    const filter = createOrientationFilter();
 
     return services.orientation.subscribe({
       onSourceChange: setSensorSource,
       onSample(sample) {
-        const deviceToMagneticEnu = filter.filterSample(sample);
-        if (!deviceToMagneticEnu) return;
-        const correctionDeg = expectedField.declinationDeg + getAlignmentOffsetDeg();
-        const deviceToEnu = toDeviceToEnu(deviceToMagneticEnu, correctionDeg);
+        const deviceToEnu = pipeline.processSample(sample, expectedField.declinationDeg);
+        if (!deviceToEnu) return;
         orientation.setValue({ deviceToEnu, timeMs: sample.timeMs, source: sample.source });
       },
       onMagneticField(fieldDevice) {
@@ -48,7 +44,7 @@ export function useOrientation({ observer, alignmentOffsetDeg, isActive }) {
         );
       },
     });
-  }, [compassMonitor, isActive, observer, orientation, services]);
+  }, [compassMonitor, isActive, observer, orientation, pipeline, services]);
 
   return { orientation, sensorSource, needsCalibration };
 }

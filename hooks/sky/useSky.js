@@ -1,27 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useDragOrientation } from './useDragOrientation';
 import { useIsForeground } from '../useIsForeground';
 import { useKeepAwake } from './useKeepAwake';
 import { useOrientation } from './useOrientation';
 import { useScene } from './useScene';
-import { createObservable } from '../../utils/observable';
 
 /**
  * Returns the live state of the Sky screen. It runs only while that screen is focused and the app
- * is in the foreground (`isActive`). `scene`, `orientation` and the guidance `overlay` are
- * observables, so that their updates cause no React render.
+ * is in the foreground (`isActive`). `scene` and `orientation` are observables, so that their
+ * updates cause no React render.
  */
 export function useSky({ observer, viewport }) {
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused;
-  const [alignmentOffsetDeg, setAlignmentOffsetDeg] = useState(0);
-  const [overlay] = useState(() => createObservable(null));
   const scene = useScene({ observer, isActive });
   const { orientation, sensorSource, needsCalibration } = useOrientation({
     observer,
-    alignmentOffsetDeg,
     isActive,
   });
   const isDragMode = sensorSource === 'none';
@@ -38,12 +33,9 @@ export function useSky({ observer, viewport }) {
     isActive,
     scene,
     orientation,
-    overlay,
     sensorSource,
     needsCalibration,
     isDragMode,
     dragSky,
-    alignmentOffsetDeg,
-    setAlignmentOffsetDeg,
   };
 }

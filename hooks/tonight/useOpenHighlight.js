@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { formatSolarEclipseNotice } from '../../localization/highlightText';
-import { useGuidanceRun } from '../guidance/useGuidanceRun';
+import { useGuidanceController } from '../guidance/useGuidance';
 import { useTakeMeTo } from '../guidance/useTakeMeTo';
 import { useSkyTime } from '../time/useSkyTime';
 import { useShowToast } from '../useToast';
@@ -16,17 +16,17 @@ export function useOpenHighlight() {
   const navigation = useNavigation();
   const takeMeTo = useTakeMeTo();
   const showToast = useShowToast();
-  const { endRun } = useGuidanceRun();
+  const { endRun } = useGuidanceController();
   const { chooseTime, resetTime } = useSkyTime();
 
   return function openHighlight(card) {
     if (card.isLive) resetTime();
-    else chooseTime(card.bestTimeMs);
     if (card.kind !== 'solarEclipse') {
-      takeMeTo(card.skyObject);
+      takeMeTo(card.skyObject, card.isLive ? undefined : card.bestTimeMs);
       return;
     }
     endRun();
+    if (!card.isLive) chooseTime(card.bestTimeMs);
     showToast(formatSolarEclipseNotice(t, card));
     navigation.popTo('Sky');
   };

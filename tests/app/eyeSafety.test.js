@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { Observer, SearchRiseSet } from 'astronomy-engine';
+import { Observer, SearchAltitude } from 'astronomy-engine';
 
 import { launchApp } from '../support/app/launchApp';
 import { computeReferencePose, offsetPose } from '../support/skyReference';
 
 const scenario = { timeUtc: '2027-01-07T10:00Z' };
 
-test('a target within 30° of the Sun gets a warning and no arrow', async () => {
+test('a target within 30° of the Sun gets a warning in place of the arrow', async () => {
   const app = await launchApp({ scenario });
   await app.pickTarget('Mercury');
   expect(screen.getByText(/^Mercury is too close to the Sun/)).toBeOnTheScreen();
@@ -46,24 +46,40 @@ test('no binocular object is labelled beside the Sun', async () => {
   expect(app.findDrawnText(/^M(22|54|55|75)$/)).toBeUndefined();
 });
 
-describe('when the Sun rises beside a found target', () => {
-  async function findMercuryAtSunrise() {
+test('Venus, 6° from a Sun that rises in 27 s, gets a warning', async () => {
+  const app = await launchApp({ scenario: { timeUtc: '2027-07-20T04:06:15Z' } });
+  await app.pickTarget('Venus');
+  expect(screen.getByText(/^Venus is too close to the Sun/)).toBeOnTheScreen();
+});
+
+test('a route across the azimuth of a low Sun is announced as a detour above it', async () => {
+  const app = await launchApp({ scenario: { timeUtc: '2027-01-07T12:00Z' } });
+  await app.aimAt({ azimuthDeg: 125, altitudeDeg: 15 });
+  await app.pickTarget('Venus');
+  expect(app.getOutputs('speech')).toEqual([
+    'Venus is low in the southwest. This way goes around the Sun. Up and right',
+  ]);
+});
+
+describe('when the Sun reaches −3° beside a found target', () => {
+  async function findMercuryAtDawn() {
     // Mercury is a morning planet, 27° from the Sun.
-    const sunrise = SearchRiseSet('Sun', new Observer(51.5, -0.1, 0), 1, new Date('2027-03-15'), 1);
-    const dawn = { timeUtc: new Date(sunrise.date - 8000).toISOString() };
+    const observer = new Observer(51.5, -0.1, 0);
+    const crossing = SearchAltitude('Sun', observer, 1, new Date('2027-03-15'), 1, -3);
+    const dawn = { timeUtc: new Date(crossing.date - 5000).toISOString() };
     const app = await launchApp({ scenario: dawn });
     await app.pickTarget('Mercury');
-    await app.aimAt(computeReferencePose('Mercury', dawn), 12000);
+    await app.aimAt(computeReferencePose('Mercury', dawn), 7000);
     return app;
   }
 
   test('the success line becomes a warning', async () => {
-    await findMercuryAtSunrise();
+    await findMercuryAtDawn();
     expect(screen.getByText('The Sun is now close to it. Don’t look for it.')).toBeOnTheScreen();
   });
 
   test('the warning is spoken', async () => {
-    const app = await findMercuryAtSunrise();
+    const app = await findMercuryAtDawn();
     expect(app.getOutputs('speech').at(-1)).toMatch(/^The Sun is now close/);
   });
 });

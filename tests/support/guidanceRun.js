@@ -1,49 +1,58 @@
-import { IDLE_SESSION, reduceGuidance } from '../../utils/guidance/guidanceReducer';
+import { DEFAULT_CONDITIONS } from '../../utils/guidance/conditions';
+import { reduceGuidance } from '../../utils/guidance/guidanceReducer';
+import { selectGuidanceStatus } from '../../utils/guidance/guidanceStatus';
+import { createOverlay } from '../../utils/guidance/overlay';
+import { INITIAL_SESSION } from '../../utils/guidance/session';
 import { toEnuDirection } from '../../utils/math/direction';
 import { createPoseMatrix } from '../../utils/orientation/pose';
 
-/** Returns the reducer's `target` or `sun` for `{ azimuthDeg, altitudeDeg, ...otherFields }`. */
-export function createSkyPoint({ azimuthDeg, altitudeDeg, ...otherFields }) {
-  return {
-    directionEnu: toEnuDirection({ azimuthDeg, altitudeDeg }),
-    altitudeDeg,
-    isUp: altitudeDeg >= 0,
-    ...otherFields,
-  };
+export const PLANET = { id: 'jupiter', kind: 'planet', name: 'Jupiter', viewClass: 'eye' };
+export const SATELLITE = { id: 'satellite-1', kind: 'satellite', name: 'Sputnik' };
+
+/** Returns the position for `{ azimuthDeg, altitudeDeg, ...otherFields }`. */
+export function createSkyPoint(fields) {
+  return { directionEnu: toEnuDirection(fields), isUp: fields.altitudeDeg >= 0, ...fields };
 }
 
 /**
- * Starts guidance to Jupiter and sends one sample at time 0. `conditions` are `{ pose, target, sun,
- * isLiveSky }` in angles, and each persists until changed. `run.effects` carry their `timeMs`.
+ * Starts the reducer for `skyObject`, and sends one sample at time 0. The other inputs are `pose`,
+ * `target` and `sun`, in angles, and any field of DEFAULT_CONDITIONS. Each persists until changed.
+ * `run.effects` carry their `timeMs`.
  */
-export function startGuidanceRun(initialConditions) {
-  const conditions = {
+export function startGuidanceRun({ skyObject = PLANET, ...initialInputs }) {
+  const inputs = {
     pose: { azimuthDeg: 0, altitudeDeg: 0 },
     sun: { azimuthDeg: 0, altitudeDeg: -40 },
-    isLiveSky: true,
+    successLine: { hint: { key: 'brightest' } },
   };
-  const run = { session: IDLE_SESSION, effects: [], timeMs: 0 };
+  const run = { session: { ...INITIAL_SESSION, isPaused: false }, effects: [], timeMs: 0 };
 
-  /** Returns the effects of `event`. */
-  run.dispatchEvent = (event) => {
-    const { session, effects } = reduceGuidance(run.session, event);
+  /** Returns the effects of the event. */
+  run.dispatchEvent = (type, fields) => {
+    const { timeMs } = run;
+    const { session, effects } = reduceGuidance(run.session, { type, timeMs, ...fields });
     run.session = session;
-    run.effects.push(...effects.map((effect) => ({ ...effect, timeMs: run.timeMs })));
+    run.status = selectGuidanceStatus(session);
+    run.overlay = createOverlay(session, timeMs, run.overlay);
+    run.effects.push(...effects.map((effect) => ({ ...effect, timeMs })));
     return effects;
   };
 
-  /** Sends one sample `intervalMs` after the last, and returns its effects. */
+  /** Sends the conditions and a sample, `intervalMs` after the last. Returns their effects. */
   run.sendSample = ({ intervalMs = 20, ...changes } = {}) => {
-    const { pose, target, sun, isLiveSky } = Object.assign(conditions, changes);
+    const { pose, target, sun, ...otherConditions } = Object.assign(inputs, changes);
     run.timeMs += intervalMs;
-    return run.dispatchEvent({
-      type: 'sample',
-      timeMs: run.timeMs,
-      deviceToEnu: pose && createPoseMatrix(pose),
-      target: target && createSkyPoint(target),
+    const conditions = {
+      ...DEFAULT_CONDITIONS,
+      realTimeMs: run.timeMs,
+      position: target && createSkyPoint(target),
       sun: createSkyPoint(sun),
-      isLiveSky,
-    });
+      ...otherConditions,
+    };
+    return [
+      ...run.dispatchEvent('conditions', { conditions }),
+      ...(pose ? run.dispatchEvent('sample', { deviceToEnu: createPoseMatrix(pose) }) : []),
+    ];
   };
 
   run.sendSamples = ({ durationMs, ...changes }) => {
@@ -57,7 +66,8 @@ export function startGuidanceRun(initialConditions) {
   run.getUtterances = () =>
     run.getEffects('announce').map(({ phrases }) => phrases.map(({ type }) => type).join(' '));
 
-  run.dispatchEvent({ type: 'start', targetId: 'jupiter', voice: true });
-  run.sendSample({ ...initialConditions, intervalMs: 0 });
+  run.dispatchEvent('start', { skyObject });
+  run.effects = [];
+  run.sendSample({ ...initialInputs, intervalMs: 0 });
   return run;
 }

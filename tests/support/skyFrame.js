@@ -44,6 +44,7 @@ export function renderFrame({
   pose = DEFAULT_POSE,
   scene = SCENE,
   overlay = null,
+  successAgeMs = 0,
   style,
   draw = drawSky,
 }) {
@@ -58,6 +59,7 @@ export function renderFrame({
       sceneAgeMs: 100,
       deviceToEnu: createPoseMatrix(pose),
       overlay,
+      successAgeMs,
       previousLabels: [],
     });
   });

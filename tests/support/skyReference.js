@@ -10,12 +10,16 @@ export const SCREEN_CENTER = { x: 195, y: 422 };
 /** A 26 mm lens spans 67.3° of the 844 pt screen height. */
 export const FOCAL_LENGTH_PT = SCREEN_CENTER.y / Math.tan((67.3 / 2) * (Math.PI / 180));
 
-/**
- * Returns `{ altitudeDeg, azimuthDeg }` of a body or a star of positions.json, by Astronomy Engine.
- */
+/** M31's J2000 coordinates are from OpenNGC. */
+const FIXED_OBJECTS = [
+  ...Object.values(stars),
+  { name: 'M31', rightAscensionDeg: 10.6848, declinationDeg: 41.2691 },
+];
+
+/** Returns Astronomy Engine's `{ altitudeDeg, azimuthDeg }` of a body or one of FIXED_OBJECTS. */
 export function computeReferencePose(name, scenario) {
   const { timeUtc, lat, lon } = { ...DEFAULT_SCENARIO, ...scenario };
-  const star = Object.values(stars).find((candidate) => candidate.name === name);
+  const star = FIXED_OBJECTS.find((candidate) => candidate.name === name);
   if (star) DefineStar('Star1', star.rightAscensionDeg / 15, star.declinationDeg, 1000);
   const date = new Date(timeUtc);
   const observer = new Observer(lat, lon, 0);

@@ -1,175 +1,164 @@
-// The state machine of Take me to. Time enters only through the `timeMs` of samples.
-import { toScreenAngleRad } from './bearing';
-import { advanceHold } from './hold';
-import { advancePhrasing, INITIAL_PHRASING } from './phrases';
-import { computeRoute } from './route';
-import { isInSolarZone } from './solarZone';
+// The state machine of Take me to, from the pick until the run is dismissed. An event's handler
+// changes the session (see session.js), and `advanceSession` then derives the rest from it.
 import {
-  INITIAL_SPEECH,
-  restartSpeech,
-  scheduleInstructionSpeech,
-  scheduleStateSpeech,
-} from './speechSchedule';
-import { getCameraDirection } from '../orientation/pose';
-import { predictDirection } from '../satellites/predictDirection';
+  checkConfirmation,
+  enterStep,
+  hasReachedReference,
+  isSighting,
+  refreshAlignment,
+  selectNextReference,
+  startAlignment,
+} from './alignmentSteps';
+import { selectBlockingState } from './blockingState';
+import { EMPTY_RUN } from './session';
+import { INITIAL_SPEECH, restartSpeech, scheduleSpeech } from './speechSchedule';
+import { selectDestination, trackDestination } from './tracking';
+import { wrapSignedDegrees } from '../math/angle';
+import { createFind } from '../storage/finds';
 
 export const FOUND_DURATION_MS = 3000;
 
-/** Instructions aim at where a moving target will be when the next one is spoken. */
-const LEAD_TIME_S = 3;
+/** An older `session.orientation` counts as unknown. */
+const MAX_ORIENTATION_AGE_MS = 1000;
 
 const STOP_SPEECH = { type: 'stopSpeech' };
 
-/** The fields that need both an orientation and a reachable target. */
-const NO_GUIDANCE = {
-  distanceDeg: null,
-  arrowAngleRad: null,
-  holdFraction: 0,
-  instruction: null,
-  isAimNearSun: false,
-  isScreenRelative: false,
-  isInShadow: false,
-  // Internal state of route.js, phrases.js and hold.js.
-  route: null,
-  phrasing: INITIAL_PHRASING,
-  hold: null,
-};
+/** Changes that return a found run to guidance. `find` stays, so no second one is logged. */
+const RESUME_GUIDANCE = { foundTimeMs: null, tracking: null };
 
-export const IDLE_SESSION = {
-  targetId: null,
-  state: 'idle',
-  voice: false,
-  ...NO_GUIDANCE,
-  speech: INITIAL_SPEECH,
-};
-
-/** Returns the state that prevents guidance, or null. */
-function findBlockingState({ target, sun }) {
-  if (!target) return 'unavailable';
-  if (!target.isUp) return 'belowHorizon';
-  return isInSolarZone(target.directionEnu, sun) ? 'solarExclusion' : null;
+function listEndEffects({ runChosenTimeMs }) {
+  return runChosenTimeMs === null
+    ? [STOP_SPEECH]
+    : [STOP_SPEECH, { type: 'releaseTime', chosenTimeMs: runChosenTimeMs }];
 }
 
-function trackTarget(session, { timeMs, deviceToEnu, target, sun, isLiveSky }) {
-  const aimEnu = getCameraDirection(deviceToEnu);
-  const route = computeRoute(
-    { aimEnu, targetEnu: target.directionEnu, sun, timeMs },
-    session.route
-  );
-  // Continuing from `route` keeps the words on the arrow's side of a turn or a detour.
-  const leadRoute =
-    isLiveSky && target.directionRateEnuPerS
-      ? computeRoute(
-          { aimEnu, targetEnu: predictDirection(target, LEAD_TIME_S), sun, timeMs },
-          route
-        )
-      : route;
-  const phrasing = advancePhrasing(session.phrasing, {
-    route: leadRoute,
-    targetDistanceDeg: route.distanceDeg,
-    deviceToEnu,
-    sun,
-  });
-  const hold = advanceHold(session.hold, route);
+function reduceConditions(session, { conditions, timeMs }) {
+  const blockingState = session.skyObject && selectBlockingState(session, conditions);
+  const isWaiting = blockingState === 'belowHorizon' || blockingState === 'awaitingPass';
+  const hasTimeChanged = conditions.chosenTimeMs !== session.conditions.chosenTimeMs;
   return {
-    targetId: session.targetId,
-    state: hold ? 'onTarget' : 'guiding',
-    voice: session.voice,
-    distanceDeg: route.distanceDeg,
-    arrowAngleRad: toScreenAngleRad(route.arrowEnu, deviceToEnu),
-    holdFraction: hold?.fraction ?? 0,
-    instruction: phrasing.instruction,
-    isAimNearSun: route.isAimNearSun,
-    isScreenRelative: phrasing.isOverhead,
-    isInShadow: target.isSunlit === false,
-    route,
-    phrasing,
-    hold,
-    speech: session.speech,
+    changes: {
+      ...(hasTimeChanged && RESUME_GUIDANCE),
+      conditions,
+      conditionsTimeMs: timeMs,
+      blockingState,
+      requiresVisiblePass: session.requiresVisiblePass || isWaiting,
+      alignment: session.alignment && refreshAlignment({ ...session, conditions }, timeMs),
+    },
   };
 }
 
-function applySpeech(session, { speech, phrases }) {
-  const effects = phrases.length > 0 ? [{ type: 'announce', phrases }] : [];
-  return { session: { ...session, speech }, effects };
-}
-
-function enterFound(session, isLiveSky) {
-  const { targetId, distanceDeg, hold } = session;
-  const effects = [{ type: 'signalSuccess' }, { type: 'announce', phrases: [{ type: 'found' }] }];
-  if (isLiveSky) effects.push({ type: 'logFind', targetId });
+function reduceConfirmAlignment(session, { timeMs }) {
+  const { alignment, tracking } = session;
+  if (!alignment || !isSighting(alignment) || !tracking) return {};
+  const { rejectionStep, correctionDeg } = checkConfirmation(alignment, tracking.route);
+  if (rejectionStep) return { changes: { alignment: enterStep(alignment, rejectionStep, timeMs) } };
   return {
-    session: { ...session, ...NO_GUIDANCE, state: 'found', distanceDeg, holdFraction: 1, hold },
-    effects,
+    changes: {
+      ...RESUME_GUIDANCE,
+      alignment: null,
+      // `orientation` lacks the correction, so it would give a wrong first instruction.
+      orientation: null,
+      correctionDeg: wrapSignedDegrees((session.correctionDeg ?? 0) + correctionDeg),
+      speech: { ...INITIAL_SPEECH, milestone: 'aligned' },
+    },
+    effects: [{ type: 'addCorrection', correctionDeg }],
   };
 }
 
-function reduceSample(session, sample) {
-  if (session.state === 'found') {
-    const hasEnded = sample.timeMs - session.hold.lastTimeMs >= FOUND_DURATION_MS;
-    return { session: hasEnded ? IDLE_SESSION : session, effects: [] };
-  }
+/** Handlers by `event.type`. Each returns `{ changes, effects }`, and both are optional. */
+const EVENT_HANDLERS = {
+  start: (session, { skyObject }) => ({
+    changes: { ...EMPTY_RUN, skyObject },
+    effects: listEndEffects(session),
+  }),
+  end: (session) => ({ changes: EMPTY_RUN, effects: listEndEffects(session) }),
+  resume: () => ({ changes: RESUME_GUIDANCE }),
+  chooseTime: (_session, { chosenTimeMs }) => ({
+    changes: { runChosenTimeMs: chosenTimeMs },
+    effects: [{ type: 'chooseTime', chosenTimeMs }],
+  }),
 
-  const blockingState = findBlockingState(sample);
-  if (blockingState) {
-    const blockedSession = { ...session, ...NO_GUIDANCE, state: blockingState };
-    return applySpeech(blockedSession, scheduleStateSpeech(session.speech, blockingState));
-  }
-  if (!sample.deviceToEnu) {
-    return { session: { ...session, ...NO_GUIDANCE, state: 'guiding' }, effects: [] };
-  }
+  conditions: reduceConditions,
+  sample: (_session, { deviceToEnu, timeMs }) => ({
+    changes: { orientation: { deviceToEnu, timeMs } },
+  }),
+  setDragMode: (_session, { isDragMode }) => ({ changes: { isDragMode } }),
+  pause: ({ speech }) => ({
+    changes: { isPaused: true, speech: restartSpeech(speech) },
+    effects: [STOP_SPEECH],
+  }),
+  unpause: () => ({ changes: { isPaused: false } }),
 
-  const trackedSession = trackTarget(session, sample);
-  if (trackedSession.holdFraction === 1) return enterFound(trackedSession, sample.isLiveSky);
-  return applySpeech(trackedSession, scheduleInstructionSpeech(trackedSession, sample.timeMs));
+  mute: () => ({ changes: { isVoiceOn: false }, effects: [STOP_SPEECH] }),
+  // Nothing was audible while `isVoiceOn` was false, so every phrase is due again.
+  unmute: () => ({ changes: { isVoiceOn: true, speech: INITIAL_SPEECH } }),
+
+  openAlignment: (session, { timeMs }) => ({
+    changes: { alignment: startAlignment(session, timeMs), tracking: null },
+  }),
+  skipReference: (session, { timeMs }) => ({
+    changes: { alignment: selectNextReference(session, timeMs), tracking: null },
+  }),
+  startSighting: ({ alignment }, { timeMs }) => ({
+    changes: { alignment: enterStep(alignment, 'alignSighting', timeMs) },
+  }),
+  confirmAlignment: reduceConfirmAlignment,
+  closeAlignment: () => ({ changes: { alignment: null, tracking: null }, effects: [STOP_SPEECH] }),
+  resetAlignment: () => ({
+    changes: { ...RESUME_GUIDANCE, correctionDeg: null },
+    effects: [{ type: 'resetCorrection' }],
+  }),
+};
+
+function computeTracking(session, timeMs) {
+  const { orientation, isPaused } = session;
+  const destination = selectDestination(session);
+  const hasOrientation = orientation && timeMs - orientation.timeMs <= MAX_ORIENTATION_AGE_MS;
+  return destination && hasOrientation && !isPaused ? trackDestination(session, destination) : null;
 }
 
-function pauseSession(session) {
-  if (session.state === 'found') return session;
-  const state = session.state === 'onTarget' ? 'guiding' : session.state;
-  return { ...session, ...NO_GUIDANCE, state, speech: restartSpeech(session.speech) };
+function selectState({ skyObject, foundTimeMs, blockingState, tracking }, timeMs) {
+  if (!skyObject) return 'idle';
+  if (foundTimeMs !== null) return timeMs - foundTimeMs < FOUND_DURATION_MS ? 'found' : 'idle';
+  return blockingState ?? (tracking?.hold ? 'onTarget' : 'guiding');
 }
 
-function setVoice(session, voice) {
-  if (voice === session.voice) return { session, effects: [] };
-  if (!voice) return { session: { ...session, voice }, effects: [STOP_SPEECH] };
-  // The user heard nothing while the voice was off, so the notices are due again.
-  return { session: { ...session, voice, speech: INITIAL_SPEECH }, effects: [] };
+/** Records the success at `timeMs` in `draft`, and returns its effects. */
+function completeHold(draft, timeMs) {
+  const effects = [{ type: 'playHaptic' }];
+  if (draft.isVoiceOn) effects.push({ type: 'playChime' });
+  draft.foundTimeMs = timeMs;
+  draft.speech = { ...draft.speech, milestone: 'found' };
+  if (!draft.find && draft.conditions.chosenTimeMs === null) {
+    draft.find = createFind(draft.skyObject, draft.conditions.realTimeMs);
+    effects.push({ type: 'saveFind', find: draft.find });
+  }
+  return effects;
+}
+
+/** Updates the derived fields of `draft`, a session that is not yet shared. Returns the effects. */
+function advanceSession(draft, timeMs) {
+  const tracking = computeTracking(draft, timeMs);
+  draft.tracking = tracking;
+  const effects = tracking?.hold?.fraction === 1 ? completeHold(draft, timeMs) : [];
+  if (tracking && draft.alignment && hasReachedReference(draft.alignment, tracking.route)) {
+    draft.alignment = enterStep(draft.alignment, 'alignSighting', timeMs);
+  }
+  draft.state = selectState(draft, timeMs);
+
+  const { speech, phrases } = scheduleSpeech(draft, timeMs);
+  draft.speech = speech;
+  if (phrases.length > 0) effects.push({ type: 'announce', phrases });
+  return effects;
 }
 
 /**
- * Returns `{ session, effects }` after one event:
- * - `{ type: 'start', targetId, voice }`, which also replaces a run
- * - `{ type: 'sample', timeMs, deviceToEnu, target, sun, isLiveSky }`; `timeMs` is monotonic, and
- *   `deviceToEnu` and `target` are null while unknown
- * - `{ type: 'setVoice', voice }`, `{ type: 'pause' }` or `{ type: 'cancel' }`
- *
- * Effects are `announce` (also with the voice off, for screen readers), `stopSpeech`,
- * `signalSuccess` and `logFind`.
+ * Returns `{ session, effects }` after `event`, whose `type` is a key of EVENT_HANDLERS and whose
+ * `timeMs` is monotonic. guidanceController.js performs the effects.
  */
 export function reduceGuidance(session, event) {
-  const isIdle = session.state === 'idle';
-  switch (event.type) {
-    case 'start':
-      return {
-        session: {
-          ...IDLE_SESSION,
-          targetId: event.targetId,
-          state: 'guiding',
-          voice: event.voice,
-        },
-        effects: isIdle ? [] : [STOP_SPEECH],
-      };
-    case 'sample':
-      return isIdle ? { session, effects: [] } : reduceSample(session, event);
-    case 'setVoice':
-      return setVoice(session, event.voice);
-    // These two stop speech even when idle, because the success line can outlast `found`.
-    case 'pause':
-      return { session: pauseSession(session), effects: [STOP_SPEECH] };
-    case 'cancel':
-      return { session: IDLE_SESSION, effects: [STOP_SPEECH] };
-    default:
-      throw new Error(`Unknown guidance event.type: ${event.type}`);
-  }
+  const { changes, effects = [] } = EVENT_HANDLERS[event.type](session, event);
+  const draft = { ...session, ...changes };
+  return { session: draft, effects: effects.concat(advanceSession(draft, event.timeMs)) };
 }

@@ -1,12 +1,14 @@
-import { IDLE_SESSION, reduceGuidance } from './guidanceReducer';
-import { startGuidanceRun } from '../../tests/support/guidanceRun';
+import { PLANET, startGuidanceRun } from '../../tests/support/guidanceRun';
 
 const TARGET = { azimuthDeg: 90, altitudeDeg: 30 };
 const SET_TARGET = { azimuthDeg: 90, altitudeDeg: -1 };
-const NO_GUIDANCE = { arrowAngleRad: null, distanceDeg: null, instruction: null, holdFraction: 0 };
+const GROUND_POSE = { azimuthDeg: 90, altitudeDeg: -60 };
+const MARS = { ...PLANET, id: 'mars' };
+const CHOSEN_TIME_MS = Date.parse('2027-01-08T04:15Z');
 
-function createFoundRun(conditions) {
-  const run = startGuidanceRun({ pose: TARGET, target: TARGET, ...conditions });
+/** Returns a run whose hold completed at 1,000 ms. */
+function createFoundRun(inputs) {
+  const run = startGuidanceRun({ pose: TARGET, target: TARGET, ...inputs });
   run.sendSamples({ durationMs: 1000 });
   return run;
 }
@@ -15,150 +17,212 @@ describe.each([
   ['unavailable', { target: null }],
   ['belowHorizon', { target: SET_TARGET }],
   ['solarExclusion', { target: TARGET, sun: { azimuthDeg: 90, altitudeDeg: 59 } }],
-])('%s', (state, conditions) => {
-  test('has no arrow, instruction or hold, and is announced once', () => {
-    const run = startGuidanceRun({ ...conditions, pose: conditions.target ?? TARGET });
+])('%s', (state, inputs) => {
+  test('has no overlay', () => {
+    expect(startGuidanceRun(inputs).overlay).toBeNull();
+  });
+
+  test('has one announcement as its only effect in 7 s on target', () => {
+    const run = startGuidanceRun({ ...inputs, pose: inputs.target ?? TARGET });
     run.sendSamples({ durationMs: 7000 });
-    expect(run.session).toMatchObject({ state, ...NO_GUIDANCE });
     expect(run.effects).toEqual([{ type: 'announce', phrases: [{ type: state }], timeMs: 0 }]);
   });
 
-  test('is classified without an orientation', () => {
-    expect(startGuidanceRun({ ...conditions, pose: null }).session.state).toBe(state);
+  test('is entered without an orientation', () => {
+    expect(startGuidanceRun({ ...inputs, pose: null }).status.state).toBe(state);
   });
 
-  test('is classified at a chosen time', () => {
-    expect(startGuidanceRun({ ...conditions, isLiveSky: false }).session.state).toBe(state);
+  test('is entered at a chosen time', () => {
+    expect(startGuidanceRun({ ...inputs, chosenTimeMs: CHOSEN_TIME_MS }).status.state).toBe(state);
   });
 
-  test('interrupts a hold', () => {
+  test('interrupts a hold of 900 ms', () => {
     const run = startGuidanceRun({ pose: TARGET, target: TARGET });
     run.sendSamples({ durationMs: 900 });
-    run.sendSample(conditions);
-    expect(run.session).toMatchObject({ state, ...NO_GUIDANCE });
-    expect(run.getUtterances()).toEqual(['holdStill', state]);
+    run.sendSamples({ durationMs: 900, ...inputs });
+    expect(run.getUtterances()).toEqual(['opening holdStill', state]);
   });
 
-  test('is replaced by guidance, spoken at once, when its cause ends', () => {
-    const run = startGuidanceRun(conditions);
+  test('is followed at once by the opening when its cause ends', () => {
+    const run = startGuidanceRun(inputs);
     run.sendSample({ target: TARGET, sun: { azimuthDeg: 270, altitudeDeg: -5 } });
-    expect(run.session.state).toBe('guiding');
-    expect(run.getUtterances()).toEqual([state, 'move']);
+    expect(run.getUtterances()).toEqual([state, 'opening move']);
   });
 });
 
-describe('guiding', () => {
-  test.each([
-    ['31° from the Sun', TARGET, { azimuthDeg: 90, altitudeDeg: 61 }],
-    [
-      '15° from a Sun that has set',
-      { azimuthDeg: 90, altitudeDeg: 10 },
-      { azimuthDeg: 90, altitudeDeg: -5 },
-    ],
-  ])('applies to a target %s', (_, target, sun) => {
-    expect(startGuidanceRun({ target, sun }).session.state).toBe('guiding');
-  });
+test.each([
+  { sunAltitudeDeg: 39, expectedState: 'solarExclusion' },
+  { sunAltitudeDeg: 41, expectedState: 'guiding' },
+  { sunAltitudeDeg: -2.9, expectedState: 'solarExclusion' },
+  { sunAltitudeDeg: -3.1, expectedState: 'guiding' },
+])(
+  'a target at 10° in line with a Sun at $sunAltitudeDeg° gives $expectedState',
+  ({ sunAltitudeDeg, expectedState }) => {
+    const run = startGuidanceRun({
+      target: { azimuthDeg: 90, altitudeDeg: 10 },
+      sun: { azimuthDeg: 90, altitudeDeg: sunAltitudeDeg },
+    });
+    expect(run.status.state).toBe(expectedState);
+  }
+);
 
-  test('reports the distance, arrow and instruction', () => {
+describe('guiding', () => {
+  test('an aim 20° below the target gives an upward arrow of 20°', () => {
     const run = startGuidanceRun({ pose: { azimuthDeg: 90, altitudeDeg: 10 }, target: TARGET });
-    expect(run.session).toMatchObject({
-      targetId: 'jupiter',
-      state: 'guiding',
-      distanceDeg: expect.closeTo(20),
-      arrowAngleRad: expect.closeTo(0),
-      instruction: { type: 'move', direction: 'up', size: 'medium' },
+    expect(run.overlay.arrow).toMatchObject({
+      angleRad: expect.closeTo(0),
+      roundedDistanceDeg: 20,
     });
   });
 
-  test('has no arrow or speech before the first orientation', () => {
-    const run = startGuidanceRun({ pose: null, target: TARGET });
-    expect(run.session).toMatchObject({ state: 'guiding', ...NO_GUIDANCE });
-    expect(run.effects).toEqual([]);
+  test('has no effect before the first orientation', () => {
+    expect(startGuidanceRun({ pose: null, target: TARGET }).effects).toEqual([]);
+  });
+
+  test('has no arrow once the orientation is more than 1 s old', () => {
+    const run = startGuidanceRun({ target: TARGET });
+    run.sendSample({ intervalMs: 1001, pose: null });
+    expect(run.overlay.arrow).toBeNull();
   });
 });
 
-describe('found', () => {
-  test('signals success, announces and logs once', () => {
+describe('a completed hold', () => {
+  test('has each success effect once', () => {
     const run = createFoundRun();
     run.sendSamples({ durationMs: 10000 });
-    expect(run.effects.filter(({ timeMs }) => timeMs > 0)).toEqual([
-      { type: 'signalSuccess', timeMs: 1000 },
-      { type: 'announce', phrases: [{ type: 'found' }], timeMs: 1000 },
-      { type: 'logFind', targetId: 'jupiter', timeMs: 1000 },
+    expect(run.effects.filter(({ timeMs }) => timeMs > 0)).toMatchObject([
+      { type: 'playHaptic', timeMs: 1000 },
+      { type: 'playChime', timeMs: 1000 },
+      { type: 'saveFind', find: { objectId: 'jupiter' }, timeMs: 1000 },
+      { type: 'announce', phrases: [{ type: 'found' }, { type: 'successLine' }], timeMs: 1000 },
     ]);
   });
 
-  test('signals success but logs nothing at a chosen time', () => {
-    const run = createFoundRun({ isLiveSky: false });
-    expect(run.getEffects('signalSuccess')).toHaveLength(1);
-    expect(run.getEffects('logFind')).toEqual([]);
+  test('saves no Find at a chosen time', () => {
+    const run = createFoundRun({ chosenTimeMs: CHOSEN_TIME_MS });
+    expect(run.status.state).toBe('found');
+    expect(run.getEffects('saveFind')).toEqual([]);
   });
 
-  test('lasts 3 s whatever the phone and the target do, then becomes idle', () => {
+  test('plays no chime while muted', () => {
+    const run = startGuidanceRun({ pose: TARGET, target: TARGET });
+    run.dispatchEvent('mute');
+    run.sendSamples({ durationMs: 1000 });
+    expect(run.status.state).toBe('found');
+    expect(run.getEffects('playChime')).toEqual([]);
+  });
+
+  test.each([
+    [2999, 'found'],
+    [3000, 'idle'],
+  ])('is followed after %d ms by the state %s', (intervalMs, expectedState) => {
     const run = createFoundRun();
-    run.sendSample({ intervalMs: 2999, pose: null, target: SET_TARGET });
-    expect(run.session.state).toBe('found');
-    run.sendSample({ intervalMs: 1 });
-    expect(run.session).toBe(IDLE_SESSION);
+    run.sendSample({ intervalMs, pose: null, target: SET_TARGET });
+    expect(run.status.state).toBe(expectedState);
   });
 
   test('is not repeated after a pause', () => {
     const run = createFoundRun();
-    run.dispatchEvent({ type: 'pause' });
+    run.dispatchEvent('pause');
+    run.dispatchEvent('unpause');
     run.sendSamples({ durationMs: 5000 });
-    expect(run.getEffects('logFind')).toHaveLength(1);
-    expect(run.session).toBe(IDLE_SESSION);
+    expect(run.getUtterances()).toEqual(['opening holdStill', 'found successLine']);
+  });
+
+  test('speaks the success line again when its key changes', () => {
+    const run = createFoundRun();
+    run.sendSample({ intervalMs: 9000, successLine: { hint: { key: 'twilight' } } });
+    expect(run.getUtterances().slice(2)).toEqual(['successLine']);
   });
 });
 
-describe('events', () => {
-  test('cancel ends the run and stops speech', () => {
-    const run = startGuidanceRun({ target: TARGET });
-    expect(run.dispatchEvent({ type: 'cancel' })).toEqual([{ type: 'stopSpeech' }]);
-    expect(run.session).toBe(IDLE_SESSION);
+describe('after success, with the phone lowered', () => {
+  function lowerPhone() {
+    const run = createFoundRun();
+    run.sendSamples({ durationMs: 10000, pose: GROUND_POSE });
+    return run;
+  }
+
+  test('the arrow returns', () => {
+    expect(lowerPhone().overlay.arrow.roundedDistanceDeg).toBe(90);
   });
 
-  test('start replaces a run and discards its hold', () => {
+  test('nothing is spoken', () => {
+    expect(lowerPhone().getUtterances().at(-1)).toBe('found successLine');
+  });
+
+  test('resume restarts the voice', () => {
+    const run = lowerPhone();
+    run.dispatchEvent('resume');
+    expect(run.getUtterances().at(-1)).toBe('opening raisePhone');
+  });
+
+  test('a second hold after resume saves no second Find', () => {
+    const run = lowerPhone();
+    run.dispatchEvent('resume');
+    run.sendSamples({ durationMs: 1100, pose: TARGET });
+    expect(run.status.state).toBe('found');
+    expect(run.getEffects('saveFind')).toHaveLength(1);
+  });
+
+  test('an aim in the Sun’s zone still gets a warning', () => {
+    const run = lowerPhone();
+    const sun = { azimuthDeg: 200, altitudeDeg: 30 };
+    run.sendSample({ sun, pose: { azimuthDeg: 180, altitudeDeg: 30 } });
+    expect(run.getUtterances().at(-1)).toBe('sunWarning move');
+  });
+});
+
+test('a return to the live sky after a success at a chosen time allows one Find', () => {
+  const run = createFoundRun({ chosenTimeMs: CHOSEN_TIME_MS });
+  run.sendSamples({ durationMs: 1100, chosenTimeMs: null });
+  expect(run.getEffects('saveFind')).toHaveLength(1);
+});
+
+describe.each([
+  ['end', undefined],
+  ['start', { skyObject: MARS }],
+])('%s', (type, fields) => {
+  test('stops the speech of the current run', () => {
+    const run = startGuidanceRun({ target: TARGET });
+    expect(run.dispatchEvent(type, fields)).toEqual([{ type: 'stopSpeech' }]);
+  });
+
+  test('releases the time that the current run chose', () => {
+    const run = startGuidanceRun({ target: TARGET });
+    run.dispatchEvent('chooseTime', { chosenTimeMs: CHOSEN_TIME_MS });
+    run.dispatchEvent(type, fields);
+    expect(run.getEffects('releaseTime')).toMatchObject([{ chosenTimeMs: CHOSEN_TIME_MS }]);
+  });
+
+  test('keeps the voice muted', () => {
+    const run = startGuidanceRun({ target: TARGET });
+    run.dispatchEvent('mute');
+    run.dispatchEvent(type, fields);
+    expect(run.status.isVoiceOn).toBe(false);
+  });
+});
+
+test('start discards a hold of 980 ms', () => {
+  const run = startGuidanceRun({ pose: TARGET, target: TARGET });
+  run.sendSamples({ durationMs: 980 });
+  run.dispatchEvent('start', { skyObject: MARS });
+  run.sendSamples({ durationMs: 2000 });
+  expect(run.getEffects('saveFind')).toMatchObject([{ find: { objectId: 'mars' }, timeMs: 1980 }]);
+});
+
+describe('pause', () => {
+  test('stops speech', () => {
+    const run = startGuidanceRun({ target: TARGET });
+    expect(run.dispatchEvent('pause')).toEqual([{ type: 'stopSpeech' }]);
+  });
+
+  test('restarts the hold, although samples continue on target', () => {
     const run = startGuidanceRun({ pose: TARGET, target: TARGET });
     run.sendSamples({ durationMs: 980 });
-    run.dispatchEvent({ type: 'start', targetId: 'mars', voice: true });
+    run.dispatchEvent('pause');
     run.sendSamples({ durationMs: 2000 });
-    expect(run.getEffects('logFind')).toEqual([
-      { type: 'logFind', targetId: 'mars', timeMs: 2000 },
-    ]);
-  });
-
-  test('start stops the speech of the run that it replaces', () => {
-    const run = startGuidanceRun({ target: TARGET });
-    expect(run.dispatchEvent({ type: 'start', targetId: 'mars', voice: true })).toEqual([
-      { type: 'stopSpeech' },
-    ]);
-  });
-
-  test('pause stops speech and resets the hold', () => {
-    const run = startGuidanceRun({ pose: TARGET, target: TARGET });
-    run.sendSamples({ durationMs: 980 });
-    expect(run.dispatchEvent({ type: 'pause' })).toEqual([{ type: 'stopSpeech' }]);
-    run.sendSample();
-    expect(run.session).toMatchObject({ state: 'onTarget', holdFraction: 0 });
-  });
-
-  test('an idle session ignores a sample', () => {
-    expect(reduceGuidance(IDLE_SESSION, { type: 'sample' })).toEqual({
-      session: IDLE_SESSION,
-      effects: [],
-    });
-  });
-
-  test.each(['pause', 'cancel'])('%s stops speech that outlasts the session', (type) => {
-    expect(reduceGuidance(IDLE_SESSION, { type })).toEqual({
-      session: IDLE_SESSION,
-      effects: [{ type: 'stopSpeech' }],
-    });
-  });
-
-  test('an unknown event type throws', () => {
-    const run = startGuidanceRun({ target: TARGET });
-    expect(() => run.dispatchEvent({ type: 'resume' })).toThrow('event.type: resume');
+    run.dispatchEvent('unpause');
+    expect(run.overlay).toMatchObject({ isFound: false, holdFraction: 0 });
   });
 });

@@ -1,37 +1,50 @@
 // An overlay is the plain data from which a frame draws guidance.
+import { isSighting } from './alignmentSteps';
 import { isInSolarZone } from './solarZone';
+import { computeDirectionAt } from './tracking';
 import { selectNoteKey } from '../catalog/labelNote';
 
-/** Only the reticle, as while aligning. */
-export const RETICLE_OVERLAY = {
-  hasReticle: true,
-  /** The marker's `{ id, name, noteKey, directionEnu, hasDot }`, or null. */
-  target: null,
-  /** `{ angleRad, roundedDistanceDeg, isWarning }`, or null. */
-  arrow: null,
+/** Every field of an overlay, with the value that draws nothing. */
+export const EMPTY_OVERLAY = {
+  hasReticle: false,
   holdFraction: 0,
-  /** Time since the hold completed, or null before then. */
-  successAgeMs: null,
+  /** The marker's `{ id, name, noteKey, directionEnu, hasDot }`. */
+  target: null,
+  /** `{ angleRad, roundedDistanceDeg, isWarning }` */
+  arrow: null,
+  /** Whether dots join the screen center to `target`. */
+  hasTrail: false,
+  /** Highlighted lines. Two consecutive ENU directions are one segment. */
+  segmentsEnu: [],
+  /** Whether the success ring replaces the marker. */
+  isFound: false,
+  /** `{ id, name, directionEnu }` of the object from which the success line locates `target`. */
+  reference: null,
+  isSkyHidden: false,
+  /** The altitude of Align's level line. */
+  levelAltitudeDeg: null,
 };
 
 /** The layer of these kinds can be off, so their marker draws the object as a dot. */
 const OPTIONAL_LAYER_KINDS = ['deepsky', 'satellite'];
 
-/** The displayed distance changes only when it is this far off, so that noise cannot flicker it. */
+/** `roundedDistanceDeg` changes only when it is this far off, so that noise cannot toggle it. */
 const DISTANCE_HYSTERESIS_DEG = 0.9;
 
-function createTarget(skyObject, position) {
+/** While sighting, the arrow returns at this distance, which exceeds a usual compass error. */
+const SIGHTING_ARROW_MIN_DISTANCE_DEG = 30;
+
+function createTarget(skyObject, position, directionEnu) {
   return {
     id: skyObject.id,
     name: skyObject.name,
     noteKey: selectNoteKey(skyObject, position),
-    directionEnu: position.directionEnu,
+    directionEnu,
     hasDot: OPTIONAL_LAYER_KINDS.includes(skyObject.kind),
   };
 }
 
-function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow) {
-  if (arrowAngleRad === null) return null;
+function createArrow({ arrowAngleRad, route: { distanceDeg, isAimNearSun } }, previousArrow) {
   const isUnchanged =
     previousArrow &&
     Math.abs(distanceDeg - previousArrow.roundedDistanceDeg) < DISTANCE_HYSTERESIS_DEG;
@@ -41,35 +54,76 @@ function createArrow({ arrowAngleRad, distanceDeg, isAimNearSun }, previousArrow
   return { angleRad: arrowAngleRad, roundedDistanceDeg, isWarning: isAimNearSun };
 }
 
-/** For eye safety, no marker is drawn near the real Sun. */
-function canMark(position, sun) {
-  return Boolean(position?.isUp) && !isInSolarZone(position.directionEnu, sun);
-}
-
-/**
- * Returns the overlay for `skyObject` after `sample`, or null if there is nothing to draw.
- * `appearance` is its next rise or pass, and `successTimeMs` is null before success.
- */
-export function createOverlay(
-  { skyObject, sample, session, appearance, successTimeMs },
-  previousOverlay
-) {
-  if (session.state === 'belowHorizon' && skyObject.kind === 'satellite') {
-    if (!canMark(appearance?.position, sample.sun)) return null;
-    const passStart = { ...createTarget(skyObject, appearance.position), noteKey: 'appearsHere' };
-    return { ...RETICLE_OVERLAY, hasReticle: false, target: passStart };
-  }
-  if (!canMark(sample.target, sample.sun)) return null;
-
-  const target = createTarget(skyObject, sample.target);
-  if (successTimeMs !== null) {
+function createAlignmentOverlay({ alignment, conditions }, arrow) {
+  if (!alignment.reference) return null;
+  const { skyObject, position } = alignment.reference;
+  if (!isSighting(alignment)) {
     return {
-      ...RETICLE_OVERLAY,
-      hasReticle: false,
-      target,
-      successAgeMs: sample.timeMs - successTimeMs,
+      ...EMPTY_OVERLAY,
+      hasReticle: true,
+      target: createTarget(skyObject, position, position.directionEnu),
+      arrow,
+      hasTrail: arrow !== null,
+      // `position` is at the clock's time, so the sky of a chosen time would contradict it.
+      isSkyHidden: conditions.chosenTimeMs !== null,
     };
   }
-  const arrow = createArrow(session, previousOverlay?.arrow);
-  return { ...RETICLE_OVERLAY, target, arrow, holdFraction: session.holdFraction };
+  const needsArrow =
+    arrow?.roundedDistanceDeg > SIGHTING_ARROW_MIN_DISTANCE_DEG || arrow?.isWarning;
+  return {
+    ...EMPTY_OVERLAY,
+    hasReticle: true,
+    arrow: needsArrow ? arrow : null,
+    isSkyHidden: true,
+    levelAltitudeDeg: position.altitudeDeg,
+  };
+}
+
+/** Marks the start of the next visible pass, unless that is in the Sun's exclusion zone. */
+function createNextPassOverlay({ skyObject, blockingState, conditions }, arrow) {
+  const { nextEvent, segmentsEnu, sun } = conditions;
+  if (!nextEvent || isInSolarZone(nextEvent.position.directionEnu, sun)) return null;
+  const { position } = nextEvent;
+  return {
+    ...EMPTY_OVERLAY,
+    hasReticle: arrow !== null,
+    target: { ...createTarget(skyObject, position, position.directionEnu), noteKey: 'appearsHere' },
+    arrow,
+    hasTrail: arrow !== null,
+    segmentsEnu: blockingState === 'awaitingPass' ? segmentsEnu : [],
+  };
+}
+
+function createReference({ skyObject: { id, name }, position }) {
+  return { id, name, directionEnu: position.directionEnu };
+}
+
+function createTargetOverlay(session, arrow, timeMs) {
+  const { skyObject, conditions, tracking } = session;
+  const { position, invisibilityReason, segmentsEnu, successLine } = conditions;
+  const isFound = session.foundTimeMs !== null;
+  const reference = isFound ? successLine.hint.reference : null;
+  return {
+    ...EMPTY_OVERLAY,
+    hasReticle: !isFound,
+    holdFraction: tracking?.hold?.fraction ?? 0,
+    target: createTarget(skyObject, position, computeDirectionAt(position, session, timeMs)),
+    arrow,
+    hasTrail: tracking !== null && !(isFound && tracking.isTargetInView),
+    // With an `invisibilityReason`, `segmentsEnu` is the track of a later pass.
+    segmentsEnu: invisibilityReason ? [] : segmentsEnu,
+    isFound,
+    reference: reference ? createReference(reference) : null,
+  };
+}
+
+/** Returns the overlay of `session` at monotonic `timeMs`, or null if there is nothing to draw. */
+export function createOverlay(session, timeMs, previousOverlay) {
+  const { skyObject, alignment, blockingState, foundTimeMs, conditions, tracking } = session;
+  const arrow = tracking && createArrow(tracking, previousOverlay?.arrow);
+  if (alignment) return createAlignmentOverlay(session, arrow);
+  if (!conditions.position) return null;
+  if (!blockingState) return createTargetOverlay(session, arrow, timeMs);
+  const isWaitingForPass = skyObject.kind === 'satellite' && foundTimeMs === null;
+  return isWaitingForPass ? createNextPassOverlay(session, arrow) : null;
 }

@@ -86,7 +86,7 @@ export function computeRoute({ aimEnu, targetEnu, sun, timeMs }, previousRoute) 
   const turnDeg = computeTurnDeg(aim, target, previousRoute?.turnDeg ?? 0);
   const unobstructedDeg = computeUnobstructedBearingDeg({ aim, target, turnDeg, distanceDeg });
   const deflectionDeg = computeSolarDeflectionDeg(
-    { aim, target, sun, bearingDeg: unobstructedDeg },
+    { aim, target, sun, turnDeg, bearingDeg: unobstructedDeg },
     previousRoute?.deflectionDeg ?? 0
   );
   const bearingDeg = unobstructedDeg + deflectionDeg;

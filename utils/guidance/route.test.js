@@ -8,7 +8,7 @@ import { transformVector, transposeMatrix } from '../math/matrix';
 import { createPoseMatrix } from '../orientation/pose';
 
 function getArrowAngleDeg(run) {
-  return toDegrees(run.session.arrowAngleRad);
+  return toDegrees(run.overlay.arrow.angleRad);
 }
 
 /** Returns the largest change of the arrow between consecutive samples, 20 ms apart. */
@@ -28,7 +28,8 @@ describe('at night', () => {
       property(POSE_ARBITRARY, POSE_ARBITRARY, SKY_POINT_ARBITRARY, (startPose, pose, target) => {
         const run = startGuidanceRun({ pose: startPose, target });
         run.sendSample({ pose });
-        pre(run.session.distanceDeg > 0.01 && run.session.distanceDeg <= 45);
+        const { distanceDeg } = run.session.tracking.route;
+        pre(distanceDeg > 0.01 && distanceDeg <= 45);
         const { x, y } = transformVector(
           transposeMatrix(createPoseMatrix(pose)),
           toEnuDirection(target)
@@ -90,7 +91,7 @@ describe('at night', () => {
     expect(largestStepDeg).toBeLessThan(1);
   });
 
-  test('the arrow swings over when it changes side', () => {
+  test('the arrow turns by less than 15° a sample when it changes side', () => {
     const largestStepDeg = findLargestArrowStepDeg({
       target: { azimuthDeg: 170, altitudeDeg: 20 },
       getPose: (index) => ({ azimuthDeg: -index / 2, altitudeDeg: 20 }),
@@ -132,12 +133,26 @@ describe('by day', () => {
       target: { azimuthDeg: 225, altitudeDeg: 20 },
       sun: SUN,
     });
-    expect(run.session).toMatchObject({
-      route: { isDetour: true },
-      isAimNearSun: false,
+    expect(run.status).toMatchObject({
+      noticeType: 'sunDetour',
       instruction: { direction: 'upRight' },
     });
   });
+
+  test.each([
+    { azimuthDeg: 125, targetAzimuthDeg: 225, expectedDirection: 'upRight' },
+    { azimuthDeg: 235, targetAzimuthDeg: 135, expectedDirection: 'upLeft' },
+  ])(
+    'from azimuth $azimuthDeg°, the arrow passes above a low Sun that lies just above the route',
+    ({ azimuthDeg, targetAzimuthDeg, expectedDirection }) => {
+      const run = startGuidanceRun({
+        pose: { azimuthDeg, altitudeDeg: 5 },
+        target: { azimuthDeg: targetAzimuthDeg, altitudeDeg: 3 },
+        sun: SUN,
+      });
+      expect(run.status.instruction.direction).toBe(expectedDirection);
+    }
+  );
 
   test('the arrow points straight at a target that lies before the zone', () => {
     const run = startGuidanceRun({
@@ -146,7 +161,7 @@ describe('by day', () => {
       sun: SUN,
     });
     expect(Math.abs(getArrowAngleDeg(run))).toBeCloseTo(180);
-    expect(run.session.route.isDetour).toBe(false);
+    expect(run.status.noticeType).toBeNull();
   });
 
   test('inside the zone the arrow points away from the Sun, even if the target is beyond it', () => {
@@ -156,7 +171,7 @@ describe('by day', () => {
       sun: SUN,
     });
     expect(Math.abs(getArrowAngleDeg(run))).toBeCloseTo(180);
-    expect(run.session).toMatchObject({ route: { isDetour: true }, isAimNearSun: true });
+    expect(run.overlay.arrow.isWarning).toBe(true);
   });
 
   test('the detour keeps its side while the aim oscillates in line with the Sun', () => {

@@ -1,8 +1,7 @@
-// Eye safety. `sun` is the Sun's `{ directionEnu, altitudeDeg }` at the clock's time, never at a
-// chosen time.
+// Eye safety. `sun` is the Sun's `{ directionEnu, altitudeDeg, azimuthDeg }` at the clock's time,
+// never at a chosen time.
 import { computeBearingDeg } from './bearing';
 import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
-import { toHorizontalCoordinates } from '../math/direction';
 import { clampValue, interpolateValue } from '../math/scalar';
 import { computeSeparationDeg } from '../math/vector';
 
@@ -25,6 +24,9 @@ const LOOKAHEAD_DEG = 90;
 
 /** A detour changes side only when the unobstructed bearing is this far on the other side. */
 const SIDE_HYSTERESIS_DEG = 20;
+
+/** At a larger bearing from the Sun, the aim is already below it and need not pass above it. */
+const BELOW_SUN_DEG = 135;
 
 /** Returns whether `sun` is above the horizon or about to rise. */
 export function isSunHazardous(sun) {
@@ -61,23 +63,39 @@ function computeBlockedHalfAngleDeg({ sunDistanceDeg, clearanceDeg, travelDeg })
 }
 
 /**
+ * Returns the side on which to pass the Sun: 1 for the right, −1 for the left. That is the side of
+ * `offsetDeg`, unless the turn crosses the azimuth of a Sun whose clearance reaches the ground.
+ */
+function selectSide({ aim, sun, turnDeg }, offsetDeg, previousSide) {
+  const sunTurnFraction = wrapSignedDegrees(sun.azimuthDeg - aim.azimuthDeg) / turnDeg;
+  const crossesLowSun =
+    sun.altitudeDeg < SOLAR_CLEARANCE_DEG && sunTurnFraction > 0 && sunTurnFraction < 1;
+  const upperSide = -Math.sign(turnDeg);
+  const hysteresisDeg = previousSide === upperSide ? SIDE_HYSTERESIS_DEG : 0;
+  if (crossesLowSun && Math.abs(computeBearingDeg(sun, aim)) < BELOW_SUN_DEG + hysteresisDeg) {
+    return upperSide;
+  }
+  return offsetDeg + previousSide * SIDE_HYSTERESIS_DEG >= 0 ? 1 : -1;
+}
+
+/**
  * Returns the angle to add to `bearingDeg` so that it leads around, or out of, the Sun's zone:
  * positive to pass on the right, 0 if nothing obstructs it. `previousDeflectionDeg` keeps the side.
+ *
+ * @param input `{ aim, target, sun, turnDeg, bearingDeg }`, as in `computeRoute`
  */
-export function computeSolarDeflectionDeg({ aim, target, sun, bearingDeg }, previousDeflectionDeg) {
+export function computeSolarDeflectionDeg(input, previousDeflectionDeg) {
+  const { aim, target, sun, bearingDeg } = input;
   if (!isSunHazardous(sun)) return 0;
   const targetElongationDeg = computeSeparationDeg(target.directionEnu, sun.directionEnu);
   const halfAngleDeg = computeBlockedHalfAngleDeg({
     sunDistanceDeg: computeSeparationDeg(aim.directionEnu, sun.directionEnu),
-    // A target between the exclusion radius and the clearance must stay reachable.
+    // A target between SOLAR_EXCLUSION_RADIUS_DEG and SOLAR_CLEARANCE_DEG must stay reachable.
     clearanceDeg: clampValue(targetElongationDeg, SOLAR_EXCLUSION_RADIUS_DEG, SOLAR_CLEARANCE_DEG),
     travelDeg: Math.min(computeSeparationDeg(aim.directionEnu, target.directionEnu), LOOKAHEAD_DEG),
   });
 
-  const sunBearingDeg = computeBearingDeg(aim, toHorizontalCoordinates(sun.directionEnu));
-  const offsetDeg = wrapSignedDegrees(bearingDeg - sunBearingDeg);
+  const offsetDeg = wrapSignedDegrees(bearingDeg - computeBearingDeg(aim, sun));
   if (Math.abs(offsetDeg) >= halfAngleDeg) return 0;
-
-  const isRightSide = offsetDeg + Math.sign(previousDeflectionDeg) * SIDE_HYSTERESIS_DEG >= 0;
-  return (isRightSide ? halfAngleDeg : -halfAngleDeg) - offsetDeg;
+  return selectSide(input, offsetDeg, Math.sign(previousDeflectionDeg)) * halfAngleDeg - offsetDeg;
 }

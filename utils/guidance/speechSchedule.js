@@ -1,71 +1,142 @@
-// Decides when to speak. An utterance is zero or more notices followed by the instruction.
+// Decides when to speak. An utterance is a list of phrases, each `{ type }`: an optional milestone,
+// a topic that has changed, new notices, and then the instruction.
 
 const DIRECTION_INTERVAL_MS = 3000;
 
-/** Time to say one notice: about eight words at the default speech rate. */
-const NOTICE_DURATION_MS = 3000;
-
-export const INITIAL_SPEECH = {
-  /** Type of the last phrase spoken. */
-  lastPhraseType: null,
-  nextDirectionTimeMs: -Infinity,
-  noticeEndTimeMs: -Infinity,
-  /** Types of the notices that were spoken and are not to be repeated. */
-  spokenNotices: [],
+/** Time to say a phrase at the default speech rate, about 2.7 words/s. */
+const DEFAULT_PHRASE_DURATION_MS = 3000;
+const PHRASE_DURATIONS_MS = {
+  aligned: 1000,
+  passStart: 1000,
+  opening: 2000,
+  openingAtChosenTime: 7000,
+  alignLeading: 5000,
 };
 
-/** Returns the types of the notices that apply, most urgent first. */
-export function listNotices({ isAimNearSun, isInShadow, isScreenRelative, instruction }) {
+const ONCE_PER_RUN_NOTICES = ['sunDetour', 'screenRelative'];
+
+export const INITIAL_SPEECH = {
+  /** 'found' or 'aligned' from when it happens until it is spoken. */
+  milestone: null,
+  /** The result of `selectTopic` that was spoken last. */
+  topic: null,
+  /** Types of the notices that were spoken and are not to be repeated. */
+  spokenNotices: [],
+  lastInstructionType: null,
+  /** Estimated end of the phrases that precede the instruction in the last utterance. */
+  preambleEndTimeMs: -Infinity,
+};
+
+function isOncePerRun(noticeType) {
+  return ONCE_PER_RUN_NOTICES.includes(noticeType);
+}
+
+/** Returns whether `session` gives directions. Otherwise any arrow is silent. */
+function isDirecting({ skyObject, alignment, blockingState, foundTimeMs }) {
+  if (alignment) return alignment.step === 'alignLeading';
+  return skyObject !== null && !blockingState && foundTimeMs === null;
+}
+
+/** Returns the instruction that the card shows and the voice repeats, or null. */
+export function selectInstruction(session) {
+  const { tracking } = session;
+  // A silent arrow also gets an instruction while it leads out of the Sun's exclusion zone.
+  const hasInstruction = tracking && (isDirecting(session) || tracking.route.isAimNearSun);
+  return hasInstruction ? tracking.instructionState.instruction : null;
+}
+
+/** Returns the types of the notices that accompany `instruction`, most urgent first. */
+export function listNotices({ alignment, conditions, tracking }, instruction) {
+  if (!instruction) return [];
+  const { route, instructionState } = tracking;
   const notices = [];
-  if (isAimNearSun) notices.push('sunWarning');
-  if (isInShadow) notices.push('inShadow');
-  if (isScreenRelative && instruction.type === 'move') notices.push('screenRelative');
+  if (route.isDetour) notices.push(route.isAimNearSun ? 'sunWarning' : 'sunDetour');
+  if (conditions.invisibilityReason && !alignment) notices.push(conditions.invisibilityReason);
+  if (instructionState.isOverhead && instruction.type === 'move') notices.push('screenRelative');
   return notices;
 }
 
-function isOncePerRun(noticeType) {
-  return noticeType === 'screenRelative';
+/**
+ * Returns the phrase that describes the state of `session`, as `{ type, key }`. It is spoken
+ * whenever `type` or `key` changes. Returns null without a run or an alignment.
+ */
+function selectTopic({ skyObject, alignment, blockingState, foundTimeMs, conditions }) {
+  const { successLine, chosenTimeMs } = conditions;
+  if (alignment) return { type: alignment.step, key: alignment.stepTimeMs };
+  if (!skyObject) return null;
+  if (foundTimeMs !== null) return { type: 'successLine', key: successLine.hint.key };
+  if (blockingState) return { type: blockingState, key: chosenTimeMs };
+  return { type: chosenTimeMs === null ? 'opening' : 'openingAtChosenTime', key: chosenTimeMs };
 }
 
-function isInstructionDue(speech, instruction, timeMs) {
-  if (instruction.type !== 'holdStill') return timeMs >= speech.nextDirectionTimeMs;
-  return speech.lastPhraseType !== 'holdStill' && timeMs >= speech.noticeEndTimeMs;
+/** Returns the phrase types for `speech.milestone` and for a change from `speech.topic`. */
+function listChanges(speech, topic) {
+  const phraseTypes = speech.milestone ? [speech.milestone] : [];
+  const previousTopic = speech.topic;
+  if (topic && (topic.type !== previousTopic?.type || topic.key !== previousTopic.key)) {
+    const hasPassStarted = previousTopic?.type === 'awaitingPass' && topic.type === 'opening';
+    if (hasPassStarted) phraseTypes.push('passStart');
+    phraseTypes.push(topic.type);
+  }
+  return phraseTypes;
 }
 
-/** Returns a schedule that speaks at the next sample, with any warning that still applies. */
-export function restartSpeech(speech) {
-  return { ...INITIAL_SPEECH, spokenNotices: speech.spokenNotices.filter(isOncePerRun) };
+function isInstructionDue({ lastInstructionType, preambleEndTimeMs }, instruction, timeMs) {
+  if (instruction.type !== 'holdStill') return timeMs >= preambleEndTimeMs + DIRECTION_INTERVAL_MS;
+  return lastInstructionType !== 'holdStill' && timeMs >= preambleEndTimeMs;
 }
 
-/** Returns `{ speech, phrases }` for a state without guidance, which is announced once. */
-export function scheduleStateSpeech(speech, state) {
-  if (speech.lastPhraseType === state) return { speech, phrases: [] };
-  return {
-    speech: { ...restartSpeech(speech), lastPhraseType: state },
-    phrases: [{ type: state }],
-  };
+function estimateDurationMs(phraseTypes) {
+  return phraseTypes.reduce(
+    (sumMs, type) => sumMs + (PHRASE_DURATIONS_MS[type] ?? DEFAULT_PHRASE_DURATION_MS),
+    0
+  );
 }
 
-/** Returns `{ speech, phrases }` for a session with an instruction. `phrases` may be empty. */
-export function scheduleInstructionSpeech(session, timeMs) {
-  const { speech, instruction } = session;
-  const notices = listNotices(session);
+/** Returns a schedule in which the instruction, and any notice that can repeat, is due at once. */
+export function restartSpeech({ topic, spokenNotices }) {
+  return { ...INITIAL_SPEECH, topic, spokenNotices: spokenNotices.filter(isOncePerRun) };
+}
+
+/**
+ * Returns `{ speech, phrases }`: the successor of `session.speech`, and the utterance that is due
+ * at `timeMs`, which is usually empty.
+ */
+export function scheduleSpeech(session, timeMs) {
+  const { speech } = session;
+  // Wait for `tracking`, so that the first instruction is in the same utterance as the topic.
+  if (session.isPaused || (isDirecting(session) && !session.tracking)) {
+    return { speech, phrases: [] };
+  }
+
+  const topic = selectTopic(session);
+  const instruction = selectInstruction(session);
+  const notices = listNotices(session, instruction);
   const spokenNotices = speech.spokenNotices.filter(
     (type) => isOncePerRun(type) || notices.includes(type)
   );
   const newNotices = notices.filter((type) => !spokenNotices.includes(type));
-  if (!newNotices.includes('sunWarning') && !isInstructionDue(speech, instruction, timeMs)) {
-    return { speech: { ...speech, spokenNotices }, phrases: [] };
+  const changes = listChanges(speech, topic);
+
+  const isDue =
+    changes.length > 0 ||
+    newNotices.includes('sunWarning') ||
+    // While `isVoiceOn` is false, a screen reader receives changes but no repeated instruction.
+    (session.isVoiceOn && instruction !== null && isInstructionDue(speech, instruction, timeMs));
+  if (!isDue) {
+    const hasNoticeEnded = spokenNotices.length < speech.spokenNotices.length;
+    return { speech: hasNoticeEnded ? { ...speech, spokenNotices } : speech, phrases: [] };
   }
 
-  const noticeEndTimeMs = timeMs + newNotices.length * NOTICE_DURATION_MS;
+  const preambleTypes = [...changes, ...newNotices];
   return {
     speech: {
-      lastPhraseType: instruction.type,
-      nextDirectionTimeMs: noticeEndTimeMs + DIRECTION_INTERVAL_MS,
-      noticeEndTimeMs,
+      milestone: null,
+      topic,
       spokenNotices: [...spokenNotices, ...newNotices],
+      lastInstructionType: instruction?.type ?? null,
+      preambleEndTimeMs: timeMs + estimateDurationMs(preambleTypes),
     },
-    phrases: [...newNotices.map((type) => ({ type })), instruction],
+    phrases: preambleTypes.map((type) => ({ type })).concat(instruction ?? []),
   };
 }

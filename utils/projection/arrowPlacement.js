@@ -1,26 +1,29 @@
 import { toDegrees, wrapSignedDegrees } from '../math/angle';
 import { computeSmoothstep } from '../math/scalar';
 
+export const ARROW_RADIUS_PT = 24;
+
 /** Distance from the arrow's center to the controls and the screen's sides. */
 const ARROW_INSET_PT = 36;
 
 /** Distance from the arrow's center back to the center of its distance label. */
-const LABEL_SETBACK_PT = 52;
+const LABEL_OFFSET_PT = 52;
 
-/** Keeps the arrow outside the reticle when controls cover much of the screen. */
+/** Minimum distance from the screen center to the arrow, which keeps it outside the reticle. */
 const MIN_RADIUS_PT = 44;
 
-/** Between these radii the label swings from behind the arrow to its side, clear of the reticle. */
-const SWING_START_RADIUS_PT = 100;
-const SWING_END_RADIUS_PT = 55;
+/** A control that is this far from the screen center cannot cover the arrow. */
+export const ARROW_CLEARANCE_PT = MIN_RADIUS_PT + ARROW_RADIUS_PT + 2;
+
+/** Between these radii the label rotates 90° about the arrow, so that it clears the reticle. */
+const LABEL_ROTATION_START_RADIUS_PT = 100;
+const LABEL_ROTATION_END_RADIUS_PT = 55;
 
 /** The arrow fades out while the target closes from the first distance beyond it to the second. */
-const FADE_START_PT = 110;
-const FADE_END_PT = 20;
+const FADE_START_PT = 70;
+const FADE_END_PT = 10;
 
-/**
- * An arrow that differs this much from the line to the target shows a detour, and does not fade.
- */
+/** Between these deviations from the line to `targetPoint`, a detour's arrow stops fading. */
 const DIRECT_MAX_DEG = 8;
 const DETOUR_MIN_DEG = 25;
 
@@ -63,13 +66,14 @@ export function computeArrowPlacement({ angleRad, targetPoint, viewport, area })
   const radiusPt = computeEdgeRadiusPt(unitX, unitY, viewport, area);
   const x = viewport.centerX + unitX * radiusPt;
   const y = viewport.centerY + unitY * radiusPt;
-  const swingRad =
-    (Math.PI / 2) * computeSmoothstep(SWING_START_RADIUS_PT, SWING_END_RADIUS_PT, radiusPt);
+  const labelRotationRad =
+    (Math.PI / 2) *
+    computeSmoothstep(LABEL_ROTATION_START_RADIUS_PT, LABEL_ROTATION_END_RADIUS_PT, radiusPt);
   return {
     x,
     y,
-    labelX: x - Math.sin(angleRad + swingRad) * LABEL_SETBACK_PT,
-    labelY: y + Math.cos(angleRad + swingRad) * LABEL_SETBACK_PT,
+    labelX: x - Math.sin(angleRad + labelRotationRad) * LABEL_OFFSET_PT,
+    labelY: y + Math.cos(angleRad + labelRotationRad) * LABEL_OFFSET_PT,
     opacity: computeOpacity(angleRad, radiusPt, targetPoint, viewport),
   };
 }

@@ -53,7 +53,7 @@ describe('opacity', () => {
       .opacity;
 
   test('falls from 1 to 0 as the target enters the screen', () => {
-    expect([500, 419, 360].map((targetX) => computeOpacity(targetX))).toEqual([
+    expect([430, 394, 360].map((targetX) => computeOpacity(targetX))).toEqual([
       1,
       expect.closeTo(0.5),
       0,

@@ -1,3 +1,4 @@
+import { drawLevelLine, drawReference, drawSegments } from './drawGuideLines';
 import { CLOSE_DURATION_MS, drawSuccess } from './drawSuccess';
 import { toDegrees } from '../../../utils/math/angle';
 import { computeSmoothstep } from '../../../utils/math/scalar';
@@ -6,9 +7,7 @@ import { drawBadge } from '../../sky/draw/drawBadge';
 import { drawLabels } from '../../sky/draw/labels';
 import { createCenteredRect, setOpacity } from '../../sky/draw/primitives';
 
-/**
- * The marker's ticks start outside the reticle, so that the two nest when the target is centered.
- */
+/** Distance from `ringRadiusPt` to the marker's ticks, so that they surround the reticle. */
 const TICK_GAP_PT = 5;
 const TICK_LENGTH_PT = 8;
 const TARGET_DOT_RADIUS_PT = 2;
@@ -40,10 +39,7 @@ function drawMarker({ canvas, style }, point, ringRadiusPt, opacity) {
   canvas.restore();
 }
 
-/**
- * Draws dots from the marker to the reticle. They are fixed to the marker, so they move with the
- * sky.
- */
+/** Draws dots toward the screen center, spaced from `targetPoint` so that they move with it. */
 function drawTrail(
   { canvas, viewport, style },
   { targetPoint: point, ringRadiusPt, labels },
@@ -61,7 +57,7 @@ function drawTrail(
   ) {
     const fraction = offsetPt / lengthPt;
     const dot = { x: point.x + deltaX * fraction, y: point.y + deltaY * fraction };
-    // A dot fades out as it nears the reticle or the target's label.
+    // `dotOpacity` falls to 0 at the reticle and at the target's label.
     const labelDistancePt = labels.length > 0 ? computeBoxDistancePt(labels[0], dot) : Infinity;
     const clearancePt = Math.min(endPt - offsetPt, labelDistancePt);
     const dotOpacity = opacity * computeSmoothstep(0, TRAIL_SPACING_PT, clearancePt);
@@ -87,22 +83,22 @@ function drawArrow(frame, { angleRad, isWarning }, { x, y, opacity, badge }) {
   drawBadge(frame, badge, style.textStyles.distance, opacity);
 }
 
-/** Draws `overlay` with the geometry from `layoutGuidance`. */
+/** Draws `overlay` with the `layout` from `layoutGuidance`. */
 export function drawGuidance(frame, overlay, layout) {
   'worklet';
   const { ringRadiusPt, targetPoint, arrow, labels } = layout;
-  // The ticks replace the arrow, and the success ring replaces the ticks.
+  // The marker fades in as the arrow fades out, and fades out as the success ring closes.
+  const trailOpacity = 1 - (arrow?.opacity ?? 0);
   const markerOpacity =
-    (1 - (arrow?.opacity ?? 0)) *
-    computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.successAgeMs ?? 0);
-  if (overlay.successAgeMs !== null) {
-    drawSuccess(frame, targetPoint, ringRadiusPt, overlay.successAgeMs);
-  }
+    trailOpacity *
+    computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.isFound ? frame.successAgeMs : 0);
+  if (overlay.isFound) drawSuccess(frame, targetPoint, ringRadiusPt, frame.successAgeMs);
+  drawSegments(frame, overlay.segmentsEnu);
+  if (overlay.levelAltitudeDeg !== null) drawLevelLine(frame, overlay.levelAltitudeDeg);
+  if (layout.referencePoint) drawReference(frame, layout);
   if (overlay.hasReticle) drawReticle(frame, ringRadiusPt, overlay.holdFraction);
-  if (targetPoint && markerOpacity > 0) {
-    if (arrow) drawTrail(frame, layout, markerOpacity);
-    drawMarker(frame, targetPoint, ringRadiusPt, markerOpacity);
-  }
+  if (targetPoint && overlay.hasTrail && trailOpacity > 0) drawTrail(frame, layout, trailOpacity);
+  if (targetPoint && markerOpacity > 0) drawMarker(frame, targetPoint, ringRadiusPt, markerOpacity);
   if (targetPoint && overlay.target.hasDot) {
     frame.canvas.drawCircle(
       targetPoint.x,

@@ -1,15 +1,20 @@
 import { HOLD_RADIUS_DEG } from '../../../utils/guidance/hold';
-import { computeArrowPlacement } from '../../../utils/projection/arrowPlacement';
+import { ARROW_RADIUS_PT, computeArrowPlacement } from '../../../utils/projection/arrowPlacement';
 import { layoutLabels } from '../../../utils/projection/labelLayout';
 import { toScreenRadiusPt } from '../../../utils/projection/viewport';
 import { getBadgeBox } from '../../sky/draw/drawBadge';
 import { createLabelCandidate } from '../../sky/draw/labels';
 import { createCenteredBox, projectEnuDirection } from '../../sky/draw/primitives';
 
-const ARROW_RADIUS_PT = 24;
+export const REFERENCE_RADIUS_PT = 11;
 
-/** Clears the ticks of the marker. */
-const TARGET_LABEL_GAP_PT = 6;
+/** Added to `ringRadiusPt`, so that the target's label clears its marker and the reticle. */
+const TARGET_LABEL_GAP_PT = 8;
+
+function createSquareBox({ x, y }, radiusPt) {
+  'worklet';
+  return createCenteredBox(x, y, radiusPt, radiusPt);
+}
 
 function layoutArrow({ viewport, clearArea, style }, arrow, targetPoint) {
   'worklet';
@@ -25,58 +30,43 @@ function layoutArrow({ viewport, clearArea, style }, arrow, targetPoint) {
   return { x, y, opacity, badge: { text, box } };
 }
 
-function layoutTargetLabel(
-  { style, viewport, clearArea },
-  overlay,
-  point,
-  radiusPt,
-  previousLabels
-) {
+function createCandidate({ style }, { id, name, noteKey }, role, point, radiusPt) {
   'worklet';
-  const { id, name, noteKey } = overlay.target;
-  const candidate = createLabelCandidate(style, {
-    id,
-    text: name,
-    noteKey,
-    role: 'target',
-    point,
-    radiusPt,
-  });
-  // The label would cross the reticle, so it is hidden wherever the target is during a hold.
-  const holdBox = createCenteredBox(viewport.centerX, viewport.centerY, radiusPt, 2 * radiusPt);
-  const obstacles = overlay.hasReticle ? [holdBox] : [];
-  return layoutLabels({ candidates: [candidate], area: clearArea, obstacles, previousLabels });
+  const candidate = createLabelCandidate(style, { id, text: name, noteKey, role, point, radiusPt });
+  candidate.canBeAbove = true;
+  return candidate;
 }
 
 /**
- * Returns the geometry of `overlay`: `{ ringRadiusPt, targetPoint, arrow, labels, obstacles }`.
- * `obstacles` are the boxes that other labels must avoid.
+ * Returns the geometry of `overlay`: `{ ringRadiusPt, targetPoint, referencePoint, arrow, labels,
+ * obstacles }`. `obstacles` are the boxes that other labels must avoid.
  */
 export function layoutGuidance(frame, overlay, previousLabels) {
   'worklet';
-  const { viewport } = frame;
+  const { viewport, clearArea } = frame;
+  const { target, reference } = overlay;
   const ringRadiusPt = toScreenRadiusPt(HOLD_RADIUS_DEG, viewport);
-  const markerRadiusPt = ringRadiusPt + TARGET_LABEL_GAP_PT;
-  const targetPoint = overlay.target && projectEnuDirection(frame, overlay.target.directionEnu);
+  const targetPoint = target && projectEnuDirection(frame, target.directionEnu);
+  const referencePoint = reference && projectEnuDirection(frame, reference.directionEnu);
   const arrow = overlay.arrow && layoutArrow(frame, overlay.arrow, targetPoint);
-  const labels = targetPoint
-    ? layoutTargetLabel(frame, overlay, targetPoint, markerRadiusPt, previousLabels)
-    : [];
 
+  const candidates = [];
   const obstacles = [];
   if (overlay.hasReticle) {
-    obstacles.push(
-      createCenteredBox(viewport.centerX, viewport.centerY, ringRadiusPt, ringRadiusPt)
-    );
+    obstacles.push(createSquareBox({ x: viewport.centerX, y: viewport.centerY }, ringRadiusPt));
   }
   if (targetPoint) {
-    obstacles.push(createCenteredBox(targetPoint.x, targetPoint.y, markerRadiusPt, markerRadiusPt));
+    const radiusPt = ringRadiusPt + TARGET_LABEL_GAP_PT;
+    candidates.push(createCandidate(frame, target, 'target', targetPoint, radiusPt));
+    obstacles.push(createSquareBox(targetPoint, ringRadiusPt));
   }
-  if (arrow?.opacity > 0) {
-    obstacles.push(
-      createCenteredBox(arrow.x, arrow.y, ARROW_RADIUS_PT, ARROW_RADIUS_PT),
-      arrow.badge.box
-    );
+  if (referencePoint) {
+    const radiusPt = REFERENCE_RADIUS_PT + TARGET_LABEL_GAP_PT / 2;
+    candidates.push(createCandidate(frame, reference, 'planet', referencePoint, radiusPt));
+    obstacles.push(createSquareBox(referencePoint, REFERENCE_RADIUS_PT));
   }
-  return { ringRadiusPt, targetPoint, arrow, labels, obstacles };
+  const labels = layoutLabels({ candidates, area: clearArea, obstacles, previousLabels });
+
+  if (arrow?.opacity > 0) obstacles.push(createSquareBox(arrow, ARROW_RADIUS_PT), arrow.badge.box);
+  return { ringRadiusPt, targetPoint, referencePoint, arrow, labels, obstacles };
 }

@@ -19,6 +19,7 @@ import { layoutGuidance } from '../../guidance/draw/layoutGuidance';
  * @param input.scene the result of `computeScene`, which is `input.sceneAgeMs` old
  * @param input.deviceToEnu the orientation
  * @param input.overlay the guidance overlay (see utils/guidance/overlay.js), or null
+ * @param input.successAgeMs the time since the hold completed, if `overlay.isFound`
  * @param input.previousLabels the result for the previous frame
  */
 export function drawSky(canvas, input) {
@@ -34,6 +35,7 @@ export function drawSky(canvas, input) {
     clearArea,
     scene,
     sceneAgeMs,
+    successAgeMs: input.successAgeMs,
     deviceToEnu,
     enuToDevice,
     j2000ToDevice,

@@ -1,44 +1,53 @@
-import { drawSky } from './drawSky';
 import { isolateWorklet } from '../../../tests/support/isolateWorklet';
 import { DEFAULT_POSE, HEIGHT, renderFrame } from '../../../tests/support/skyFrame';
-import { getSkyObject } from '../../../utils/catalog/skyObjects';
-import { createOverlay } from '../../../utils/guidance/overlay';
+import { EMPTY_OVERLAY } from '../../../utils/guidance/overlay';
 import { toEnuDirection } from '../../../utils/math/direction';
 import { NIGHT_PALETTE } from '../../../utils/palettes';
+import { drawSky } from '../../sky/draw/drawSky';
 
 /** 2° at a focal length of 634 pt. */
 const RING_RADIUS_PT = 22;
 
-/** Returns the overlay for a target `offsetDeg` above DEFAULT_POSE. */
-function createTestOverlay({ offsetDeg = 0, holdFraction = 0, successAgeMs = null }) {
-  const directionEnu = toEnuDirection({
-    ...DEFAULT_POSE,
-    altitudeDeg: DEFAULT_POSE.altitudeDeg + offsetDeg,
-  });
-  const session = { state: 'guiding', arrowAngleRad: 0, distanceDeg: offsetDeg, holdFraction };
-  return createOverlay({
-    skyObject: getSkyObject('m57'),
-    sample: { target: { directionEnu, isUp: true }, sun: { isUp: false }, timeMs: successAgeMs },
-    session,
-    successTimeMs: successAgeMs === null ? null : 0,
-  });
+function createDirectionAbove(offsetDeg) {
+  return toEnuDirection({ ...DEFAULT_POSE, altitudeDeg: DEFAULT_POSE.altitudeDeg + offsetDeg });
 }
+
+/** Returns an overlay with `fields` for a target `offsetDeg` above DEFAULT_POSE. */
+function createTestOverlay({ offsetDeg = 0, ...fields }) {
+  const directionEnu = createDirectionAbove(offsetDeg);
+  return {
+    ...EMPTY_OVERLAY,
+    hasReticle: !fields.isFound,
+    hasTrail: !fields.isFound,
+    target: { id: 'm57', name: 'Ring Nebula', noteKey: 'telescope', directionEnu, hasDot: true },
+    arrow: { angleRad: offsetDeg < 0 ? Math.PI : 0, roundedDistanceDeg: Math.abs(offsetDeg) },
+    ...fields,
+  };
+}
+
+const FOUND_OVERLAY = createTestOverlay({ offsetDeg: 0.1, isFound: true });
+const REFERENCE = { id: 'reference', name: 'Vega', directionEnu: createDirectionAbove(10) };
 
 const isAccent = ({ red, green }) => green > 150 && red < 100;
 
-const OVERLAY_CASES = [
-  ['an arrow', { offsetDeg: 100 }],
-  ['a marker', { offsetDeg: 20 }],
-  ['a hold', { offsetDeg: 0.5, holdFraction: 0.4 }],
-  ['the success moment', { successAgeMs: 700 }],
+const FRAME_CASES = [
+  ['an arrow', { overlay: createTestOverlay({ offsetDeg: 100 }) }],
+  ['a marker', { overlay: createTestOverlay({ offsetDeg: 20 }) }],
+  ['a hold', { overlay: createTestOverlay({ offsetDeg: 0.5, holdFraction: 0.4 }) }],
+  ['a track', { overlay: createTestOverlay({ segmentsEnu: [5, 15].map(createDirectionAbove) }) }],
+  ['a level line', { overlay: { ...EMPTY_OVERLAY, levelAltitudeDeg: 60 } }],
+  [
+    'the success moment',
+    { overlay: { ...FOUND_OVERLAY, reference: REFERENCE }, successAgeMs: 700 },
+  ],
 ];
 
 test.each([
+  ...FRAME_CASES,
   [
     'success under Reduce Motion',
-    { overlay: createTestOverlay({ successAgeMs: 100 }), style: { isMotionReduced: true } },
+    { overlay: FOUND_OVERLAY, successAgeMs: 100, style: { isMotionReduced: true } },
   ],
-  ...OVERLAY_CASES.map(([name, state]) => [name, { overlay: createTestOverlay(state) }]),
 ])('an isolated UI thread draws %s as the JavaScript thread does', (_name, frame) => {
   expect(renderFrame({ ...frame, draw: isolateWorklet(drawSky) }).computeMeanChannel('green')).toBe(
     renderFrame(frame).computeMeanChannel('green')
@@ -61,7 +70,7 @@ describe('with an overlay', () => {
   });
 
   test('omits the ordinary label of overlay.reference', () => {
-    expect(listTexts({ reference: { id: 'hip-24436' } })).not.toContain('Rigel');
+    expect(listTexts({ reference: { ...REFERENCE, id: 'hip-24436' } })).not.toContain('Rigel');
   });
 
   test('isSkyHidden gives no label', () => {
@@ -87,6 +96,22 @@ test('the hold ring fills clockwise from the top', () => {
   expect(isAccent(getPixel(-RING_RADIUS_PT, 0))).toBe(false);
 });
 
+test.each([-2, -1, -0.2, 0, 0.2, 1, 2])('labels a target %d° above the reticle', (offsetDeg) => {
+  const { labels } = renderFrame({ overlay: createTestOverlay({ offsetDeg, holdFraction: 0.5 }) });
+  expect(labels.map(({ candidate }) => candidate.text)).toContain('Ring Nebula');
+});
+
+test('a line joins the target to a reference 10° above it', () => {
+  const overlay = { ...FOUND_OVERLAY, reference: REFERENCE };
+  const { getPixel } = renderFrame({ overlay, successAgeMs: 3000 });
+  expect(getPixel(0, -2 * RING_RADIUS_PT).green).toBeGreaterThan(100);
+});
+
+test('a level line 2° below the aim passes 22 pt below the screen center', () => {
+  const overlay = { ...EMPTY_OVERLAY, isSkyHidden: true, levelAltitudeDeg: 58 };
+  expect(renderFrame({ overlay }).getPixel(0, RING_RADIUS_PT).green).toBeGreaterThan(100);
+});
+
 test('an arrow at angle 0 is drawn at the top edge, with its tip upward', () => {
   const { getPixel } = renderFrame({ overlay: createTestOverlay({ offsetDeg: 100 }) });
   const isArrowAt = (right, y) => isAccent(getPixel(right, y - HEIGHT / 2));
@@ -101,7 +126,8 @@ test.each([
   (isMotionReduced, expected) => {
     const [earlier, later] = [600, 1200].map((successAgeMs) =>
       renderFrame({
-        overlay: createTestOverlay({ successAgeMs }),
+        overlay: FOUND_OVERLAY,
+        successAgeMs,
         style: { isMotionReduced },
       }).computeMeanChannel('green')
     );
@@ -111,13 +137,13 @@ test.each([
 
 test('the success moment keeps the screen under 3% of full brightness', () => {
   expect(
-    renderFrame({ overlay: createTestOverlay({ successAgeMs: 700 }) }).computeMeanChannel('green')
+    renderFrame({ overlay: FOUND_OVERLAY, successAgeMs: 700 }).computeMeanChannel('green')
   ).toBeLessThan(0.03 * 255);
 });
 
-test.each(OVERLAY_CASES)('in night mode %s has no green or blue', (_name, state) => {
+test.each(FRAME_CASES)('in night mode %s has no green or blue', (_name, frameInput) => {
   const frame = renderFrame({
-    overlay: createTestOverlay(state),
+    ...frameInput,
     style: { palette: NIGHT_PALETTE },
   });
   expect(['green', 'blue'].map(frame.computeMeanChannel)).toEqual([0, 0]);

@@ -8,7 +8,7 @@ const CLOCKWISE_DIRECTIONS = 'up upRight right downRight down downLeft left upLe
 const LEVEL_POSE = { azimuthDeg: 0, altitudeDeg: 0 };
 
 function getInstruction(conditions) {
-  return startGuidanceRun(conditions).session.instruction;
+  return startGuidanceRun(conditions).status.instruction;
 }
 
 test.each([
@@ -55,42 +55,64 @@ test.each([
 });
 
 test.each([
-  [74, 'down', false],
-  [76, 'right', true],
-])(
-  'at altitude %d° in landscape, a lower target is %s',
-  (altitudeDeg, direction, isScreenRelative) => {
-    const run = startGuidanceRun({
-      pose: { azimuthDeg: 0, altitudeDeg, rollDeg: 90 },
-      target: { azimuthDeg: 0, altitudeDeg: 60 },
-    });
-    expect(run.session).toMatchObject({ instruction: { direction }, isScreenRelative });
-  }
-);
+  [74, 'down', null],
+  [76, 'right', 'screenRelative'],
+])('at altitude %d° in landscape, a lower target is %s', (altitudeDeg, direction, noticeType) => {
+  const run = startGuidanceRun({
+    pose: { azimuthDeg: 0, altitudeDeg, rollDeg: 90 },
+    target: { azimuthDeg: 0, altitudeDeg: 60 },
+  });
+  expect(run.status).toMatchObject({ instruction: { direction }, noticeType });
+});
 
-test.each([-88, -92])(
-  'a flat phone at pitch %d° is told to go up to a target ahead',
-  (altitudeDeg) => {
-    const instruction = getInstruction({
-      pose: { azimuthDeg: 0, altitudeDeg },
-      target: { azimuthDeg: 0, altitudeDeg: 30 },
-    });
-    expect(instruction).toEqual({ type: 'move', direction: 'up', size: 'large' });
+describe('with the camera toward the ground', () => {
+  const target = { azimuthDeg: 0, altitudeDeg: 30 };
+
+  test.each([
+    [-34, 'move'],
+    [-36, 'raisePhone'],
+    [-92, 'raisePhone'],
+  ])('a pitch of %d° at night gives %s', (altitudeDeg, expectedType) => {
+    expect(getInstruction({ pose: { azimuthDeg: 0, altitudeDeg }, target }).type).toBe(
+      expectedType
+    );
+  });
+
+  test.each([-60, -88, -92])(
+    'a pitch of %d°, facing the Sun, gives a direction in place of raisePhone',
+    (altitudeDeg) => {
+      const sun = { azimuthDeg: 60, altitudeDeg: 60 };
+      expect(getInstruction({ pose: { azimuthDeg: 0, altitudeDeg }, target, sun })).toEqual({
+        type: 'move',
+        direction: 'up',
+        size: 'large',
+      });
+    }
+  );
+});
+
+test.each([
+  { azimuthDeg: 300, altitudeDeg: 0, direction: 'right', size: 'large' },
+  { azimuthDeg: 0, altitudeDeg: 5, direction: 'down', size: 'small' },
+  { azimuthDeg: 170, altitudeDeg: 0, direction: 'left', size: 'large' },
+])(
+  'in drag mode, a target at azimuth $azimuthDeg°, altitude $altitudeDeg° gives a drag $direction',
+  ({ direction, size, ...target }) => {
+    const run = startGuidanceRun({ pose: LEVEL_POSE, target });
+    run.dispatchEvent('setDragMode', { isDragMode: true });
+    expect(run.status.instruction).toEqual({ type: 'drag', direction, size });
   }
 );
 
 test('the direction is the nearest of the eight to the arrow, by day and by night', () => {
   assert(
     property(POSE_ARBITRARY, SKY_POINT_ARBITRARY, POSE_ARBITRARY, (pose, target, sun) => {
-      const { instruction, arrowAngleRad, isScreenRelative } = startGuidanceRun({
-        pose,
-        target,
-        sun,
-      }).session;
+      const { status, overlay } = startGuidanceRun({ pose, target, sun });
+      const { instruction } = status;
       pre(instruction?.type === 'move');
-      const rollDeg = isScreenRelative || pose.altitudeDeg < -80 ? 0 : pose.rollDeg;
+      const rollDeg = pose.altitudeDeg > 75 || pose.altitudeDeg < -80 ? 0 : pose.rollDeg;
       const spokenDeg = 45 * CLOCKWISE_DIRECTIONS.indexOf(instruction.direction);
-      const errorDeg = wrapSignedDegrees(toDegrees(arrowAngleRad) + rollDeg - spokenDeg);
+      const errorDeg = wrapSignedDegrees(toDegrees(overlay.arrow.angleRad) + rollDeg - spokenDeg);
       expect(Math.abs(errorDeg)).toBeLessThan(22.501);
     }),
     { numRuns: 1000 }
@@ -109,7 +131,7 @@ test.each([
     run.sendSample({
       pose: { ...pose, azimuthDeg: noiseDeg, altitudeDeg: pose.altitudeDeg - noiseDeg },
     });
-    return run.session.instruction;
+    return run.status.instruction;
   });
   expect(new Set(instructions.slice(1)).size).toBe(1);
 });
@@ -151,10 +173,8 @@ describe('for a target in the north that moves right at 1°/s', () => {
       pose: LEVEL_POSE,
       target: { azimuthDeg: 0, altitudeDeg: 3, directionRateEnuPerS },
     });
-    expect(run.session).toMatchObject({
-      instruction: { direction: 'upRight' },
-      arrowAngleRad: expect.closeTo(0),
-    });
+    expect(run.status.instruction.direction).toBe('upRight');
+    expect(run.overlay.arrow.angleRad).toBeCloseTo(0);
   });
 
   test('says holdStill when the target is about to enter the reticle', () => {
@@ -162,7 +182,7 @@ describe('for a target in the north that moves right at 1°/s', () => {
       pose: LEVEL_POSE,
       target: { azimuthDeg: 357, altitudeDeg: 0, directionRateEnuPerS },
     });
-    expect(run.session).toMatchObject({ state: 'guiding', instruction: { type: 'holdStill' } });
+    expect(run.status).toMatchObject({ state: 'guiding', instruction: { type: 'holdStill' } });
   });
 });
 
@@ -172,17 +192,17 @@ test('the words do not lead a satellite that a chosen time has stopped', () => {
     altitudeDeg: 0,
     directionRateEnuPerS: { x: Math.PI / 180, y: 0, z: 0 },
   };
-  const { session } = startGuidanceRun({ target, isLiveSky: false });
-  expect(session.instruction).toEqual({ type: 'move', direction: 'left', size: 'small' });
+  const { status } = startGuidanceRun({ target, chosenTimeMs: 0 });
+  expect(status.instruction).toEqual({ type: 'move', direction: 'left', size: 'small' });
 });
 
 test.each([
   ['toward', 50, 'medium'],
   ['away from', -50, 'large'],
 ])('a distant target %s a Sun at azimuth %d° gets a %s step', (_side, azimuthDeg, expectedSize) => {
-  const { session } = startGuidanceRun({
+  const { status } = startGuidanceRun({
     target: { azimuthDeg: 110, altitudeDeg: 10 },
     sun: { azimuthDeg, altitudeDeg: 20 },
   });
-  expect(session.instruction.size).toBe(expectedSize);
+  expect(status.instruction.size).toBe(expectedSize);
 });

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  formatCountdown,
+  formatHiddenReason,
+  formatPassSummary,
+} from '../../localization/guidanceText';
+import { AppText } from '../AppText';
+import { TABULAR_NUMBERS_STYLE } from '../theme';
+import { InstructionRow } from './InstructionRow';
+
+/** The content of the card in the state 'awaitingPass'. */
+export function PassCountdown({ status }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <InstructionRow status={status} role="timer" style={TABULAR_NUMBERS_STYLE}>
+        {formatCountdown(t, status.eventDelayMs)}
+      </InstructionRow>
+      <View>
+        <AppText variant="caption">{formatHiddenReason(t, status)}</AppText>
+        <AppText variant="caption" tone="secondary">
+          {formatPassSummary(t, status.pass)}
+        </AppText>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { REFERENCE_RADIUS_PT } from './layoutGuidance';
+import { toEnuDirection } from '../../../utils/math/direction';
+import { projectEnuDirection } from '../../sky/draw/primitives';
+
+/** A segment ends this far from each endpoint, which leaves a figure's stars uncovered. */
+const SEGMENT_GAP_PT = 4;
+
+/** Azimuth between the vertices of the level line. */
+const LEVEL_STEP_DEG = 4;
+
+/** Draws the line from `start` to `end`, shortened by `startGapPt` and `endGapPt`. */
+function drawShortenedLine({ canvas, style }, start, end, startGapPt, endGapPt) {
+  'worklet';
+  const lengthPt = Math.hypot(end.x - start.x, end.y - start.y);
+  if (lengthPt <= startGapPt + endGapPt) return;
+  const unitX = (end.x - start.x) / lengthPt;
+  const unitY = (end.y - start.y) / lengthPt;
+  canvas.drawLine(
+    start.x + unitX * startGapPt,
+    start.y + unitY * startGapPt,
+    end.x - unitX * endGapPt,
+    end.y - unitY * endGapPt,
+    style.paints.guideLine
+  );
+}
+
+function drawSegment(frame, startEnu, endEnu) {
+  'worklet';
+  const start = projectEnuDirection(frame, startEnu);
+  const end = start && projectEnuDirection(frame, endEnu);
+  if (end) drawShortenedLine(frame, start, end, SEGMENT_GAP_PT, SEGMENT_GAP_PT);
+}
+
+/** Draws `overlay.segmentsEnu`: a pass's track or a figure's lines. */
+export function drawSegments(frame, segmentsEnu) {
+  'worklet';
+  for (let index = 0; index < segmentsEnu.length; index += 2) {
+    drawSegment(frame, segmentsEnu[index], segmentsEnu[index + 1]);
+  }
+}
+
+/** Draws the circle of constant `altitudeDeg` as a dashed line. */
+export function drawLevelLine(frame, altitudeDeg) {
+  'worklet';
+  for (let azimuthDeg = 0; azimuthDeg < 360; azimuthDeg += LEVEL_STEP_DEG) {
+    drawSegment(
+      frame,
+      toEnuDirection({ altitudeDeg, azimuthDeg }),
+      toEnuDirection({ altitudeDeg, azimuthDeg: azimuthDeg + LEVEL_STEP_DEG })
+    );
+  }
+}
+
+/** Circles `layout.referencePoint` and joins it to the ring at `layout.targetPoint`. */
+export function drawReference(frame, { referencePoint, targetPoint, ringRadiusPt }) {
+  'worklet';
+  const { x, y } = referencePoint;
+  frame.canvas.drawCircle(x, y, REFERENCE_RADIUS_PT, frame.style.paints.reticle);
+  if (!targetPoint) return;
+  const startGapPt = REFERENCE_RADIUS_PT + SEGMENT_GAP_PT;
+  drawShortenedLine(frame, referencePoint, targetPoint, startGapPt, ringRadiusPt + SEGMENT_GAP_PT);
+}

@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  confirmAlignmentAt,
+  findJupiter,
+  isSuccessShown,
+  JUPITER,
+  launchGuidance,
+} from '../support/app/guidance';
+import { launchApp } from '../support/app/launchApp';
+import {
+  computeReferencePose,
+  measureOffCenterDeg,
+  offsetPose,
+  SCREEN_CENTER,
+} from '../support/skyReference';
+
+/** Returns the horizontal angle between the screen center and the label `text`. */
+function measureLabelErrorDeg(app, text) {
+  return measureOffCenterDeg({ x: app.findDrawnText(text).x, y: SCREEN_CENTER.y });
+}
+
+describe('with a compass error that depends on the heading', () => {
+  const M31 = computeReferencePose('M31');
+
+  /** 10° in the east, at Jupiter, and 4° in the west, at M31. */
+  const getCompassErrorDeg = (azimuthDeg) => 7 + 3 * Math.sin((azimuthDeg * Math.PI) / 180);
+
+  test('finding M31, aligning on Jupiter and turning back ends within 1° of the true M31', async () => {
+    const app = await launchApp({ scenario: { getCompassErrorDeg } });
+    await app.pickTarget('Andromeda Galaxy');
+    await app.aimAt(offsetPose(M31, { azimuthDeg: -getCompassErrorDeg(M31.azimuthDeg) }), 3500);
+    await app.pressControl('Not there?');
+
+    await app.aimAt(offsetPose(JUPITER, { azimuthDeg: -getCompassErrorDeg(JUPITER.azimuthDeg) }));
+    await app.aimAt(JUPITER);
+    await app.pressControl('It’s in the ring');
+
+    await app.aimAt(M31, 3000);
+    expect(app.getOutputs('haptic')).toHaveLength(2);
+    expect(measureLabelErrorDeg(app, 'Andromeda Galaxy')).toBeLessThan(1);
+  });
+});
+
+describe('on the Moon, with a 20° compass bias', () => {
+  const scenario = { timeUtc: '2027-01-17T22:00Z', compassBiasDeg: 20 };
+  const MOON = computeReferencePose('Moon', scenario);
+  const SIRIUS = computeReferencePose('Sirius', scenario);
+
+  async function alignFromMore(pose) {
+    const app = await launchApp({ scenario });
+    for (const name of ['More', /^Align/]) await app.pressControl(name);
+    await confirmAlignmentAt(app, pose);
+    return app;
+  }
+
+  test('leaves an error under 0.5° for Sirius', async () => {
+    const app = await alignFromMore(MOON);
+    await app.aimAt(SIRIUS);
+    expect(measureLabelErrorDeg(app, 'Sirius')).toBeLessThan(0.5);
+  });
+
+  test('reports a shift of 20°', async () => {
+    await alignFromMore(MOON);
+    expect(screen.getByText('Aligned. The sky is shifted by 20.0°.')).toBeOnTheScreen();
+  });
+
+  test('Reset restores the bias', async () => {
+    const app = await alignFromMore(MOON);
+    for (const name of ['More', /^Align/, 'Reset', 'Close']) await app.pressControl(name);
+    await app.aimAt(offsetPose(SIRIUS, { azimuthDeg: -20 }));
+    expect(measureLabelErrorDeg(app, 'Sirius')).toBeLessThan(0.5);
+  });
+
+  test('rejects an alignment with an 8° altitude error', async () => {
+    await alignFromMore(offsetPose(MOON, { altitudeDeg: -8 }));
+    expect(screen.getByText(/^That’s not the Moon, so nothing changed/)).toBeOnTheScreen();
+  });
+});
+
+test('Align speaks the way to its reference', async () => {
+  const app = await launchGuidance();
+  await app.pressControl('Align');
+  expect(app.getOutputs('speech').at(-1)).toBe(
+    'To align, first find Jupiter, low in the east. Up and left'
+  );
+});
+
+describe('after finding Jupiter with a 10° compass bias', () => {
+  const options = { scenario: { compassBiasDeg: 10 } };
+
+  async function pressNotThere() {
+    const app = await findJupiter(options);
+    await app.pressControl('Not there?');
+    return app;
+  }
+
+  test('"Not there?" hides the drawn sky', async () => {
+    const app = await pressNotThere();
+    expect(app.findDrawnText(/./)).toBeUndefined();
+  });
+
+  test('a double tap on "Not there?" does not confirm', async () => {
+    const app = await findJupiter(options);
+    await app.doubleTapControl('Not there?', 'It’s in the ring');
+    expect(screen.getByText(/^Put the brightest real light/)).toBeOnTheScreen();
+  });
+
+  test('a confirmation on the drawn Jupiter asks whether a real light is there', async () => {
+    const app = await pressNotThere();
+    await app.pressControl('It’s in the ring');
+    expect(screen.getByText(/Is a real light in the ring\?$/)).toBeOnTheScreen();
+  });
+
+  test('a double tap on Sirius, which is as high as Jupiter, does not apply its 49° shift', async () => {
+    const app = await pressNotThere();
+    await app.aimAt(computeReferencePose('Sirius'));
+    await app.doubleTapControl('It’s in the ring', 'Yes, it is');
+    expect(screen.getByText(/^That’s an unusually large shift/)).toBeOnTheScreen();
+  });
+
+  test('aligning on the real Jupiter gives a second success without a second Find', async () => {
+    const app = await pressNotThere();
+    await app.aimAt(JUPITER);
+    await app.pressControl('It’s in the ring');
+    await app.advanceTime(1200);
+    expect(app.getOutputs('haptic')).toHaveLength(2);
+    expect(app.readStoredValue('finds')).toHaveLength(1);
+  });
+
+  test('closing Align restores the success card', async () => {
+    const app = await pressNotThere();
+    await app.pressControl('Close');
+    expect(isSuccessShown()).toBe(true);
+  });
+});

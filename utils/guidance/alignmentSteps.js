@@ -1,0 +1,84 @@
+// The steps of Align. An alignment is `{ step, stepTimeMs, reference }`, where `reference` is the
+// `{ skyObject, position }` that the user centers. `step` is one of:
+// - 'alignLeading': the arrow and the voice lead to `reference`.
+// - 'alignSighting': the drawn sky is hidden, and the user centers the real light.
+// - 'alignMismatch', 'alignLarge', 'alignUnchanged': the same, after a confirmation that was not
+//   applied.
+// - 'alignNoReference', 'alignNoSensors': alignment is impossible, and `reference` is null.
+import { wrapSignedDegrees } from '../math/angle';
+
+/** 'alignLeading' ends at this distance from the drawn reference. */
+const ARRIVAL_RADIUS_DEG = 3;
+
+/** Tilt is accurate to 2°, so a larger altitude error means that another object is centered. */
+const MAX_ALTITUDE_ERROR_DEG = 5;
+
+/** About twice the 95th percentile of an undisturbed compass's error. */
+const LARGE_CORRECTION_DEG = 25;
+
+/** Returns the alignment that starts at `timeMs` with `conditions.references[referenceIndex]`. */
+export function startAlignment({ conditions, isDragMode }, timeMs, referenceIndex = 0) {
+  if (isDragMode) return { step: 'alignNoSensors', stepTimeMs: timeMs, reference: null };
+  const reference = conditions.references[referenceIndex] ?? null;
+  return { step: reference ? 'alignLeading' : 'alignNoReference', stepTimeMs: timeMs, reference };
+}
+
+function findReferenceIndex({ alignment, conditions }) {
+  const referenceId = alignment.reference?.skyObject.id;
+  return conditions.references.findIndex(({ skyObject }) => skyObject.id === referenceId);
+}
+
+/** Returns the alignment that starts at `timeMs` with the next of `conditions.references`. */
+export function selectNextReference(session, timeMs) {
+  const referenceCount = session.conditions.references.length;
+  return startAlignment(session, timeMs, (findReferenceIndex(session) + 1) % referenceCount);
+}
+
+/**
+ * Returns `session.alignment` with its reference's position from `session.conditions`, or a new
+ * alignment if that reference is no longer usable.
+ */
+export function refreshAlignment(session, timeMs) {
+  const { alignment, conditions, isDragMode } = session;
+  const reference = conditions.references[findReferenceIndex(session)];
+  if (reference && !isDragMode) return { ...alignment, reference };
+  const restarted = startAlignment(session, timeMs);
+  const isStillImpossible = !restarted.reference && restarted.step === alignment.step;
+  return isStillImpossible ? alignment : restarted;
+}
+
+/** Returns `alignment` in `step` from `timeMs`. */
+export function enterStep(alignment, step, timeMs) {
+  return { ...alignment, step, stepTimeMs: timeMs };
+}
+
+/** Returns whether 'alignLeading' is complete for `route`, which ends at the reference. */
+export function hasReachedReference({ step }, route) {
+  return step === 'alignLeading' && route.distanceDeg <= ARRIVAL_RADIUS_DEG;
+}
+
+/** Returns whether the drawn sky is hidden in `alignment`, so that the user can confirm. */
+export function isSighting({ step, reference }) {
+  return reference !== null && step !== 'alignLeading';
+}
+
+/**
+ * Checks the user's confirmation that the real reference is at `route.aim`.
+ *
+ * @returns `{ correctionDeg }`, the azimuth to add, or `{ rejectionStep }`. A second confirmation
+ *   overrides 'alignLarge' and 'alignUnchanged'.
+ */
+export function checkConfirmation({ step }, { aim, target, distanceDeg }) {
+  if (Math.abs(aim.altitudeDeg - target.altitudeDeg) > MAX_ALTITUDE_ERROR_DEG) {
+    return { rejectionStep: 'alignMismatch' };
+  }
+  const correctionDeg = wrapSignedDegrees(target.azimuthDeg - aim.azimuthDeg);
+  if (Math.abs(correctionDeg) > LARGE_CORRECTION_DEG && step !== 'alignLarge') {
+    return { rejectionStep: 'alignLarge' };
+  }
+  // A user who only followed the arrow is within this radius, with no real light in the ring.
+  if (distanceDeg <= ARRIVAL_RADIUS_DEG && step !== 'alignUnchanged') {
+    return { rejectionStep: 'alignUnchanged' };
+  }
+  return { correctionDeg };
+}

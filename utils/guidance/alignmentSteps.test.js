@@ -1,0 +1,139 @@
+import { createSkyPoint, startGuidanceRun } from '../../tests/support/guidanceRun';
+
+const TARGET = { azimuthDeg: 110, altitudeDeg: 15 };
+const MOON = { azimuthDeg: 350, altitudeDeg: 35 };
+const REFERENCES = [
+  { skyObject: { id: 'moon' }, position: createSkyPoint(MOON) },
+  { skyObject: { id: 'venus' }, position: createSkyPoint({ azimuthDeg: 250, altitudeDeg: 20 }) },
+];
+
+function openAlignment(inputs) {
+  const run = startGuidanceRun({ target: TARGET, references: REFERENCES, ...inputs });
+  run.dispatchEvent('openAlignment');
+  return run;
+}
+
+/** Follows the arrow to the drawn Moon, then confirms with the sensed aim at `pose`. */
+function confirmAt(pose) {
+  const run = openAlignment();
+  run.sendSample({ pose: MOON });
+  run.sendSample({ pose });
+  run.dispatchEvent('confirmAlignment');
+  return run;
+}
+
+describe('alignLeading', () => {
+  test('has an arrow to the reference', () => {
+    const run = openAlignment({ pose: { azimuthDeg: 350, altitudeDeg: 0 } });
+    expect(run.overlay).toMatchObject({
+      target: { id: 'moon' },
+      arrow: { roundedDistanceDeg: 35 },
+    });
+  });
+
+  test('repeats spoken directions', () => {
+    const run = openAlignment();
+    run.sendSamples({ durationMs: 9000 });
+    expect(run.getUtterances().slice(1)).toEqual(['alignLeading move', 'move']);
+  });
+
+  test('ignores a confirmation', () => {
+    expect(openAlignment().dispatchEvent('confirmAlignment')).toEqual([]);
+  });
+
+  test('allows no hold on the target', () => {
+    const run = openAlignment();
+    run.sendSamples({ durationMs: 2000, pose: TARGET });
+    expect(run.getEffects('playHaptic')).toEqual([]);
+  });
+
+  test('hides the sky of a chosen time', () => {
+    expect(openAlignment({ chosenTimeMs: 0 }).overlay.isSkyHidden).toBe(true);
+  });
+});
+
+describe('alignSighting', () => {
+  test('replaces the drawn sky by a level line once the reference is centered', () => {
+    const run = openAlignment();
+    run.sendSample({ pose: MOON });
+    expect(run.overlay).toMatchObject({
+      isSkyHidden: true,
+      levelAltitudeDeg: 35,
+      target: null,
+      arrow: null,
+    });
+  });
+
+  test('speaks no directions toward the drawn reference', () => {
+    const run = openAlignment({ pose: MOON });
+    run.sendSamples({ durationMs: 10000, pose: { ...MOON, azimuthDeg: 5 } });
+    expect(run.getUtterances().slice(1)).toEqual(['alignSighting']);
+  });
+
+  test('has an arrow again 60° from the reference', () => {
+    const run = openAlignment({ pose: MOON });
+    run.sendSample({ pose: { ...MOON, altitudeDeg: -25 } });
+    expect(run.overlay.arrow.roundedDistanceDeg).toBe(60);
+  });
+});
+
+describe('a confirmation', () => {
+  test.each([
+    ['20° clockwise, across north', { azimuthDeg: 10, altitudeDeg: 35 }, -20],
+    ['10° anticlockwise, 4° too high', { azimuthDeg: 340, altitudeDeg: 39 }, 10],
+  ])('%s adds the opposite azimuth', (_, pose, expectedDeg) => {
+    expect(confirmAt(pose).getEffects('addCorrection')).toMatchObject([
+      { correctionDeg: expect.closeTo(expectedDeg) },
+    ]);
+  });
+
+  describe.each([
+    ['6° too low', { azimuthDeg: 340, altitudeDeg: 29 }, 'alignMismatch', 0],
+    ['26° aside', { azimuthDeg: 16, altitudeDeg: 35 }, 'alignLarge', 1],
+    ['on the drawn reference', MOON, 'alignUnchanged', 1],
+  ])('%s', (_, pose, expectedStep, expectedCount) => {
+    test(`enters ${expectedStep} without a correction`, () => {
+      expect(confirmAt(pose).status).toMatchObject({
+        alignmentStep: expectedStep,
+        correctionDeg: null,
+      });
+    });
+
+    test(`adds ${expectedCount} corrections when repeated`, () => {
+      const run = confirmAt(pose);
+      run.dispatchEvent('confirmAlignment');
+      expect(run.getEffects('addCorrection')).toHaveLength(expectedCount);
+    });
+  });
+
+  test('is followed by directions back to the target', () => {
+    const run = confirmAt({ ...MOON, azimuthDeg: 0 });
+    run.sendSample();
+    expect(run.getUtterances().at(-1)).toBe('aligned opening move');
+  });
+
+  test('that is repeated after it was applied has no effect', () => {
+    const run = confirmAt({ ...MOON, azimuthDeg: 0 });
+    expect(run.dispatchEvent('confirmAlignment')).toEqual([]);
+  });
+});
+
+describe('the reference', () => {
+  test('changes to the next on skipReference', () => {
+    const run = openAlignment();
+    run.dispatchEvent('skipReference');
+    expect(run.status.reference.skyObject.id).toBe('venus');
+  });
+
+  test('changes when it stops being usable', () => {
+    const run = openAlignment();
+    run.sendSample({ references: REFERENCES.slice(1) });
+    expect(run.status.reference.skyObject.id).toBe('venus');
+  });
+
+  test('is reported once if there is none', () => {
+    const run = openAlignment({ references: [] });
+    run.sendSamples({ durationMs: 5000 });
+    expect(run.getUtterances().slice(1)).toEqual(['alignNoReference']);
+  });
+});

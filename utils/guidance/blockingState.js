@@ -1,0 +1,31 @@
+import { isInSolarZone } from './solarZone';
+import { MINUTE_MS } from '../math/duration';
+
+/** `awaitingPass` starts this long before a visible pass. */
+const PASS_LEAD_TIME_MS = 10 * MINUTE_MS;
+
+/** Returns the time from the sky's time to `nextEvent.timeMs`. */
+export function getEventDelayMs({ nextEvent, chosenTimeMs, realTimeMs }) {
+  return nextEvent.timeMs - (chosenTimeMs ?? realTimeMs);
+}
+
+/**
+ * Returns the state that prevents a hold under `conditions`: 'unavailable', 'awaitingPass',
+ * 'belowHorizon' or 'solarExclusion'. Returns null if there is none.
+ *
+ * @param session.requiresVisiblePass whether a satellite that is up but invisible stays blocked
+ */
+export function selectBlockingState({ skyObject, requiresVisiblePass }, conditions) {
+  const { position, nextEvent, invisibilityReason, sun } = conditions;
+  if (!position) return 'unavailable';
+
+  const isPassImminent =
+    skyObject.kind === 'satellite' &&
+    nextEvent !== null &&
+    getEventDelayMs(conditions) <= PASS_LEAD_TIME_MS;
+  if (isPassImminent) {
+    return isInSolarZone(nextEvent.position.directionEnu, sun) ? 'solarExclusion' : 'awaitingPass';
+  }
+  if (!position.isUp || (requiresVisiblePass && invisibilityReason)) return 'belowHorizon';
+  return isInSolarZone(position.directionEnu, sun) ? 'solarExclusion' : null;
+}

@@ -1,0 +1,41 @@
+// The state of the guidance reducer. A `timeMs` is monotonic unless its comment says "epoch".
+import { DEFAULT_CONDITIONS } from './conditions';
+import { INITIAL_SPEECH } from './speechSchedule';
+
+/** The fields of a session that the start and the end of a run reset. */
+export const EMPTY_RUN = {
+  /** The target, or null outside a run. */
+  skyObject: null,
+  /** 'idle', 'guiding', 'onTarget', 'found' or `blockingState`. */
+  state: 'idle',
+  /** The result of `selectBlockingState`. */
+  blockingState: null,
+  /** True once the run has waited for a satellite, which is then guided to only while visible. */
+  requiresVisiblePass: false,
+  /** The result of `computeConditions`, and when it was computed. */
+  conditions: DEFAULT_CONDITIONS,
+  conditionsTimeMs: null,
+  /** The result of `trackDestination`. Null while paused, or without an arrow or an orientation. */
+  tracking: null,
+  speech: INITIAL_SPEECH,
+  /** When the hold completed. Null before that, and after guidance resumes. */
+  foundTimeMs: null,
+  /** The one Find that this run has logged. */
+  find: null,
+  /** The epoch time that this run chose for the sky. It ends with the run. */
+  runChosenTimeMs: null,
+  /** See alignmentSteps.js. Null unless Align is open. */
+  alignment: null,
+};
+
+export const INITIAL_SESSION = {
+  ...EMPTY_RUN,
+  isVoiceOn: true,
+  /** True while the sky is hidden or a sheet covers the card. */
+  isPaused: true,
+  isDragMode: false,
+  /** The latest `{ deviceToEnu, timeMs }`. */
+  orientation: null,
+  /** The sum of Align's azimuth corrections, or null before the first. */
+  correctionDeg: null,
+};
