@@ -10,9 +10,9 @@ const unitProject = {
   displayName: 'unit',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{utils,scripts,localization}/**/*.test.js', '<rootDir>/**/*.node.test.js'],
-  // The d3 packages publish only ES modules.
+  // p-timeout and the d3 packages publish only ES modules.
   transform: { '\\.m?js$': 'babel-jest' },
-  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
+  transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|p-timeout)'],
   setupFiles: [SEED_SETUP_FILE],
 };
 

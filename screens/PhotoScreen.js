@@ -15,14 +15,16 @@ import { ToolbarButton } from '../components/ToolbarButton';
 import { useSharePhoto } from '../hooks/photos/useSharePhoto';
 import { useTimeFormat } from '../hooks/time/useTimeFormat';
 import { useExclusiveTask } from '../hooks/useExclusiveTask';
+import { useServices } from '../hooks/useServices';
 import { useStoredValue } from '../hooks/useStore';
 import { useShowToast } from '../hooks/useToast';
 import { PHOTOS_STORE } from '../utils/storage/photos';
 
-/** One saved photo, whose entry is the route's `photo` parameter. */
+/** One saved photo. `route.params.photo` is its index entry. */
 export function PhotoScreen({ navigation, route }) {
   const { t } = useTranslation('photos');
   const { formatFullTime } = useTimeFormat();
+  const { logger } = useServices();
   const library = usePhotoLibrary();
   const sharePhoto = useSharePhoto();
   const showToast = useShowToast();
@@ -30,7 +32,7 @@ export function PhotoScreen({ navigation, route }) {
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
 
-  // After a deletion, the route's copy of the entry is displayed until the screen has closed.
+  // After a deletion, `route.params.photo` is displayed until the screen unmounts.
   const { value: photos } = useStoredValue(PHOTOS_STORE);
   const photo = photos.find(({ id }) => id === route.params.photo.id) ?? route.params.photo;
 
@@ -44,7 +46,8 @@ export function PhotoScreen({ navigation, route }) {
     try {
       await library.deletePhoto(photo.id);
       if (navigation.isFocused()) navigation.goBack();
-    } catch {
+    } catch (error) {
+      logger.logError('deletePhoto', error);
       showToast(t('delete.failed'));
     }
   }

@@ -3,12 +3,12 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 const IS_WRITE_ONLY = true;
 const READABLE_MEDIA_TYPES = [];
 
-/** The device's gallery, which the app adds to and never reads. */
+/** Write-only access to the device's gallery. */
 export const mediaLibrary = {
-  /** Resolves to whether the app may add photos. */
+  /** Resolves to true if the write permission is granted. */
   async requestWriteAccess() {
     return (await requestPermissionsAsync(IS_WRITE_ONLY, READABLE_MEDIA_TYPES)).granted;
   },
-  /** The photo goes in no album, because an album needs read access. */
+  /** Passes no album to `Asset.create`, because an album requires the read permission. */
   addPhoto: (fileUri) => Asset.create(fileUri),
 };

@@ -13,7 +13,7 @@ test('requests write-only access to no readable media type', async () => {
   expect(requestPermissionsAsync).toHaveBeenLastCalledWith(true, []);
 });
 
-test('a refusal resolves to false', async () => {
+test('a denied permission resolves to false', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false });
   expect(await mediaLibrary.requestWriteAccess()).toBe(false);
 });

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 const PARTIAL_FILE_NAME = 'partial.tmp';
 
-/** Returns the files of saved photos, by name. Contents are base64. Writes must not overlap. */
+/** Returns the photo file service. Contents are base64. `writeFile` calls must not overlap. */
 export function createPhotoStorage() {
   const directory = new Directory(Paths.document, 'photos');
   const getFile = (fileName) => new File(directory, fileName);
@@ -12,7 +12,7 @@ export function createPhotoStorage() {
     if (file.exists) file.delete();
   }
 
-  /** A write is not atomic, so a file gets its name only when it is complete. */
+  /** `File.write` is not atomic, so this writes PARTIAL_FILE_NAME and renames it to `fileName`. */
   async function writeFile(fileName, base64) {
     directory.create({ idempotent: true });
     try {

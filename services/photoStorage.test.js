@@ -7,11 +7,11 @@ const photoStorage = createPhotoStorage();
 
 beforeEach(resetDisk);
 
-test('a fresh install lists no files', async () => {
+test('listFileNames returns [] if the directory does not exist', async () => {
   expect(await photoStorage.listFileNames()).toEqual([]);
 });
 
-test('writes decoded contents to the document directory, and no other file', async () => {
+test('writeFile creates exactly one decoded file in the document directory', async () => {
   await photoStorage.writeFile('a.jpg', btoa('pixels'));
   expect(disk.contentsByUri).toEqual({ 'file:///document/photos/a.jpg': 'pixels' });
   expect(photoStorage.getFileUri('a.jpg')).toBe('file:///document/photos/a.jpg');
@@ -24,7 +24,7 @@ test('a second write replaces the file', async () => {
   expect(await photoStorage.listFileNames()).toEqual(['a.jpg']);
 });
 
-test('a write to a full disk rejects and leaves no truncated file', async () => {
+test('a write to a full disk rejects without leaving a partial file', async () => {
   disk.isFull = true;
   await expect(photoStorage.writeFile('a.jpg', btoa('pixels'))).rejects.toThrow('No space');
   expect(disk.contentsByUri).toEqual({});

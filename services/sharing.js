@@ -6,7 +6,7 @@ const JPEG_MIME_TYPE = 'image/jpeg';
 
 /**
  * On Android, react-native-share can expose only files in the cache. The receiving app may read the
- * copy after the sheet has closed, so it stays until the next share.
+ * copy after the sheet has closed, so it is deleted only by the next call.
  */
 async function copyToCache(fileUri) {
   const directory = new Directory(Paths.cache, 'share');
@@ -18,7 +18,7 @@ async function copyToCache(fileUri) {
   return copy.uri;
 }
 
-/** Opens the share sheet with a JPEG and `message`. Cancelling it is not an error. */
+/** Opens the share sheet with the JPEG at `fileUri` and `message`. Resolves if it is cancelled. */
 async function sharePhoto({ fileUri, message }) {
   // Expo Go lacks this native module, and importing react-native-share throws without it.
   if (!TurboModuleRegistry.get('RNShare')) {
@@ -32,7 +32,7 @@ async function sharePhoto({ fileUri, message }) {
 
 /** Passes content to other apps. */
 export const sharing = {
-  /** Android drops the `url` field, so links belong in `message`. */
+  /** `Share.share` ignores `url` on Android, so `message` must contain any link. */
   shareText: (message) => Share.share({ message }),
   sharePhoto,
   openUrl: (url) => Linking.openURL(url),

@@ -4,7 +4,7 @@ import { MAX_CAPTION_LENGTH } from '../../utils/photos/caption';
 import { TextField } from '../TextField';
 import { EmojiNightFilter } from './EmojiNightFilter';
 
-/** The input for `draft` (from `useCaptionDraft`). It has no `maxLength`, which would cut text. */
+/** The input for `draft` (from `useCaptionDraft`). `maxLength` is unset: it would truncate text. */
 export function CaptionField({ draft, error, readOnly, backgroundClass }) {
   const { t } = useTranslation('photos');
   const { text, setText, excessCount } = draft;

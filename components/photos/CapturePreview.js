@@ -7,7 +7,7 @@ import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
 
 const PHOTO_WIDTH_PX = 1080;
 
-/** Keeps the natural colours away from the antialiased edge of the night mode cover. */
+/** Scale of the captured view in night mode, so that none of it is under an antialiased edge. */
 const COVERED_SCALE = 0.5;
 
 const NIGHT_LAYER = (
@@ -29,8 +29,8 @@ const PictureCanvas = memo(function PictureCanvas({ picture, viewport, widthPt, 
 
 /**
  * Displays `picture` at a width of `widthPt`. `capturedViewRef` receives the view to save, which
- * has natural colours. A view is captured at its layout size, so that one is laid out at the size
- * of the file, and its parent scales it down.
+ * has no colour filter. `captureView` uses the layout size, so that view is laid out PHOTO_WIDTH_PX
+ * wide and scaled down by its parent.
  */
 export function CapturePreview({ capturedViewRef, picture, viewport, widthPt }) {
   const { nightMode } = useSettings();

@@ -5,7 +5,7 @@ import { FIRST_ANDROID_API_WITH_BLEND_MODES } from '../../utils/blendModes';
 import { NIGHT_PALETTE } from '../../utils/palettes';
 import { hasEmoji } from '../../utils/photos/caption';
 
-/** Without blending, the filter would cover the text with solid red. */
+/** Where `mixBlendMode` is unsupported, FILTER_STYLE would be opaque red. */
 const CAN_BLEND =
   Platform.OS !== 'android' || Platform.Version >= FIRST_ANDROID_API_WITH_BLEND_MODES;
 
@@ -16,8 +16,8 @@ const FILTER_STYLE = [
 
 /**
  * In night mode, removes the green and blue of the emoji in `text`, which ignore the text colour.
- * `children` display that text. Android blends only within the parent, so `backgroundClass` must
- * repeat the opaque background behind them.
+ * `children` render `text`. Android blends only within the parent, so `backgroundClass` must
+ * match the opaque background of the enclosing view.
  */
 export function EmojiNightFilter({ text, backgroundClass, children }) {
   const { nightMode } = useSettings();

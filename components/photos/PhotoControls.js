@@ -1,8 +1,6 @@
 import { ScrollView } from 'react-native';
 
-/**
- * The area below a `PhotoFrame`. The photo shrinks for the keyboard first, and then this scrolls.
- */
+/** The controls below a `PhotoFrame`. They scroll once the frame is at its minimum height. */
 export function PhotoControls({ children }) {
   return (
     <ScrollView

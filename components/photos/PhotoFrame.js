@@ -7,7 +7,7 @@ import { StatusMessage } from '../StatusMessage';
 
 const MAX_RADIUS_PT = 16;
 
-/** Keeps the frame rectangular when the keyboard leaves it little space. */
+/** Maximum `borderRadius` as a fraction of the frame's width, which the keyboard reduces. */
 const MAX_RADIUS_FRACTION = 1 / 8;
 
 function fitSize({ width, height }, areaSize) {
@@ -16,7 +16,7 @@ function fitSize({ width, height }, areaSize) {
 }
 
 /**
- * Fits a photo with the proportions of `photoSize` in the free space of a screen.
+ * Fits a frame with the aspect ratio of `photoSize` in the remaining area of a screen.
  *
  * @param status 'loading', 'ready' or 'unreadable'
  * @param renderPhoto receives the frame's `{ width, height }` in pt

@@ -19,7 +19,7 @@ import { THUMBNAIL_SIZE_PX } from './images';
 const COLUMN_COUNT = 2;
 const INITIAL_ROW_COUNT = 4;
 
-/** Rows stay mounted over this many screen heights, which bounds the decoded thumbnails. */
+/** FlatList's `windowSize`, in screen heights. It bounds the number of decoded thumbnails. */
 const WINDOW_SCREEN_COUNT = 7;
 
 const THUMBNAIL_STYLE = { aspectRatio: THUMBNAIL_SIZE_PX.width / THUMBNAIL_SIZE_PX.height };
@@ -63,11 +63,11 @@ const PhotoTile = memo(function PhotoTile({ photo }) {
 /** A virtualized grid of `photos`, newest first. */
 export function PhotoGrid({ photos }) {
   const { t } = useTranslation('photos');
-  const newestFirst = useMemo(() => sortNewestFirst(photos), [photos]);
+  const sortedPhotos = useMemo(() => sortNewestFirst(photos), [photos]);
   return (
     <FlatList
       testID="photo-grid"
-      data={newestFirst}
+      data={sortedPhotos}
       numColumns={COLUMN_COUNT}
       renderItem={({ item }) => <PhotoTile photo={item} />}
       ListHeaderComponent={

@@ -20,7 +20,7 @@ export function RenameDialog({ caption, onRename, onClose }) {
 
   const requestClose = () => (draft.isDirty ? setIsConfirmingDiscard(true) : onClose());
   const saveCaption = () => onRename(draft.caption).then(onClose, () => setHasFailed(true));
-  // The iOS back swipe works under a dialog.
+  // `Dialog` does not block the iOS back gesture, which would discard `draft`.
   usePreventRemove(draft.isDirty, requestClose);
 
   if (isConfirmingDiscard) {

@@ -9,21 +9,24 @@ import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
-/** Skia's `useImage` reports no error for a file that it cannot open. */
+/** Returns `{ status, image }`. Skia's `useImage` reports no error for an unreadable file. */
 function usePhotoImage(fileName) {
-  const { photoStorage } = useServices();
+  const { photoStorage, logger } = useServices();
   const [result, setResult] = useState({ status: 'loading' });
   useEffect(() => {
     photoStorage
       .readFile(fileName)
       .then(decodeImage)
-      .catch(() => null)
-      .then((image) => setResult({ status: image ? 'ready' : 'unreadable', image }));
-  }, [fileName, photoStorage]);
+      .then((image) => setResult({ status: image ? 'ready' : 'unreadable', image }))
+      .catch((error) => {
+        logger.logError('usePhotoImage', error);
+        setResult({ status: 'unreadable' });
+      });
+  }, [fileName, logger, photoStorage]);
   return result;
 }
 
-/** Displays the photo in `fileName`, in red in night mode. */
+/** Displays the photo in `fileName`, through NIGHT_COLOR_MATRIX if `nightMode` is on. */
 export function SavedPhoto({ fileName }) {
   const { nightMode } = useSettings();
   const { status, image } = usePhotoImage(fileName);

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { parseCaption } from '../../utils/photos/caption';
 
 /**
- * Returns `{ text, setText, caption, excessCount, isValid, isDirty }` of a caption being edited.
+ * Returns the edit state `{ text, setText, caption, excessCount, isValid, isDirty }`. `caption` and
+ * `excessCount` are from `parseCaption(text)`. `isDirty` compares `caption` with `savedCaption`.
  */
 export function useCaptionDraft(savedCaption = '') {
   const [text, setText] = useState(savedCaption);

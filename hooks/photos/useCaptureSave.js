@@ -6,7 +6,7 @@ import { useSharePhoto } from './useSharePhoto';
 import { useShowToast } from '../useToast';
 
 /**
- * Saves the view in `capturedViewRef` to `library`, exports it, and reports the outcome.
+ * Saves the view in `capturedViewRef` to `library`, exports it, and shows the result in a toast.
  *
  * @returns `{ capturedViewRef, phase, saveCapture(details, { shouldShare }) }`. `phase` is
  *   'unsaved', 'saving', 'stored' (while the gallery prompt or the share sheet may be open) or
@@ -14,23 +14,30 @@ import { useShowToast } from '../useToast';
  */
 export function useCaptureSave(library) {
   const { t } = useTranslation('photos');
-  const { viewCapture } = useServices();
+  const { viewCapture, logger } = useServices();
   const showToast = useShowToast();
   const sharePhoto = useSharePhoto();
   const capturedViewRef = useRef(null);
   const [phase, setPhase] = useState('unsaved');
-  // The second tap of a double tap can arrive before the render that disables the button.
+  // `saveCapture` can be called again before the render in which `phase` disables the buttons.
   const hasStartedRef = useRef(false);
 
+  /** Resolves to the new index entry, or to null on failure. */
   async function storePhoto(details) {
-    return library.savePhoto(await viewCapture.captureView(capturedViewRef.current), details);
+    try {
+      const jpegBase64 = await viewCapture.captureView(capturedViewRef.current);
+      return await library.savePhoto(jpegBase64, details);
+    } catch (error) {
+      logger.logError('storePhoto', error);
+      return null;
+    }
   }
 
   async function saveCapture(details, { shouldShare }) {
     if (hasStartedRef.current) return;
     hasStartedRef.current = true;
     setPhase('saving');
-    const photo = await storePhoto(details).catch(() => null);
+    const photo = await storePhoto(details);
     if (!photo) {
       showToast(t('saveFailed'));
       hasStartedRef.current = false;

@@ -6,11 +6,11 @@ import { useShowToast } from '../useToast';
 
 /**
  * Returns `sharePhoto(photo)`, which shares a photo with its caption and the store links. It
- * resolves to whether the share sheet opened, and reports a failure.
+ * resolves to true if the share sheet opened. Otherwise it shows a toast and resolves to false.
  */
 export function useSharePhoto() {
   const { t } = useTranslation('photos');
-  const { config, photoStorage, sharing } = useServices();
+  const { config, photoStorage, sharing, logger } = useServices();
   const showToast = useShowToast();
   return async function sharePhoto({ fileName, caption }) {
     try {
@@ -19,7 +19,8 @@ export function useSharePhoto() {
         message: formatShareMessage([caption, t('shareCredit')], config),
       });
       return true;
-    } catch {
+    } catch (error) {
+      logger.logError('sharePhoto', error);
       showToast(t('shareFailed'));
       return false;
     }

@@ -119,14 +119,14 @@ describe('acceptance check 12', () => {
     return view.findByType('skMatrixColorFilter').props.matrix.slice(5, 15);
   }
 
-  test('the Capture preview is covered by a red copy', async () => {
+  test('the Capture preview has a colour matrix with zero green and blue rows', async () => {
     await openCapture(NIGHT_OPTIONS);
     expect(getGreenAndBlueRows(screen.getByTestId('night-cover'))).toEqual(
       ZERO_GREEN_AND_BLUE_ROWS
     );
   });
 
-  test('an opened photo is filtered to red', async () => {
+  test('the Photo screen has a colour matrix with zero green and blue rows', async () => {
     await openSavedPhoto('Orion', NIGHT_OPTIONS);
     expect(getGreenAndBlueRows(screen.getByRole('img'))).toEqual(ZERO_GREEN_AND_BLUE_ROWS);
   });
@@ -140,7 +140,7 @@ describe('acceptance check 12', () => {
     expect(pixels.some(({ green, blue }) => green + blue > 0)).toBe(false);
   });
 
-  test('the captured view keeps natural colours', async () => {
+  test('the captured view has no colour filter', async () => {
     await openCapture(NIGHT_OPTIONS);
     expect(listPhotoPixels().some(({ green, blue }) => green > 200 && blue > 200)).toBe(true);
   });

@@ -17,7 +17,7 @@ export function createPhotoEntry(id, { takenAtMs, caption, deviceToEnu, labels }
   };
 }
 
-/** Returns the index entry of a photo file that has none. */
+/** Returns an index entry for the unindexed photo file with `id`. */
 export function createRecoveredEntry(id) {
   return {
     id,
@@ -27,12 +27,12 @@ export function createRecoveredEntry(id) {
     centerAltDeg: null,
     centerAzDeg: null,
     labels: [],
-    // The usual cause is a restored backup, whose gallery already has the photo.
+    // The original save normally exported the photo, so `true` would duplicate it in the gallery.
     isExportPending: false,
   };
 }
 
-/** Returns a copy of `photos` with the latest capture first. */
+/** Returns a copy of `photos` in descending order of `id`. */
 export function sortNewestFirst(photos) {
   return [...photos].sort((first, second) => Number(second.id) - Number(first.id));
 }

@@ -1,4 +1,4 @@
-// File names derive from the capture time alone, so an entry can be rebuilt from its file.
+// A file name contains only the photo's `id`, from which `createRecoveredEntry` rebuilds an entry.
 
 const FILE_NAME_PATTERN = /^upyonder-(\d{1,14})\./;
 

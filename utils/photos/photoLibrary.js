@@ -2,28 +2,32 @@ import { Mutex } from 'async-mutex';
 
 import { createPhotoEntry, createRecoveredEntry } from './photoEntry';
 import { getFileNames, listPhotoIds } from './photoFiles';
+import { ignoreLoggedError } from '../logging/serviceErrors';
 
-/** For a step whose failure leaves a state that `reconcileIndex` or the next write repairs. */
-function ignoreError() {}
-
-function changeEntry(id, changes) {
+function createEntryUpdater(id, changes) {
   return (photos) => photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
 }
 
 /**
- * Returns the operations that keep the photo files and their index consistent. They run one at a
- * time. A file is written before its entry and deleted after it, so an interruption can leave only
- * a file without an entry, which `reconcileIndex` recovers.
+ * Returns the operations on the photo files and their index, serialized by a mutex. A photo exists
+ * if its full-size file exists. `reconcileIndex` repairs the entries and thumbnails that a failed
+ * or interrupted operation leaves inconsistent with those files.
  *
  * @param store the persistent store of PHOTOS_STORE
  * @param createThumbnails maps a photo to `{ thumbnail, nightThumbnail }`, all in base64
  */
-export function createPhotoLibrary({ store, photoStorage, mediaLibrary, createThumbnails }) {
+export function createPhotoLibrary({
+  store,
+  photoStorage,
+  mediaLibrary,
+  logger,
+  createThumbnails,
+}) {
   const mutex = new Mutex();
   const getEntries = () => store.getSnapshot().value;
   const findEntry = (id) => getEntries().find((photo) => photo.id === id);
 
-  /** The clock can be set back, so a capture time can recur. */
+  /** Returns the first unused id from `timeMs`, which can repeat after a clock adjustment. */
   async function allocateId(timeMs) {
     const id = String(timeMs);
     const isUsed = findEntry(id) || (await photoStorage.hasFile(getFileNames(id).photo));
@@ -52,41 +56,42 @@ export function createPhotoLibrary({ store, photoStorage, mediaLibrary, createTh
       await photoStorage.writeFile(entry.fileName, jpegBase64);
       await store.commitValue((photos) => [...photos, entry]);
     } catch (error) {
-      await photoStorage.deleteFile(entry.fileName).catch(ignoreError);
-      await deleteThumbnails(entry.id).catch(ignoreError);
+      await photoStorage.deleteFile(entry.fileName).catch(ignoreLoggedError);
+      await deleteThumbnails(entry.id).catch(ignoreLoggedError);
       throw error;
     }
     return entry;
   }
 
   function renamePhoto(id, caption) {
-    return store.commitValue(changeEntry(id, { caption }));
+    return store.commitValue(createEntryUpdater(id, { caption }));
   }
 
+  /** Deletes the files before the entry, because the index write can fail with full storage. */
   async function deletePhoto(id) {
-    const entry = findEntry(id);
-    if (!entry) return;
-    await store.commitValue((photos) => photos.filter((photo) => photo.id !== id));
-    try {
-      await photoStorage.deleteFile(entry.fileName);
-    } catch (error) {
-      await store.updateValue((photos) => [...photos, entry]).catch(ignoreError);
-      throw error;
-    }
-    await deleteThumbnails(id).catch(ignoreError);
+    await photoStorage.deleteFile(getFileNames(id).photo);
+    await deleteThumbnails(id).catch(ignoreLoggedError);
+    await store
+      .updateValue((photos) => photos.filter((photo) => photo.id !== id))
+      .catch(ignoreLoggedError);
   }
 
-  /** Copies a photo to the gallery, once. Resolves to 'exported', 'denied' or 'failed'. */
+  /**
+   * Adds a photo to the gallery if `isExportPending`. Resolves to 'exported', 'denied' or 'failed'.
+   */
   async function exportPhoto(id) {
     const { fileName, isExportPending } = findEntry(id);
     if (!isExportPending) return 'exported';
     try {
       if (!(await mediaLibrary.requestWriteAccess())) return 'denied';
       await mediaLibrary.addPhoto(photoStorage.getFileUri(fileName));
-    } catch {
+    } catch (error) {
+      logger.logError('exportPhoto', error);
       return 'failed';
     }
-    await store.updateValue(changeEntry(id, { isExportPending: false })).catch(ignoreError);
+    await store
+      .updateValue(createEntryUpdater(id, { isExportPending: false }))
+      .catch(ignoreLoggedError);
     return 'exported';
   }
 
@@ -99,7 +104,7 @@ export function createPhotoLibrary({ store, photoStorage, mediaLibrary, createTh
     }
   }
 
-  /** Both platforms list an unreadable directory as empty, so each absence is confirmed. */
+  /** `listFileNames` returns [] for an unreadable directory, so `hasFile` confirms each id. */
   async function findIdsWithoutFile(listedNames) {
     const ids = new Set();
     for (const { id, fileName } of getEntries()) {
@@ -120,7 +125,11 @@ export function createPhotoLibrary({ store, photoStorage, mediaLibrary, createTh
     const incompleteIds = ids.filter((id) =>
       Object.values(getFileNames(id)).some((fileName) => !listedNames.has(fileName))
     );
-    for (const id of incompleteIds) await reconcileThumbnails(id, listedNames).catch(ignoreError);
+    for (const id of incompleteIds) {
+      await reconcileThumbnails(id, listedNames).catch((error) =>
+        logger.logError('reconcileThumbnails', error)
+      );
+    }
 
     const staleIds = await findIdsWithoutFile(listedNames);
     const indexedIds = new Set(getEntries().map(({ id }) => id));
@@ -133,19 +142,14 @@ export function createPhotoLibrary({ store, photoStorage, mediaLibrary, createTh
         ...photos.filter(({ id }) => !staleIds.has(id)),
         ...recoveredEntries,
       ])
-      .catch(ignoreError);
+      .catch(ignoreLoggedError);
   }
 
-  const serializeCalls =
-    (operation) =>
-    (...args) =>
-      mutex.runExclusive(() => operation(...args));
-
   return {
-    savePhoto: serializeCalls(savePhoto),
-    renamePhoto: serializeCalls(renamePhoto),
-    deletePhoto: serializeCalls(deletePhoto),
-    exportPhoto: serializeCalls(exportPhoto),
-    reconcileIndex: serializeCalls(reconcileIndex),
+    savePhoto: (jpegBase64, details) => mutex.runExclusive(() => savePhoto(jpegBase64, details)),
+    renamePhoto: (id, caption) => mutex.runExclusive(() => renamePhoto(id, caption)),
+    deletePhoto: (id) => mutex.runExclusive(() => deletePhoto(id)),
+    exportPhoto: (id) => mutex.runExclusive(() => exportPhoto(id)),
+    reconcileIndex: () => mutex.runExclusive(reconcileIndex),
   };
 }

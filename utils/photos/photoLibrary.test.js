@@ -13,12 +13,19 @@ function openLibrary(textsByKey = {}) {
   const storage = createFakeStorage({}, textsByKey);
   const photoStorage = createFakePhotoStorage({}, textsByKey);
   const mediaLibrary = { requestWriteAccess: jest.fn(async () => true), addPhoto: jest.fn() };
+  const logger = { logError: jest.fn() };
   const store = createPersistentStore(storage, PHOTOS_STORE);
   const createThumbnails = (photo) => ({
     thumbnail: `small ${photo}`,
     nightThumbnail: `red ${photo}`,
   });
-  const library = createPhotoLibrary({ store, photoStorage, mediaLibrary, createThumbnails });
+  const library = createPhotoLibrary({
+    store,
+    photoStorage,
+    mediaLibrary,
+    logger,
+    createThumbnails,
+  });
   return {
     ...library,
     textsByKey,
@@ -37,7 +44,7 @@ function openLibrary(textsByKey = {}) {
 }
 
 /** Resolves to a library with the photos '1000' and '2000'. */
-async function openFilledLibrary() {
+async function openPopulatedLibrary() {
   const library = openLibrary();
   await library.saveSample(1000);
   await library.saveSample(2000);
@@ -66,8 +73,8 @@ const listIds = (library) =>
     .sort();
 
 describe('savePhoto', () => {
-  test('stores the file and an entry that survive a restart', async () => {
-    const library = await restartLibrary(await openFilledLibrary());
+  test('a saved photo persists after a restart', async () => {
+    const library = await restartLibrary(await openPopulatedLibrary());
     expect(library.getEntries()[0]).toEqual({
       id: '1000',
       fileName: 'upyonder-1000.jpg',
@@ -79,6 +86,12 @@ describe('savePhoto', () => {
       isExportPending: true,
     });
     expect(await library.photoStorage.readFile('upyonder-1000.jpg')).toBe('pixels');
+  });
+
+  test('a caption with path separators does not affect fileName', async () => {
+    const details = { takenAtMs: 1000, caption: '../a\\b', deviceToEnu: FACING_EAST, labels: [] };
+    const { fileName } = await openLibrary().savePhoto('pixels', details);
+    expect(fileName).toBe('upyonder-1000.jpg');
   });
 
   test('concurrent photos with the same capture time get distinct files', async () => {
@@ -95,7 +108,7 @@ describe('savePhoto', () => {
   });
 
   test('a file that the rollback cannot delete is recovered', async () => {
-    const library = await openFilledLibrary();
+    const library = await openPopulatedLibrary();
     injectFault(library.storage, 'setItem');
     injectFault(library.photoStorage, 'deleteFile');
     await expect(library.saveSample(3000)).rejects.toThrow('Injected fault');
@@ -103,7 +116,7 @@ describe('savePhoto', () => {
   });
 
   test('an index that cannot be read is not overwritten', async () => {
-    const { textsByKey } = await openFilledLibrary();
+    const { textsByKey } = await openPopulatedLibrary();
     const expectedTexts = { ...textsByKey };
     const library = openLibrary(textsByKey);
     library.storage.getItem = () => Promise.reject(new Error('Injected fault'));
@@ -126,10 +139,9 @@ describe('a fault leaves every file and entry unchanged', () => {
     ['save', 'writing the photo', 'photoStorage', 'writeFile', 2],
     ['save', 'writing the index', 'storage', 'setItem', 0],
     ['rename', 'writing the index', 'storage', 'setItem', 0],
-    ['delete', 'writing the index', 'storage', 'setItem', 0],
     ['delete', 'deleting the photo', 'photoStorage', 'deleteFile', 0],
   ])('%s, while %s', async (operationName, _step, serviceName, methodName, callIndex) => {
-    const library = await openFilledLibrary();
+    const library = await openPopulatedLibrary();
     const expectedTexts = { ...library.textsByKey };
     const expectedEntries = library.getEntries();
     injectFault(library[serviceName], methodName, callIndex);
@@ -146,17 +158,24 @@ describe('deletePhoto', () => {
     'upyonder-1000.jpg',
   ];
 
-  test('removes the entry and the files of only that photo', async () => {
-    const library = await openFilledLibrary();
+  test('removes only the photo with the given id', async () => {
+    const library = await openPopulatedLibrary();
     await library.deletePhoto('2000');
     expect(listIds(library)).toEqual(['1000']);
     expect(await library.photoStorage.listFileNames()).toEqual(REMAINING_FILE_NAMES);
   });
 
+  test('a deletion whose index write fails persists after a restart', async () => {
+    const library = await openPopulatedLibrary();
+    injectFault(library.storage, 'setItem');
+    await library.deletePhoto('2000');
+    expect(listIds(await restartLibrary(library))).toEqual(['1000']);
+  });
+
   test.each([1, 2])(
-    'thumbnail %i, if it cannot be deleted, is removed later',
+    'a thumbnail left by a failure of deleteFile call %i is removed by reconcileIndex',
     async (callIndex) => {
-      const library = await openFilledLibrary();
+      const library = await openPopulatedLibrary();
       injectFault(library.photoStorage, 'deleteFile', callIndex);
       await library.deletePhoto('2000');
       await library.reconcileIndex();
@@ -167,8 +186,8 @@ describe('deletePhoto', () => {
 });
 
 describe('exportPhoto', () => {
-  test('exports a photo once, also across a restart', async () => {
-    const library = await openFilledLibrary();
+  test('three calls across a restart call addPhoto once', async () => {
+    const library = await openPopulatedLibrary();
     await Promise.all([library.exportPhoto('1000'), library.exportPhoto('1000')]);
     const restarted = await restartLibrary(library);
     await restarted.exportPhoto('1000');
@@ -176,8 +195,8 @@ describe('exportPhoto', () => {
     expect(restarted.mediaLibrary.addPhoto).not.toHaveBeenCalled();
   });
 
-  test('a failed export stays pending', async () => {
-    const library = await openFilledLibrary();
+  test('a failed export leaves isExportPending true', async () => {
+    const library = await openPopulatedLibrary();
     injectFault(library.mediaLibrary, 'addPhoto');
     expect(await library.exportPhoto('1000')).toBe('failed');
     expect(library.getEntries()[0].isExportPending).toBe(true);
@@ -185,8 +204,8 @@ describe('exportPhoto', () => {
 });
 
 describe('reconcileIndex', () => {
-  test('recovers files without an index, dated by their names', async () => {
-    const library = await openFilledLibrary();
+  test('a missing index is rebuilt with takenAt from the file names', async () => {
+    const library = await openPopulatedLibrary();
     delete library.textsByKey[INDEX_KEY];
     const takenAts = (await restartLibrary(library)).getEntries().map(({ takenAt }) => takenAt);
     expect(takenAts).toEqual(['1970-01-01T00:00:01.000Z', '1970-01-01T00:00:02.000Z']);
@@ -202,33 +221,33 @@ describe('reconcileIndex', () => {
   });
 
   test('keeps the intact captions of a truncated index', async () => {
-    const library = await openFilledLibrary();
+    const library = await openPopulatedLibrary();
     library.textsByKey[INDEX_KEY] = library.textsByKey[INDEX_KEY].slice(0, -20);
     const captions = (await restartLibrary(library)).getEntries().map(({ caption }) => caption);
     expect(captions).toEqual(['Orion', '']);
   });
 
   test('removes an entry whose file is missing', async () => {
-    const library = await openFilledLibrary();
+    const library = await openPopulatedLibrary();
     await library.photoStorage.deleteFile('upyonder-1000.jpg');
     expect(listIds(await restartLibrary(library))).toEqual(['2000']);
   });
 
-  test('keeps the entries when the directory is wrongly listed as empty', async () => {
-    const library = await openFilledLibrary();
+  test('keeps the entries of existing files when listFileNames returns []', async () => {
+    const library = await openPopulatedLibrary();
     library.photoStorage.listFileNames = async () => [];
     await library.reconcileIndex();
     expect(listIds(library)).toEqual(['1000', '2000']);
   });
 
   test('regenerates a missing thumbnail', async () => {
-    const library = await openFilledLibrary();
+    const library = await openPopulatedLibrary();
     await library.photoStorage.deleteFile('upyonder-1000.night.png');
     await library.reconcileIndex();
     expect(await library.photoStorage.readFile('upyonder-1000.night.png')).toBe('red pixels');
   });
 
-  test('ignores a partly written file', async () => {
+  test('ignores partial.tmp', async () => {
     const library = openLibrary();
     await library.photoStorage.writeFile('partial.tmp', 'pix');
     expect(listIds(await restartLibrary(library))).toEqual([]);

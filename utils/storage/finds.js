@@ -6,7 +6,7 @@ import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 const FIND_SCHEMA = v.object({
   id: v.string(),
   objectId: v.string(),
-  // Identifies a satellite that is no longer in the orbital data. Finds of release 1.0.0 lack it.
+  // `name` is stored because a satellite can leave the orbital data. Release 1.0.0 omitted it.
   name: v.optional(v.string()),
   foundAt: TIMESTAMP_SCHEMA,
 });

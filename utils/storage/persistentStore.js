@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
+import pTimeout from 'p-timeout';
 
+import { ignoreLoggedError } from '../logging/serviceErrors';
 import { createObservable } from '../observable';
 import { decodeStoredValue, encodeStoredValue, getStorageKey } from './storedFormat';
+
+const READ_TIMEOUT_MS = 5000;
 
 /**
  * Copies `text` to the first unused key `<key>:unreadable:<index>`, unless one already holds it.
@@ -39,6 +43,7 @@ export function createPersistentStore(storage, definition) {
     hasUnsavedChanges: false,
   });
   const pendingUpdaters = [];
+  let textToBackUp = null;
 
   function publishSnapshot(changes) {
     const fields = { ...snapshot.getValue(), ...changes };
@@ -46,14 +51,23 @@ export function createPersistentStore(storage, definition) {
     snapshot.setValue({ ...fields, value });
   }
 
+  async function writeValue(value) {
+    if (textToBackUp !== null) {
+      await backUpUnreadableText(storage, key, textToBackUp);
+      textToBackUp = null;
+    }
+    await storage.setItem(key, encodeStoredValue(value));
+  }
+
   async function readValue() {
-    const text = await storage.getItem(key);
+    const text = await pTimeout(storage.getItem(key), { milliseconds: READ_TIMEOUT_MS });
     const value = text === null ? defaultValue : decodeStoredValue(text, schema);
     if (value !== undefined) return { value, wasCorrupt: false };
 
+    textToBackUp = text;
     const recoveredValue = recoverValue(text);
-    await backUpUnreadableText(storage, key, text);
-    await storage.setItem(key, encodeStoredValue(recoveredValue));
+    // With full storage, `recoveredValue` still loads, and the next write repeats the backup.
+    await writeValue(recoveredValue).catch(ignoreLoggedError);
     return { value: recoveredValue, wasCorrupt: true };
   }
 
@@ -74,13 +88,13 @@ export function createPersistentStore(storage, definition) {
       await ensureLoaded();
       const writtenUpdaterCount = pendingUpdaters.length;
       const value = updater(snapshot.getValue().value);
-      await storage.setItem(key, encodeStoredValue(value));
+      await writeValue(value);
       pendingUpdaters.splice(0, writtenUpdaterCount);
       publishSnapshot({ savedValue: value, hasUnsavedChanges: false });
     });
   }
 
-  /** Writes the changes that are so far only in memory. */
+  /** Writes the pending updates. Rejects if the write fails. */
   async function flushChanges() {
     try {
       await commitValue((value) => value);
@@ -90,16 +104,16 @@ export function createPersistentStore(storage, definition) {
     }
   }
 
-  /** Applies `updater` at once. If the write rejects, the next successful write includes it. */
+  /** Applies `updater` synchronously. If the write rejects, the update stays pending. */
   function updateValue(updater) {
     pendingUpdaters.push(updater);
     publishSnapshot();
     return flushChanges();
   }
 
-  /** Reads the value unless it is loaded. A failure is reported by the snapshot's `status`. */
+  /** Reads the value unless `status` is 'ready'. Never rejects: a failure sets 'readFailed'. */
   function loadValue() {
-    return mutex.runExclusive(ensureLoaded).catch(() => {});
+    return mutex.runExclusive(ensureLoaded).catch(ignoreLoggedError);
   }
 
   return {

@@ -17,7 +17,9 @@ function createTestStore(textsByKey = { [KEY]: encodeNumbers([1]) }) {
   return { textsByKey, storage, store: createPersistentStore(storage, DEFINITION) };
 }
 
-test('an unused key loads the default', async () => {
+afterEach(() => jest.useRealTimers());
+
+test('an unused key loads defaultValue', async () => {
   const { store } = createTestStore({});
   await store.loadValue();
   expect(store.getSnapshot()).toMatchObject({ value: [], status: 'ready', wasCorrupt: false });
@@ -41,7 +43,7 @@ test('an update during a write is applied once', async () => {
 });
 
 describe('after a failed read', () => {
-  test('the status says so', async () => {
+  test('status is "readFailed"', async () => {
     const { store, storage } = createTestStore();
     storage.getItem.mockRejectedValue(FAILURE);
     await store.loadValue();
@@ -57,7 +59,7 @@ describe('after a failed read', () => {
 });
 
 test.each(['getItem', 'setItem'])(
-  'an update whose %s failed goes with the next write',
+  'an update whose %s rejected is included in the next write',
   async (method) => {
     const { store, storage, textsByKey } = createTestStore();
     storage[method].mockRejectedValueOnce(FAILURE);
@@ -67,7 +69,40 @@ test.each(['getItem', 'setItem'])(
   }
 );
 
-test('a commit whose write failed changes nothing', async () => {
+test('a read that has not settled after 5 s sets status "readFailed"', async () => {
+  jest.useFakeTimers();
+  const { store, storage } = createTestStore();
+  storage.getItem.mockReturnValue(new Promise(() => {}));
+  store.loadValue();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(store.getSnapshot().status).toBe('readFailed');
+});
+
+describe('after a failed write of an update', () => {
+  async function createStoreWithFailedUpdate() {
+    const { store, storage } = createTestStore();
+    storage.setItem.mockRejectedValueOnce(FAILURE);
+    await expect(store.updateValue(appendNumber(2))).rejects.toBe(FAILURE);
+    return store;
+  }
+
+  test('the update is in value but not in savedValue', async () => {
+    const store = await createStoreWithFailedUpdate();
+    expect(store.getSnapshot()).toMatchObject({
+      value: [1, 2],
+      savedValue: [1],
+      hasUnsavedChanges: true,
+    });
+  });
+
+  test('flushChanges clears hasUnsavedChanges', async () => {
+    const store = await createStoreWithFailedUpdate();
+    await store.flushChanges();
+    expect(store.getSnapshot()).toMatchObject({ savedValue: [1, 2], hasUnsavedChanges: false });
+  });
+});
+
+test('commitValue leaves value unchanged if its write rejects', async () => {
   const { store, storage } = createTestStore();
   storage.setItem.mockRejectedValueOnce(FAILURE);
   await expect(store.commitValue(appendNumber(2))).rejects.toBe(FAILURE);
@@ -100,9 +135,24 @@ describe('an unreadable value', () => {
   });
 
   test('is not overwritten if its backup fails', async () => {
-    const { store, storage, textsByKey } = createTestStore({ [KEY]: 'damaged' });
-    storage.setItem.mockRejectedValueOnce(FAILURE);
+    const { store, storage } = createTestStore({ [KEY]: 'corrupt' });
+    storage.setItem.mockRejectedValue(FAILURE);
     await expect(store.updateValue(appendNumber(2))).rejects.toBe(FAILURE);
-    expect(textsByKey).toEqual({ [KEY]: 'damaged' });
+    expect(storage.setItem).not.toHaveBeenCalledWith(KEY, expect.anything());
+  });
+
+  test('loads with status "ready" if its backup fails', async () => {
+    const { store, storage } = createTestStore({ [KEY]: 'corrupt' });
+    storage.setItem.mockRejectedValue(FAILURE);
+    await store.loadValue();
+    expect(store.getSnapshot()).toMatchObject({ status: 'ready', wasCorrupt: true });
+  });
+
+  test('is backed up by the next write if its first backup fails', async () => {
+    const { store, storage, textsByKey } = createTestStore({ [KEY]: 'corrupt' });
+    storage.setItem.mockRejectedValueOnce(FAILURE);
+    await store.loadValue();
+    await store.updateValue(appendNumber(2));
+    expect(textsByKey).toEqual({ [KEY]: encodeNumbers([2]), [`${KEY}:unreadable:0`]: 'corrupt' });
   });
 });

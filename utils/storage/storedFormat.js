@@ -1,7 +1,10 @@
 import * as v from 'valibot';
 
-/** A change to any stored schema that old values fail needs a new version and a migration here. */
+/** Increment this and add a migration when a schema change would reject stored values. */
 const FORMAT_VERSION = 1;
+
+/** The start of a list item. It cannot occur within a JSON string, where quotes are escaped. */
+const ITEM_PREFIX = '{"id":';
 
 function parseJson(text, schema) {
   return v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
@@ -23,13 +26,24 @@ export function decodeStoredValue(text, schema) {
   return result.success ? result.output.value : undefined;
 }
 
-/** Matches a JSON object that starts with a key and contains no other object. */
-const INNERMOST_OBJECT_PATTERN = /\{(?=")(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
+/** Returns the object at the start of `text` if it is valid for `schema`, otherwise null. */
+function parseLeadingObject(text, schema) {
+  // A closing brace can also be part of a string, so each one is tried as the end of the object.
+  for (let index = text.indexOf('}'); index !== -1; index = text.indexOf('}', index + 1)) {
+    const result = parseJson(text.slice(0, index + 1), schema);
+    if (result.success) return result.output;
+  }
+  return null;
+}
 
-/** Returns the intact items of a damaged stored list. An item must contain no nested object. */
+/**
+ * Returns the items of a corrupt stored list that are valid for `itemSchema`. Each item is parsed
+ * separately, so a syntax error in one affects no other. An item's first key must be `id`.
+ */
 export function recoverListItems(text, itemSchema) {
-  return (text.match(INNERMOST_OBJECT_PATTERN) ?? [])
-    .map((itemText) => parseJson(itemText, itemSchema))
-    .filter((result) => result.success)
-    .map((result) => result.output);
+  return text
+    .split(ITEM_PREFIX)
+    .slice(1)
+    .map((itemText) => parseLeadingObject(ITEM_PREFIX + itemText, itemSchema))
+    .filter((item) => item !== null);
 }
