@@ -1,34 +1,38 @@
-import { useEffect, useState } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
 import { useChosenTimeMs } from './useSkyTime';
 
-/**
- * Returns the real time. It is read again every `intervalMs`, on a return to the foreground, and
- * when the optional `refreshKey` changes.
- */
-export function useClockTimeMs(intervalMs, refreshKey) {
-  const { clock } = useServices();
-  const isForeground = useIsForeground();
-  const [timeMs, setTimeMs] = useState(clock.getTimeMs);
-  const [previous, setPrevious] = useState({ isForeground, refreshKey });
-  if (previous.isForeground !== isForeground || previous.refreshKey !== refreshKey) {
-    setPrevious({ isForeground, refreshKey });
-    setTimeMs(clock.getTimeMs());
-  }
-
-  useEffect(() => {
-    if (!isForeground) return undefined;
-    const timer = setInterval(() => setTimeMs(clock.getTimeMs()), intervalMs);
-    return () => clearInterval(timer);
-  }, [clock, intervalMs, isForeground]);
-
-  return timeMs;
+/** Returns a store that reads `clock` on creation and, if `isRunning`, every `intervalMs`. */
+function createClockStore(clock, intervalMs, isRunning) {
+  let timeMs = clock.getTimeMs();
+  return {
+    getTimeMs: () => timeMs,
+    subscribe(listener) {
+      if (!isRunning) return () => {};
+      const timer = setInterval(() => {
+        timeMs = clock.getTimeMs();
+        listener();
+      }, intervalMs);
+      return () => clearInterval(timer);
+    },
+  };
 }
 
-/** Returns the chosen time, or else the result of `useClockTimeMs`. */
-export function useSkyTimeMs(intervalMs, refreshKey) {
-  const clockTimeMs = useClockTimeMs(intervalMs, refreshKey);
+/** Returns the real time, read every `intervalMs` in the foreground and on each return to it. */
+export function useClockTimeMs(intervalMs) {
+  const { clock } = useServices();
+  const isForeground = useIsForeground();
+  const store = useMemo(
+    () => createClockStore(clock, intervalMs, isForeground),
+    [clock, intervalMs, isForeground]
+  );
+  return useSyncExternalStore(store.subscribe, store.getTimeMs);
+}
+
+/** Returns the chosen time if one is set, otherwise the result of `useClockTimeMs`. */
+export function useSkyTimeMs(intervalMs) {
+  const clockTimeMs = useClockTimeMs(intervalMs);
   return useChosenTimeMs() ?? clockTimeMs;
 }
