@@ -4,6 +4,6 @@
  */
 export function formatClearRanges(t, { clearRanges, timeMs }, formatTimeRange) {
   if (clearRanges.length === 0) return null;
-  const ranges = clearRanges.map((range) => formatTimeRange(range, timeMs)).join(', ');
-  return t('forecast:clearRanges', { ranges });
+  const ranges = clearRanges.map((range) => formatTimeRange(range, timeMs));
+  return t('forecast:clearRanges', { ranges: ranges.join(t('forecast:rangeSeparator')) });
 }

@@ -9,7 +9,7 @@ export const forecast = {
   clockSubtitle: 'Your phone’s clock looks wrong',
   failures: {
     failed: 'The weather service didn’t send a forecast. Check your connection, or try later.',
-    refused: 'The weather service is turning requests away. Try again in {{backoffMinutes}} min.',
+    refused: 'The weather service is turning requests away.\nTry again in {{backoffMinutes}} min.',
     clockMismatch:
       'Your phone’s clock looks wrong. Check its date and time, or the sky will be wrong too.',
   },
@@ -28,6 +28,7 @@ export const forecast = {
     unknown: 'No verdict for tonight',
   },
   clearRanges: 'Clear {{ranges}}',
+  rangeSeparator: ', then ',
   reasons: {
     worthIt: 'At least 2 clear hours {{period}}.',
     worthItInTwilight: 'The sky won’t get dark in that time, so expect only the brightest objects.',

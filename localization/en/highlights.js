@@ -31,7 +31,7 @@ export const highlights = {
     peak_other: 'Visible for about {{count}} minutes, up to {{altitudeDeg}}° high.',
   },
   planet: {
-    now: '{{direction, capitalize}}. Visible until {{end}}.',
+    now: '{{direction, capitalize}}.\nVisible until {{end}}.',
     later: 'Visible from {{start}} to {{end}}.',
     best: 'Best around {{time}}, {{direction}}.',
   },
@@ -50,7 +50,7 @@ export const highlights = {
   eclipse: {
     types: { penumbral: 'penumbral', partial: 'partial', annular: 'annular', total: 'total' },
     later: '{{time}}, {{direction}}.',
-    now: '{{direction, capitalize}}. {{coverage}}',
+    now: '{{direction, capitalize}}.\n{{coverage}}',
     stages: {
       beforePeakPhase: 'Becomes {{type}} at about {{time}}.',
       central: '{{type, capitalize}} until about {{time}}.',

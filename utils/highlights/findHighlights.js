@@ -23,11 +23,15 @@ function sortByBestTime(cards) {
   return [...cards].sort((first, second) => first.bestTimeMs - second.bestTimeMs);
 }
 
+function isCurrentEclipse({ isTonight, progress }) {
+  return isTonight || progress !== null;
+}
+
 /**
  * Finds the cards for `observer` at the real time `timeMs`.
  *
  * @returns `{ timeMs, night, tonightCards, eclipseCards, stationDataError }`. An eclipse card
- *   with `isTonight` is in `tonightCards`.
+ *   with `isTonight` or `progress` is in `tonightCards`.
  */
 export function findHighlights({ observer, timeMs, satellites, orbitalDataStatus }) {
   const night = findTonight(observer, timeMs);
@@ -41,9 +45,9 @@ export function findHighlights({ observer, timeMs, satellites, orbitalDataStatus
       ...findPassCards(conditions),
       ...findPlanetCards(conditions),
       ...findShowerCards(conditions),
-      ...eclipseCards.filter(({ isTonight }) => isTonight),
+      ...eclipseCards.filter(isCurrentEclipse),
     ]),
-    eclipseCards: sortByBestTime(eclipseCards.filter(({ isTonight }) => !isTonight)),
+    eclipseCards: sortByBestTime(eclipseCards.filter((card) => !isCurrentEclipse(card))),
     stationDataError: getStationDataError(conditions),
   };
 }

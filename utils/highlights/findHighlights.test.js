@@ -25,3 +25,8 @@ test('a lunar eclipse after midnight is one of tonightCards', () => {
 test('eclipseCards is empty after the end of the eclipse table', () => {
   expect(findHighlightsAt(SITES.london, '2100-12-31T00:00Z').eclipseCards).toEqual([]);
 });
+
+test('a solar eclipse in progress is the first of tonightCards', () => {
+  const { tonightCards } = findHighlightsAt(SITES.luxor, '2027-08-02T08:45Z');
+  expect(tonightCards[0].id).toBe('solarEclipse');
+});
