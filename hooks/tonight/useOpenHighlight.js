@@ -8,8 +8,9 @@ import { useSkyTime } from '../time/useSkyTime';
 import { useShowToast } from '../useToast';
 
 /**
- * Returns `openHighlight(card)`, which returns to the Sky screen, and either starts Take me to in
- * the live sky or shows the sky at the card's best time.
+ * Returns `openHighlight(card)`, which starts a run to `card.skyObject`: in the live sky if
+ * `card.isLive`, otherwise at `card.bestTimeMs`. A 'solarEclipse' sets the time without a run, so
+ * that no arrow points at the Sun.
  */
 export function useOpenHighlight() {
   const { t } = useTranslation();
@@ -19,15 +20,21 @@ export function useOpenHighlight() {
   const { endRun } = useGuidanceController();
   const { chooseTime, resetTime } = useSkyTime();
 
-  return function openHighlight(card) {
-    if (card.isLive) resetTime();
-    if (card.kind !== 'solarEclipse') {
-      takeMeTo(card.skyObject, card.isLive ? undefined : card.bestTimeMs);
-      return;
-    }
+  function showSolarEclipse(card) {
     endRun();
-    if (!card.isLive) chooseTime(card.bestTimeMs);
+    chooseTime(card.bestTimeMs);
     showToast(formatSolarEclipseNotice(t, card));
     navigation.popTo('Sky');
+  }
+
+  return function openHighlight(card) {
+    if (card.kind === 'solarEclipse') {
+      showSolarEclipse(card);
+    } else if (card.isLive) {
+      resetTime();
+      takeMeTo(card.skyObject);
+    } else {
+      takeMeTo(card.skyObject, card.bestTimeMs);
+    }
   };
 }

@@ -32,7 +32,7 @@ export const objects = {
   unavailableReasons: {
     missing: 'Connect once to load satellite data',
     outOfDate: 'Satellite data out of date',
-    clockMismatch: 'Check your phone’s date to see satellites',
+    clockMismatch: 'Satellite data out of date, or your phone’s clock is wrong',
     otherTime: 'No position for this date',
   },
   compassPoints: {
