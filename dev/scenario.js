@@ -1,5 +1,5 @@
 /**
- * What the fakes simulate. In a browser each field is a query parameter; see docs/development.md.
+ * The fakes' parameters. In a browser each field is a query parameter; see docs/development.md.
  */
 export const DEFAULT_SCENARIO = {
   // London, when Jupiter is up and Venus is down.

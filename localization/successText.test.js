@@ -15,15 +15,14 @@ import {
   MOON_AND_PLANETS,
   STATION_ID,
 } from '../utils/catalog/skyObjects';
-import { getStar, STAR_PROPER_NAMES } from '../utils/catalog/starCatalog';
+import { listNamedStars } from '../utils/catalog/starCatalog';
 import { selectObjectFact } from '../utils/guidance/objectFact';
 import { computeSuccessLine } from '../utils/guidance/successLine';
 
 const { t } = i18n;
 
 const EVENING = { observer: LONDON, realTimeMs: Date.parse('2027-01-07T22:00Z') };
-const NAMED_STARS = Object.keys(STAR_PROPER_NAMES).map((index) => getStar(Number(index)));
-const POINT_TARGETS = [...MOON_AND_PLANETS, ...DEEP_SKY_OBJECTS, ...NAMED_STARS];
+const POINT_TARGETS = [...MOON_AND_PLANETS, ...DEEP_SKY_OBJECTS, ...listNamedStars()];
 const ALL_TARGETS = [...POINT_TARGETS, ...FIGURES, ...INVISIBLE_OBJECTS, getSkyObject(STATION_ID)];
 
 function computeLine(skyObject, conditions = EVENING) {

@@ -19,7 +19,7 @@ function createConstantFlag(isEnabled) {
  * Returns a fake of every service except `orientation`.
  *
  * @param textsByKey the contents of storage
- * @param onOutput receives `{ type, text }` for all that leaves the app: 'speech', 'announcement',
+ * @param onOutput receives `{ type, text }` for each output of the app: 'speech', 'announcement',
  *   'chime', 'haptic', 'share', 'gallery', 'link' and 'error'. One with a photo has its `fileUri`.
  */
 export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {

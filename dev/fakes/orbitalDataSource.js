@@ -1,6 +1,6 @@
 import { formatCannedGroup } from './cannedOrbitalData';
 
-/** Returns an orbital data source that answers with the canned element sets. */
+/** Returns an orbital data source whose `get` resolves to the canned element sets. */
 export function createCannedOrbitalDataSource() {
   return { get: async (group) => formatCannedGroup(group) };
 }

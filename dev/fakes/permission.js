@@ -1,6 +1,4 @@
-/**
- * Returns permission methods whose prompt is refused if `isDenied`. As on iOS, a refusal blocks.
- */
+/** Returns permission methods. With `isDenied`, the first request gives 'blocked', as on iOS. */
 export function createFakePermission({ isDenied, isAnswered }) {
   const answer = isDenied ? 'blocked' : 'granted';
   let status = isAnswered ? answer : 'undetermined';

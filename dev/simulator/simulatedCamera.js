@@ -2,7 +2,7 @@
 import { computeLimitingMagnitude } from '../../utils/astronomy/skyBrightness';
 import { listBrightObjects } from '../../utils/catalog/brightObjects';
 import { computeSunPosition } from '../../utils/catalog/objectPosition';
-import { NEW_MOON_MAX_FRACTION } from '../../utils/guidance/referenceSearch';
+import { isNewMoon } from '../../utils/guidance/referenceSearch';
 import { SECOND_MS } from '../../utils/math/duration';
 import { transposeMatrix } from '../../utils/math/matrix';
 import { createPoseMatrix } from '../../utils/orientation/pose';
@@ -23,12 +23,9 @@ function listLights(observer, timeMs) {
   );
   const maxMagnitude = Math.min(MAX_MAGNITUDE, skyMaxMagnitude);
   return listBrightObjects({ observer, timeMs, maxMagnitude })
-    .map(({ position }) => position)
-    .filter(
-      ({ isUp, magnitude, illuminatedFraction = 1 }) =>
-        isUp && magnitude <= maxMagnitude && illuminatedFraction >= NEW_MOON_MAX_FRACTION
-    )
-    .map(({ directionEnu, magnitude }) => ({
+    .filter((light) => !isNewMoon(light))
+    .filter(({ position }) => position.isUp && position.magnitude <= maxMagnitude)
+    .map(({ position: { directionEnu, magnitude } }) => ({
       directionEnu,
       diameterPt: MIN_DIAMETER_PT + DIAMETER_PT_PER_MAGNITUDE * (MAX_MAGNITUDE - magnitude),
     }));

@@ -1,6 +1,6 @@
 import { AU_KM } from '../astronomy/bodies';
+import { listFigureStars } from '../catalog/constellations';
 import { getLightAgeYears } from '../catalog/lightAge';
-import { getStar } from '../catalog/starCatalog';
 import { JULIAN_YEAR_MS } from '../math/duration';
 
 const LIGHT_SPEED_KM_PER_S = 299792.458;
@@ -44,11 +44,6 @@ function selectStarFact(star) {
   return years === null
     ? { key: 'typeAndConstellation', skyObject: star }
     : { key: 'lightYears', years };
-}
-
-/** Returns the stars of a figure, brightest first. */
-export function listFigureStars({ lineStarIndices }) {
-  return [...new Set(lineStarIndices)].sort((first, second) => first - second).map(getStar);
 }
 
 function selectFigureFact(figure) {

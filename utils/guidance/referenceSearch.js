@@ -8,8 +8,7 @@ import { computeSeparationDeg } from '../math/vector';
 /** `neighbors` must hold every object to this magnitude, which a town's sky still shows. */
 export const NEIGHBOR_MAX_MAGNITUDE = 3;
 
-/** A Moon with a smaller `illuminatedFraction` is invisible. */
-export const NEW_MOON_MAX_FRACTION = 0.02;
+const NEW_MOON_MAX_FRACTION = 0.02;
 
 /** With a typical compass error, the user may be looking at any object within this radius. */
 const CONFUSION_RADIUS_DEG = 15;
@@ -49,6 +48,11 @@ const HAND_SPANS = [
   { name: 'twoFists', maxDeg: MAX_SEPARATION_DEG },
 ];
 
+/** Returns whether `{ skyObject, position }` is a Moon whose crescent is too thin to see. */
+export function isNewMoon({ skyObject, position }) {
+  return skyObject.kind === 'moon' && position.illuminatedFraction < NEW_MOON_MAX_FRACTION;
+}
+
 function measureSeparationDeg(first, second) {
   return computeSeparationDeg(first.position.directionEnu, second.position.directionEnu);
 }
@@ -57,6 +61,7 @@ function listNeighborsWithin(radiusDeg, target, neighbors) {
   return neighbors.filter(
     (neighbor) =>
       neighbor.position.isUp &&
+      !isNewMoon(neighbor) &&
       neighbor.skyObject.id !== target.skyObject.id &&
       measureSeparationDeg(neighbor, target) <= radiusDeg
   );
@@ -78,8 +83,7 @@ export function findCompetingNeighbor(target, neighbors) {
 function isUsableReference(neighbor, target) {
   const { skyObject, position } = neighbor;
   if (position.altitudeDeg < MIN_REFERENCE_ALTITUDE_DEG) return false;
-  if (skyObject.kind === 'moon') return position.illuminatedFraction >= NEW_MOON_MAX_FRACTION;
-  if (skyObject.kind === 'planet') return true;
+  if (skyObject.kind !== 'star') return true;
 
   const isClusterMember =
     target.skyObject.deepSkyType === 'openCluster' &&

@@ -6,7 +6,7 @@ import {
   findDirectionName,
   findReference,
   isClearlyBrighter,
-  NEW_MOON_MAX_FRACTION,
+  isNewMoon,
 } from './referenceSearch';
 import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness';
 import { isFigure } from '../catalog/constellations';
@@ -53,8 +53,9 @@ const FAINT_TARGET_KEYS = [
   'needsTelescope',
 ];
 
-function selectMoonKey({ illuminatedFraction, altitudeDeg }, sunAltitudeDeg) {
-  if (illuminatedFraction < NEW_MOON_MAX_FRACTION) return 'moonNew';
+function selectMoonKey({ target, sunAltitudeDeg }) {
+  const { illuminatedFraction, altitudeDeg } = target.position;
+  if (isNewMoon(target)) return 'moonNew';
   if (altitudeDeg < OBSTRUCTED_MAX_ALTITUDE_DEG) return 'lowOnHorizon';
   if (isDaylight(sunAltitudeDeg)) return 'moonByDay';
   return illuminatedFraction < CRESCENT_MAX_FRACTION ? 'moonCrescent' : 'moon';
@@ -125,11 +126,11 @@ function selectPointSourceHint({ target, neighbors }) {
 }
 
 function selectHintByKind(context) {
-  const { skyObject, position } = context.target;
+  const { skyObject } = context.target;
   const { kind } = skyObject;
   if (kind === 'probe') return { key: 'probe' };
   if (kind === 'marker') return { key: 'galacticCenter' };
-  if (kind === 'moon') return { key: selectMoonKey(position, context.sunAltitudeDeg) };
+  if (kind === 'moon') return { key: selectMoonKey(context) };
 
   const invisibilityReason = selectInvisibilityReason(context);
   if (invisibilityReason) return { key: invisibilityReason };

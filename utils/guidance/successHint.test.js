@@ -108,6 +108,7 @@ test.each([
   ['fainter', { id: 'regulus', kind: 'star', magnitude: 1.4, altitudeDeg: 10 }],
   ['distant', { ...JUPITER, altitudeDeg: 30 }],
   ['below the horizon', { ...JUPITER, altitudeDeg: -2 }],
+  ['a new Moon', { ...MOON, illuminatedFraction: 0.01, altitudeDeg: 12 }],
   ['the target itself', { ...SATURN, altitudeDeg: 8 }],
 ])('selects brightest if the only neighbor is %s', (_, neighbor) => {
   expect(selectHint({ ...SATURN, altitudeDeg: 8 }, NIGHT_DEG, [neighbor])).toEqual({

@@ -1,9 +1,9 @@
-import { listFigureStars, selectObjectFact } from './objectFact';
+import { selectObjectFact } from './objectFact';
 import { NEIGHBOR_MAX_MAGNITUDE } from './referenceSearch';
 import { isInSolarZone } from './solarZone';
 import { selectSuccessHint } from './successHint';
 import { listBrightObjects } from '../catalog/brightObjects';
-import { isFigure } from '../catalog/constellations';
+import { isFigure, listFigureStars } from '../catalog/constellations';
 import { computeObjectPosition, computeSunPosition } from '../catalog/objectPosition';
 
 /** The hint keys for which the real sky shows nothing at the target's position. */
@@ -30,7 +30,7 @@ function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position)
   if (chosenTimeMs !== null) return { key: 'chosenTime' };
 
   const figureStars = isFigure(skyObject) ? listFigureStars(skyObject) : [];
-  return selectSuccessHint({
+  const hint = selectSuccessHint({
     target: { skyObject, position },
     neighbors: listBrightObjects({
       observer,
@@ -43,6 +43,10 @@ function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position)
     })),
     sunAltitudeDeg: sunPosition.altitudeDeg,
   });
+  // While the zone applies, the sky is so bright that 'faintPoint' is true of any visible planet.
+  const hasUnsafeReference =
+    hint.reference && isInSolarZone(hint.reference.position.directionEnu, sunPosition);
+  return hasUnsafeReference ? { key: 'faintPoint' } : hint;
 }
 
 /**

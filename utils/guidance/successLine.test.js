@@ -1,14 +1,14 @@
 import { computeSuccessLine } from './successLine';
-import { LONDON } from '../../tests/support/observers';
+import { LONDON, LUXOR } from '../../tests/support/observers';
 import { getSkyObject } from '../catalog/skyObjects';
 import { MINUTE_MS } from '../math/duration';
 
 const EVENING_TIME_MS = Date.parse('2027-01-07T22:00Z');
 
-function computeLine(id, realTimeMs) {
+function computeLine(id, realTimeMs, observer = LONDON) {
   return computeSuccessLine({
     skyObject: getSkyObject(id),
-    observer: LONDON,
+    observer,
     realTimeMs,
     chosenTimeMs: null,
   });
@@ -24,6 +24,13 @@ test.each([
 
 test('selects nearSun for Mercury at noon', () => {
   expect(computeLine('mercury', Date.parse('2027-01-07T12:00Z')).hint).toEqual({ key: 'nearSun' });
+});
+
+test('omits a reference that is within 30° of the Sun', () => {
+  // By Astronomy Engine, the Sun is at −2° altitude, and the Moon is between it and Venus.
+  expect(computeLine('venus', Date.parse('2029-12-07T15:06Z'), LUXOR).hint).toEqual({
+    key: 'faintPoint',
+  });
 });
 
 test.each(['m31', 'm42', 'uranus', 'neptune', 'constellation-cnc'])(
