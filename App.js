@@ -51,7 +51,6 @@ function BaseProviders({ children }) {
 
 function AppContent() {
   const purchase = usePurchase();
-  if (purchase.purchaseStatus === 'checking') return null;
   if (purchase.purchaseStatus !== 'unlocked') return <LockedScreen {...purchase} />;
   return (
     <PermissionsProvider>
