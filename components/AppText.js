@@ -2,8 +2,7 @@ import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 
 import { TEXT_TONE_CLASSES, TEXT_VARIANTS } from './theme';
-import { usePalette } from '../hooks/usePalette';
-import { NIGHT_PALETTE } from '../utils/palettes';
+import { useIsNightPalette } from '../hooks/usePalette';
 
 /** The `maxFontSizeMultiplier` of descendant `AppText` elements. */
 export const MaxFontScaleContext = createContext(2);
@@ -14,7 +13,7 @@ export const MaxFontScaleContext = createContext(2);
  */
 export function AppText({ variant = 'body', tone = 'primary', className = '', ...textProps }) {
   const { isStrong, classes } = TEXT_VARIANTS[variant];
-  const isSemibold = usePalette() === NIGHT_PALETTE ? tone !== 'secondary' : isStrong;
+  const isSemibold = useIsNightPalette() ? tone !== 'secondary' : isStrong;
   const fontClass = isSemibold ? 'font-strong' : 'font-regular';
   return (
     <Text

@@ -2,14 +2,16 @@ import { useContext } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText, MaxFontScaleContext } from './AppText';
-import { usePalette } from '../hooks/usePalette';
+import { useIsNightPalette, usePalette } from '../hooks/usePalette';
 
-/** A borderless text input in the palette's colours. */
+/** A borderless `TextInput` whose colours come from `usePalette`. */
 export function ThemedTextInput({ className = '', ...inputProps }) {
   const palette = usePalette();
+  // With NIGHT_PALETTE, only the font weight distinguishes `value` from `placeholder`.
+  const fontClass = useIsNightPalette() && inputProps.value ? 'font-strong' : 'font-regular';
   return (
     <TextInput
-      className={`min-h-12 min-w-0 font-regular text-[16px] text-primary ${className}`}
+      className={`min-h-12 min-w-0 ${fontClass} text-[16px] text-primary ${className}`}
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       keyboardAppearance="dark"
       placeholderTextColor={palette.secondary}
