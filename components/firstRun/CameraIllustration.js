@@ -28,10 +28,19 @@ const PLOUGH_POINTS = [
   { x: 89, y: 54 },
 ];
 
+/** Skia rounds glyph advances to whole units, so labels are laid out large and scaled down. */
+const LABEL_FONT_SIZE = 100;
+const LABEL_SCALE = 0.1;
+
+const LABELS = [
+  { text: 'Dubhe', x: 119, y: 39 },
+  { text: 'Phecda', x: 80, y: 94 },
+];
+
 /** A phone that labels the Plough, with the ring and arrow of Take me to pointing at Saturn. */
 export function CameraIllustration() {
   const palette = usePalette();
-  const font = useFont(FONT_FILES.Inter_600SemiBold, 10);
+  const font = useFont(FONT_FILES.Inter_600SemiBold, LABEL_FONT_SIZE);
   return (
     <IllustrationCanvas>
       <RoundedRect {...PHONE_RECT} r={18} color={palette.surface} />
@@ -47,8 +56,11 @@ export function CameraIllustration() {
         strokeWidth={5}
         strokeCap="round"
       />
-      <Text x={119} y={39} text="Dubhe" font={font} color={palette.skyLabel} />
-      <Text x={78} y={94} text="Phecda" font={font} color={palette.skyLabel} />
+      <Group color={palette.skyLabel} transform={[{ scale: LABEL_SCALE }]}>
+        {LABELS.map(({ text, x, y }) => (
+          <Text key={text} text={text} x={x / LABEL_SCALE} y={y / LABEL_SCALE} font={font} />
+        ))}
+      </Group>
 
       <Group color={palette.accent}>
         <Circle cx={104} cy={144} r={19} style="stroke" strokeWidth={2} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 
-const VIEW_BOX = { x: 0, y: 0, width: 240, height: 200 };
+const SOURCE_RECT = { x: 0, y: 0, width: 240, height: 200 };
 
 /** Background stars. `x` and `y` are fractions of the canvas size. */
 const BACKGROUND_STARS = [
@@ -21,8 +21,8 @@ const BACKGROUND_STARS = [
 ];
 
 /**
- * Fills the free height of a first-run step. `children` are Skia elements in `VIEW_BOX` units. They
- * cannot read React context, because `Canvas` has its own reconciler.
+ * Fills the free height of a first-run step. `children` are Skia elements in `SOURCE_RECT` units.
+ * They cannot read React context, because `Canvas` has its own reconciler.
  */
 export function IllustrationCanvas({ children }) {
   const palette = usePalette();
@@ -41,7 +41,9 @@ export function IllustrationCanvas({ children }) {
               opacity={0.5}
             />
           ))}
-          <Group transform={fitbox('contain', VIEW_BOX, { x: 0, y: 0, ...size })}>{children}</Group>
+          <Group transform={fitbox('contain', SOURCE_RECT, { x: 0, y: 0, ...size })}>
+            {children}
+          </Group>
         </Canvas>
       )}
     </View>

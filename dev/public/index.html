@@ -25,6 +25,10 @@
         height: 100%;
         overflow: hidden;
       }
+      /* On a phone, a double tap selects no text outside a text input. */
+      #root {
+        user-select: none;
+      }
       /* A phone draws no focus ring around a text input. */
       #root input,
       #root textarea {

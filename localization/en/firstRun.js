@@ -4,7 +4,7 @@ export const firstRun = {
   camera: {
     title: 'Put a name to every light in the sky',
     message:
-      'Upyonder needs the camera to lay names over the stars, and Take me to leads you to any of them. The picture stays on your phone.',
+      'Upyonder needs the camera to lay names over the stars, and “Take me to” leads you to any of them. The picture stays on your phone.',
   },
   location: {
     title: 'Your sky depends on where you are',

@@ -28,5 +28,5 @@ export const settings = {
   nightMode: 'Night mode',
   nightModeHint: 'Turns the app red to protect your night vision, and opens it that way.',
   cloudSharing: 'Cloud forecast',
-  cloudSharingHint: 'Sends your area, rounded to about 10 km, to the weather service.',
+  cloudSharingHint: 'Sends your area, rounded to about 10\u00a0km, to the weather service.',
 };
