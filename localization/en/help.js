@@ -62,7 +62,7 @@ export const help = {
         },
         {
           title: 'Backups',
-          text: 'If your phone backs up Upyonder, that backup holds your finds, photos, settings and saved location.',
+          text: 'If your phone backs up Upyonder, that backup holds your finds, photos, settings, any place you set by hand, and your last location rounded to about 10 km.',
         },
       ],
     },
