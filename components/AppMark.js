@@ -3,7 +3,7 @@ import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import MARK from '../assets/mark.json';
 import { usePalette } from '../hooks/usePalette';
 
-/** The app icon's mark in the palette's colours. */
+/** Draws the logo in assets/mark.json, `sizePt` square, with the active palette. */
 export function AppMark({ sizePt }) {
   const palette = usePalette();
   return (

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-/** Stretches its buttons across one row, and wraps them when their labels need more width. */
+/** Lays out `children` in a full-width row, which wraps if they overflow. */
 export function ButtonRow({ children }) {
   return (
     <View className="flex-row flex-wrap gap-2">

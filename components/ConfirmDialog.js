@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
 
-/** A `Dialog` that asks before an action that loses something. */
+/** A `Dialog` that confirms a destructive action. It calls `onConfirm` or `onCancel`. */
 export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }) {
   const { t } = useTranslation();
   return (

@@ -5,7 +5,7 @@ import { FadeInView } from './FadeInView';
 import { useBackButton } from '../hooks/useBackButton';
 
 /**
- * A modal card, in place of the native alert that cannot be tinted. Pass it as the `dialog` of a
+ * A modal card that replaces `Alert.alert`, which cannot be tinted. Pass it as the `dialog` of a
  * `Screen`. Android's back button calls `onCancel`.
  */
 export function Dialog({ title, onCancel, children }) {

@@ -8,7 +8,7 @@ import Animated, {
 
 import { FADE_DURATION_MS } from './theme';
 
-/** Fades its children in on mount. A fade is not motion, so Reduce Motion keeps it. */
+/** Animates opacity from 0 to 1 over `durationMs` on mount, also with Reduce Motion enabled. */
 export function FadeInView({ durationMs = FADE_DURATION_MS, style, ...viewProps }) {
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -5,7 +5,7 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { StatusMessage } from './StatusMessage';
 
-/** The loading, read-failure and damage messages of a stored list, translated from `namespace`. */
+/** Renders the messages for a store's `status` and `wasCorrupt`, from the i18n `namespace`. */
 export function LoadStatus({ namespace, status, wasCorrupt, onRetry }) {
   const { t } = useTranslation(namespace);
   return (

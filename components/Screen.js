@@ -6,8 +6,8 @@ import { ScreenHeader } from './ScreenHeader';
 const FILL_STYLE = { flex: 1 };
 
 /**
- * A route's frame: inside the safe area, above the keyboard, with a header if it has a `title`. An
- * open `dialog` element covers it and hides it from screen readers.
+ * The root view of a route, with safe-area padding, keyboard avoidance and, if `title` is set, a
+ * `ScreenHeader`. A `dialog` element overlays `children` and hides them from screen readers.
  */
 export function Screen({ title, dialog, children }) {
   const insets = useSafeAreaInsets();

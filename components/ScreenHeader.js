@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { ToolbarButton } from './ToolbarButton';
 
-/** The back button and title of a route. */
+/** Renders `title` and a button that calls `navigation.goBack`. */
 export function ScreenHeader({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

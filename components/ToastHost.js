@@ -5,10 +5,10 @@ import { Banner } from './Banner';
 import { FadeInView } from './FadeInView';
 import { useToast } from '../hooks/useToast';
 
-/** Clears the top row of buttons on every screen. */
+/** Offset from the top safe-area inset to just below the buttons of `ScreenHeader` and `TopBar`. */
 const TOP_OFFSET_PT = 64;
 
-/** Displays the current toast above every screen. Touches pass through it. */
+/** Renders the toast from `useToast` over every route. It receives no touch events. */
 export function ToastHost() {
   const toast = useToast();
   const insets = useSafeAreaInsets();

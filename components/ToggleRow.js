@@ -6,7 +6,7 @@ import { FADE_DURATION_MS } from './theme';
 
 const THUMB_TRAVEL_PT = 20;
 
-/** The native switch cannot be fully tinted for night mode. */
+/** Replaces React Native's `Switch`, which cannot be fully tinted for night mode. */
 function ToggleSwitch({ isOn }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [

@@ -11,9 +11,7 @@ function useSubscribedFlag(subscribe) {
   return isEnabled;
 }
 
-/**
- * Tracks the system's accessibility settings from start-up, so that they are known on first use.
- */
+/** Subscribes to `accessibility` at launch, so that both flags are set before a route mounts. */
 export function AccessibilityProvider({ children }) {
   const { accessibility } = useServices();
   const isScreenReaderEnabled = useSubscribedFlag(accessibility.subscribeToScreenReader);

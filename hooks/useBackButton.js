@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` in place of Android's back action while the caller's screen is focused. */
+/** Calls `onBack` instead of Android's default back action while the caller's route is focused. */
 export function useBackButton(onBack) {
   const isFocused = useIsFocused();
   const handleBack = useEffectEvent(onBack);

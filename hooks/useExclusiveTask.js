@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
 
-/**
- * Returns `[isRunning, runTask(task)]`. `runTask` does nothing while an earlier task is running.
- */
+/** Returns `[isRunning, runTask(task)]`. `runTask` is a no-op while `isRunning` is true. */
 export function useExclusiveTask() {
   const [isRunning, setIsRunning] = useState(false);
-  // The second tap of a double tap can arrive before the render that disables the button.
+  // `runTask` can be called again before the render that follows `setIsRunning`.
   const isRunningRef = useRef(false);
 
   async function runTask(task) {

@@ -6,7 +6,7 @@ function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
-/** Returns false in the background. iOS's 'inactive', as under a system prompt, is foreground. */
+/** Returns false if `AppState` is 'background'; true for 'inactive', as under an iOS prompt. */
 export function useIsForeground() {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }

@@ -13,7 +13,7 @@ function usePermissionState(service) {
   const isForeground = useIsForeground();
   const [status, setStatus] = useState('loading');
 
-  // The user can change a permission in the system settings while the app is in the background.
+  // Read `status` whenever `isForeground` becomes true: the system settings can have changed it.
   useEffect(() => {
     if (isForeground) service.getPermission().then(setStatus, () => setStatus('undetermined'));
   }, [isForeground, service]);
@@ -34,7 +34,7 @@ function usePermissionState(service) {
   return useMemo(() => ({ status, requestAccess }), [status, requestAccess]);
 }
 
-/** Tracks the camera and location permissions. It never prompts by itself. */
+/** Provides the `camera` and `location` permission statuses. Only `requestAccess` prompts. */
 export function PermissionsProvider({ children }) {
   const { camera, location } = useServices();
   const cameraPermission = usePermissionState(camera);

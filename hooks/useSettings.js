@@ -9,7 +9,7 @@ import { SETTINGS_STORE } from '../utils/storage/settings';
 
 const SettingsContext = createContext(null);
 
-/** Renders its children once the settings are read, so that night mode covers the first frame. */
+/** Renders `children` after SETTINGS_STORE loads, so `nightMode` applies to the first frame. */
 export function SettingsProvider({ children }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
@@ -30,12 +30,12 @@ export function SettingsProvider({ children }) {
   );
 }
 
-/** Returns the current settings. */
+/** Returns the current value of SETTINGS_STORE. */
 export function useSettings() {
   return useContext(SettingsContext);
 }
 
-/** Returns `updateSettings(changes)`, which applies at once and reports a failed write. */
+/** Returns `updateSettings(changes)`, which applies immediately. A failed write shows a toast. */
 export function useUpdateSettings() {
   const { t } = useTranslation();
   const showToast = useShowToast();

@@ -17,7 +17,7 @@ function createStoreRegistry(storage) {
   };
 }
 
-/** Holds one persistent store for each definition, so that all writes to a key share a queue. */
+/** Provides one store for each `definition.name`, so that all writes to a key share a mutex. */
 export function StoreProvider({ children }) {
   const { storage } = useServices();
   const [registry] = useState(() => createStoreRegistry(storage));

@@ -7,7 +7,7 @@ const TOAST_DURATION_MS = 5000;
 const ToastContext = createContext(null);
 const ShowToastContext = createContext(null);
 
-/** Holds the one transient message that `ToastHost` displays. */
+/** Provides the latest toast for `TOAST_DURATION_MS`, and announces it to screen readers. */
 export function ToastProvider({ children }) {
   const { accessibility } = useServices();
   const [toast, setToast] = useState(null);

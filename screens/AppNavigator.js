@@ -31,7 +31,7 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-/** Every route of the app. */
+/** The native stack. Until `hasCompletedFirstRun` is true, its only route is FirstRun. */
 export function AppNavigator() {
   const { hasCompletedFirstRun, nightMode } = useSettings();
   const { background } = usePalette();

@@ -15,7 +15,7 @@ import { MINUTE_MS } from '../utils/math/duration';
 function MoonsCard() {
   const { formatFullTime } = useTimeFormat();
   const isTimeChosen = useChosenTimeMs() !== null;
-  // Io, the fastest moon, takes 7 minutes to move by the 0.1 radii that the list resolves.
+  // MINUTE_MS is sufficient: Io takes 7 minutes to move 0.1 radii, the displayed precision.
   const timeMs = useSkyTimeMs(MINUTE_MS);
   return (
     <ScrollView
@@ -34,7 +34,7 @@ function MoonsCard() {
   );
 }
 
-/** The globe of the planet `route.params.planetId`, and for Jupiter its moons at the sky's time. */
+/** The globe of the planet `route.params.planetId`, and for Jupiter its moons at the sky time. */
 export function GlobeScreen({ route }) {
   const { t } = useTranslation('globe');
   const { planetId } = route.params;

@@ -7,7 +7,7 @@ import { LocationForm } from '../components/location/LocationForm';
 import { Screen, ScreenContent } from '../components/Screen';
 import { useLocationForm } from '../hooks/location/useLocationForm';
 
-/** Sets the manual location. */
+/** Edits `manualLat` and `manualLon`. Leaving while `form.isDirty` needs confirmation. */
 export function LocationScreen({ navigation }) {
   const { t } = useTranslation('location');
   const form = useLocationForm();

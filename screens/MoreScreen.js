@@ -10,7 +10,7 @@ import { useGuidanceController } from '../hooks/guidance/useGuidance';
 import { useRecommend } from '../hooks/useRecommend';
 import { useServices } from '../hooks/useServices';
 
-/** The menu of everything that is not on the Sky screen. */
+/** The More route: links to the secondary routes, `recommendApp`, and `config.version`. */
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
   const { version } = useServices().config;

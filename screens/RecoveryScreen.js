@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { Screen, ScreenContent } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
 
-/** Replaces the app after a render error. Trying again mounts it anew on the Sky screen. */
+/** The error boundary's fallback. `resetErrorBoundary` remounts the app on its initial route. */
 export function RecoveryScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   return (

@@ -7,7 +7,7 @@ import { LocationGroup } from '../components/settings/LocationGroup';
 import { MagnitudeLimitRow } from '../components/settings/MagnitudeLimitRow';
 import { SettingToggleRow } from '../components/settings/SettingToggleRow';
 
-/** Every setting. Each takes effect at once. */
+/** The Settings route. Each row writes its field of SETTINGS_STORE on change. */
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   return (

@@ -9,7 +9,7 @@ import { useObserver } from '../hooks/location/useObserver';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { createViewport } from '../utils/projection/viewport';
 
-/** The home screen. It draws no sky until there is an observer. */
+/** The initial route: `SkyView`, or `LocationNeeded` while `observer` is null. */
 export function SkyScreen() {
   const { observer } = useObserver();
   const [size, handleLayout] = useLayoutSize();

@@ -6,7 +6,7 @@ import { Screen } from '../components/Screen';
 import { useTakeMeTo } from '../hooks/guidance/useTakeMeTo';
 import { useObserver } from '../hooks/location/useObserver';
 
-/** The list from which Take me to starts. */
+/** The Targets route. Selecting a row of `TargetList` calls `takeMeTo`. */
 export function TargetsScreen() {
   const { t } = useTranslation();
   const { observer } = useObserver();

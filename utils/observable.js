@@ -1,4 +1,4 @@
-/** Returns a value holder whose subscribers are called with the value on every `setValue`. */
+/** Returns `{ getValue, setValue, subscribe }`. Every `setValue` calls each `listener(value)`. */
 export function createObservable(initialValue) {
   let value = initialValue;
   const listeners = new Set();

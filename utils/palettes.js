@@ -1,6 +1,6 @@
 /**
- * Every colour of the app. Each key is also a Tailwind colour (`bg-surface`, `text-secondary`).
- * Text colours keep a contrast of 4.5 on `background`, `surface` and `raised`.
+ * The colour tokens. Each key is also a Tailwind colour (`bg-surface`, `text-secondary`).
+ * Text colours have a WCAG contrast of at least 4.5 on `background`, `surface` and `raised`.
  */
 export const DAY_PALETTE = {
   background: '#000000',
@@ -38,7 +38,7 @@ export const DAY_PALETTE = {
 
 /**
  * Green and blue are zero. Pure red on black has a contrast of only 5.25, so all text is close to
- * full red, and size and weight carry the hierarchy.
+ * full red, and `AppText` distinguishes `primary` from `secondary` by font weight.
  */
 export const NIGHT_PALETTE = {
   background: '#000000',
@@ -74,11 +74,11 @@ export const NIGHT_PALETTE = {
   ground: 'rgba(14, 0, 0, 0.66)',
 };
 
-/** Covers the camera feed in night mode. At this opacity, 22% of its green and blue passes. */
+/** Overlays the camera feed in night mode. An alpha of 0.78 passes 22% of its green and blue. */
 export const NIGHT_TINT_COLOR = 'rgba(40, 0, 0, 0.78)';
 
 /**
- * By Brighten step. The camera has no exposure control, so one of these greys is blended over its
+ * Indexed by `brighten`. The camera has no exposure control, so this grey is blended over its
  * image with color-dodge, for a gain of 1, 1.37, 1.88 or 2.57: about one stop a step at gamma 2.2.
  */
 export const GAIN_COLORS = ['#000000', '#454545', '#777777', '#9c9c9c'];

@@ -1,10 +1,10 @@
 import { clampValue } from './math/scalar';
 
-/** The years for which the ephemeris is tested. */
+/** FIRST_YEAR to LAST_YEAR, inclusive, is the tested range of the ephemeris. */
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2100;
 
-/** Limits `timeMs` to FIRST_YEAR through LAST_YEAR in the device's time zone. */
+/** Clamps `timeMs` to FIRST_YEAR through LAST_YEAR in the device's time zone. */
 export function clampSkyTime(timeMs) {
   return clampValue(
     timeMs,

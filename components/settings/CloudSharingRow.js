@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SettingToggleRow } from './SettingToggleRow';
 
-/** The forecast-sharing switch, with what it shares. */
+/** The switch of `cloudSharing`. Settings and the first run display the same disclosure. */
 export function CloudSharingRow() {
   const { t } = useTranslation('settings');
   return <SettingToggleRow name="cloudSharing" subtitle={t('cloudSharingHint')} />;

@@ -6,7 +6,7 @@ import { MAGNITUDE_LIMIT_RANGE } from '../../utils/storage/settings';
 import { AppText } from '../AppText';
 import { ThemedSlider } from '../ThemedSlider';
 
-/** The slider for the magnitude of the faintest labelled star. */
+/** The slider of `magLimit`, the magnitude of the faintest labelled star. */
 export function MagnitudeLimitRow() {
   const { t } = useTranslation('settings');
   const { magLimit } = useSettings();

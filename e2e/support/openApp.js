@@ -7,7 +7,7 @@ const PHONES = {
 };
 
 const TIMEOUT_MS = 60000;
-const POLL_INTERVAL_MS = 100;
+const CONDITION_CHECK_INTERVAL_MS = 100;
 
 /** Messages of uncaught errors in any page. A test that leaves one here fails. */
 const pageErrors = [];
@@ -18,7 +18,7 @@ async function waitUntil(getValue) {
   while (Date.now() < deadlineMs) {
     const value = await getValue();
     if (value) return value;
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await new Promise((resolve) => setTimeout(resolve, CONDITION_CHECK_INTERVAL_MS));
   }
   throw new Error(`Timeout after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
 }

@@ -5,7 +5,7 @@ import STORED_TEXTS from '../fixtures/stored-version-1.json';
 import { launchApp } from '../support/app/launchApp';
 import { openPhotos } from '../support/app/photos';
 
-const STORAGE_KEYS = Object.keys(STORED_TEXTS).filter((key) => key.startsWith('upyonder:'));
+const FIXTURE_STORE_KEYS = Object.keys(STORED_TEXTS).filter((key) => key.startsWith('upyonder:'));
 
 /** Offline and without a fix, so that all that is displayed comes from storage. */
 function launchOfflineApp() {
@@ -62,7 +62,7 @@ describe.each([
   ['truncated', (text) => text.slice(0, -2)],
   ['of an unknown version', (text) => text.replace('"version":1', '"version":99')],
 ])('a value that is %s', (_description, corruptText) => {
-  test.each(STORAGE_KEYS)('under %s loses no Find or photo', async (key) => {
+  test.each(FIXTURE_STORE_KEYS)('under %s loses no Find or photo', async (key) => {
     const corruptedText = corruptText(STORED_TEXTS[key]);
     const app = await launchApp({ textsByKey: { ...STORED_TEXTS, [key]: corruptedText } });
     // Without its settings the app asks again, before it shares anything.

@@ -4,7 +4,7 @@ import { FORECAST_HOUR_SCHEMA } from '../forecast/parseForecast';
 import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
 import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
-/** The latest forecast, with the rounded location that it is for. */
+/** The latest forecast `hours`, with the `roundedLat` and `roundedLon` of their request. */
 export const FORECAST_CACHE_STORE = {
   name: 'forecastCache',
   schema: v.nullable(

@@ -2,7 +2,7 @@ import { createPersistentStore } from './persistentStore';
 import { SETTINGS_STORE } from './settings';
 import { createFakeStorage } from '../../dev/fakes/storage';
 
-async function loadSettings(storedText) {
+async function loadStoredText(storedText) {
   const storage = createFakeStorage({}, { 'upyonder:settings': storedText });
   const store = createPersistentStore(storage, SETTINGS_STORE);
   await store.loadValue();
@@ -18,10 +18,12 @@ test.each([
   ['{"version":1,"value":{}}', false],
   ['{"version":1,"value":{"cloudSharing":fal', false],
 ])('the stored text %s loads with cloudSharing=%s', async (storedText, expectedValue) => {
-  expect((await loadSettings(storedText)).cloudSharing).toBe(expectedValue);
+  expect((await loadStoredText(storedText)).cloudSharing).toBe(expectedValue);
 });
 
 test('an invalid magLimit loads as 3 without resetting the other fields', async () => {
-  const settings = await loadSettings('{"version":1,"value":{"magLimit":"six","showLines":false}}');
+  const settings = await loadStoredText(
+    '{"version":1,"value":{"magLimit":"six","showLines":false}}'
+  );
   expect(settings).toMatchObject({ magLimit: 3, showLines: false });
 });
