@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { measureTurnDuring } from '../../utils/photos/turnAngle';
 import { useExclusiveTask } from '../useExclusiveTask';
 import { useServices } from '../useServices';
 import { useShowToast } from '../useToast';
@@ -12,8 +13,9 @@ import { useSetPendingCapture } from './usePendingCapture';
  *
  * @param options.canvasRef the ref of `SkyCanvas`
  * @param options.previewRef the ref of `camera.Preview`; see `useSkyCamera`
+ * @param options.orientation an observable of `{ deviceToEnu }`
  */
-export function useShutter({ canvasRef, previewRef }) {
+export function useShutter({ canvasRef, previewRef, orientation }) {
   const { t } = useTranslation('sky');
   const navigation = useNavigation();
   const { clock, logger } = useServices();
@@ -29,7 +31,13 @@ export function useShutter({ canvasRef, previewRef }) {
     const frameInput = canvasRef.current.getFrameInput();
     if (!frameInput) throw new Error('frameInput is null: no frame has been drawn');
     const takenAtMs = clock.getTimeMs();
-    return { frameInput, takenAtMs, still: await captureStill() };
+    // expo-camera emits no exposure event, so the turn is measured over the whole call.
+    const { result: still, turnAngleDeg } = await measureTurnDuring(
+      captureStill,
+      orientation,
+      frameInput.deviceToEnu
+    );
+    return { frameInput, takenAtMs, still, turnAngleDeg };
   }
 
   async function captureSky() {

@@ -145,6 +145,26 @@ describe('leaving the preview of an unsaved photo', () => {
   });
 });
 
+test.each([
+  { turnDeg: 2, expectedCount: 0 },
+  { turnDeg: 4, expectedCount: 1 },
+])(
+  'a turn of $turnDeg degrees during the capture shows $expectedCount retake warnings',
+  async ({ turnDeg, expectedCount }) => {
+    const app = await openCapture({
+      pose: { azimuthDeg: 180, altitudeDeg: 30 },
+      editServices({ camera }) {
+        const { captureStill } = camera;
+        camera.captureStill = () =>
+          new Promise((resolve) => setTimeout(resolve, 700)).then(captureStill);
+      },
+    });
+    await app.aimAt({ azimuthDeg: 180, altitudeDeg: 30 + turnDeg }, 600);
+    expect(isPreviewOpen()).toBe(true);
+    expect(screen.queryAllByText(/^Your phone moved/)).toHaveLength(expectedCount);
+  }
+);
+
 test('a caption of 203 characters is rejected without truncation', async () => {
   const app = await openCapture();
   const text = '🌌'.repeat(203);
