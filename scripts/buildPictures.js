@@ -4,9 +4,9 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 
 import { GLOBE_SHADER_SOURCE } from '../components/globe/globeShader';
-import { NIGHT_COLOR_MATRIX } from '../utils/colorMatrices';
 import { GLOBES } from '../utils/globe/globes';
 import { createPlanetToView } from '../utils/globe/globeView';
+import { NIGHT_COLOR_MATRIX } from '../utils/palettes';
 
 const OUTPUT_DIRECTORY = 'assets/pictures';
 

@@ -82,3 +82,14 @@ export const NIGHT_TINT_COLOR = 'rgba(40, 0, 0, 0.78)';
  * image with color-dodge, for a gain of 1, 1.37, 1.88 or 2.57: about one stop a step at gamma 2.2.
  */
 export const GAIN_COLORS = ['#000000', '#454545', '#777777', '#9c9c9c'];
+
+/**
+ * A row-major 4×5 colour matrix for night mode. It maps Rec. 709 luminance to red, sets green and
+ * blue to zero, and keeps alpha.
+ */
+export const NIGHT_COLOR_MATRIX = [
+  [0.2126, 0.7152, 0.0722, 0, 0],
+  [0, 0, 0, 0, 0],
+  [0, 0, 0, 0, 0],
+  [0, 0, 0, 1, 0],
+].flat();

@@ -7,8 +7,8 @@ import {
 } from '@shopify/react-native-skia';
 
 import { GLOBE_SHADER_SOURCE } from './globeShader';
-import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
 import { createPlanetToView } from '../../utils/globe/globeView';
+import { NIGHT_COLOR_MATRIX } from '../../utils/palettes';
 
 const NO_RINGS = { innerRadii: 0, outerRadii: 0 };
 

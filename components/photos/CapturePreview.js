@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 import { useSettings } from '../../hooks/useSettings';
-import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
+import { NIGHT_COLOR_MATRIX } from '../../utils/palettes';
 
 const PHOTO_WIDTH_PX = 1080;
 

@@ -5,7 +5,7 @@ import { decodeImage } from './images';
 import { PhotoFrame } from './PhotoFrame';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
+import { NIGHT_COLOR_MATRIX } from '../../utils/palettes';
 
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 

@@ -1,6 +1,6 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
 
-import { NIGHT_COLOR_MATRIX } from '../../utils/colorMatrices';
+import { NIGHT_COLOR_MATRIX } from '../../utils/palettes';
 
 /** A grid tile is about 160 pt wide, at up to 3 pixels per pt. */
 export const THUMBNAIL_SIZE_PX = { width: 480, height: 480 };

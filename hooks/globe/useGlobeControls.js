@@ -37,9 +37,9 @@ export function useGlobeControls(globe, size) {
   );
 
   function multiplyZoom(factor) {
-    const targetZoom = clampZoom(settledZoom * factor);
-    setSettledZoom(targetZoom);
-    zoom.set(isMotionReduced ? targetZoom : withTiming(targetZoom, ZOOM_TIMING));
+    const finalZoom = clampZoom(settledZoom * factor);
+    setSettledZoom(finalZoom);
+    zoom.set(isMotionReduced ? finalZoom : withTiming(finalZoom, ZOOM_TIMING));
   }
 
   return { view, gesture, settledZoom, multiplyZoom };

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../math/duration';
 import { createObservable } from '../observable';
 
 /** Minimum interval between automatic requests for one area after a failure. */
-const RETRY_DELAY_MS = 5 * MINUTE_MS;
+const MIN_RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** MET Norway requires a back-off after these HTTP statuses. */
 const REFUSAL_STATUSES = [403, 429];
@@ -75,7 +75,8 @@ export function createForecastLoader({ forecastSource, clock, store }) {
   async function requestForecastIfDue(area) {
     const request = latestRequest.getValue();
     const isRecent =
-      isSameArea(request, area) && Math.abs(clock.getTimeMs() - request.timeMs) < RETRY_DELAY_MS;
+      isSameArea(request, area) &&
+      Math.abs(clock.getTimeMs() - request.timeMs) < MIN_RETRY_INTERVAL_MS;
     if (!isRecent) await requestForecast(area);
   }
 
