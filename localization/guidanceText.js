@@ -7,7 +7,7 @@ import {
   formatUnavailableReason,
 } from './objectText';
 import { formatSuccessLine } from './successText';
-import { getAbsenceReason } from '../utils/catalog/nextAppearance';
+import { getNoEventReason } from '../utils/catalog/nextEvent';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 
 /** Returns `remainingMs` in its two largest units. */
@@ -46,7 +46,7 @@ export function formatCorrection(t, correctionDeg) {
 }
 
 function formatNextEvent(t, { skyObject, nextEvent, eventDelayMs, formatEventTime }) {
-  if (!nextEvent) return t(`guidance:${getAbsenceReason(skyObject)}`);
+  if (!nextEvent) return t(`guidance:${getNoEventReason(skyObject)}`);
   return t(skyObject.kind === 'satellite' ? 'guidance:nextPass' : 'guidance:rises', {
     time: formatEventTime(nextEvent.timeMs, nextEvent.timeMs - eventDelayMs),
     compassPoint: formatCompassPoint(t, nextEvent.position.azimuthDeg),

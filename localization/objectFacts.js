@@ -2,7 +2,7 @@ import { formatViewClass, formatViewingRequirement } from './objectText';
 import { isFigure, listFigureStars } from '../utils/catalog/constellations';
 import { computeFigureSpanDeg } from '../utils/catalog/figureOutline';
 import { getLightAgeYears } from '../utils/catalog/lightAge';
-import { getAbsenceReason, roundUpToMinute } from '../utils/catalog/nextAppearance';
+import { getNoEventReason, roundUpToMinute } from '../utils/catalog/nextEvent';
 import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
 import { wrapDegrees } from '../utils/math/angle';
@@ -76,7 +76,7 @@ function formatRiseSetFacts(t, { skyObject, observer, timeMs, position, formatSh
   const { riseTimeMs, settingTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
   if (riseTimeMs === null && settingTimeMs === null) {
     const upKey = BODY_KINDS.includes(skyObject.kind) ? 'details:staysUp' : 'details:alwaysUp';
-    return { riseAndSet: t(position.isUp ? upKey : `targets:${getAbsenceReason(skyObject)}`) };
+    return { riseAndSet: t(position.isUp ? upKey : `targets:${getNoEventReason(skyObject)}`) };
   }
   const rise = riseTimeMs !== null && {
     rises: formatShortEventTime(roundUpToMinute(riseTimeMs), timeMs),

@@ -1,5 +1,5 @@
 import { formatDirection, formatViewingRequirement } from './objectText';
-import { getAbsenceReason } from '../utils/catalog/nextAppearance';
+import { getNoEventReason } from '../utils/catalog/nextEvent';
 import { isInSolarZone } from '../utils/guidance/solarZone';
 
 const MESSIER_DESIGNATION_PATTERN = /^M\d+$/;
@@ -15,7 +15,7 @@ export function formatRowDirection(t, position, realSun) {
  * its next rise or visible pass, or null if there is none.
  */
 export function formatRowEvent(t, skyObject, eventTimeText) {
-  if (eventTimeText === null) return t(`targets:${getAbsenceReason(skyObject)}`);
+  if (eventTimeText === null) return t(`targets:${getNoEventReason(skyObject)}`);
   const textKey = skyObject.kind === 'satellite' ? 'targets:nextPass' : 'targets:rises';
   return t(textKey, { time: eventTimeText });
 }

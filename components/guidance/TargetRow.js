@@ -11,7 +11,7 @@ import {
   formatRowRequirement,
   getRowAlias,
 } from '../../localization/targetText';
-import { findNextAppearance } from '../../utils/catalog/nextAppearance';
+import { findNextRiseOrPass } from '../../utils/catalog/nextEvent';
 import { AppText } from '../AppText';
 import { ObjectPicture } from '../ObjectPicture';
 import { SpringPressable } from '../SpringPressable';
@@ -26,7 +26,7 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   const isEventDeferred = useDeferredValue(false, skyObject.kind === 'satellite');
   const needsEvent = position?.isUp === false && !isEventDeferred;
   const nextEvent = useMemo(
-    () => (needsEvent ? findNextAppearance(skyObject, observer, timeMs) : null),
+    () => (needsEvent ? findNextRiseOrPass(skyObject, observer, timeMs) : null),
     [needsEvent, observer, skyObject, timeMs]
   );
 

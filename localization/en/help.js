@@ -16,7 +16,7 @@ export const help = {
         },
         {
           title: 'If the names are off',
-          text: 'Phone compasses drift. Step away from cars and magnetic cases, and wave your phone in a figure-8. Then tap Align in Take me to and centre the Moon or a bright star.',
+          text: 'Phone compasses drift. Step away from cars and magnetic cases, and wave your phone in a figure-8. Then tap Align, in Take me to or in More, and put the real light in the ring.',
         },
         {
           title: 'If you hear nothing',

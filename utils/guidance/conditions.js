@@ -4,7 +4,7 @@ import { updatePassSearch } from './passSearch';
 import { computeSuccessLine } from './successLine';
 import { CIVIL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { computeJ2000ToEnu } from '../astronomy/skyRotation';
-import { findNextAppearance } from '../catalog/nextAppearance';
+import { findNextRiseOrPass } from '../catalog/nextEvent';
 import { computeObjectPosition, computeSunPosition } from '../catalog/objectPosition';
 import { STAR_CATALOG } from '../catalog/starCatalog';
 import { transformVector } from '../math/matrix';
@@ -72,7 +72,7 @@ function computeTargetConditions({ skyObject, observer, realTimeMs, chosenTimeMs
   }
   return {
     position,
-    nextEvent: position.isUp ? null : findNextAppearance(skyObject, observer, timeMs),
+    nextEvent: position.isUp ? null : findNextRiseOrPass(skyObject, observer, timeMs),
     segmentsEnu: computeFigureSegments(skyObject, observer, timeMs),
   };
 }

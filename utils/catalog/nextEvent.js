@@ -7,7 +7,7 @@ export function roundUpToMinute(timeMs) {
   return Math.ceil(timeMs / MINUTE_MS) * MINUTE_MS;
 }
 
-function findAppearanceTimeMs(skyObject, observer, timeMs) {
+function findEventTimeMs(skyObject, observer, timeMs) {
   if (skyObject.kind === 'satellite') {
     const { orbitalElement } = skyObject;
     return (
@@ -22,18 +22,18 @@ function findAppearanceTimeMs(skyObject, observer, timeMs) {
  * Returns `{ timeMs, position }` of the next rise or, for a satellite, of the start of its next
  * visible pass. Returns null if the search finds none.
  */
-export function findNextAppearance(skyObject, observer, timeMs) {
-  const appearanceTimeMs = findAppearanceTimeMs(skyObject, observer, timeMs);
-  if (appearanceTimeMs === null) return null;
-  const position = computeObjectPosition(skyObject, observer, appearanceTimeMs);
-  return position && { timeMs: appearanceTimeMs, position };
+export function findNextRiseOrPass(skyObject, observer, timeMs) {
+  const eventTimeMs = findEventTimeMs(skyObject, observer, timeMs);
+  if (eventTimeMs === null) return null;
+  const position = computeObjectPosition(skyObject, observer, eventTimeMs);
+  return position && { timeMs: eventTimeMs, position };
 }
 
 /**
- * Returns what it means that `findNextAppearance` found none: 'neverRises' for a fixed object, and
+ * Returns what it means that `findNextRiseOrPass` found none: 'neverRises' for a fixed object, and
  * 'staysDown' or 'noPass' for a moving one, whose search covers only the next days.
  */
-export function getAbsenceReason({ kind }) {
+export function getNoEventReason({ kind }) {
   if (kind === 'satellite') return 'noPass';
   return BODY_KINDS.includes(kind) ? 'staysDown' : 'neverRises';
 }
