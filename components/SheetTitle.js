@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -7,7 +7,7 @@ import { ROW_PRESSED_SCALE } from './theme';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const ROW_CLASSES = 'min-h-11 flex-row items-center gap-2.5';
-const CHEVRON_SIZE_PT = 16;
+const CHEVRON_SIZE_PT = 14;
 
 /** Mean character width of each text variant, largest first. */
 const CHARACTER_WIDTHS_PT = { display: 15.5, title: 11.5 };
@@ -38,17 +38,10 @@ export function SheetTitle({ overline, title, picture, titleAction, isEmphasized
             {overline}
           </AppText>
         )}
-        <View className="flex-row items-center">
-          <AppText
-            variant={selectVariant(title, widthPt, isEmphasized)}
-            role="heading"
-            numberOfLines={2}
-            className="shrink"
-          >
-            {title}
-          </AppText>
+        <AppText variant={selectVariant(title, widthPt, isEmphasized)} numberOfLines={2}>
+          <Text role="heading">{title}</Text>
           {titleAction && <Icon name="chevron-forward" tone="secondary" sizePt={CHEVRON_SIZE_PT} />}
-        </View>
+        </AppText>
       </View>
     </>
   );

@@ -40,6 +40,17 @@ describe('acceptance check 4', () => {
   });
 });
 
+test('on a 320 × 568 screen, a card with a two-line name stays 68 pt below the center', async () => {
+  // A downward arrow is centered 44 pt below the screen center and has a radius of 24 pt.
+  const app = await openApp({}, { phone: 'small' });
+  await app.aimAt({ ...computeReferencePose('M31'), altitudeDeg: 85 });
+  await app.pickTarget('Andromeda Galaxy');
+  await app.readText('Overhead, directions follow the screen.');
+  const title = await app.page.getByLabel('About Andromeda Galaxy').boundingBox();
+  const cardPaddingPt = 12;
+  expect(title.y - cardPaddingPt).toBeGreaterThanOrEqual(568 / 2 + 68);
+});
+
 test('the left arrow key turns the simulated phone toward Jupiter', async () => {
   const app = await openApp();
   await app.aimAt(offsetPose(JUPITER, { azimuthDeg: 40 }));

@@ -16,9 +16,9 @@ export function formatCountdown(t, remainingMs) {
     days: Math.floor(remainingMs / DAY_MS),
     hours: Math.floor((remainingMs % DAY_MS) / HOUR_MS),
     minutes: Math.floor((remainingMs % HOUR_MS) / MINUTE_MS),
-    seconds: Math.floor((remainingMs % MINUTE_MS) / SECOND_MS),
+    seconds: String(Math.floor((remainingMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0'),
   };
-  const largestUnit = ['days', 'hours', 'minutes'].find((unit) => parts[unit] > 0) ?? 'seconds';
+  const largestUnit = ['days', 'hours'].find((unit) => parts[unit] > 0) ?? 'minutes';
   return t(`guidance:countdown.${largestUnit}`, parts);
 }
 
@@ -34,8 +34,7 @@ export function formatPassSummary(t, pass) {
   });
 }
 
-/** Returns the sentence that says why the target is not in view. */
-export function formatHiddenReason(t, { skyObject, invisibilityReason }) {
+function formatHiddenReason(t, { skyObject, invisibilityReason }) {
   const name = formatNameInSentence(t, skyObject);
   return t(`guidance:hidden.${invisibilityReason ?? 'belowHorizon'}`, { name });
 }

@@ -15,7 +15,7 @@ test.each([
 });
 
 test.each([
-  [59, 'Appears in 59 s'],
+  [65, 'Appears in 1:05'],
   [3600, 'Appears in 1 h 0 min'],
   [50 * 3600, 'Appears in 2 d 2 h'],
 ])('a countdown of %d s reads "%s"', (remainingS, expectedText) => {
@@ -23,7 +23,7 @@ test.each([
 });
 
 test.each([
-  [135, 370, 'Northwest to southeast, 66° high, 6 minutes.'],
+  [135, 370, 'Northwest to southeast, 66° high, 6\u00a0minutes.'],
   [300, 20, 'Northwest, 66° high, under a minute.'],
 ])(
   'a pass from azimuth 315° to %d° in %d s reads "%s"',

@@ -9,6 +9,8 @@ import { ButtonRow } from '../ButtonRow';
 
 /** The steps that follow a confirmation that was not applied. */
 const WARNING_STEPS = ['alignMismatch', 'alignLarge', 'alignUnchanged'];
+
+/** The WARNING_STEPS that a second confirmation overrides. */
 const QUESTION_STEPS = ['alignLarge', 'alignUnchanged'];
 
 function AlignButtons({ status: { alignmentStep, isSighting, hasOtherReferences } }) {
@@ -46,7 +48,7 @@ function AlignButtons({ status: { alignmentStep, isSighting, hasOtherReferences 
 export function AlignCard({ status }) {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();
-  const { alignmentStep, reference, instruction, noticeType, correctionDeg } = status;
+  const { alignmentStep, reference, instruction, noticeType, isAligned } = status;
   const messageType = noticeType === 'sunWarning' ? noticeType : alignmentStep;
   const isWarning = messageType === 'sunWarning' || WARNING_STEPS.includes(messageType);
   return (
@@ -54,14 +56,17 @@ export function AlignCard({ status }) {
       overline={reference && t('align.overline')}
       title={reference ? reference.skyObject.name : t('align.title')}
       controls={
-        correctionDeg !== null && (
-          <Button
-            variant="secondary"
-            isCompact
-            label={t('align.reset')}
-            onPress={controller.resetAlignment}
-          />
-        )
+        <>
+          {isAligned && (
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('align.reset')}
+              onPress={controller.resetAlignment}
+            />
+          )}
+          <VoiceToggle />
+        </>
       }
       footer={reference && <AlignButtons status={status} />}
       onClose={controller.closeAlignment}

@@ -25,7 +25,7 @@ export function GuidanceCard({ onOpenDetails }) {
   if (status.successLine) return <SuccessCard status={status} onOpenDetails={onOpenDetails} />;
   return (
     <RunSheet
-      status={status}
+      skyObject={status.skyObject}
       overline={chosenTimeMs === null ? t('takeMeTo') : formatFullTime(chosenTimeMs)}
       closeLabel={t('cancel')}
       onOpenDetails={onOpenDetails}

@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  formatCountdown,
-  formatHiddenReason,
-  formatPassSummary,
-} from '../../localization/guidanceText';
+import { formatCountdown, formatPassSummary } from '../../localization/guidanceText';
 import { AppText } from '../AppText';
 import { TABULAR_NUMBERS_STYLE } from '../theme';
 import { InstructionRow } from './InstructionRow';
@@ -19,7 +15,9 @@ export function PassCountdown({ status }) {
         {formatCountdown(t, status.eventDelayMs)}
       </InstructionRow>
       <View>
-        <AppText variant="caption">{formatHiddenReason(t, status)}</AppText>
+        <AppText variant="caption">
+          {t(`guidance:notYetVisible.${status.invisibilityReason ?? 'belowHorizon'}`)}
+        </AppText>
         <AppText variant="caption" tone="secondary">
           {formatPassSummary(t, status.pass)}
         </AppText>

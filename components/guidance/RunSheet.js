@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { BottomSheet } from '../BottomSheet';
-import { ToolbarButton } from '../ToolbarButton';
+import { VoiceToggle } from './VoiceToggle';
 
-/** A BottomSheet for the run in `status`. Its title opens the details, and closing ends the run. */
-export function RunSheet({ status: { skyObject, isVoiceOn }, onOpenDetails, ...sheetProps }) {
+/** The BottomSheet of a run to `skyObject`. Its title opens the details. Closing ends the run. */
+export function RunSheet({ skyObject, onOpenDetails, ...sheetProps }) {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();
   return (
@@ -15,14 +15,7 @@ export function RunSheet({ status: { skyObject, isVoiceOn }, onOpenDetails, ...s
         label: t('openDetails', { name: skyObject.name }),
         onPress: () => onOpenDetails(skyObject),
       }}
-      controls={
-        <ToolbarButton
-          icon={isVoiceOn ? 'volume-high' : 'volume-mute'}
-          label={t('voice')}
-          isOn={isVoiceOn}
-          onPress={() => controller.setVoice(!isVoiceOn)}
-        />
-      }
+      controls={<VoiceToggle />}
       onClose={controller.endRun}
       {...sheetProps}
     />

@@ -69,7 +69,7 @@ export function SuccessCard({ status, onOpenDetails }) {
 
   return (
     <RunSheet
-      status={status}
+      skyObject={skyObject}
       picture={<ObjectPicture skyObject={skyObject} sizePt={pictureSizePt} />}
       overline={t('foundOverline')}
       isEmphasized
@@ -84,13 +84,11 @@ export function SuccessCard({ status, onOpenDetails }) {
         >
           {formatPhrase(t, { type: isAimNearSun ? 'sunWarning' : 'successLine' }, status)}
         </AppText>
-        {successLine.fact && (
-          <CardNote
-            icon="sparkles-outline"
-            variant={noteVariant}
-            text={formatFact(t, successLine.fact)}
-          />
-        )}
+        <CardNote
+          icon="sparkles-outline"
+          variant={noteVariant}
+          text={formatFact(t, successLine.fact)}
+        />
         {saveStatus && (hasSaveFailed || !canResume) && (
           <CardNote
             {...NOTE_PROPS_BY_SAVE_STATUS[saveStatus]}

@@ -5,7 +5,7 @@ import { applyDrag } from '../../utils/orientation/dragPose';
 import { createPoseMatrix, getCameraDirection } from '../../utils/orientation/pose';
 import { useServices } from '../useServices';
 
-/** Clock ticks replace sensor samples, so that the hold advances and satellites move. */
+/** Interval at which `orientation` is republished, so that the hold advances without sensors. */
 const TICK_INTERVAL_MS = 1000 / 60;
 
 const INITIAL_ALTITUDE_DEG = 25;
@@ -26,12 +26,12 @@ export function useDragOrientation({ orientation, observer, viewport, isEnabled 
   useEffect(() => {
     if (!isEnabled) return undefined;
     if (!orientation.getValue()) {
-      // The Moon and the planets are on the side of the equator.
+      // `azimuthDeg` faces the equator, where the Moon and the planets culminate.
       const azimuthDeg = observer.lat >= 0 ? 180 : 0;
       publishOrientation(createPoseMatrix({ azimuthDeg, altitudeDeg: INITIAL_ALTITUDE_DEG }));
     }
     const timer = setInterval(() => {
-      // Repeating the last sample of a frozen sensor would complete a hold.
+      // With another `source`, republishing a stopped sensor's last sample would complete a hold.
       const { deviceToEnu, source } = orientation.getValue();
       if (source === 'drag') publishOrientation(deviceToEnu);
     }, TICK_INTERVAL_MS);

@@ -56,17 +56,22 @@ export const guidance = {
   appearsIn_zero: 'It’s about to appear {{direction}}.',
   appearsIn_one: 'It appears {{direction}} in about a minute.',
   appearsIn_other: 'It appears {{direction}} in about {{count}} minutes.',
+  notYetVisible: {
+    belowHorizon: 'It’s still below the horizon.',
+    inShadow: 'It’s still in Earth’s shadow.',
+    tooLow: 'It’s still too low to see.',
+    brightSky: 'The sky is still too bright.',
+  },
   passStart: 'Here it comes.',
   passSummary: '{{path, capitalize}}, {{altitudeDeg}}° high, {{duration}}.',
   passPath: '{{start}} to {{end}}',
   passDuration_zero: 'under a minute',
-  passDuration_one: '{{count}} minute',
-  passDuration_other: '{{count}} minutes',
+  passDuration_one: '{{count}}\u00a0minute',
+  passDuration_other: '{{count}}\u00a0minutes',
   countdown: {
     days: 'Appears in {{days}} d {{hours}} h',
     hours: 'Appears in {{hours}} h {{minutes}} min',
-    minutes: 'Appears in {{minutes}} min {{seconds}} s',
-    seconds: 'Appears in {{seconds}} s',
+    minutes: 'Appears in {{minutes}}:{{seconds}}',
   },
 
   foundOverline: 'You found',
@@ -83,7 +88,7 @@ export const guidance = {
 
   alignLeading: 'To align, first find {{name}}, {{direction}}.',
   alignSighting:
-    'Put the brightest real light near the line in the ring. Not on camera? Hold the ring over it.',
+    'Find the brightest light near the line and put it in the ring. Not on camera? Hold the ring over it.',
   alignMismatch: 'That’s not {{name}}, so nothing changed. Look for it near the line.',
   alignLarge: 'That’s an unusually large shift. Is it the brightest light near the line?',
   alignUnchanged: 'That’s where the app already had it. Is a real light in the ring?',

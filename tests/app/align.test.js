@@ -103,7 +103,7 @@ describe('after finding Jupiter with a 10° compass bias', () => {
   test('a double tap on "Not there?" does not confirm', async () => {
     const app = await findJupiter(options);
     await app.doubleTapControl('Not there?', 'It’s in the ring');
-    expect(screen.getByText(/^Put the brightest real light/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Find the brightest light/)).toBeOnTheScreen();
   });
 
   test('a confirmation on the drawn Jupiter asks whether a real light is there', async () => {

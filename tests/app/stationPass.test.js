@@ -72,8 +72,8 @@ test('a station that climbs past 10° is announced with "Here it comes"', async 
 test('a station in shadow 90 s before a visible pass has a countdown', async () => {
   // In Singapore the reference pass turns visible at 22:01:02.
   await pickStation({ lat: 1.3, lon: 103.8, timeUtc: '2027-01-08T21:59:30Z' });
-  expect(screen.getByText('The Space Station is in Earth’s shadow.')).toBeOnTheScreen();
-  expect(screen.getByText(/^Appears in 1 min/)).toBeOnTheScreen();
+  expect(screen.getByText('It’s still in Earth’s shadow.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Appears in 1:[23]\d$/)).toBeOnTheScreen();
 });
 
 test('a station that enters the shadow during guidance gets a note', async () => {

@@ -93,10 +93,9 @@ describe('a confirmation', () => {
     ['on the drawn reference', MOON, 'alignUnchanged', 1],
   ])('%s', (_, pose, expectedStep, expectedCount) => {
     test(`enters ${expectedStep} without a correction`, () => {
-      expect(confirmAt(pose).status).toMatchObject({
-        alignmentStep: expectedStep,
-        correctionDeg: null,
-      });
+      const run = confirmAt(pose);
+      expect(run.status.alignmentStep).toBe(expectedStep);
+      expect(run.getEffects('addCorrection')).toEqual([]);
     });
 
     test(`adds ${expectedCount} corrections when repeated`, () => {

@@ -13,7 +13,6 @@ import { selectBlockingState } from './blockingState';
 import { EMPTY_RUN } from './session';
 import { INITIAL_SPEECH, restartSpeech, scheduleSpeech } from './speechSchedule';
 import { selectDestination, trackDestination } from './tracking';
-import { wrapSignedDegrees } from '../math/angle';
 import { createFind } from '../storage/finds';
 
 export const FOUND_DURATION_MS = 3000;
@@ -59,7 +58,7 @@ function reduceConfirmAlignment(session, { timeMs }) {
       alignment: null,
       // `orientation` lacks the correction, so it would give a wrong first instruction.
       orientation: null,
-      correctionDeg: wrapSignedDegrees((session.correctionDeg ?? 0) + correctionDeg),
+      isAligned: true,
       speech: { ...INITIAL_SPEECH, milestone: 'aligned' },
     },
     effects: [{ type: 'addCorrection', correctionDeg }],
@@ -106,7 +105,7 @@ const EVENT_HANDLERS = {
   confirmAlignment: reduceConfirmAlignment,
   closeAlignment: () => ({ changes: { alignment: null, tracking: null }, effects: [STOP_SPEECH] }),
   resetAlignment: () => ({
-    changes: { ...RESUME_GUIDANCE, correctionDeg: null },
+    changes: { ...RESUME_GUIDANCE, isAligned: false },
     effects: [{ type: 'resetCorrection' }],
   }),
 };

@@ -36,6 +36,6 @@ export function selectGuidanceStatus(session) {
     isSighting: alignment !== null && isSighting(alignment),
     reference: alignment?.reference ?? null,
     hasOtherReferences: conditions.references.length > 1,
-    correctionDeg: session.correctionDeg,
+    isAligned: session.isAligned,
   };
 }

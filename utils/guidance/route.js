@@ -1,4 +1,4 @@
-// The direction in which the aim should move next. It does not depend on the phone's roll.
+// A route gives the bearing in which the camera's aim should move. It is independent of roll.
 import { computeBearingDeg, toTangentEnu } from './bearing';
 import { computeSolarDeflectionDeg, isInSolarZone } from './solarZone';
 import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
@@ -11,17 +11,17 @@ import { computeSeparationDeg } from '../math/vector';
 const DIRECT_ROUTE_MAX_DEG = 45;
 const BODY_TURN_MIN_DEG = 70;
 
-/** A turn keeps its side until the target is this far past directly behind. */
+/** `turnDeg` keeps its sign until its magnitude exceeds 180° by this much. */
 const TURN_HYSTERESIS_DEG = 20;
 
-/** Beyond this altitude, up or down, a small movement changes the camera's azimuth greatly. */
+/** Beyond this magnitude of `aim.altitudeDeg`, `aim.azimuthDeg` is ill-conditioned. */
 const POLAR_BLEND_ALTITUDE_DEG = 70;
 
 /** A smaller deflection does not start a detour, so that noise does not toggle `isDetour`. */
 const MIN_DETOUR_DEFLECTION_DEG = 1;
 
-// When the route changes side, the bearing swings over in about 0.3 s. The second term lets it
-// keep up with a fast turn or a jump of the aim.
+// Limits on the rotation of `arrowEnu`. The first makes a reversal last about 0.3 s. The second
+// adds to it in proportion to the aim's movement, so that the arrow does not lag in a fast turn.
 const MAX_SLEW_DEG_PER_S = 540;
 const MAX_SLEW_DEG_PER_AIM_DEG = 4;
 
@@ -44,7 +44,7 @@ function computeBodyTurnBearingDeg(aim, target, turnDeg) {
   const sidewaysDeg = turnDeg * Math.cos(toRadians(aim.altitudeDeg));
   const bearingDeg = toDegrees(Math.atan2(sidewaysDeg, target.altitudeDeg - aim.altitudeDeg));
 
-  // At the zenith and nadir that bearing would spin with noise, so follow the target's meridian.
+  // At ±90° noise rotates `bearingDeg`, so it blends into the bearing of the target's meridian.
   const downwardDeg = turnDeg < 0 ? -180 : 180;
   const meridianBearingDeg = aim.altitudeDeg < 0 ? turnDeg : downwardDeg - turnDeg;
   const polarWeight = computeSmoothstep(POLAR_BLEND_ALTITUDE_DEG, 90, Math.abs(aim.altitudeDeg));
@@ -76,8 +76,8 @@ function limitSlew({ aim, bearingDeg, timeMs }, previousRoute) {
 
 /**
  * Returns the route from `aimEnu` to `targetEnu`. `bearingDeg` is the direction to move in, and
- * `arrowEnu` is its tangent vector, except while that swings over after a change of side.
- * `previousRoute` is the last result, or null.
+ * `arrowEnu` is its tangent vector, rate-limited by `limitSlew`. `previousRoute` is the last
+ * result, if any.
  */
 export function computeRoute({ aimEnu, targetEnu, sun, timeMs }, previousRoute) {
   const aim = toSkyPoint(aimEnu);

@@ -36,6 +36,6 @@ export const INITIAL_SESSION = {
   isDragMode: false,
   /** The latest `{ deviceToEnu, timeMs }`. */
   orientation: null,
-  /** The sum of Align's azimuth corrections, or null before the first. */
-  correctionDeg: null,
+  /** Whether the orientation includes a correction from Align. */
+  isAligned: false,
 };

@@ -10,19 +10,19 @@ export const SOLAR_EXCLUSION_RADIUS_DEG = 30;
 /** The zone applies from this altitude, which the Sun reaches at least 8 min before sunrise. */
 const MIN_HAZARDOUS_SUN_ALTITUDE_DEG = -3;
 
-/** Routes keep this far from the Sun, so that an unsteady hand stays outside the exclusion zone. */
+/** Minimum distance of a route from the Sun: the exclusion radius plus 5° for hand tremor. */
 export const SOLAR_CLEARANCE_DEG = 35;
 
-/** The aim counts as near the Sun until it is this far outside the zone. */
+/** Added to SOLAR_EXCLUSION_RADIUS_DEG for a direction that was inside the zone. */
 const EXIT_HYSTERESIS_DEG = 2;
 
-/** This far inside the clearance, the route leads directly away from the Sun. */
+/** At this `depthDeg` inside `clearanceDeg`, the route leads directly away from the Sun. */
 const RADIAL_EXIT_DEPTH_DEG = 10;
 
-/** A route bends only for an obstruction within this distance. */
+/** Maximum `travelDeg`. A more distant Sun causes no deflection. */
 const LOOKAHEAD_DEG = 90;
 
-/** A detour changes side only when the unobstructed bearing is this far on the other side. */
+/** Bias of `selectSide` toward `previousSide`. */
 const SIDE_HYSTERESIS_DEG = 20;
 
 /** At a larger bearing from the Sun, the aim is already below it and need not pass above it. */

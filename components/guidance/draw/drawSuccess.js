@@ -10,7 +10,7 @@ const FADE_OUT_MS = 900;
 const RIPPLE_DELAYS_MS = [120, 380, 640];
 const RIPPLE_DURATION_MS = 1500;
 
-/** In units of the ring's radius. */
+/** Multiples of `ringRadiusPt`. */
 const RIPPLE_END_RADII = 7;
 const GLOW_RADII = 5;
 
