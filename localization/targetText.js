@@ -4,15 +4,15 @@ import { isInSolarZone } from '../utils/guidance/solarZone';
 
 const MESSIER_DESIGNATION_PATTERN = /^M\d+$/;
 
-/** Returns where an object that is up at `position` is: "Low in the east". */
+/** Formats a `position` above the horizon: "Low in the east", or "Too close to the Sun". */
 export function formatRowDirection(t, position, realSun) {
   if (isInSolarZone(position.directionEnu, realSun)) return t('targets:nearSun');
   return t('targets:direction', { direction: formatDirection(t, position) });
 }
 
 /**
- * Returns when an object that is down can be seen: "Rises at 04:12". `eventTimeText` is the time of
- * its next rise or visible pass, or null if there is none.
+ * Formats the next rise or visible pass of `skyObject`: "Rises at 04:12". `eventTimeText` is its
+ * formatted time, or null if there is none.
  */
 export function formatRowEvent(t, skyObject, eventTimeText) {
   if (eventTimeText === null) return t(`targets:${getNoEventReason(skyObject)}`);
@@ -20,10 +20,15 @@ export function formatRowEvent(t, skyObject, eventTimeText) {
   return t(textKey, { time: eventTimeText });
 }
 
-/** Returns what it takes to see a row's object, or why it is hidden although it is up. */
-export function formatRowRequirement(t, { skyObject, position }, sun) {
-  const isNightObject = skyObject.viewClass !== null && skyObject.kind !== 'moon';
-  if (position?.isUp && sun.isUp && isNightObject) return t('targets:lostInDaylight');
+function isLostInDaylight({ skyObject, position }, sun) {
+  if (!sun.isUp || skyObject.viewClass === null) return false;
+  return skyObject.kind !== 'moon' || isInSolarZone(position.directionEnu, sun);
+}
+
+/** Returns the viewing requirement of `row.skyObject`, or why it is invisible while it is up. */
+export function formatRowRequirement(t, row, sun) {
+  const { skyObject, position } = row;
+  if (position?.isUp && isLostInDaylight(row, sun)) return t('targets:lostInDaylight');
   if (position?.isUp && position.isSunlit === false) return t('targets:inShadow');
   return formatViewingRequirement(t, skyObject);
 }
