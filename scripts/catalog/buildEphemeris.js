@@ -4,7 +4,7 @@ const { default: theories } = require('astronomia/data');
 
 const PLANET_IDS = ['mercury', 'venus', 'earth', 'mars', 'jupiter', 'saturn', 'uranus', 'neptune'];
 
-/** Smallest amplitudes kept, in radians or as a fraction of the mean distance. */
+/** Minimum `amplitude` of a retained term, in radians or as a fraction of the mean distance. */
 const MIN_PLANET_AMPLITUDE = 1e-6;
 const MIN_MOON_AMPLITUDE = 2e-6;
 

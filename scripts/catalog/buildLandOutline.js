@@ -2,7 +2,7 @@ const { geoEquirectangular, geoPath } = require('d3-geo');
 const { feature } = require('topojson-client');
 const topology = require('world-atlas/land-110m.json');
 
-/** About 1.5 pt on a world map as wide as a phone. */
+/** Minimum distance between consecutive vertices: 1.5 pt on a world map 360 pt wide. */
 const MIN_VERTEX_SPACING_DEG = 1.5;
 const MIN_RING_VERTEX_COUNT = 3;
 

@@ -4,7 +4,7 @@ const { CONSTELLATION_NAMES, findConstellationName } = require('./constellationN
 const { readTable } = require('./readTable');
 const { findBrightestStarIndex, readStars } = require('./sourceStars');
 
-/** Stars closer together than this are one point on the screen, and share one label. */
+/** A star within this separation of a brighter one overlaps it on screen, so its label is ''. */
 const CLOSE_PAIR_SEPARATION_DEG = 0.1;
 /** Matches source names that are descriptions, such as "Bidelman's Helium Variable Star". */
 const DESCRIPTIVE_NAME_PATTERN = / Star$| of the |Galacticus/;
@@ -19,7 +19,7 @@ function formatDesignation(hipNumber) {
   return prefix && constellationId in CONSTELLATION_NAMES ? `${prefix} ${constellationId}` : '';
 }
 
-/** Returns `[name, ...aliases]` by star index. A name that repeats goes to the brightest star. */
+/** Returns `[name, ...aliases]` by star index. Only the brightest star keeps a duplicate name. */
 function collectProperNames(stars) {
   const overrides = new Map(readTable('star-names.csv').map((row) => [row.hipNumber, row]));
   const usedNames = new Set();

@@ -20,7 +20,7 @@ function readLookupTable(fileName, keyColumn, valueColumn) {
   return Object.fromEntries(readTable(fileName).map((row) => [row[keyColumn], row[valueColumn]]));
 }
 
-/** Builds the data files whose figures all come from tables/. */
+/** Builds the data files whose only source is a CSV file in tables/. */
 function buildTables() {
   return {
     'deep-sky-objects.json': readTable('deep-sky-objects.csv').map(toDeepSkyRecord),

@@ -3,7 +3,7 @@ const { features } = require('d3-celestial/data/constellations.json');
 
 const DEGREES_PER_HOUR = 15;
 
-/** Full names by IAU abbreviation. The last two entries replace names that are not the IAU's. */
+/** Full names by IAU abbreviation. `CrA` and `Ser` override non-IAU names in `features`. */
 const CONSTELLATION_NAMES = {
   ...Object.fromEntries(features.map(({ id, properties }) => [id, properties.name])),
   CrA: 'Corona Australis',

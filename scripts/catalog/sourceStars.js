@@ -2,7 +2,7 @@ const starsToMagnitude6 = require('d3-celestial/data/stars.6.json');
 const starsToMagnitude8 = require('d3-celestial/data/stars.8.json');
 const { geoDistance } = require('d3-geo');
 
-/** Mira is catalogued fainter than magnitude 6, but it is a vertex of Cetus. */
+/** Mira is a vertex of Cetus, but is absent from `starsToMagnitude6`. */
 const MIRA_HIP_NUMBER = 10826;
 
 /** Converts d3-celestial's coordinates, whose right ascension spans -180° to 180°. */

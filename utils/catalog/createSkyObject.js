@@ -1,5 +1,5 @@
 /**
- * Anything that the app can name, draw or guide to. A field that does not apply is null.
+ * A catalogue entry that can be labelled, drawn or targeted. A field that does not apply is null.
  *
  * @typedef {object} SkyObject
  * @property {string} id Stored in Finds, so it never changes between releases.
@@ -10,7 +10,7 @@
  * @property {string[]} aliases Other names that the search accepts.
  * @property {?number} raDeg J2000 right ascension.
  * @property {?number} decDeg J2000 declination.
- * @property {?number} mag Catalogue magnitude. A magnitude that varies is part of the position.
+ * @property {?number} mag Catalogue magnitude. A variable one is in `position.magnitude`.
  * @property {?number} distanceLy
  * @property {?('eye'|'binoculars'|'telescope')} viewClass Null if the object cannot be seen.
  * @property {?string} constellation Full name.

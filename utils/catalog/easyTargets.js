@@ -3,7 +3,7 @@ import { computeObjectPosition } from './objectPosition';
 import { CIVIL_TWILIGHT_END_DEG, computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { isInSolarZone } from '../guidance/solarZone';
 
-/** The figures that a beginner has heard of and can recognize from a town, best known first. */
+/** Ids of the figures that can be in the easy section, by descending priority. Model-labelled. */
 export const WELL_KNOWN_FIGURE_IDS = [
   'constellation-ori',
   'asterism-big-dipper',
@@ -25,22 +25,22 @@ const MAX_ROW_COUNT = 8;
 /** Reserves some of MAX_ROW_COUNT for stars. */
 const MAX_FIGURE_COUNT = 3;
 
-/** Below this altitude, haze, trees and buildings usually hide an object. */
+/** Minimum `altitudeDeg`. Haze, trees and buildings usually hide a lower object. */
 const MIN_ALTITUDE_DEG = 10;
 
 /** The Moon and Venus, the only bodies this bright, are conspicuous at a lower altitude. */
 const BRILLIANT_BODY = { maxMagnitude: -3.5, minAltitudeDeg: 5 };
 
-/** An easy object is at least this much brighter than the limiting magnitude. */
+/** Minimum difference between the limiting magnitude and `position.magnitude`. */
 const MAGNITUDE_MARGIN = 1.5;
 
-/** A thinner crescent is lost in twilight. */
+/** With a lower `illuminatedFraction`, the Moon is not visible in twilight. */
 const MIN_MOON_ILLUMINATED_FRACTION = 0.02;
 
-/** The first-magnitude stars. */
+/** Maximum `mag` of a candidate star: the conventional limit of the first magnitude. */
 export const EASY_STAR_MAX_MAGNITUDE = 1.5;
 
-/** A figure is recognized by its stars to this magnitude. */
+/** Maximum `mag` of the stars of a figure that must pass `isConspicuous`. */
 const FIGURE_STAR_MAX_MAGNITUDE = 3;
 
 function isConspicuous({ altitudeDeg, magnitude }, sun) {

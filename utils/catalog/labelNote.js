@@ -1,4 +1,4 @@
-/** Returns the key of the second line of an object's label on the sky, or null if it has none. */
+/** Returns the translation key of the second line of a sky object's label, or null. */
 export function selectNoteKey({ kind, viewClass }, { isSunlit }) {
   if (kind === 'sun') return 'sunWarning';
   if (kind === 'satellite') return isSunlit ? null : 'inShadow';

@@ -1,10 +1,11 @@
 const LIGHT_AGE_MAGNITUDE_LIMIT = 3;
-/** The parallaxes of distant stars support no more digits than this. */
+
+/** Precision of the result. The parallax error in a distant star's `distanceLy` allows no more. */
 const SIGNIFICANT_DIGIT_COUNT = 2;
 
 /**
- * Returns the years that the light of `star` has travelled, or null unless it is a star brighter
- * than magnitude 3 with a known distance.
+ * Returns a sky object's light travel time in years. Returns null unless `kind` is 'star', `mag` is
+ * below 3 and `distanceLy` is known.
  */
 export function getLightAgeYears({ kind, mag, distanceLy }) {
   if (kind !== 'star' || mag >= LIGHT_AGE_MAGNITUDE_LIMIT || distanceLy === null) return null;

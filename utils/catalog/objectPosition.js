@@ -6,13 +6,13 @@ import { findBodyRiseSet, findFixedRiseSet } from '../astronomy/riseSet';
 import { JULIAN_YEAR_MS } from '../math/duration';
 import { computeSatellitePosition } from '../satellites/satellitePositions';
 
-/** Further than this from its epoch, a probe's linear motion is wrong by degrees. */
+/** Maximum interval from `probe.epoch`. Beyond it, the linear extrapolation errs by degrees. */
 const PROBE_VALIDITY_YEARS = 15;
 
-/** The kinds whose positions come from the ephemeris. */
+/** The values of `kind` whose positions come from `computeBodyPosition`. */
 export const BODY_KINDS = ['sun', 'moon', 'planet'];
 
-/** Returns a probe's `{ raDeg, decDeg }` at `timeMs`, or null if it is unknown. */
+/** Returns a probe's `{ raDeg, decDeg }` at `timeMs`, or null beyond PROBE_VALIDITY_YEARS. */
 export function computeProbeCoordinates(probe, timeMs) {
   const elapsedYears = (timeMs - Date.parse(probe.epoch)) / JULIAN_YEAR_MS;
   if (Math.abs(elapsedYears) > PROBE_VALIDITY_YEARS) return null;

@@ -7,7 +7,7 @@ import { getSkyObject, STATION_ID } from './skyObjects';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
-import { LONDON } from '../../tests/support/observers';
+import { LONDON, SYDNEY } from '../../tests/support/observers';
 import { toEquatorialDirection } from '../math/direction';
 import { MINUTE_MS } from '../math/duration';
 import { computeSeparationDeg } from '../math/vector';
@@ -22,23 +22,25 @@ const UNKNOWN_POSITION_CASES = [
 ];
 
 describe('computeObjectPosition', () => {
-  test.each(Object.keys(positions.stars))('puts %s within 0.15° over 1900–2100', (referenceId) => {
-    const star = getSkyObject(referenceId.replace('HIP', 'hip-'));
-    const errorsArcsec = positions.cases.map((row) => {
-      const position = computeObjectPosition(star, toObserver(row), Date.parse(row.timeUtc));
-      return computeErrorArcsec(position, row.bodies[referenceId]);
-    });
-    expect(Math.max(...errorsArcsec)).toBeLessThan(0.15 * 3600);
-  });
+  test.each(Object.keys(positions.stars))(
+    'is within 0.15° of the reference for %s over 1900–2100',
+    (referenceId) => {
+      const star = getSkyObject(referenceId.replace('HIP', 'hip-'));
+      const errorsArcsec = positions.cases.map((row) => {
+        const position = computeObjectPosition(star, toObserver(row), Date.parse(row.timeUtc));
+        return computeErrorArcsec(position, row.bodies[referenceId]);
+      });
+      expect(Math.max(...errorsArcsec)).toBeLessThan(0.15 * 3600);
+    }
+  );
 
-  test('gives a fixed object its catalogue magnitude', () => {
+  test('returns the catalogue magnitude 1.2 for M45', () => {
     expect(computeObjectPosition(getSkyObject('m45'), LONDON, NOW_MS).magnitude).toBe(1.2);
   });
 
-  test('keeps the fields of a body', () => {
-    const sydney = { lat: -33.9, lon: 151.2, elevationM: 0 };
+  test('includes illuminatedFraction for the Moon', () => {
     const timeMs = Date.parse('2024-09-23T20:00Z');
-    expect(computeObjectPosition(getSkyObject('moon'), sydney, timeMs)).toMatchObject({
+    expect(computeObjectPosition(getSkyObject('moon'), SYDNEY, timeMs)).toMatchObject({
       altitudeDeg: expect.closeTo(25.3, 1),
       illuminatedFraction: expect.closeTo(0.6, 1),
       magnitude: expect.any(Number),
@@ -46,7 +48,7 @@ describe('computeObjectPosition', () => {
     });
   });
 
-  test('keeps the fields of a satellite', () => {
+  test('includes the satellite fields for the station', () => {
     const [station] = createSatellites([ISS_ELEMENT]);
     const timeMs = Date.parse('2027-01-07T00:48:25Z');
     expect(computeObjectPosition(station, LONDON, timeMs)).toMatchObject({
@@ -66,7 +68,7 @@ describe('computeProbeCoordinates', () => {
   test.each([
     ['voyager-1', { raDeg: 258.619, decDeg: 12.235 }],
     ['voyager-2', { raDeg: 302.527, decDeg: -59.783 }],
-  ])('puts %s within 0.5° of JPL Horizons', (id, expected) => {
+  ])('is within 0.5° of JPL Horizons for %s', (id, expected) => {
     const coordinates = computeProbeCoordinates(getSkyObject(id), Date.parse('2026-09-16T00:00Z'));
     const errorDeg = computeSeparationDeg(
       toEquatorialDirection(coordinates),

@@ -78,7 +78,7 @@ const GALACTIC_CENTER = createSkyObject({
   constellation: 'Sagittarius',
 });
 
-/** The probes and the Galactic Centre. A probe's `raDeg` and `decDeg` hold at its `epoch`. */
+/** The probes and the Galactic Centre. A probe's `raDeg` and `decDeg` are for its `epoch`. */
 export const INVISIBLE_OBJECTS = [
   ...probeRecords.map((record) => createSkyObject({ ...record, kind: 'probe' })),
   GALACTIC_CENTER,

@@ -6,7 +6,7 @@ import { findStarIndex, getStarId, STAR_CATALOG, STAR_PROPER_NAMES } from './sta
 
 const { count, directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
 
-test('holds the 5,044 stars to magnitude 6, and Mira', () => {
+test('has the 5,044 stars to magnitude 6, and Mira', () => {
   expect(count).toBe(5045);
 });
 
@@ -15,12 +15,15 @@ test('has parallel arrays of equal length', () => {
   expect([...lengths, directionsJ2000.length / 3]).toEqual(Array(4).fill(count));
 });
 
-test('is sorted by magnitude, starting with Sirius', () => {
+test('index 0 is Sirius', () => {
   expect(getStarId(0)).toBe('hip-32349');
+});
+
+test('is sorted by ascending magnitude', () => {
   expect(magnitudes).toEqual(magnitudes.slice().sort());
 });
 
-test('points Polaris at declination 89.264°', () => {
+test('the direction of Polaris has declination 89.264°', () => {
   const z = directionsJ2000[3 * findStarIndex('hip-11767') + 2];
   expect((Math.asin(z) * 180) / Math.PI).toBeCloseTo(89.264, 3);
 });
@@ -32,11 +35,11 @@ test.each([
   ['a Flamsteed designation', 'hip-90139', '109 Her'],
   ['a name that a brighter star also has', 'hip-68002', 'ζ Cen'],
   ['a brighter close companion', 'hip-71681', ''],
-])('labels a star with %s', (description, id, expectedLabel) => {
+])('for a star with %s, the label of %s is %j', (_description, id, expectedLabel) => {
   expect(labels[findStarIndex(id)]).toBe(expectedLabel);
 });
 
-test('gives each proper name to one star', () => {
+test('has no duplicate in STAR_PROPER_NAMES', () => {
   const names = Object.values(STAR_PROPER_NAMES).flat();
   expect(new Set(names).size).toBe(names.length);
 });
