@@ -6,6 +6,7 @@ import { getSkyObject, INVISIBLE_OBJECTS } from './catalog/skyObjects';
 import { isInSolarZone, isSunHazardous } from './guidance/solarZone';
 import { SECOND_MS } from './math/duration';
 import { clampValue } from './math/scalar';
+import { computeMaxRadiusDeg } from './projection/bodyRadius';
 import { predictDirection } from './satellites/predictDirection';
 import { computeSatellitePositions } from './satellites/satellitePositions';
 
@@ -14,23 +15,35 @@ export const SCENE_INTERVAL_MS = SECOND_MS;
 /** Limits extrapolation when a scene is stale, as in the first frame after a clock change. */
 const MAX_SCENE_AGE_MS = 2 * SCENE_INTERVAL_MS;
 
-function listBodies(bodyPositions, realSun) {
-  return bodyPositions
+/** Returns the bodies from farthest to nearest, so that a nearer one is drawn over the others. */
+function listBodies(bodyPositions, j2000ToEnu, realSun) {
+  return [...bodyPositions]
+    .sort((first, second) => second.distanceAu - first.distanceAu)
     .map((position) => {
-      const { id, directionEnu, magnitude, illuminatedFraction } = position;
+      const { id, directionEnu, magnitude, illuminatedFraction, eclipse } = position;
       const skyObject = getSkyObject(id);
-      const { kind, name } = skyObject;
+      const { kind, name, viewClass } = skyObject;
       const isNearSun = kind !== 'sun' && isInSolarZone(directionEnu, realSun);
-      const noteKey = isNearSun ? 'nearSun' : selectNoteKey(skyObject, position);
-      return { id, kind, name, noteKey, directionEnu, magnitude, illuminatedFraction };
-    })
-    .sort((first, second) => first.magnitude - second.magnitude);
+      return {
+        id,
+        kind,
+        name,
+        noteKey: isNearSun ? 'nearSun' : selectNoteKey(skyObject, position),
+        isBright: viewClass === 'eye',
+        directionEnu,
+        magnitude,
+        illuminatedFraction,
+        eclipse,
+        maxRadiusDeg: computeMaxRadiusDeg(position, bodyPositions, j2000ToEnu),
+      };
+    });
 }
 
 function listSatellites(satellites, observer, timeMs) {
   return computeSatellitePositions(satellites, observer, timeMs).map((position) => ({
     ...position,
     kind: 'satellite',
+    isBright: position.isStation,
     noteKey: selectNoteKey({ kind: 'satellite' }, position),
   }));
 }
@@ -47,7 +60,7 @@ function listInvisibleObjects(observer, timeMs) {
 
 /**
  * Returns all that a frame needs besides the orientation, as plain data: the rotation of the fixed
- * sky, and the `objects` that are not in it, in order of label priority.
+ * sky, and the `objects` that are not in it, in drawing order.
  *
  * The sky is that of `timeMs`. `hazardousSunEnu` is the direction of the real Sun, at
  * `clockTimeMs`, or null unless `isSunHazardous`.
@@ -56,18 +69,17 @@ export function computeScene({ observer, timeMs, clockTimeMs = timeMs, satellite
   const realSun = computeSunPosition(observer, clockTimeMs);
   const bodyPositions = computeBodyPositions(observer, timeMs);
   const sunPosition = bodyPositions.find(({ id }) => id === 'sun');
-  const drawnSatellites = listSatellites(satellites, observer, timeMs);
+  const j2000ToEnu = computeJ2000ToEnu(observer, timeMs);
   return {
     timeMs,
     isLive: timeMs === clockTimeMs,
-    j2000ToEnu: computeJ2000ToEnu(observer, timeMs),
+    j2000ToEnu,
     sunDirectionEnu: sunPosition.directionEnu,
     hazardousSunEnu: isSunHazardous(realSun) ? realSun.directionEnu : null,
     objects: [
-      ...drawnSatellites.filter((satellite) => satellite.isStation),
-      ...listBodies(bodyPositions, realSun),
-      ...drawnSatellites.filter((satellite) => !satellite.isStation),
       ...listInvisibleObjects(observer, timeMs),
+      ...listBodies(bodyPositions, j2000ToEnu, realSun),
+      ...listSatellites(satellites, observer, timeMs),
     ],
   };
 }

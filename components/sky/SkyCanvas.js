@@ -32,6 +32,10 @@ function readFrameInput(sharedInputs) {
   const scene = sharedInputs.scene.get();
   const orientation = sharedInputs.orientation.get();
   if (!style || !viewport || !scene || !orientation) return null;
+
+  const right = viewport.width;
+  const bottom = viewport.height - sharedInputs.bottomInsetPt.get();
+  const corner = sharedInputs.cornerSize.get();
   return {
     style,
     viewport,
@@ -40,21 +44,16 @@ function readFrameInput(sharedInputs) {
     deviceToEnu: orientation.deviceToEnu,
     overlay: sharedInputs.overlay.get(),
     successAgeMs: sharedInputs.successAgeMs.get(),
-    clearArea: {
-      left: 0,
-      top: sharedInputs.topInsetPt.get(),
-      right: viewport.width,
-      bottom: viewport.height - sharedInputs.bottomInsetPt.get(),
-    },
+    clearArea: { left: 0, top: sharedInputs.topInsetPt.get(), right, bottom },
+    controlBoxes: [{ left: right - corner.width, top: bottom - corner.height, right, bottom }],
   };
 }
 
 /**
  * Draws the sky on the UI thread whenever an input changes. `scene`, `orientation` and `overlay`
- * are observables, and `successAgeMs`, `topInsetPt` and `bottomInsetPt` are shared values.
- *
- * `ref.getLabels()` returns the labels on screen, and `ref.getFrameInput()` the current input of
- * `drawSky`, or null before the first frame.
+ * are observables, and `successAgeMs`, `topInsetPt`, `bottomInsetPt` and `cornerSize` are shared
+ * values. `ref.getFrameInput()` returns the current input of `drawSky`, or null before the first
+ * frame.
  */
 export const SkyCanvas = memo(function SkyCanvas({
   ref,
@@ -65,11 +64,11 @@ export const SkyCanvas = memo(function SkyCanvas({
   successAgeMs,
   topInsetPt,
   bottomInsetPt,
+  cornerSize,
 }) {
-  // Every input is a shared value, so the worklets below, and the catalogue that `drawSky`
-  // captures, are copied to the UI thread only once.
-  const [sharedInputs] = useState({
-    style: useSharedCopy(useSkyStyle()),
+  const style = useSkyStyle();
+  const sharedInputs = {
+    style: useSharedCopy(style),
     viewport: useSharedCopy(viewport),
     scene: useSharedObservable(scene),
     orientation: useSharedObservable(orientation),
@@ -77,11 +76,14 @@ export const SkyCanvas = memo(function SkyCanvas({
     successAgeMs,
     topInsetPt,
     bottomInsetPt,
-  });
+    cornerSize,
+  };
   const [recorder] = useState(() => Skia.PictureRecorder());
   const picture = useSharedValue(() => createPicture(() => {}));
   const labels = useSharedValue([]);
 
+  // Shared values keep their identity, so the dependency list is empty. These worklets, and the
+  // FIXED_SKY that `drawSky` captures, are therefore copied to the UI thread only once.
   useAnimatedReaction(
     () => readFrameInput(sharedInputs),
     (input) => {
@@ -95,7 +97,6 @@ export const SkyCanvas = memo(function SkyCanvas({
   );
 
   useImperativeHandle(ref, () => ({
-    getLabels: () => labels.get(),
     getFrameInput() {
       const input = readFrameInput(sharedInputs);
       return input && { ...input, previousLabels: labels.get() };

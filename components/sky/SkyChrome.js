@@ -6,7 +6,7 @@ import { clampValue } from '../../utils/math/scalar';
 import { MaxFontScaleContext } from '../AppText';
 import { EDGE_MARGIN_PT, FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
 
-/** Text scales by at most `viewport.width` / this, so cards cover neither reticle nor arrow. */
+/** Limits the font scale to `viewport.width / MIN_WIDTH_PT`, so that no card covers the reticle. */
 const MIN_WIDTH_PT = 300;
 
 /** Returns an `onLayout` handler that animates `insetPt` to the view's height plus `marginPt`. */
@@ -18,24 +18,31 @@ function createInsetHandler(insetPt, marginPt) {
 
 /**
  * Lays out the controls over the sky, inside the safe area. It writes the heights that `top` and
- * `bottom` cover to the shared values `topInsetPt` and `bottomInsetPt`.
+ * `bottom` cover to the shared values `topInsetPt` and `bottomInsetPt`, and the size of `corner`,
+ * including its margin to the right edge, to `cornerSize`.
  *
  * @param maxBottomInsetPt the limit on `bottomInsetPt`, beyond which a sheet scrolls
- * @param aboveBottom controls above `bottom` that do not count toward its inset
+ * @param corner a right-aligned control above `bottom`, which is not part of `bottomInsetPt`
  */
 export function SkyChrome({
   viewport,
   top,
-  aboveBottom,
+  corner,
   bottom,
   maxBottomInsetPt,
   topInsetPt,
   bottomInsetPt,
+  cornerSize,
 }) {
   const insets = useSafeAreaInsets();
   // A safe-area inset already leaves a margin.
   const paddingTop = Math.max(insets.top + 4, EDGE_MARGIN_PT);
   const paddingBottom = Math.max(insets.bottom + 4, EDGE_MARGIN_PT);
+
+  function handleCornerLayout({ nativeEvent: { layout } }) {
+    cornerSize.set({ width: layout.width + EDGE_MARGIN_PT, height: layout.height });
+  }
+
   return (
     <MaxFontScaleContext
       value={clampValue(viewport.width / MIN_WIDTH_PT, 1, OVERLAY_MAX_FONT_SCALE)}
@@ -55,7 +62,9 @@ export function SkyChrome({
           {top}
         </View>
         <View pointerEvents="none" className="flex-1" />
-        {aboveBottom}
+        <View pointerEvents="box-none" className="self-end" onLayout={handleCornerLayout}>
+          {corner}
+        </View>
         <View
           pointerEvents="box-none"
           className="shrink"

@@ -4,6 +4,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { BottomBar } from './BottomBar';
 import { BrightenControl } from './BrightenControl';
 import { CameraFeed } from './CameraFeed';
+import { findTappedObjectId } from './draw/findTappedObjectId';
+import { RaisePhoneHint } from './RaisePhoneHint';
 import { SkyBanners } from './SkyBanners';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyChrome } from './SkyChrome';
@@ -18,7 +20,6 @@ import { useSkyCamera } from '../../hooks/sky/useSkyCamera';
 import { useSkySheet } from '../../hooks/sky/useSkySheet';
 import { useFindSkyObject } from '../../hooks/useSatellites';
 import { ARROW_CLEARANCE_PT } from '../../utils/projection/arrowPlacement';
-import { findTappedObjectId } from '../../utils/projection/labelLayout';
 import { DetailSheet } from '../details/DetailSheet';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { TimeChip } from '../time/TimeChip';
@@ -50,7 +51,11 @@ export function SkyView({ observer, viewport }) {
     orientation: sky.orientation,
   });
   const findSkyObject = useFindSkyObject();
-  const insets = { topInsetPt: useSharedValue(0), bottomInsetPt: useSharedValue(0) };
+  const controlLayout = {
+    topInsetPt: useSharedValue(0),
+    bottomInsetPt: useSharedValue(0),
+    cornerSize: useSharedValue({ width: 0, height: 0 }),
+  };
   const [sheet, setSheet] = useSkySheet();
   const closeSheet = () => setSheet(null);
   const openDetails = (skyObject) => setSheet({ type: 'details', skyObject });
@@ -64,8 +69,9 @@ export function SkyView({ observer, viewport }) {
   useGuidanceInput(sky, sheet !== null);
 
   function handleSkyTap(point) {
-    if (isAligning) return;
-    const objectId = findTappedObjectId(canvasRef.current.getLabels(), point);
+    const frameInput = canvasRef.current.getFrameInput();
+    if (isAligning || !frameInput) return;
+    const objectId = findTappedObjectId(frameInput, point);
     const skyObject = objectId && findSkyObject(objectId);
     setSheet(skyObject ? { type: 'details', skyObject } : null);
   }
@@ -80,12 +86,12 @@ export function SkyView({ observer, viewport }) {
         orientation={sky.orientation}
         overlay={controller.overlay}
         successAgeMs={successAgeMs}
-        {...insets}
+        {...controlLayout}
       />
       <SkyGestureArea isDragEnabled={sky.isDragMode} onTap={handleSkyTap} onDrag={sky.dragSky} />
       <SkyChrome
         viewport={viewport}
-        {...insets}
+        {...controlLayout}
         maxBottomInsetPt={getMaxBottomInsetPt({ sheet, hasArrow }, viewport)}
         top={
           <>
@@ -100,9 +106,12 @@ export function SkyView({ observer, viewport }) {
               maxCount={getMaxBannerCount({ sheet, isAligning, hasRun })}
               onAlign={controller.openAlignment}
             />
+            {isToolbarVisible && !sky.isDragMode && (
+              <RaisePhoneHint orientation={sky.orientation} />
+            )}
           </>
         }
-        aboveBottom={isToolbarVisible && <BrightenControl />}
+        corner={isToolbarVisible && <BrightenControl />}
         bottom={
           <>
             {isToolbarVisible && <BottomBar shutter={shutter} />}

@@ -1,15 +1,25 @@
 // The Skia objects of the draw functions. They are created when settings change, never per frame.
-import { PaintStyle, Skia, StrokeCap, StrokeJoin, TileMode } from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+} from '@shopify/react-native-skia';
 
 import { STAR_PAINT_CLASSES } from './draw/starAppearance';
 
-/** Points to the top edge, and fits in a circle of radius 24 about the origin. */
+/** An arrow toward −y, inside a circle of radius 24 pt about the origin. */
 const ARROW_SVG_PATH =
   'M -2.4 -21 Q 0 -26 2.4 -21 L 17.6 12.4 Q 20 18 14.6 15.4 L 0 8 L -14.6 15.4 Q -20 18 -17.6 12.4 Z';
 
-/** For each step of Brighten. */
+// The increases in `starScale` and in star opacity per step of `brighten`.
 const STAR_SCALE_STEP = 0.14;
 const OPACITY_STEP = 0.18;
+
+/** The font size of a label's second line, and of both lines of a deep-sky label. */
+const NOTE_SIZE_PT = 11;
 
 function createFillPaint(color, opacity) {
   const paint = Skia.Paint();
@@ -40,19 +50,23 @@ function createRadialPaint(color, radius, opacities) {
 }
 
 function createPaints(palette, brighten) {
+  const lineOpacityIncrease = (brighten * OPACITY_STEP) / 2;
   return {
     starGlow: createRadialPaint(palette.whiteStar, 1, [0.4, 0.14, 0.04, 0]),
-    constellationLine: createStrokePaint(
+    brightConstellationLine: createStrokePaint(
       palette.constellation,
-      1,
-      0.36 + (brighten * OPACITY_STEP) / 2
+      1.5,
+      0.62 + lineOpacityIncrease
     ),
+    faintConstellationLine: createStrokePaint(palette.constellation, 1, 0.27 + lineOpacityIncrease),
+    leader: createStrokePaint(palette.secondary, 0.75),
     deepSky: createStrokePaint(palette.deepSky, 1, 0.75),
     sun: createFillPaint(palette.sun),
     realSunRing: createStrokePaint(palette.warning, 2),
     planet: createFillPaint(palette.yellowStar),
     moonLit: createFillPaint(palette.moonLit),
     moonDark: createFillPaint(palette.moonDark),
+    moonEclipsed: createFillPaint(palette.moonEclipsed),
     satellite: createFillPaint(palette.satellite),
     shadowedSatellite: createFillPaint(palette.satellite, 0.35),
     invisibleObject: createStrokePaint(palette.secondary, 1.25),
@@ -77,7 +91,7 @@ function createTextStyles(palette, { regular, strong }, fontScale) {
   function createTextStyle({ typeface, advancesEm }, baseSizePt, color) {
     const sizePt = baseSizePt * fontScale;
     const font = Skia.Font(typeface, sizePt);
-    // Unrounded glyph positions let a label move smoothly. The native binding of setSubpixel
+    // Subpixel glyph positions let a label move smoothly. The native binding of `setSubpixel`
     // reads a number and throws on a boolean.
     font.setSubpixel(1);
     font.setLinearMetrics(true);
@@ -93,14 +107,16 @@ function createTextStyles(palette, { regular, strong }, fontScale) {
     realSun: createTextStyle(strong, 15, palette.warning),
     probe: invisibleObject,
     marker: invisibleObject,
-    star: createTextStyle(regular, 13, palette.skyLabel),
-    deepsky: createTextStyle(regular, 12, palette.deepSky),
+    brightStar: createTextStyle(strong, 14, palette.primary),
+    star: createTextStyle(regular, 12.5, palette.skyLabel),
+    faintStar: createTextStyle(regular, 11, palette.secondary),
+    deepsky: createTextStyle(regular, NOTE_SIZE_PT, palette.deepSky),
     satellite: createTextStyle(regular, 13, palette.satellite),
-    constellation: createTextStyle(strong, 11, palette.constellation),
-    note: createTextStyle(regular, 11, palette.secondary),
+    constellation: createTextStyle(strong, 12.5, palette.constellation),
+    note: createTextStyle(regular, NOTE_SIZE_PT, palette.secondary),
     compass: createTextStyle(strong, 13, palette.primary),
     target: createTextStyle(strong, 15, palette.accent),
-    // Not scaled, because the arrow's layout reserves a fixed space for it.
+    // Ignores `fontScale`, because `computeArrowPlacement` reserves a fixed space for this text.
     distance: createTextStyle(strong, 15 / fontScale, palette.primary),
   };
 }
@@ -108,14 +124,14 @@ function createTextStyles(palette, { regular, strong }, fontScale) {
 /**
  * Returns the `style` input of `drawSky`.
  *
- * @param faces `{ regular, strong }`, each the result of `measureTypeface`
+ * @param typefaces `{ regular, strong }`, each the result of `measureTypeface`
  * @param layers `{ magLimit, showLines, showDeepSky }`
  * @param notes the second lines of labels, by `noteKey`
  * @param compassLabels the compass points, clockwise from north
  */
 export function createSkyStyle({
   palette,
-  faces,
+  typefaces,
   fontScale,
   brighten,
   layers,
@@ -129,8 +145,9 @@ export function createSkyStyle({
       createFillPaint(palette[colorName], opacity + brighten * OPACITY_STEP)
     ),
     starScale: 1 + brighten * STAR_SCALE_STEP,
-    textStyles: createTextStyles(palette, faces, fontScale),
+    textStyles: createTextStyles(palette, typefaces, fontScale),
     arrowPath: Skia.Path.MakeFromSVGString(ARROW_SVG_PATH),
+    intersectClipOp: ClipOp.Intersect,
     layers,
     notes,
     compassLabels,

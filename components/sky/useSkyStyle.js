@@ -11,7 +11,7 @@ import { COMPASS_POINTS } from '../../utils/format/skyDirection';
 import { FONT_FILES, OVERLAY_MAX_FONT_SCALE } from '../theme';
 import { createSkyStyle } from './skyStyle';
 
-function useFaces() {
+function useTypefaces() {
   const regular = useTypeface(FONT_FILES.Inter_400Regular);
   const strong = useTypeface(FONT_FILES.Inter_600SemiBold);
   return useMemo(
@@ -29,17 +29,17 @@ export function useSkyStyle(fixedPalette) {
   const { t } = useTranslation('sky');
   const activePalette = usePalette();
   const palette = fixedPalette ?? activePalette;
-  const faces = useFaces();
+  const typefaces = useTypefaces();
   const isMotionReduced = useIsMotionReduced();
   const { brighten, magLimit, showLines, showDeepSky } = useSettings();
   const fontScale = Math.min(useWindowDimensions().fontScale, OVERLAY_MAX_FONT_SCALE);
 
   return useMemo(
     () =>
-      faces &&
+      typefaces &&
       createSkyStyle({
         palette,
-        faces,
+        typefaces,
         fontScale,
         brighten,
         layers: { magLimit, showLines, showDeepSky },
@@ -47,6 +47,6 @@ export function useSkyStyle(fixedPalette) {
         compassLabels: COMPASS_POINTS.map((point) => t(`compassLetters.${point}`)),
         isMotionReduced,
       }),
-    [palette, faces, fontScale, brighten, magLimit, showLines, showDeepSky, t, isMotionReduced]
+    [palette, typefaces, fontScale, brighten, magLimit, showLines, showDeepSky, t, isMotionReduced]
   );
 }

@@ -8,6 +8,7 @@ import {
   measureOffCenterDeg,
   measureScreenAngleDeg,
   offsetPose,
+  SCREEN_CENTER,
 } from '../support/skyReference';
 
 const SIRIUS = computeReferencePose('Sirius');
@@ -75,6 +76,50 @@ describe('the drawn sky', () => {
     await app.aimAt({ azimuthDeg: 180, altitudeDeg: 50.7 });
     expect(measureOffCenterDeg(app.findDrawnText('Voyager 1'))).toBeLessThan(3);
     expect(app.findDrawnText('not visible')).toBeDefined();
+  });
+});
+
+describe('a tap on the sky', () => {
+  test('on Alnilam opens its details', async () => {
+    const app = await launchApp();
+    await app.aimAt({ azimuthDeg: 171, altitudeDeg: 37 });
+    await app.tapAt('sky-tap', SCREEN_CENTER);
+    expect(screen.getByText('Alnilam')).toBeOnTheScreen();
+  });
+
+  test('on the label ORION opens details whose Take me to starts a run to Orion', async () => {
+    const app = await launchApp();
+    await app.tapLabel('ORION');
+    await app.pressControl('Take me to');
+    expect(app.getOutputs('speech')[0]).toMatch(/^Orion is /);
+  });
+});
+
+describe('the hint to raise the phone', () => {
+  const HINT = 'Hold your phone up to the sky';
+
+  async function launchAimedAtGround() {
+    const app = await launchApp();
+    await app.aimAt({ azimuthDeg: 180, altitudeDeg: -60 });
+    return app;
+  }
+
+  test('appears at altitude −60°', async () => {
+    await launchAimedAtGround();
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+  });
+
+  test('disappears at altitude 0°', async () => {
+    const app = await launchAimedAtGround();
+    await app.aimAt({ azimuthDeg: 180, altitudeDeg: 0 });
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  test('causes no React render from altitude −60° to −20°', async () => {
+    const app = await launchAimedAtGround();
+    app.renderCount = 0;
+    await app.aimAt({ azimuthDeg: 180, altitudeDeg: -20 });
+    expect(app.renderCount).toBe(0);
   });
 });
 

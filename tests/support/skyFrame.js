@@ -25,10 +25,10 @@ export const SCENE = computeScene({
 });
 
 export function createStyle(overrides) {
-  const face = measureTypeface(getMockTypeface());
+  const typeface = measureTypeface(getMockTypeface());
   return createSkyStyle({
     palette: DAY_PALETTE,
-    faces: { regular: face, strong: face },
+    typefaces: { regular: typeface, strong: typeface },
     fontScale: 1,
     brighten: 0,
     layers: { magLimit: 3, showLines: true, showDeepSky: true },

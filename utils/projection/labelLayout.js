@@ -1,19 +1,24 @@
-// A label is centered below its anchor, or above it if there is no space below.
-// A box is `{ left, top, right, bottom }` in screen pt.
+// A box is `{ left, top, right, bottom }` in screen pt. A label is a box with its `candidate`.
+import { createBoxIndex } from './boxIndex';
+import {
+  addLabelBox,
+  addSymbolBox,
+  ADJACENT_PLACEMENTS,
+  fitLabel,
+  isSymbolCovered,
+  LEADER_PLACEMENTS,
+} from './labelPlacement';
 import { clampValue } from '../math/scalar';
 
-/** A label needs more clearance to appear than to remain, so sensor noise cannot toggle it. */
-const APPEAR_CLEARANCE_PT = 5;
-const REMAIN_CLEARANCE_PT = 0;
+/** A centered candidate stays centered until it is this much further away than the nearest one. */
+const CENTER_HYSTERESIS_PT = 16;
 
-const SIDE_MARGIN_PT = 6;
+/** A symbol that is further than this above or below a candidate cannot touch its label. */
+const MAX_LABEL_REACH_PT = 100;
 
-/** Extends a one-line label and its anchor to a touch target of at least 44 pt. */
-const TAP_TOLERANCE_PT = 16;
+const ALL_PLACEMENTS = [...ADJACENT_PLACEMENTS, ...LEADER_PLACEMENTS];
 
-/**
- * Returns the width of `text`. `textStyle.advancesEm` holds the glyph advances by character code.
- */
+/** Returns the width of `text`. `textStyle.advancesEm` holds glyph advances by character code. */
 export function measureTextWidthPt(text, textStyle) {
   'worklet';
   const { advancesEm, sizePt } = textStyle;
@@ -22,62 +27,6 @@ export function measureTextWidthPt(text, textStyle) {
     widthEm += advancesEm[text.charCodeAt(index)] ?? 1;
   }
   return widthEm * sizePt;
-}
-
-function hasCollision(boxes, left, top, right, bottom) {
-  'worklet';
-  for (let index = boxes.length - 1; index >= 0; index--) {
-    const box = boxes[index];
-    if (box.top < bottom && box.bottom > top && box.left < right && box.right > left) return true;
-  }
-  return false;
-}
-
-/**
- * Returns the label of `candidate` on one side of its anchor, or null if it lacks `gapPt` of space.
- */
-function fitLabel(candidate, isAbove, gapPt, area, boxes) {
-  'worklet';
-  const { x, y, offsetPt, widthPt, heightPt } = candidate;
-  const top = isAbove ? y - offsetPt - heightPt : y + offsetPt;
-  const bottom = top + heightPt;
-  if (top - gapPt < area.top || bottom + gapPt > area.bottom) return null;
-  if (x - gapPt < area.left || x + gapPt > area.right) return null;
-
-  const maxLeft = area.right - SIDE_MARGIN_PT - widthPt;
-  const left = clampValue(x - widthPt / 2, area.left + SIDE_MARGIN_PT, maxLeft);
-  const right = left + widthPt;
-  const sideGapPt = gapPt + SIDE_MARGIN_PT;
-  if (hasCollision(boxes, left - sideGapPt, top - gapPt, right + sideGapPt, bottom + gapPt)) {
-    return null;
-  }
-  return { left, top, right, bottom, isAbove, candidate };
-}
-
-/**
- * Returns the labels that fit, each a box with its `candidate`. Earlier candidates take priority,
- * and a label keeps its side for as long as it fits there.
- *
- * @param candidates `{ id, x, y, offsetPt, widthPt, heightPt, canBeAbove }`
- * @param area the box that must contain each label
- * @param obstacles boxes that no label may overlap
- * @param previousLabels the result for the previous frame
- */
-export function layoutLabels({ candidates, area, obstacles, previousLabels }) {
-  'worklet';
-  const previousById = new Map();
-  previousLabels.forEach((label) => previousById.set(label.candidate.id, label));
-
-  const boxes = obstacles.slice();
-  candidates.forEach((candidate) => {
-    const previous = previousById.get(candidate.id);
-    const label =
-      (previous && fitLabel(candidate, previous.isAbove, REMAIN_CLEARANCE_PT, area, boxes)) ||
-      fitLabel(candidate, false, APPEAR_CLEARANCE_PT, area, boxes) ||
-      (candidate.canBeAbove && fitLabel(candidate, true, APPEAR_CLEARANCE_PT, area, boxes));
-    if (label) boxes.push(label);
-  });
-  return boxes.slice(obstacles.length);
 }
 
 /** Returns the distance from `point` to a box, which is 0 inside it. */
@@ -89,17 +38,96 @@ export function computeBoxDistancePt({ left, top, right, bottom }, point) {
   );
 }
 
-/** A tap can be on the label or on its object. */
-function computeTapDistancePt(label, point) {
-  const { x, y } = label.candidate;
-  return Math.min(computeBoxDistancePt(label, point), Math.hypot(point.x - x, point.y - y));
+/**
+ * Returns the candidate whose symbol is nearest to the center of `viewport`, and those that were
+ * centered in `previousLabels` and are within CENTER_HYSTERESIS_PT of being the nearest.
+ */
+export function selectCenteredCandidates(candidates, { centerX, centerY }, previousLabels) {
+  'worklet';
+  const computeDistancePt = ({ x, y }) => Math.hypot(x - centerX, y - centerY);
+  const previousKeys = previousLabels
+    .filter((label) => label.isCentered)
+    .map((label) => label.candidate.key);
+  let nearest = null;
+  let minDistancePt = Infinity;
+  candidates.forEach((candidate) => {
+    const distancePt = computeDistancePt(candidate);
+    if (distancePt >= minDistancePt || candidate.radiusPt === 0) return;
+    nearest = candidate;
+    minDistancePt = distancePt;
+  });
+  return candidates.filter(
+    (candidate) =>
+      candidate === nearest ||
+      (previousKeys.includes(candidate.key) &&
+        computeDistancePt(candidate) < minDistancePt + CENTER_HYSTERESIS_PT)
+  );
 }
 
-/** Returns the id of the selectable label nearest to a tap at `point`, or null if none is near. */
-export function findTappedObjectId(labels, point) {
-  const [nearest] = labels
-    .filter((label) => label.candidate.isSelectable)
-    .map((label) => ({ id: label.candidate.id, distancePt: computeTapDistancePt(label, point) }))
-    .sort((first, second) => first.distancePt - second.distancePt);
-  return nearest?.distancePt <= TAP_TOLERANCE_PT ? nearest.id : null;
+/**
+ * Returns the label of a centered `candidate`, or null. If no placement avoids the other symbols,
+ * the label has a leader line and covers them.
+ */
+function fitCenteredLabel(candidate, input, centeredLabels, previousLabel) {
+  'worklet';
+  const { candidates, centeredCandidates, area, obstacles } = input;
+  const boxIndex = createBoxIndex(area.bottom, obstacles);
+  centeredLabels.forEach((label) => addLabelBox(boxIndex, label));
+  const coveringLabel = fitLabel(boxIndex, area, candidate, LEADER_PLACEMENTS, previousLabel);
+
+  candidates
+    .filter(
+      (other) =>
+        Math.abs(other.y - candidate.y) < MAX_LABEL_REACH_PT &&
+        (other.isBright || other.rank < candidate.rank)
+    )
+    .concat(centeredCandidates)
+    .forEach((other) => addSymbolBox(boxIndex, other));
+  // `previousLabel.placement` is first because it displaces no other label.
+  const placements = previousLabel ? [previousLabel.placement, ...ALL_PLACEMENTS] : ALL_PLACEMENTS;
+  return fitLabel(boxIndex, area, candidate, placements, previousLabel) ?? coveringLabel;
+}
+
+/**
+ * Returns the labels that fit. Every label avoids the symbols of centered and `isBright`
+ * candidates, which can have a leader line, and the symbols of all earlier candidates.
+ *
+ * @param input.candidates in ascending order of `rank`
+ * @param input.centeredCandidates the result of `selectCenteredCandidates`; these are placed first
+ * @param input.area the box that must contain each label and the center of its symbol
+ * @param input.obstacles boxes that no label may overlap
+ * @param input.previousLabels the result for the previous frame
+ */
+export function layoutLabels(input) {
+  'worklet';
+  const { candidates, centeredCandidates, area, obstacles, previousLabels } = input;
+  const previousByKey = new Map();
+  previousLabels.forEach((label) => previousByKey.set(label.candidate.key, label));
+
+  const boxIndex = createBoxIndex(area.bottom, obstacles);
+  const labels = [];
+  centeredCandidates.forEach((candidate) => {
+    const label = fitCenteredLabel(candidate, input, labels, previousByKey.get(candidate.key));
+    addSymbolBox(boxIndex, candidate);
+    if (!label) return;
+    addLabelBox(boxIndex, label);
+    labels.push({ ...label, isCentered: true });
+  });
+
+  candidates.filter(({ isBright }) => isBright).forEach((bright) => addSymbolBox(boxIndex, bright));
+  candidates.forEach((candidate) => {
+    if (centeredCandidates.includes(candidate)) return;
+    const previous = previousByKey.get(candidate.key);
+    if (!candidate.isBright) {
+      const isCovered = isSymbolCovered(boxIndex, candidate, previous);
+      addSymbolBox(boxIndex, candidate);
+      if (isCovered) return;
+    }
+    const placements = candidate.isBright ? ALL_PLACEMENTS : ADJACENT_PLACEMENTS;
+    const label = fitLabel(boxIndex, area, candidate, placements, previous);
+    if (!label) return;
+    addLabelBox(boxIndex, label);
+    labels.push(label);
+  });
+  return labels;
 }

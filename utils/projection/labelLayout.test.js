@@ -1,109 +1,123 @@
 import * as fc from 'fast-check';
 
-import { findTappedObjectId, layoutLabels } from './labelLayout';
+import { computeBoxDistancePt, layoutLabels, selectCenteredCandidates } from './labelLayout';
+import { listOverlappingBoxes } from '../../tests/support/boxOverlap';
 
 const AREA = { left: 0, top: 100, right: 390, bottom: 700 };
+const VIEWPORT = { centerX: 200, centerY: 300 };
 
-function createCandidate(id, x, y, isSelectable = true) {
-  return { id, x, y, offsetPt: 5, widthPt: 60, heightPt: 16, isSelectable };
+function createCandidate(key, x, y, isBright = false) {
+  return { key, x, y, radiusPt: 3, widthPt: 60, heightPt: 16, isBright };
 }
 
 function layoutCandidates(candidates, { previousLabels = [], obstacles = [] } = {}) {
-  return layoutLabels({ candidates, area: AREA, obstacles, previousLabels });
+  const centeredCandidates = selectCenteredCandidates(candidates, VIEWPORT, previousLabels);
+  return layoutLabels({ candidates, centeredCandidates, area: AREA, obstacles, previousLabels });
 }
 
-const getIds = (labels) => labels.map((label) => label.candidate.id);
+const listKeys = (labels) => labels.map((label) => label.candidate.key);
 
-const CANDIDATES_ARBITRARY = fc
-  .array(fc.tuple(fc.integer({ min: -20, max: 410 }), fc.integer({ min: 0, max: 844 })), {
-    minLength: 60,
-  })
-  .map((points) =>
-    points.map(([x, y], index) => ({
-      ...createCandidate(index, x, y),
-      canBeAbove: index % 2 === 0,
-    }))
+describe('with 60 or more random candidates', () => {
+  const pointArbitrary = fc.tuple(
+    fc.integer({ min: -20, max: 410 }),
+    fc.integer({ min: 0, max: 844 })
   );
+  const candidatesArbitrary = fc
+    .array(pointArbitrary, { minLength: 60 })
+    .map((points) =>
+      points.map(([x, y], index) => ({ ...createCandidate(index, x, y, index < 15), rank: index }))
+    );
 
-test('no two labels overlap', () => {
-  const hasOverlap = (first, second) =>
-    first !== second &&
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom;
-  fc.assert(
-    fc.property(CANDIDATES_ARBITRARY, (candidates) => {
-      const labels = layoutCandidates(candidates);
-      expect(labels.filter((label) => labels.some((other) => hasOverlap(label, other)))).toEqual(
-        []
-      );
-    })
-  );
-});
+  test('no two labels overlap', () => {
+    fc.assert(
+      fc.property(candidatesArbitrary, (candidates) => {
+        expect(listOverlappingBoxes(layoutCandidates(candidates))).toEqual([]);
+      })
+    );
+  });
 
-test('every label is inside the area', () => {
-  const isOutside = (box) =>
-    box.left < AREA.left ||
-    box.right > AREA.right ||
-    box.top < AREA.top ||
-    box.bottom > AREA.bottom;
-  fc.assert(
-    fc.property(CANDIDATES_ARBITRARY, (candidates) => {
-      expect(layoutCandidates(candidates).filter(isOutside)).toEqual([]);
-    })
-  );
-});
+  test('every label is inside the area', () => {
+    const isOutside = (box) =>
+      box.left < AREA.left ||
+      box.right > AREA.right ||
+      box.top < AREA.top ||
+      box.bottom > AREA.bottom;
+    fc.assert(
+      fc.property(candidatesArbitrary, (candidates) => {
+        expect(layoutCandidates(candidates).filter(isOutside)).toEqual([]);
+      })
+    );
+  });
 
-test('the earlier of two colliding candidates is kept', () => {
-  expect(
-    getIds(
-      layoutCandidates([createCandidate('bright', 200, 300), createCandidate('faint', 210, 305)])
-    )
-  ).toEqual(['bright']);
-});
-
-test('the second of two planets in conjunction is labelled above', () => {
-  const candidates = [
-    createCandidate('venus', 200, 300),
-    { ...createCandidate('mars', 204, 300), canBeAbove: true },
-  ];
-  expect(layoutCandidates(candidates).map(({ top }) => top)).toEqual([305, 279]);
-});
-
-test('a candidate over an obstacle is dropped', () => {
-  const obstacles = [{ left: 190, top: 300, right: 210, bottom: 320 }];
-  expect(layoutCandidates([createCandidate('star', 200, 300)], { obstacles })).toEqual([]);
-});
-
-test('jitter of ±2 pt changes the labels at most once, at any separation', () => {
-  for (let separationPt = 55; separationPt < 85; separationPt++) {
-    let previousLabels = [];
-    const labelCounts = [2, -2, 2, -2, 2, -2].map((jitterPt) => {
-      const candidates = [
-        createCandidate('a', 100, 300),
-        createCandidate('b', 100 + separationPt + jitterPt, 300),
-      ];
-      previousLabels = layoutCandidates(candidates, { previousLabels });
-      return previousLabels.length;
-    });
-    expect(new Set(labelCounts.slice(1)).size).toBe(1);
-  }
-});
-
-describe('a tap', () => {
-  const labels = layoutCandidates([
-    createCandidate('upper', 200, 300),
-    createCandidate('lower', 200, 340),
-    createCandidate('constellation', 200, 500, false),
-  ]);
-
-  test.each([
-    ['on an object', 299, 'upper'],
-    ['between two labels', 335, 'lower'],
-    ['far from every label', 420, null],
-    ['on a constellation name', 512, null],
-  ])('%s at y=%d selects %s', (_description, y, expectedId) => {
-    expect(findTappedObjectId(labels, { x: 200, y })).toBe(expectedId);
+  test('a label without a leader line is nearer to its own symbol than to any earlier or bright one', () => {
+    fc.assert(
+      fc.property(candidatesArbitrary, (candidates) => {
+        const isAmbiguous = (label) =>
+          candidates
+            .filter((other) => other !== label.candidate)
+            .filter((other) => other.isBright || other.rank < label.candidate.rank)
+            .some(
+              (other) =>
+                computeBoxDistancePt(label, other) <= computeBoxDistancePt(label, label.candidate)
+            );
+        const labels = layoutCandidates(candidates).filter(
+          (label) => label.placement.leaderPt === 0
+        );
+        expect(labels.filter(isAmbiguous)).toEqual([]);
+      })
+    );
   });
 });
+
+test.each([
+  { obstacleCount: 0, expected: 'below' },
+  { obstacleCount: 1, expected: 'above' },
+  { obstacleCount: 2, expected: 'right' },
+  { obstacleCount: 3, expected: 'left' },
+  { obstacleCount: 4, expected: 'belowWithLeader' },
+])(
+  'with $obstacleCount sides obstructed, the placement is $expected',
+  ({ obstacleCount, expected }) => {
+    const obstacles = [
+      [200, 315],
+      [200, 285],
+      [260, 300],
+      [140, 300],
+    ]
+      .slice(0, obstacleCount)
+      .map(([x, y]) => ({ left: x - 1, top: y - 1, right: x + 1, bottom: y + 1 }));
+    const [label] = layoutCandidates([createCandidate('star', 200, 300)], { obstacles });
+    expect(label.placement.name).toBe(expected);
+  }
+);
+
+test('of two faint candidates 4 pt apart and off center, only the earlier is labelled', () => {
+  const candidates = [
+    createCandidate('center', 200, 300),
+    createCandidate('earlier', 200, 500),
+    createCandidate('later', 204, 500),
+  ];
+  expect(listKeys(layoutCandidates(candidates))).toEqual(['center', 'earlier']);
+});
+
+test('a faint centered candidate is labelled inside a ring of bright candidates', () => {
+  const ring = [0, 1, 2, 3, 4, 5].map((angleRad) =>
+    createCandidate(angleRad, 200 + 20 * Math.cos(angleRad), 300 + 20 * Math.sin(angleRad), true)
+  );
+  expect(listKeys(layoutCandidates([...ring, createCandidate('faint', 200, 300)]))).toContain(
+    'faint'
+  );
+});
+
+test.each([
+  { distancePt: 10, expected: ['previous', 'nearest'] },
+  { distancePt: 20, expected: ['nearest'] },
+])(
+  'with the previously centered candidate $distancePt pt away, $expected are centered',
+  ({ distancePt, expected }) => {
+    const previous = createCandidate('previous', 200 + distancePt, 300);
+    const candidates = [previous, createCandidate('nearest', 200, 300)];
+    const centered = selectCenteredCandidates(candidates, VIEWPORT, layoutCandidates([previous]));
+    expect(centered.map(({ key }) => key)).toEqual(expected);
+  }
+);

@@ -1,5 +1,11 @@
 import { computeViewRadiusRad, projectPoint } from './projectPoint';
-import { computeLength, getPackedVector, subtractVectors } from '../math/vector';
+import {
+  addVectors,
+  computeLength,
+  getPackedVector,
+  scaleVector,
+  subtractVectors,
+} from '../math/vector';
 
 /**
  * Returns the input of `projectSegments`. Two consecutive values of `indexPairs` are the indices of
@@ -9,7 +15,8 @@ export function createSegments(directions, indexPairs) {
   return Array.from({ length: indexPairs.length / 2 }, (_value, segmentIndex) => {
     const start = getPackedVector(directions, indexPairs[2 * segmentIndex]);
     const end = getPackedVector(directions, indexPairs[2 * segmentIndex + 1]);
-    return { start, end, chordLength: computeLength(subtractVectors(end, start)) };
+    const { x, y, z } = scaleVector(addVectors(start, end), 0.5);
+    return { x, y, z, halfLength: computeLength(subtractVectors(end, start)) / 2, start, end };
   });
 }
 
@@ -27,13 +34,16 @@ function isBeyondOneEdge(start, end, { width, height }) {
 export function projectSegments(segments, toDevice, viewport) {
   'worklet';
   const minDepth = Math.cos(computeViewRadiusRad(viewport));
+  const maxRight = viewport.centerX / viewport.focalLengthPt;
+  const [rightX, rightY, rightZ] = toDevice;
   const [backX, backY, backZ] = toDevice.slice(6);
   const screenSegments = [];
   for (let index = segments.length - 1; index >= 0; index--) {
     const segment = segments[index];
-    const { x, y, z } = segment.start;
-    // No point of a segment is deeper than its start by more than its length.
-    if (segment.chordLength - (backX * x + backY * y + backZ * z) < minDepth) continue;
+    // The whole arc is within `halfLength` of the chord's midpoint (`x`, `y`, `z`).
+    const { x, y, z, halfLength } = segment;
+    if (halfLength - (backX * x + backY * y + backZ * z) < minDepth) continue;
+    if (Math.abs(rightX * x + rightY * y + rightZ * z) - halfLength > maxRight) continue;
     const start = projectPoint(segment.start, toDevice, viewport);
     const end = projectPoint(segment.end, toDevice, viewport);
     if (start && end && !isBeyondOneEdge(start, end, viewport)) screenSegments.push({ start, end });

@@ -32,9 +32,7 @@ function layoutArrow({ viewport, clearArea, style }, arrow, targetPoint) {
 
 function createCandidate({ style }, { id, name, noteKey }, role, point, radiusPt) {
   'worklet';
-  const candidate = createLabelCandidate(style, { id, text: name, noteKey, role, point, radiusPt });
-  candidate.canBeAbove = true;
-  return candidate;
+  return createLabelCandidate(style, { id, text: name, noteKey, role, point, radiusPt });
 }
 
 /**
@@ -65,7 +63,13 @@ export function layoutGuidance(frame, overlay, previousLabels) {
     candidates.push(createCandidate(frame, reference, 'planet', referencePoint, radiusPt));
     obstacles.push(createSquareBox(referencePoint, REFERENCE_RADIUS_PT));
   }
-  const labels = layoutLabels({ candidates, area: clearArea, obstacles, previousLabels });
+  const labels = layoutLabels({
+    candidates,
+    centeredCandidates: [],
+    area: clearArea,
+    obstacles,
+    previousLabels,
+  });
 
   if (arrow?.opacity > 0) obstacles.push(createSquareBox(arrow, ARROW_RADIUS_PT), arrow.badge.box);
   return { ringRadiusPt, targetPoint, referencePoint, arrow, labels, obstacles };

@@ -1,56 +1,43 @@
-import { createLabelCandidate } from './labels';
-import { createCenteredBox, createCenteredRect, drawGlow, projectEnuDirection } from './primitives';
-import { computeStarRadiusPt } from './starAppearance';
-import { toDegrees } from '../../../utils/math/angle';
-import { addVectors, scaleVector } from '../../../utils/math/vector';
+import { drawMoon } from './drawMoon';
+import { createLabelCandidate, LABEL_RANKS, RANK_PER_INDEX } from './labels';
+import { drawGlow, projectEnuDirection } from './primitives';
+import { computeStarRadiusPt, GLOW_RADII, MIN_STAR_RADIUS_PT } from './starAppearance';
+import { toRadians } from '../../../utils/math/angle';
+import { clampValue } from '../../../utils/math/scalar';
 import { isInViewport } from '../../../utils/projection/projectPoint';
 import { extrapolateDirection } from '../../../utils/scene';
 
-/**
- * The Sun and the Moon are drawn about four times their true size, so that the phase is legible.
- */
-const DISC_RADIUS_PT = 11;
+/** About four times the true radius of the Sun and the Moon, so that the phase is legible. */
+const ENLARGED_DISC_RADIUS_PT = 11;
 
-/** Half the side of the square inside such a disc. */
-const DISC_INNER_PT = DISC_RADIUS_PT * Math.SQRT1_2;
-
+const MIN_PLANET_RADIUS_PT = 2;
 const STATION_RADIUS_PT = 4;
 const SATELLITE_RADIUS_PT = 2.5;
 const CROSS_RADIUS_PT = 5;
 
-/**
- * Adding this fraction of one direction to another moves it a short way along their great circle.
- */
-const TANGENT_STEP = 0.01;
-
-function drawMoon(frame, moon, point) {
+/** Returns `radiusPt`, reduced if necessary to the `maxRadiusDeg` of a body at `point`. */
+function limitBodyRadiusPt(radiusPt, { maxRadiusDeg }, point, viewport) {
   'worklet';
-  const { canvas, style, scene } = frame;
-  const { moonLit, moonDark } = style.paints;
-  const sunwardPoint = projectEnuDirection(
-    frame,
-    addVectors(moon.directionEnu, scaleVector(scene.sunDirectionEnu, TANGENT_STEP))
-  );
-  const terminatorPt = DISC_RADIUS_PT * Math.abs(2 * moon.illuminatedFraction - 1);
-
-  canvas.save();
-  canvas.translate(point.x, point.y);
-  canvas.rotate(toDegrees(Math.atan2(sunwardPoint.y - point.y, sunwardPoint.x - point.x)), 0, 0);
-  canvas.drawCircle(0, 0, DISC_RADIUS_PT, moonDark);
-  canvas.drawArc(createCenteredRect(0, 0, DISC_RADIUS_PT, DISC_RADIUS_PT), -90, 180, true, moonLit);
-  canvas.drawOval(
-    createCenteredRect(0, 0, terminatorPt, DISC_RADIUS_PT),
-    moon.illuminatedFraction > 0.5 ? moonLit : moonDark
-  );
-  canvas.restore();
+  const { centerX, centerY, focalLengthPt } = viewport;
+  const ptPerRad = Math.hypot(point.x - centerX, point.y - centerY, focalLengthPt);
+  return clampValue(toRadians(maxRadiusDeg) * ptPerRad, MIN_STAR_RADIUS_PT, radiusPt);
 }
 
-function getSymbolRadiusPt({ kind, magnitude, isStation }, starScale) {
+function computeSymbolRadiusPt({ style, viewport }, object, point) {
   'worklet';
-  if (kind === 'sun' || kind === 'moon') return DISC_RADIUS_PT;
-  if (kind === 'planet') return Math.max(computeStarRadiusPt(magnitude), 2) * starScale;
-  if (kind === 'satellite') return isStation ? STATION_RADIUS_PT : SATELLITE_RADIUS_PT;
-  return CROSS_RADIUS_PT;
+  switch (object.kind) {
+    case 'sun':
+    case 'moon':
+      return limitBodyRadiusPt(ENLARGED_DISC_RADIUS_PT, object, point, viewport);
+    case 'planet': {
+      const radiusPt = Math.max(computeStarRadiusPt(object.magnitude), MIN_PLANET_RADIUS_PT);
+      return limitBodyRadiusPt(radiusPt * style.starScale, object, point, viewport);
+    }
+    case 'satellite':
+      return object.isStation ? STATION_RADIUS_PT : SATELLITE_RADIUS_PT;
+    default:
+      return CROSS_RADIUS_PT;
+  }
 }
 
 function drawSymbol(frame, object, point, radiusPt) {
@@ -60,11 +47,11 @@ function drawSymbol(frame, object, point, radiusPt) {
   const { x, y } = point;
   switch (object.kind) {
     case 'moon':
-      drawMoon(frame, object, point);
+      drawMoon(frame, object, point, radiusPt);
       break;
     case 'sun':
     case 'planet':
-      drawGlow(canvas, point, 4 * radiusPt, paints.starGlow);
+      drawGlow(canvas, point, GLOW_RADII * radiusPt, paints.starGlow);
       canvas.drawCircle(x, y, radiusPt, paints[object.kind]);
       break;
     case 'satellite':
@@ -81,26 +68,42 @@ function drawSymbol(frame, object, point, radiusPt) {
   }
 }
 
+/** Returns the screen `{ x, y }` of an element of `scene.objects`, or null behind the camera. */
+export function projectSceneObject(frame, object) {
+  'worklet';
+  return projectEnuDirection(frame, extrapolateDirection(object, frame.sceneAgeMs));
+}
+
 /**
- * Draws the Sun, Moon, planets, satellites and invisible objects, and returns their label
- * `candidates`, and as `obstacles` the discs that no label may cover.
+ * Draws `frame.scene.objects` and returns their label candidates. While `frame.isQuiet`, only the
+ * `isBright` objects have one.
  */
 export function drawSceneObjects(frame) {
   'worklet';
   const candidates = [];
-  const obstacles = [];
-  frame.scene.objects.forEach((object) => {
-    const point = projectEnuDirection(frame, extrapolateDirection(object, frame.sceneAgeMs));
+  frame.scene.objects.forEach((object, index) => {
+    const point = projectSceneObject(frame, object);
     if (!isInViewport(point, frame.viewport)) return;
-    const { id, name, noteKey, kind } = object;
-    const radiusPt = getSymbolRadiusPt(object, frame.style.starScale);
+    const { id, name, noteKey, kind, isBright } = object;
+    const radiusPt = computeSymbolRadiusPt(frame, object, point);
     drawSymbol(frame, object, point, radiusPt);
-    if (kind === 'sun' || kind === 'moon') {
-      obstacles.push(createCenteredBox(point.x, point.y, DISC_INNER_PT, DISC_INNER_PT));
-    }
+    if (frame.isQuiet && !isBright) return;
+
+    // A later object is nearer, and its label takes priority.
+    const rank =
+      (isBright ? LABEL_RANKS.brightSceneObject : LABEL_RANKS.faintSceneObject) -
+      index * RANK_PER_INDEX;
     candidates.push(
-      createLabelCandidate(frame.style, { id, text: name, noteKey, role: kind, point, radiusPt })
+      createLabelCandidate(frame.style, {
+        id,
+        text: name,
+        noteKey,
+        role: kind,
+        point,
+        radiusPt,
+        rank,
+      })
     );
   });
-  return { candidates, obstacles };
+  return candidates;
 }

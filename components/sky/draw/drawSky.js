@@ -1,75 +1,83 @@
 // Draw functions receive Skia objects through `style` and import none, so they run in benchmarks.
-import { drawFixedSky } from './drawFixedSky';
+import { drawConstellationLines, drawStars } from './drawFixedSky';
 import { drawHorizon, listCompassBadges } from './drawHorizon';
 import { drawSceneObjects } from './drawSceneObjects';
+import { listFixedCandidates } from './fixedCandidates';
 import { FIXED_SKY } from './fixedSky';
+import { createFrame } from './frame';
 import { drawLabels } from './labels';
 import { drawRealSun, isPointInSolarZone } from './realSun';
-import { multiplyMatrices, transposeMatrix } from '../../../utils/math/matrix';
-import { layoutLabels } from '../../../utils/projection/labelLayout';
+import { projectGrid } from '../../../utils/projection/directionGrid';
+import { layoutLabels, selectCenteredCandidates } from '../../../utils/projection/labelLayout';
 import { drawGuidance } from '../../guidance/draw/drawGuidance';
 import { layoutGuidance } from '../../guidance/draw/layoutGuidance';
+
+/** Draws the constellation lines and every object's symbol, and returns the label candidates. */
+function drawObjects(frame) {
+  'worklet';
+  const { stars, constellations } = FIXED_SKY;
+  const starPoints = projectGrid(stars.grid, frame.j2000ToDevice, frame.viewport);
+  if (frame.style.layers.showLines) drawConstellationLines(frame, constellations);
+  drawStars(frame, stars, starPoints);
+  const candidates = drawSceneObjects(frame).concat(
+    listFixedCandidates(frame, FIXED_SKY, starPoints)
+  );
+  if (frame.scene.isLive) return candidates;
+  return drawRealSun(frame).concat(
+    candidates.filter((candidate) => !isPointInSolarZone(frame, candidate))
+  );
+}
 
 /**
  * Draws one frame of the sky and returns its labels.
  *
  * @param input.style the result of `createSkyStyle`
  * @param input.viewport the result of `createViewport`
- * @param input.clearArea the box that no control covers, which holds the labels and the arrow
+ * @param input.clearArea the box between the top and bottom controls, for the labels and the arrow
+ * @param input.controlBoxes the boxes of the controls inside `clearArea`
  * @param input.scene the result of `computeScene`, which is `input.sceneAgeMs` old
- * @param input.deviceToEnu the orientation
+ * @param input.deviceToEnu the orientation matrix
  * @param input.overlay the guidance overlay (see utils/guidance/overlay.js), or null
  * @param input.successAgeMs the time since the hold completed, if `overlay.isFound`
  * @param input.previousLabels the result for the previous frame
  */
 export function drawSky(canvas, input) {
   'worklet';
-  const { style, viewport, clearArea, scene, sceneAgeMs, deviceToEnu, overlay, previousLabels } =
-    input;
-  const enuToDevice = transposeMatrix(deviceToEnu);
-  const j2000ToDevice = multiplyMatrices(enuToDevice, scene.j2000ToEnu);
-  const frame = {
-    canvas,
-    style,
-    viewport,
-    clearArea,
-    scene,
-    sceneAgeMs,
-    successAgeMs: input.successAgeMs,
-    deviceToEnu,
-    enuToDevice,
-    j2000ToDevice,
-    isQuiet: Boolean(overlay),
-  };
-
+  const { viewport, clearArea, controlBoxes = [], overlay, previousLabels } = input;
+  const frame = createFrame(canvas, input);
   const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
   if (overlay?.isSkyHidden) {
     drawGuidance(frame, overlay, guidance);
     return guidance.labels;
   }
 
-  const fixedCandidates = drawFixedSky(frame, FIXED_SKY);
-  const sceneObjects = drawSceneObjects(frame);
   const compassBadges = listCompassBadges(frame);
-  let candidates = sceneObjects.candidates.concat(fixedCandidates);
-  let obstacles = sceneObjects.obstacles.concat(compassBadges.map((badge) => badge.box));
-
-  if (!scene.isLive) {
-    candidates = drawRealSun(frame).concat(
-      candidates.filter((candidate) => !isPointInSolarZone(frame, candidate))
-    );
-  }
+  let candidates = drawObjects(frame).sort((first, second) => first.rank - second.rank);
+  let obstacles = controlBoxes.concat(compassBadges.map((badge) => badge.box));
   if (guidance) {
     // `guidance.labels` holds the labels of the target and the reference.
-    candidates = candidates.filter(
-      ({ id }) => id !== overlay.target?.id && id !== overlay.reference?.id
-    );
+    const { target, reference } = overlay;
+    candidates = candidates.filter(({ id }) => id !== target?.id && id !== reference?.id);
     obstacles = obstacles.concat(guidance.obstacles, guidance.labels);
   }
 
-  const labels = layoutLabels({ candidates, area: clearArea, obstacles, previousLabels });
-  drawLabels(frame, labels);
+  const labels = layoutLabels({
+    candidates,
+    centeredCandidates: selectCenteredCandidates(candidates, viewport, previousLabels),
+    area: clearArea,
+    obstacles,
+    previousLabels,
+  });
+  // `drawHorizon` dims the labels below the horizon, except the centered ones.
+  drawLabels(
+    frame,
+    labels.filter((label) => !label.isCentered)
+  );
   drawHorizon(frame, compassBadges);
+  drawLabels(
+    frame,
+    labels.filter((label) => label.isCentered)
+  );
   if (!guidance) return labels;
   drawGuidance(frame, overlay, guidance);
   return guidance.labels.concat(labels);

@@ -1,5 +1,5 @@
 // The fixed objects in the form that a frame reads. It is built and copied to the UI thread once.
-import { computeStarRadiusPt, getStarPaintIndex } from './starAppearance';
+import { computeStarRadiusPt, getStarLabelRole, getStarPaintIndex } from './starAppearance';
 import { CONSTELLATION_LINES, CONSTELLATIONS } from '../../../utils/catalog/constellations';
 import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
 import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
@@ -19,6 +19,17 @@ function createObjectGrid(objects) {
 
 const { directionsJ2000, magnitudes, colorIndices, labels } = STAR_CATALOG;
 
+/** Stars to this magnitude are visible from a town, and form the well-known figures. */
+const MAX_BRIGHT_SEGMENT_MAGNITUDE = 3.5;
+
+const SEGMENTS = createSegments(directionsJ2000, CONSTELLATION_LINES);
+
+function isSegmentBright(segmentIndex) {
+  return CONSTELLATION_LINES.subarray(2 * segmentIndex, 2 * segmentIndex + 2).every(
+    (starIndex) => magnitudes[starIndex] <= MAX_BRIGHT_SEGMENT_MAGNITUDE
+  );
+}
+
 const DEEP_SKY_BY_MAGNITUDE = [...DEEP_SKY_OBJECTS].sort((first, second) => first.mag - second.mag);
 
 /** Directions are in J2000. Stars and deep-sky objects are indexed brightest first. */
@@ -27,6 +38,7 @@ export const FIXED_SKY = {
     grid: createDirectionGrid(directionsJ2000),
     magnitudes,
     labels,
+    labelRoles: Array.from(magnitudes, getStarLabelRole),
     ids: labels.map((_label, index) => getStarId(index)),
     radiiPt: magnitudes.map(computeStarRadiusPt),
     paintIndices: Uint8Array.from(magnitudes, (magnitude, index) =>
@@ -34,9 +46,10 @@ export const FIXED_SKY = {
     ),
   },
   constellations: {
-    segments: createSegments(directionsJ2000, CONSTELLATION_LINES),
+    brightSegments: SEGMENTS.filter((_segment, index) => isSegmentBright(index)),
+    faintSegments: SEGMENTS.filter((_segment, index) => !isSegmentBright(index)),
     grid: createObjectGrid(CONSTELLATIONS),
-    names: CONSTELLATIONS.map(({ name }) => name.toUpperCase()),
+    labels: CONSTELLATIONS.map(({ id, name }) => ({ id, text: name.toUpperCase() })),
   },
   deepSky: {
     grid: createObjectGrid(DEEP_SKY_BY_MAGNITUDE),

@@ -1,5 +1,16 @@
 import { clampValue } from '../../../utils/math/scalar';
 
+/** The faintest magnitude of a first-magnitude star. */
+export const FIRST_MAGNITUDE_LIMIT = 1.5;
+
+/** The radius of a glow, in units of the radius of its symbol. */
+export const GLOW_RADII = 4;
+
+export const MIN_STAR_RADIUS_PT = 0.75;
+const MAX_STAR_RADIUS_PT = 6.5;
+const ZERO_MAGNITUDE_RADIUS_PT = 4.4;
+const RADIUS_RATIO_PER_MAGNITUDE = 0.74;
+
 const COLOR_CLASSES = [
   { maxColorIndex: 0, colorName: 'blueStar' },
   { maxColorIndex: 0.55, colorName: 'whiteStar' },
@@ -9,8 +20,8 @@ const COLOR_CLASSES = [
 
 const BRIGHTNESS_CLASSES = [
   { maxMagnitude: 3.5, opacity: 1 },
-  { maxMagnitude: 5, opacity: 0.7 },
-  { maxMagnitude: Infinity, opacity: 0.45 },
+  { maxMagnitude: 5, opacity: 0.65 },
+  { maxMagnitude: Infinity, opacity: 0.4 },
 ];
 
 /** Every combination of palette colour and opacity, so that a frame changes no paint. */
@@ -27,8 +38,15 @@ export function getStarPaintIndex(magnitude, colorIndex) {
   return colorClass * BRIGHTNESS_CLASSES.length + brightnessClass;
 }
 
+/** Returns the key in `style.textStyles` for the label of a star of `magnitude`. */
+export function getStarLabelRole(magnitude) {
+  if (magnitude <= FIRST_MAGNITUDE_LIMIT) return 'brightStar';
+  return magnitude <= FIRST_MAGNITUDE_LIMIT + 1 ? 'star' : 'faintStar';
+}
+
 /** Returns the drawn radius of a star or planet of `magnitude`. */
 export function computeStarRadiusPt(magnitude) {
   'worklet';
-  return clampValue(3.7 * 0.77 ** magnitude, 0.75, 6.5);
+  const radiusPt = ZERO_MAGNITUDE_RADIUS_PT * RADIUS_RATIO_PER_MAGNITUDE ** magnitude;
+  return clampValue(radiusPt, MIN_STAR_RADIUS_PT, MAX_STAR_RADIUS_PT);
 }

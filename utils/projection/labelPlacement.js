@@ -1,0 +1,108 @@
+// A candidate is the result of `createLabelCandidate`. Its symbol is the drawn object, a circle of
+// `radiusPt` at (`x`, `y`).
+import { addBox, hasOverlap } from './boxIndex';
+import { clampValue } from '../math/scalar';
+
+/** Distance from the edge of a symbol to its own label or leader line. */
+export const SYMBOL_GAP_PT = 2;
+
+/** Minimum distance from a label to another candidate's symbol. It exceeds SYMBOL_GAP_PT. */
+const NEIGHBOR_GAP_PT = 3;
+
+/** Minimum horizontal distance from a label to another label, and to the sides of `area`. */
+const SIDE_MARGIN_PT = 6;
+
+// Hysteresis against sensor noise. A new placement needs these extra distances from other boxes and
+// from the edges of `area`; the placement of `previousLabel` needs none.
+const HYSTERESIS_X_PT = 6;
+const HYSTERESIS_Y_PT = 4;
+const EDGE_HYSTERESIS_PT = 10;
+
+/** Too short for another label to lie between a symbol and its own label. */
+const LEADER_LENGTH_PT = 17;
+
+/** Screen directions from a symbol to its label, in order of preference. */
+export const ADJACENT_PLACEMENTS = [
+  { name: 'below', directionX: 0, directionY: 1, leaderPt: 0 },
+  { name: 'above', directionX: 0, directionY: -1, leaderPt: 0 },
+  { name: 'right', directionX: 1, directionY: 0, leaderPt: 0 },
+  { name: 'left', directionX: -1, directionY: 0, leaderPt: 0 },
+];
+
+/** The same directions, at the end of a leader line. */
+export const LEADER_PLACEMENTS = ADJACENT_PLACEMENTS.map((placement) => ({
+  ...placement,
+  name: `${placement.name}WithLeader`,
+  leaderPt: LEADER_LENGTH_PT,
+}));
+
+/** Adds the box around the symbol of `candidate` that other labels must avoid. */
+export function addSymbolBox(boxIndex, candidate) {
+  'worklet';
+  const { x, y } = candidate;
+  const extentPt = candidate.radiusPt + NEIGHBOR_GAP_PT;
+  addBox(boxIndex, {
+    left: x - extentPt,
+    top: y - extentPt,
+    right: x + extentPt,
+    bottom: y + extentPt,
+    owner: candidate,
+  });
+}
+
+/** Adds the box around `label` that other labels must avoid. */
+export function addLabelBox(boxIndex, label) {
+  'worklet';
+  addBox(boxIndex, {
+    left: label.left - SIDE_MARGIN_PT,
+    top: label.top,
+    right: label.right + SIDE_MARGIN_PT,
+    bottom: label.bottom,
+    owner: label.candidate,
+  });
+}
+
+/** Returns whether a box in `boxIndex` overlaps the symbol of `candidate`. */
+export function isSymbolCovered(boxIndex, candidate, previousLabel) {
+  'worklet';
+  const { x, y } = candidate;
+  const extentPt = candidate.radiusPt + (previousLabel ? 0 : HYSTERESIS_X_PT);
+  return hasOverlap(boxIndex, x - extentPt, y - extentPt, x + extentPt, y + extentPt, candidate);
+}
+
+/**
+ * Returns the label of `candidate` at the first of `placements` that is inside `area` and overlaps
+ * no box in `boxIndex`, or null. A label above or below its symbol shifts sideways to fit `area`.
+ */
+export function fitLabel(boxIndex, area, candidate, placements, previousLabel) {
+  'worklet';
+  const { x, y, radiusPt, widthPt, heightPt } = candidate;
+  const insetPt = Math.min(x - area.left, area.right - x, y - area.top, area.bottom - y);
+  if (insetPt < (previousLabel ? 0 : EDGE_HYSTERESIS_PT)) return null;
+
+  const minLeft = area.left + SIDE_MARGIN_PT;
+  const maxLeft = area.right - SIDE_MARGIN_PT - widthPt;
+  for (let index = 0; index < placements.length; index++) {
+    const placement = placements[index];
+    const hysteresisFactor = placement.name === previousLabel?.placement.name ? 0 : 1;
+    const edgeGapPt = hysteresisFactor * EDGE_HYSTERESIS_PT;
+    const offsetPt = radiusPt + SYMBOL_GAP_PT + placement.leaderPt;
+
+    const top = y - heightPt / 2 + placement.directionY * (offsetPt + heightPt / 2);
+    const bottom = top + heightPt;
+    if (top - edgeGapPt < area.top || bottom + edgeGapPt > area.bottom) continue;
+    let left = x - widthPt / 2 + placement.directionX * (offsetPt + widthPt / 2);
+    if (left - edgeGapPt < minLeft || left + edgeGapPt > maxLeft) {
+      if (placement.directionX !== 0) continue;
+      left = clampValue(left, minLeft, maxLeft);
+    }
+    const right = left + widthPt;
+
+    const gapX = hysteresisFactor * HYSTERESIS_X_PT;
+    const gapY = hysteresisFactor * HYSTERESIS_Y_PT;
+    if (!hasOverlap(boxIndex, left - gapX, top - gapY, right + gapX, bottom + gapY, candidate)) {
+      return { left, top, right, bottom, candidate, placement };
+    }
+  }
+  return null;
+}
