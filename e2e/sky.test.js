@@ -68,17 +68,38 @@ describe('acceptance check 7', () => {
   });
 });
 
-test('a device in Zurich shows the sky of Los Angeles, and its times name their zone', async () => {
-  const app = await openApp(
-    { timeUtc: '2023-08-19T08:00Z', lat: 34.1, lon: -118.2, location: 'denied' },
-    { timezoneId: 'Europe/Zurich' }
-  );
-  await app.pressControl('Enter a place by hand');
-  await app.typeText('Latitude', '34.1');
-  await app.typeText('Longitude', '-118.2');
-  await app.pressControl('Use this location');
-  await app.aimAt({ altitudeDeg: 21.7, azimuthDeg: 85.9 });
-  expect(measureOffCenterDeg(await app.waitForDrawnText('Jupiter'))).toBeLessThan(3);
-  await app.tapLabel('Jupiter');
-  expect(await app.readText(/\d\d:\d\d/)).toMatch(/CEST$/);
+describe('a device in Europe/Zurich with the manual location Los Angeles', () => {
+  async function openAimedAtJupiter() {
+    const app = await openApp(
+      { timeUtc: '2023-08-19T08:00Z', lat: 34.1, lon: -118.2, location: 'denied' },
+      { timezoneId: 'Europe/Zurich' }
+    );
+    await app.pressControl('Enter a place by hand');
+    await app.typeText('Latitude', '34.1');
+    await app.typeText('Longitude', '-118.2');
+    await app.pressControl('Use this location');
+    await app.aimAt({ altitudeDeg: 21.7, azimuthDeg: 85.9 });
+    return app;
+  }
+
+  test('labels Jupiter within 3° of altitude 21.7°, azimuth 85.9°', async () => {
+    const app = await openAimedAtJupiter();
+    expect(measureOffCenterDeg(await app.waitForDrawnText('Jupiter'))).toBeLessThan(3);
+  });
+
+  test("suffixes the times in Jupiter's details with CEST", async () => {
+    const app = await openAimedAtJupiter();
+    await app.tapLabel('Jupiter');
+    expect(await app.readText(/\d\d:\d\d/)).toMatch(/CEST$/);
+  });
+});
+
+test('with Sirius 15 pt above the Brighten button, its label is above Sirius', async () => {
+  const app = await openApp();
+  const button = await app.page.getByRole('button', { name: 'Brighten' }).boundingBox();
+  // This pose projects Sirius to (356, 669).
+  await app.aimAt({ azimuthDeg: 141.2, altitudeDeg: 40.3 });
+  const label = await app.waitForDrawnText('Sirius');
+  expect(label.x).toBeGreaterThan(button.x);
+  expect(label.y).toBeLessThan(button.y - 15);
 });

@@ -59,8 +59,8 @@ test.each([
 
 test('a deep-sky object has its viewing class', async () => {
   const app = await launchApp();
-  await app.tapLabel('Orion Nebula');
-  expect(readFact('To see it')).toBe('Naked eye');
+  await app.tapLabel('M79');
+  expect(readFact('To see it')).toBe('Binoculars');
 });
 
 test('a tap on empty sky closes the sheet', async () => {

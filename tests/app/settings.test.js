@@ -37,7 +37,7 @@ test('a toggled switch keeps its value after a restart', async () => {
 
 test.each([
   [/Constellation lines/, 'ORION'],
-  [/Galaxies/, 'Orion Nebula'],
+  [/Galaxies/, 'M79'],
 ])('turning off %s removes "%s" from the sky', async (name, label) => {
   const app = await openSettings();
   expect(app.findDrawnText(label)).toBeDefined();

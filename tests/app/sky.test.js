@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
 
 import { launchApp } from '../support/app/launchApp';
 import {
@@ -20,14 +21,14 @@ describe('acceptance check 1', () => {
     return app;
   }
 
-  test('a fresh install labels a bright star within 3°', async () => {
+  test('a fresh install aimed at Sirius labels it within 3° of the center', async () => {
     const app = await launchFreshInstall();
     await app.aimAt(SIRIUS);
     expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
     expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
   });
 
-  test('the label follows the star as the phone moves', async () => {
+  test('aiming 15° below Sirius puts its label 15° above the center', async () => {
     const app = await launchFreshInstall();
     await app.aimAt(offsetPose(SIRIUS, { altitudeDeg: -15 }));
     const label = app.findDrawnText('Sirius');
@@ -54,23 +55,23 @@ describe('the drawn sky', () => {
     expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
   });
 
-  test('the horizon carries its compass points', async () => {
+  test('aiming at azimuth 270° on the horizon centers the W badge', async () => {
     const app = await launchApp();
     await app.aimAt({ azimuthDeg: 270, altitudeDeg: 0.1 });
     expect(measureOffCenterDeg(app.findDrawnText('W'))).toBeLessThan(1);
   });
 
-  test('a deep-sky label has its viewing class on a second line', async () => {
+  test('the label of M79 has the second line "binoculars"', async () => {
     const app = await launchApp();
-    const label = app.findDrawnText('Orion Nebula');
+    const label = app.findDrawnText('M79');
     expect(globalThis.drawnTexts).toContainEqual({
-      text: 'naked eye',
+      text: 'binoculars',
       x: expect.closeTo(label.x, 0),
       y: expect.any(Number),
     });
   });
 
-  test('Voyager 1 is marked as not visible', async () => {
+  test('the label of Voyager 1 has the second line "not visible"', async () => {
     // RA 259.0°, Dec 12.2° crosses London's meridian at 10:09, at altitude 90 − 51.5 + 12.2.
     const app = await launchApp({ scenario: { timeUtc: '2027-01-07T10:09Z' } });
     await app.aimAt({ azimuthDeg: 180, altitudeDeg: 50.7 });
@@ -124,7 +125,7 @@ describe('the hint to raise the phone', () => {
 });
 
 describe('the camera', () => {
-  test('a refused permission leaves a labelled sky with a banner', async () => {
+  test('a denied permission gives a labelled sky with a banner', async () => {
     const app = await launchApp({ scenario: { camera: 'denied' } });
     expect(screen.queryByTestId('camera-preview')).toBeNull();
     expect(screen.getByText(/The camera is off/)).toBeOnTheScreen();
@@ -138,7 +139,7 @@ describe('the camera', () => {
     expect(app.services.camera.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('a permission granted in the system settings applies on return', async () => {
+  test('a permission granted in the background mounts the preview on return', async () => {
     const app = await launchApp({ scenario: { camera: 'denied' } });
     await app.setAppState('background');
     app.services.camera.getPermission = async () => 'granted';
@@ -146,7 +147,7 @@ describe('the camera', () => {
     expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
   });
 
-  test('a camera that cannot start is reported', async () => {
+  test('a camera start failure shows a banner', async () => {
     await launchApp({ scenario: { camera: 'failing' } });
     expect(screen.getByText(/The camera couldn’t start/)).toBeOnTheScreen();
   });
@@ -176,12 +177,19 @@ describe('acceptance check 12', () => {
     expect(screen.getByTestId('camera-tint')).toBeOnTheScreen();
   });
 
-  test.each([
-    ['status', StatusBar],
-    ['navigation', NavigationBar],
-  ])('night mode hides the %s bar', async (_name, Bar) => {
+  test('night mode hides the navigation bar', async () => {
     const app = await launchApp();
     await app.pressControl('Night mode', 'switch');
-    expect(screen.UNSAFE_getByType(Bar).props.hidden).toBe(true);
+    expect(screen.UNSAFE_getByType(NavigationBar).props.hidden).toBe(true);
+  });
+
+  test('night mode hides the status bar', async () => {
+    const app = await launchApp();
+    await app.pressControl('Night mode', 'switch');
+    const isHidden =
+      Platform.OS === 'ios'
+        ? screen.UNSAFE_getByType('RNSScreen').props.statusBarHidden
+        : screen.UNSAFE_getByType(StatusBar).props.hidden;
+    expect(isHidden).toBe(true);
   });
 });

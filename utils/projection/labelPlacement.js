@@ -10,16 +10,16 @@ export const SYMBOL_GAP_PT = 2;
 const NEIGHBOR_GAP_PT = 3;
 
 /** Minimum horizontal distance from a label to another label, and to the sides of `area`. */
-const SIDE_MARGIN_PT = 6;
+const SIDE_MARGIN_PT = 5;
 
 // Hysteresis against sensor noise. A new placement needs these extra distances from other boxes and
 // from the edges of `area`; the placement of `previousLabel` needs none.
 const HYSTERESIS_X_PT = 6;
-const HYSTERESIS_Y_PT = 4;
+const HYSTERESIS_Y_PT = 3;
 const EDGE_HYSTERESIS_PT = 10;
 
 /** Too short for another label to lie between a symbol and its own label. */
-const LEADER_LENGTH_PT = 17;
+const LEADER_LENGTH_PT = 18;
 
 /** Screen directions from a symbol to its label, in order of preference. */
 export const ADJACENT_PLACEMENTS = [

@@ -28,6 +28,17 @@ function drawObjects(frame) {
   );
 }
 
+function layoutSkyLabels({ viewport, clearArea }, { candidates, obstacles, previousLabels }) {
+  'worklet';
+  const input = { candidates, centeredCandidates: [], area: clearArea, obstacles, previousLabels };
+  return layoutLabels({
+    ...input,
+    centeredCandidates: selectCenteredCandidates(candidates, viewport, previousLabels),
+    // In the first frame, a layout by `rank` alone gives the centered label its preferred side.
+    previousLabels: previousLabels.length > 0 ? previousLabels : layoutLabels(input),
+  });
+}
+
 /**
  * Draws one frame of the sky and returns its labels.
  *
@@ -43,7 +54,7 @@ function drawObjects(frame) {
  */
 export function drawSky(canvas, input) {
   'worklet';
-  const { viewport, clearArea, controlBoxes = [], overlay, previousLabels } = input;
+  const { controlBoxes = [], overlay, previousLabels } = input;
   const frame = createFrame(canvas, input);
   const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
   if (overlay?.isSkyHidden) {
@@ -61,13 +72,7 @@ export function drawSky(canvas, input) {
     obstacles = obstacles.concat(guidance.obstacles, guidance.labels);
   }
 
-  const labels = layoutLabels({
-    candidates,
-    centeredCandidates: selectCenteredCandidates(candidates, viewport, previousLabels),
-    area: clearArea,
-    obstacles,
-    previousLabels,
-  });
+  const labels = layoutSkyLabels(frame, { candidates, obstacles, previousLabels });
   // `drawHorizon` dims the labels below the horizon, except the centered ones.
   drawLabels(
     frame,

@@ -2,8 +2,8 @@ import { clampValue } from '../../../utils/math/scalar';
 import { measureTextWidthPt } from '../../../utils/projection/labelLayout';
 import { SYMBOL_GAP_PT } from '../../../utils/projection/labelPlacement';
 
-const LINE_HEIGHT_EM = 1.25;
-const BASELINE_EM = 1;
+const LINE_HEIGHT_EM = 1.2;
+const BASELINE_EM = 0.96;
 
 /** A star's `rank` is its magnitude. These are the ranks of other objects on the same scale. */
 export const LABEL_RANKS = {
