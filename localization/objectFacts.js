@@ -52,6 +52,7 @@ function formatFigureFacts(t, figure) {
 
 function formatAppearanceFacts(t, { skyObject, position }) {
   if (isFigure(skyObject)) return formatFigureFacts(t, skyObject);
+  if (skyObject.kind === 'radiant') return { viewClass: t('details:meteorViewing') };
   const { kind, name, designation, constellation, viewClass } = skyObject;
   const facts = {};
   if (viewClass) facts.magnitude = formatMagnitude(t, position);

@@ -46,3 +46,7 @@ test.each([
 ])('for %s, the %s fact is %p', (objectId, labelKey, expected) => {
   expect(formatFactsAt(objectId, '2027-01-07T22:00Z')[labelKey]).toBe(expected);
 });
+
+test('a radiant has no magnitude fact', () => {
+  expect(formatFactsAt('radiant-geminids', '2029-12-14T02:00Z')).not.toHaveProperty('magnitude');
+});
