@@ -1,146 +1,179 @@
+// `getByText` skips unfocused routes, so each expected text must be on the last screen of its flow.
 import { screen } from '@testing-library/react-native';
 
 import STORED_TEXTS from '../fixtures/stored-version-1.json';
+import { JUPITER } from '../support/app/guidance';
 import { launchApp } from '../support/app/launchApp';
 import { failServiceMethod, listServiceMethods } from '../support/app/serviceMethods';
-import { visitEveryScreen } from '../support/app/visitEveryScreen';
 
-/** The failure needs no message, and the visit ends as usual. */
-const NO_MESSAGE = 'Saved to Finds';
+// Each flow is the list of control names that it presses, starting on the Sky screen.
+const SAVE_FLOW = ['Capture', 'Save'];
+const PHOTOS_FLOW = ['More', /^Photos/];
+const OPEN_PHOTO_FLOW = [...PHOTOS_FLOW, /^Юпитер/];
+const DELETE_PHOTO_FLOW = [...OPEN_PHOTO_FLOW, 'Delete', 'Delete'];
 
-/**
- * For each asynchronous method: the text that its failure must cause, and the scenario that calls
- * it.
- */
-const FAILURE_CASES = [
-  ['camera.getPermission', 'The camera is off'],
-  ['camera.openSystemSettings', 'Couldn’t ask for permission', { camera: 'denied' }],
-  ['camera.captureStill', 'Couldn’t take the photo'],
-  ['forecastSource.get', 'No forecast available'],
-  ['haptics.playSuccess', NO_MESSAGE],
-  ['keepAwake.acquireLock', NO_MESSAGE],
-  ['keepAwake.releaseLock', NO_MESSAGE],
-  ['location.getLastKnownFix', NO_MESSAGE],
-  ['location.getCurrentFix', 'Couldn’t update your location'],
-  ['mediaLibrary.requestWriteAccess', 'couldn’t add it to your gallery'],
-  ['mediaLibrary.addPhoto', 'couldn’t add it to your gallery'],
-  ['orbitalDataSource.get', 'Connect once to load satellite data'],
-  ['photoStorage.hasFile', 'Couldn’t save photo'],
-  ['photoStorage.writeFile', 'Couldn’t save photo'],
-  ['photoStorage.listFileNames', 'Couldn’t open your photos'],
-  ['photoStorage.readFile', 'Couldn’t show this photo'],
-  ['photoStorage.deleteFile', 'Couldn’t delete photo'],
-  ['sharing.shareText', 'Couldn’t open the share sheet'],
-  ['sharing.sharePhoto', 'Couldn’t share photo'],
-  ['sharing.openUrl', 'Couldn’t open https://'],
-  ['speech.speakText', NO_MESSAGE],
-  ['speech.stopSpeech', NO_MESSAGE],
-  ['storage.setItem', 'Couldn’t save this find'],
-  ['viewCapture.captureView', 'Couldn’t save photo'],
+const PERMISSION_MESSAGE = /^Couldn’t ask for permission/;
+const FIRST_RUN = { scenario: { skipFirstRun: false }, textsByKey: {} };
+const CAMERA_DENIED = { scenario: { camera: 'denied' } };
+const LOCATION_DENIED = { scenario: { location: 'denied' } };
+const LOCKED = { scenario: { purchase: 'locked' } };
+
+/** `[methodPath, expectedText, flow, launchOptions]` */
+const MESSAGE_CASES = [
+  ['camera.captureStill', /^Couldn’t take the photo/, ['Capture']],
+  ['camera.getPermission', /^The camera is off/, []],
+  ['camera.openSystemSettings', PERMISSION_MESSAGE, ['Allow'], CAMERA_DENIED],
+  ['camera.requestPermission', PERMISSION_MESSAGE, ['Continue'], FIRST_RUN],
+  ['forecastSource.get', 'No forecast available', ['Tonight', /^Cloud forecast/]],
+  ['location.getCurrentFix', /^Couldn’t update your location/, []],
+  ['location.getPermission', 'Use my phone’s location', []],
+  ['location.openSystemSettings', PERMISSION_MESSAGE, ['Allow in phone settings'], LOCATION_DENIED],
+  ['location.requestPermission', PERMISSION_MESSAGE, ['Continue', 'Continue'], FIRST_RUN],
+  ['mediaLibrary.addPhoto', /couldn’t add it to your gallery/, SAVE_FLOW],
+  ['mediaLibrary.requestWriteAccess', /couldn’t add it to your gallery/, SAVE_FLOW],
+  ['orbitalDataSource.get', /^Connect once to load satellite data/, ['Tonight']],
+  ['photoStorage.deleteFile', /^Couldn’t delete photo/, DELETE_PHOTO_FLOW],
+  ['photoStorage.hasFile', /^Couldn’t save photo/, SAVE_FLOW],
+  ['photoStorage.listFileNames', 'Couldn’t open your photos', PHOTOS_FLOW],
+  ['photoStorage.readFile', 'Couldn’t show this photo', OPEN_PHOTO_FLOW],
+  ['photoStorage.writeFile', /^Couldn’t save photo/, SAVE_FLOW],
+  ['purchases.isUnlocked', /^The store couldn’t be reached/, []],
+  ['purchases.purchase', /^The store couldn’t be reached/, ['Unlock'], LOCKED],
+  ['sharing.sharePhoto', /^Couldn’t share photo/, ['Capture', 'Share']],
+  ['sharing.shareText', /^Couldn’t open the share sheet/, ['More', /^Recommend/]],
+  ['storage.getItem', /^Couldn’t read your settings/, []],
+  ['storage.setItem', /^Couldn’t save photo/, SAVE_FLOW],
+  ['viewCapture.captureView', /^Couldn’t save photo/, SAVE_FLOW],
 ];
 
-/** Their failures change how the app starts, so each has a test of its own. */
-const START_UP_METHODS = [
-  'camera.requestPermission',
-  'location.getPermission',
-  'location.openSystemSettings',
-  'location.requestPermission',
-  'purchases.isUnlocked',
-  'purchases.purchase',
-  'storage.getItem',
+/** Methods that are called between launch and a Find, and whose failure needs no message. */
+const NON_ESSENTIAL_METHODS = [
+  'audio.playChime',
+  'haptics.playSuccess',
+  'keepAwake.acquireLock',
+  'keepAwake.releaseLock',
+  'location.getLastKnownFix',
+  'speech.speakText',
+  'speech.stopSpeech',
 ];
 
-const SYNCHRONOUS_METHOD_PATTERN = /^(accessibility|clock|orientation)\.|Preview$|getFileUri$/;
+const SYNCHRONOUS_METHOD_PATTERN =
+  /^(accessibility|clock|logger|orientation)\.|Preview$|getFileUri$/;
 
-/**
- * Launches with the user's stored data and without the network caches. Returns the app and the spy.
- */
-async function launchWithFailure(methodPath, scenario) {
-  const {
-    'upyonder:forecastCache': forecast,
-    'upyonder:orbitalData': orbits,
-    ...textsByKey
-  } = STORED_TEXTS;
-  let spy;
-  const app = await launchApp({
-    scenario,
-    textsByKey,
-    editServices(services) {
-      spy = failServiceMethod(services, methodPath);
-    },
-  });
-  return { app, spy };
+/** Returns a copy of STORED_TEXTS without the caches, so that both network requests are made. */
+function copyUserTexts() {
+  const textsByKey = { ...STORED_TEXTS };
+  delete textsByKey['upyonder:forecastCache'];
+  delete textsByKey['upyonder:orbitalData'];
+  return textsByKey;
 }
 
-function expectUserDataKept(app) {
-  for (const name of ['finds', 'photos']) {
-    const expectedEntries = JSON.parse(STORED_TEXTS[`upyonder:${name}`]).value;
-    expect(app.readStoredValue(name)).toEqual(expect.arrayContaining(expectedEntries));
-  }
-  const fileEntries = Object.entries(STORED_TEXTS).filter(([key]) => key.startsWith('photoFile:'));
-  expect(app.textsByKey).toMatchObject(Object.fromEntries(fileEntries));
+function launchWithFailure(methodPath, { scenario, textsByKey = copyUserTexts() } = {}) {
+  return launchApp({
+    scenario,
+    textsByKey: { ...textsByKey },
+    editServices: (services) => failServiceMethod(services, methodPath),
+  });
+}
+
+async function runFlow(app, controlNames) {
+  for (const name of controlNames) await app.pressControl(name);
+}
+
+async function findJupiter(app) {
+  await app.pickTarget('Jupiter');
+  await app.aimAt(JUPITER, 1500);
 }
 
 test('every asynchronous service method has a failure test', async () => {
   const { services } = await launchApp();
-  const methodPaths = listServiceMethods(services).filter(
-    (path) => !SYNCHRONOUS_METHOD_PATTERN.test(path)
+  const testedPaths = [
+    ...MESSAGE_CASES.map(([methodPath]) => methodPath),
+    ...NON_ESSENTIAL_METHODS,
+    'sharing.openUrl',
+  ];
+  const expectedPaths = listServiceMethods(services).filter(
+    (methodPath) => !SYNCHRONOUS_METHOD_PATTERN.test(methodPath)
   );
-  expect([...FAILURE_CASES.map(([path]) => path), ...START_UP_METHODS].sort()).toEqual(
-    methodPaths.sort()
-  );
+  expect(testedPaths.sort()).toEqual(expectedPaths.sort());
 });
 
-test.each(FAILURE_CASES)(
-  'when %s fails, the app shows "%s" and loses nothing',
-  async (methodPath, expectedText, scenario = {}) => {
-    const { app, spy } = await launchWithFailure(methodPath, scenario);
-    expect(await visitEveryScreen(app)).toContain(expectedText);
-    expect(spy).toHaveBeenCalled();
-    expectUserDataKept(app);
-  }
-);
+describe('messages', () => {
+  test.each(MESSAGE_CASES)(
+    'a rejection of %s shows %s',
+    async (methodPath, expectedText, flow, launchOptions = {}) => {
+      await runFlow(await launchWithFailure(methodPath, launchOptions), flow);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    }
+  );
 
-describe('at start-up', () => {
-  test('when no stored value can be read, every screen works and nothing is overwritten', async () => {
-    const { app } = await launchWithFailure('storage.getItem');
-    expect(screen.getByText(/^Couldn’t read your settings/)).toBeOnTheScreen();
-    await app.completeFirstRun();
-    expect(await visitEveryScreen(app)).toContain('Couldn’t open your finds');
-    expect(STORED_TEXTS).toMatchObject(app.textsByKey);
+  test('a rejection of sharing.openUrl shows the URL', async () => {
+    const app = await launchWithFailure('sharing.openUrl');
+    await runFlow(app, ['More', /^Help/]);
+    await app.pressControl(/^Planet maps/, 'link');
+    expect(screen.getByText(/^Couldn’t open https:\/\/creativecommons/)).toBeOnTheScreen();
+  });
+});
+
+describe('recovery', () => {
+  test.each(NON_ESSENTIAL_METHODS)('a logged rejection of %s allows a Find', async (methodPath) => {
+    const app = await launchWithFailure(methodPath);
+    await findJupiter(app);
+    await app.pressControl('Done');
+    expect(app.getOutputs('error')).toContainEqual(expect.stringContaining(methodPath));
+    expect(app.readStoredValue('finds').at(-1).objectId).toBe('jupiter');
   });
 
-  test('when the location permission cannot be read, requesting it brings the sky', async () => {
-    const { app } = await launchWithFailure('location.getPermission');
+  test('a permission request opens the sky after location.getPermission rejects', async () => {
+    const app = await launchWithFailure('location.getPermission');
     await app.pressControl('Use my phone’s location');
     expect(screen.getByRole('button', { name: 'Take me to' })).toBeOnTheScreen();
   });
 
-  test('when the system settings cannot open for the location, a message says so', async () => {
-    const { app } = await launchWithFailure('location.openSystemSettings', { location: 'denied' });
-    await app.pressControl('Allow in phone settings');
-    expect(screen.getByText(/^Couldn’t ask for permission/)).toBeOnTheScreen();
-  });
-
   test.each(['camera.requestPermission', 'location.requestPermission'])(
-    'when %s fails, the first run continues with a message',
+    'the first run passes both permission steps when %s rejects',
     async (methodPath) => {
-      const app = await launchApp({
-        scenario: { skipFirstRun: false },
-        editServices: (services) => failServiceMethod(services, methodPath),
-      });
-      await app.pressControl('Continue');
-      await app.pressControl('Continue');
-      expect(screen.getByText(/^Couldn’t ask for permission/)).toBeOnTheScreen();
+      await runFlow(await launchWithFailure(methodPath, FIRST_RUN), ['Continue', 'Continue']);
       expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
     }
   );
 });
 
+describe('stored data', () => {
+  const selectEntries = (textsByKey, keyPattern) =>
+    Object.entries(textsByKey)
+      .filter(([key]) => keyPattern.test(key))
+      .sort();
+
+  test.each([
+    ['photoStorage.deleteFile', DELETE_PHOTO_FLOW],
+    ['photoStorage.hasFile', SAVE_FLOW],
+    ['photoStorage.listFileNames', PHOTOS_FLOW],
+    ['photoStorage.readFile', OPEN_PHOTO_FLOW],
+    ['photoStorage.writeFile', SAVE_FLOW],
+    ['storage.setItem', SAVE_FLOW],
+  ])('a rejection of %s changes no stored photo', async (methodPath, flow) => {
+    const photoKeyPattern = /^photoFile:|^upyonder:photos$/;
+    const app = await launchWithFailure(methodPath);
+    await runFlow(app, flow);
+    expect(selectEntries(app.textsByKey, photoKeyPattern)).toEqual(
+      selectEntries(STORED_TEXTS, photoKeyPattern)
+    );
+  });
+
+  test('no key is written or deleted while storage.getItem rejects', async () => {
+    const app = await launchWithFailure('storage.getItem');
+    await app.completeFirstRun();
+    await findJupiter(app);
+    await runFlow(app, ['Done', ...PHOTOS_FLOW, 'Back', 'Back', ...SAVE_FLOW]);
+    expect(app.textsByKey).toEqual(copyUserTexts());
+  });
+});
+
 describe('a render error', () => {
   async function causeRenderError() {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    // The More screen reads the version from it.
+    // MoreScreen destructures `services.config`.
     const app = await launchApp({ editServices: (services) => delete services.config });
     await app.pressControl('More');
     return app;
@@ -151,7 +184,12 @@ describe('a render error', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
-  test('is left by Try again, which returns to the sky', async () => {
+  test('is logged with the operation name "render"', async () => {
+    const app = await causeRenderError();
+    expect(app.getOutputs('error')).toEqual([expect.stringMatching(/^render: TypeError/)]);
+  });
+
+  test('returns to the Sky screen on Try again', async () => {
     const app = await causeRenderError();
     await app.pressControl('Try again');
     expect(screen.getByRole('button', { name: 'Take me to' })).toBeOnTheScreen();
