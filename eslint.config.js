@@ -38,6 +38,16 @@ const FORBIDDEN_IMPORTS = {
   utils: ['screens', 'components', 'hooks', 'services', 'localization', 'dev'],
 };
 
+/** An inline function that is the argument of `catch` or the second argument of `then`. */
+const REJECTION_HANDLER_SELECTORS = [
+  "CallExpression[callee.property.name='catch'] > :function",
+  "CallExpression[callee.property.name='then'] > :function:nth-child(2)",
+];
+
+/** A function body that is `{}`, `[]`, a literal or an identifier. */
+const CONSTANT_BODY_SELECTOR =
+  ':matches([body.body.length=0], [body.elements.length=0], [body.type=/^(Literal|Identifier)$/])';
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'dev/public/', '**/.expo/', 'android/', 'ios/'] },
   expoConfig,
@@ -81,6 +91,15 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Browser-only code belongs in dev/.',
         },
+        {
+          selector: 'CatchClause[param=null]',
+          message: 'Bind the error and pass it to logger.logError.',
+        },
+        ...REJECTION_HANDLER_SELECTORS.map((handlerSelector) => ({
+          selector: handlerSelector + CONSTANT_BODY_SELECTOR,
+          message:
+            'Pass the error to logger.logError, or use ignoreLoggedError for a service call.',
+        })),
       ],
     },
   },

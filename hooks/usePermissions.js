@@ -9,6 +9,7 @@ const PermissionsContext = createContext(null);
 
 function usePermissionState(service) {
   const { t } = useTranslation();
+  const { logger } = useServices();
   const showToast = useShowToast();
   const isForeground = useIsForeground();
   const [status, setStatus] = useState('loading');
@@ -25,11 +26,12 @@ function usePermissionState(service) {
       const newStatus = await service.requestPermission();
       setStatus(newStatus);
       return newStatus;
-    } catch {
+    } catch (error) {
+      logger.logError('requestAccess', error);
       showToast(t('permissionRequestFailed'));
       return status;
     }
-  }, [service, showToast, status, t]);
+  }, [logger, service, showToast, status, t]);
 
   return useMemo(() => ({ status, requestAccess }), [status, requestAccess]);
 }

@@ -9,3 +9,14 @@ export const logger = {
     console.error(`[Upyonder] ${operationName}: ${formatError(error)}`);
   },
 };
+
+/**
+ * Passes each unhandled promise rejection to `logger`, such as that of a Skia asset that fails to
+ * load. React Native enables the Hermes rejection tracker only in development builds.
+ */
+export function logUnhandledRejections() {
+  globalThis.HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => logger.logError('unhandledRejection', error),
+  });
+}

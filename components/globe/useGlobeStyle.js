@@ -11,6 +11,7 @@ import saturnRings from '../../assets/textures/saturn-rings.png';
 import saturn from '../../assets/textures/saturn.jpg';
 import uranus from '../../assets/textures/uranus.jpg';
 import venus from '../../assets/textures/venus.jpg';
+import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { GLOBES } from '../../utils/globe/globes';
 
@@ -22,9 +23,16 @@ const RING_FILES = { saturn: saturnRings };
  */
 export function useGlobeStyle(planetId) {
   const { nightMode: isNightMode } = useSettings();
+  const { logger } = useServices();
   const [loadError, setLoadError] = useState(null);
-  const surfaceImage = useImage(SURFACE_FILES[planetId], setLoadError);
-  const ringImage = useImage(RING_FILES[planetId], setLoadError);
+
+  function handleLoadError(error) {
+    logger.logError('useGlobeStyle', error);
+    setLoadError(error);
+  }
+
+  const surfaceImage = useImage(SURFACE_FILES[planetId], handleLoadError);
+  const ringImage = useImage(RING_FILES[planetId], handleLoadError);
   const globe = GLOBES[planetId];
 
   const style = useMemo(() => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { PHOTOS_STORE } from '../../utils/storage/photos';
+import { useServices } from '../useServices';
 import { useStoredValue } from '../useStore';
 
 /**
@@ -9,15 +10,19 @@ import { useStoredValue } from '../useStore';
  */
 export function usePhotoList(library) {
   const { value: photos, wasCorrupt } = useStoredValue(PHOTOS_STORE);
+  const { logger } = useServices();
   const [status, setStatus] = useState('loading');
 
   useEffect(() => {
     if (status !== 'loading') return;
     library.reconcileIndex().then(
       () => setStatus('ready'),
-      () => setStatus('readFailed')
+      (error) => {
+        logger.logError('reconcileIndex', error);
+        setStatus('readFailed');
+      }
     );
-  }, [library, status]);
+  }, [library, logger, status]);
 
   return { photos, status, wasCorrupt, retryLoad: () => setStatus('loading') };
 }

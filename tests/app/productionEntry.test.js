@@ -19,6 +19,8 @@ jest.mock('expo-media-library', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+// The preset's permission mocks resolve to undefined, so both `getPermission` calls log an error.
+jest.mock('../../services/logger');
 
 const [RootComponent] = registerRootComponent.mock.lastCall;
 
