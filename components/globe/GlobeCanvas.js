@@ -7,17 +7,18 @@ import { useIsMotionReduced } from '../../hooks/useAccessibility';
 import { FadeInView } from '../FadeInView';
 import { drawGlobe } from './drawGlobe';
 
-const FLY_IN_TIMING = { duration: 1400, easing: Easing.out(Easing.cubic) };
+const ENTRANCE_TIMING = { duration: 1400, easing: Easing.out(Easing.cubic) };
 
-/** The fly-in starts from a dot, as the planet looks in the sky, and turns it on the way. */
-const FLY_IN_START_SCALE = 0.02;
-const FLY_IN_ROTATION_DEG = 70;
+/** The entrance animation starts at 2% of `radiusPt`, about the planet's size in the Sky view. */
+const ENTRANCE_START_SCALE = 0.02;
+const ENTRANCE_ROTATION_DEG = 70;
 
 const FADE_IN_DURATION_MS = 400;
 
 /**
- * Flies in to a globe, then draws it on the UI thread whenever one of the shared values `radiusPt`,
- * `latitudeDeg` and `longitudeDeg` changes. Under Reduce Motion the globe only fades in.
+ * Draws a globe on the UI thread whenever one of the shared values `radiusPt`, `latitudeDeg` and
+ * `longitudeDeg` changes. On mount it scales and rotates the globe with ENTRANCE_TIMING, unless
+ * `useIsMotionReduced` returns true.
  */
 export const GlobeCanvas = memo(function GlobeCanvas({
   globeStyle,
@@ -27,16 +28,16 @@ export const GlobeCanvas = memo(function GlobeCanvas({
   longitudeDeg,
 }) {
   const remainingFraction = useSharedValue(useIsMotionReduced() ? 0 : 1);
-  useEffect(() => remainingFraction.set(withTiming(0, FLY_IN_TIMING)), [remainingFraction]);
+  useEffect(() => remainingFraction.set(withTiming(0, ENTRANCE_TIMING)), [remainingFraction]);
 
   const [recorder] = useState(() => Skia.PictureRecorder());
   const picture = useDerivedValue(() => {
     drawGlobe(recorder.beginRecording({ x: 0, y: 0, ...size }), {
       style: globeStyle,
       size,
-      radiusPt: radiusPt.get() * FLY_IN_START_SCALE ** remainingFraction.get(),
+      radiusPt: radiusPt.get() * ENTRANCE_START_SCALE ** remainingFraction.get(),
       latitudeDeg: latitudeDeg.get(),
-      longitudeDeg: longitudeDeg.get() + FLY_IN_ROTATION_DEG * remainingFraction.get(),
+      longitudeDeg: longitudeDeg.get() + ENTRANCE_ROTATION_DEG * remainingFraction.get(),
     });
     return recorder.finishRecordingAsPicture();
   });

@@ -13,7 +13,7 @@ import { ToolbarButton } from '../ToolbarButton';
 import { GlobeCanvas } from './GlobeCanvas';
 import { useGlobeStyle } from './useGlobeStyle';
 
-/** Three presses span ZOOM_RANGE. */
+/** 1.6³ ≈ 4, so three button presses span ZOOM_RANGE. */
 const ZOOM_STEP_FACTOR = 1.6;
 
 function ZoomBar({ zoom, onMultiplyZoom }) {
@@ -46,7 +46,7 @@ function ZoomBar({ zoom, onMultiplyZoom }) {
   );
 }
 
-/** A card with the globe of `planetId`, which a drag rotates, and a pinch or two buttons zoom. */
+/** Renders the globe of `planetId` with its drag and pinch gestures and zoom buttons. */
 export function GlobeViewer({ planetId }) {
   const { t } = useTranslation('globe');
   const [size, handleLayout] = useLayoutSize();

@@ -42,7 +42,7 @@ function HiddenMoonNote({ moon }) {
   );
 }
 
-/** Jupiter's four large moons at `timeMs`: a diagram, their offsets, and why any are hidden. */
+/** Renders the Galilean moons at `timeMs`: a MoonStrip, their offsets and any hidden reasons. */
 export function JupiterMoons({ timeMs }) {
   const { t } = useTranslation('globe');
   const moons = computeJupiterMoons(timeMs);

@@ -12,8 +12,8 @@ function toPercentage(fraction) {
 const JUPITER_STYLE = { width: toPercentage(2 / STRIP_WIDTH_RADII), aspectRatio: 1 };
 
 /**
- * A scale diagram of Jupiter and those of `moons` that can be seen, with east on the left. It
- * repeats the list of offsets, so screen readers skip it and its letters do not scale.
+ * Renders a scale diagram of Jupiter and the visible `moons`, with east on the left. It duplicates
+ * the offsets that JupiterMoons lists, so it is `aria-hidden` and its font scale is fixed at 1.
  */
 export function MoonStrip({ moons }) {
   const { t } = useTranslation('globe');

@@ -16,7 +16,7 @@ function createUnitSquareMatrix(image) {
   return Skia.Matrix([1 / image.width(), 0, 0, 0, 1 / image.height(), 0, 0, 0, 1]);
 }
 
-/** Repeats in longitude and has no mipmaps: otherwise the ±180° meridian would show as a line. */
+/** `TileMode.Repeat` in x and the absence of mipmaps prevent a seam at longitude ±180°. */
 function createSurfaceShader(image) {
   const { B, C } = CatmullRomCubicSampling;
   const matrix = createUnitSquareMatrix(image);
@@ -34,7 +34,7 @@ function createRingShader(image) {
   );
 }
 
-/** Returns the part of the input of `drawGlobe` that is the same in every frame. */
+/** Returns the `style` parameter of `drawGlobe`: the Skia objects that every frame reuses. */
 export function createGlobeStyle({ globe, surfaceImage, ringImage, isNightMode, pixelRatio }) {
   const paint = Skia.Paint();
   if (isNightMode) paint.setColorFilter(Skia.ColorFilter.MakeMatrix(NIGHT_COLOR_MATRIX));
@@ -48,14 +48,15 @@ export function createGlobeStyle({ globe, surfaceImage, ringImage, isNightMode, 
 }
 
 /**
- * Draws a globe of equatorial radius `radiusPt` in the middle of a canvas of `size`, with the point
+ * Draws a globe of equatorial radius `radiusPt` at the center of a canvas of `size`, with the point
  * at `latitudeDeg` and `longitudeDeg` facing the viewer.
  */
 export function drawGlobe(canvas, { style, size, radiusPt, latitudeDeg, longitudeDeg }) {
   'worklet';
   const { globe, paint, pixelRatio, effect, textureShaders } = style;
   const { innerRadii, outerRadii } = globe.rings ?? NO_RINGS;
-  // In the order of their declarations. SkSL reads a matrix by columns, which inverts a rotation.
+  // `uniforms` follows the declaration order in GLOBE_SHADER_SOURCE. SkSL matrices are
+  // column-major, so the row-major `createPlanetToView` is read as its inverse, `viewToPlanet`.
   const uniforms = [
     ...createPlanetToView(latitudeDeg, longitudeDeg),
     1 - globe.flattening,
@@ -65,7 +66,7 @@ export function drawGlobe(canvas, { style, size, radiusPt, latitudeDeg, longitud
   ];
   const shader = effect.makeShaderWithChildren(uniforms, textureShaders);
   paint.setShader(shader);
-  // The paint has its own reference. Each undisposed shader counts as 1 MB toward a collection.
+  // `paint` holds its own reference. An undisposed `shader` adds 1 MB of GC memory pressure.
   shader.dispose();
 
   canvas.save();

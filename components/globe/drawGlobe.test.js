@@ -10,7 +10,7 @@ import {
 import { PLANET_IDS } from '../../utils/astronomy/bodies';
 import { GLOBES } from '../../utils/globe/globes';
 
-/** Odd, so that the globe's center is the center of a pixel. */
+/** The odd `width` and `height` put the globe's center at the center of pixel CENTER_INDEX. */
 const SIZE = { width: 201, height: 201 };
 const CENTER_INDEX = 100;
 const RADIUS_PX = 40;
@@ -51,7 +51,7 @@ function getHue(rows, rightRadii, upRadii) {
 }
 
 describe('orientation', () => {
-  test('north is up and east is to the right', () => {
+  test('from 0° N 0° E, each quadrant of the texture is in the same quadrant of the disc', () => {
     const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE });
     expect([getHue(rows, -0.4, 0.4), getHue(rows, 0.4, 0.4)]).toEqual(['red', 'green']);
     expect([getHue(rows, -0.4, -0.4), getHue(rows, 0.4, -0.4)]).toEqual(['blue', 'red+green']);
@@ -67,12 +67,12 @@ describe('orientation', () => {
     expect([getHue(rows, -0.1, -0.45), getHue(rows, -0.1, -0.55)]).toEqual(['red', 'blue']);
   });
 
-  test('a positive roll is clockwise', () => {
+  test('rollDeg 90 moves the northwest quadrant to the upper right', () => {
     const rows = renderGlobe({ surfaceImage: QUADRANT_TEXTURE, rollDeg: 90 });
     expect(getHue(rows, 0.4, 0.4)).toBe('red');
   });
 
-  test('the Mars texture has dark Syrtis Major at 8° N 70° E and not at its mirror image', () => {
+  test('Mars is under half as bright at 70° E (Syrtis Major) as at 70° W', () => {
     const mars = { planetId: 'mars', surfaceImage: loadTexture('mars.jpg'), latitudeDeg: 8 };
     const syrtisMajor = getPixel(renderGlobe({ ...mars, longitudeDeg: 70 }), 0, 0);
     const lunaePlanum = getPixel(renderGlobe({ ...mars, longitudeDeg: -70 }), 0, 0);
@@ -100,12 +100,12 @@ describe('disc', () => {
     expect(pixels.map(({ alpha }) => alpha / 255)).toEqual([0, expect.closeTo(0.5, 1), 1]);
   });
 
-  test('the ±180° meridian leaves no line', () => {
+  test('a uniform texture has no seam at longitudeDeg 180', () => {
     const equator = renderGlobe({ longitudeDeg: 180 })[CENTER_INDEX];
     expect(equator).toEqual(renderGlobe({ longitudeDeg: 0 })[CENTER_INDEX]);
   });
 
-  test('the light comes from the left', () => {
+  test('the disc is illuminated from the left', () => {
     const rows = renderGlobe({});
     expect(getPixel(rows, -0.5, 0).red).toBeGreaterThan(240);
     expect(getPixel(rows, 0.95, 0).red).toBeLessThan(30);
@@ -151,7 +151,7 @@ describe('rings', () => {
   });
 });
 
-test.each(PLANET_IDS)('%s has no green or blue in night mode', (planetId) => {
+test.each(PLANET_IDS)('%s uses only the red channel with isNightMode', (planetId) => {
   const pixels = renderGlobe({
     planetId,
     latitudeDeg: 20,

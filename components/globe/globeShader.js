@@ -17,10 +17,10 @@ const float AMBIENT_LIGHT = 0.07;
 const float DIFFUSE_EXPONENT = 0.7;
 const float BACKLIT_RING_LIGHT = 0.45;
 const int RING_SAMPLE_COUNT = 4;
-// A ray with a smaller y component is parallel to the ring plane.
+// Minimum abs(direction.y). It prevents a division by 0 for a ray parallel to the ring plane.
 const float MIN_RAY_SLOPE = 0.001;
 
-// Stretches the polar axis so that the planet becomes the unit sphere.
+// Divides y by polarRadius, which maps the spheroid to the unit sphere.
 float3 toSphereSpace(float3 vector) {
   return float3(vector.x, vector.y / polarRadius, vector.z);
 }
@@ -73,7 +73,7 @@ float4 shadeRings(float3 point, float3 toViewer, float3 toLight) {
   return float4(color.rgb * mix(AMBIENT_LIGHT, 1, light), color.a);
 }
 
-// Draws the near half of the rings over the planet, and the far half under it.
+// Composites the rings over the planet where depth > 0, and under it elsewhere.
 float4 compositeRings(float4 planet, float3 origin, float3 toViewer, float3 toLight) {
   float depth = findRingPlaneDistance(origin, toViewer);
   float4 rings = shadeRings(origin + toViewer * depth, toViewer, toLight);

@@ -28,7 +28,7 @@ export function createDragGesture(
     });
 }
 
-/** Returns the gesture that scales the shared value `zoom`, and reports it once on release. */
+/** Returns the gesture that scales the shared value `zoom` and calls `onZoomSettled` at its end. */
 export function createPinchGesture(zoom, onZoomSettled) {
   return Gesture.Pinch()
     .withTestId('globe-pinch')

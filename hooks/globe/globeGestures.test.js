@@ -1,14 +1,21 @@
 import { createDragGesture, createPinchGesture } from './globeGestures';
 import { isolateWorklet } from '../../tests/support/isolateWorklet';
 
-/** A drag of 1 pt turns a globe of this radius by 1°. */
+/** At this `radiusPt`, a drag of 1 pt rotates the globe by 1°. */
 const RADIUS_PT = 180 / Math.PI;
 
 /** A class instance, so that `isolateWorklet` shares it instead of copying it. */
 class FakeSharedValue {
   constructor(value) {
-    this.get = () => value;
-    this.set = (newValue) => (value = newValue);
+    this.value = value;
+  }
+
+  get() {
+    return this.value;
+  }
+
+  set(value) {
+    this.value = value;
   }
 }
 
@@ -31,13 +38,13 @@ test('every gesture callback is a worklet', () => {
 });
 
 describe('as isolated worklets', () => {
-  test('a drag to the right turns western longitudes toward the viewer', () => {
+  test('a rightward drag of 10 pt sets longitudeDeg to −10', () => {
     const { view, handlers } = createDrag();
     isolateWorklet(handlers.onChange)({ changeX: 10, changeY: 0 });
     expect(view.longitudeDeg.get()).toBeCloseTo(-10);
   });
 
-  test('a downward drag stops at the north pole', () => {
+  test('a downward drag of 500 pt clamps latitudeDeg to 90', () => {
     const { view, handlers } = createDrag();
     isolateWorklet(handlers.onChange)({ changeX: 0, changeY: 500 });
     expect(view.latitudeDeg.get()).toBe(90);

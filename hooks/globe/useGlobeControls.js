@@ -20,20 +20,20 @@ export function useGlobeControls(globe, size) {
   const [settledZoom, setSettledZoom] = useState(1);
   const zoom = useSharedValue(settledZoom);
   const fittedRadiusPt = size ? computeFittedRadiusPt(globe, size) : 0;
-  // `useState` keeps the identity of `view`, so that a render does not recreate the gesture.
-  const [view] = useState({
-    radiusPt: useDerivedValue(() => fittedRadiusPt * zoom.get()),
-    latitudeDeg: useSharedValue(globe.latitudeDeg),
-    longitudeDeg: useSharedValue(globe.longitudeDeg),
-  });
+  const radiusPt = useDerivedValue(() => fittedRadiusPt * zoom.get());
+  const latitudeDeg = useSharedValue(globe.latitudeDeg);
+  const longitudeDeg = useSharedValue(globe.longitudeDeg);
 
   const gesture = useMemo(
     () =>
       Gesture.Simultaneous(
-        createDragGesture(view, { rollDeg: globe.rollDeg, hasInertia: !isMotionReduced }),
+        createDragGesture(
+          { radiusPt, latitudeDeg, longitudeDeg },
+          { rollDeg: globe.rollDeg, hasInertia: !isMotionReduced }
+        ),
         createPinchGesture(zoom, setSettledZoom)
       ),
-    [globe, isMotionReduced, view, zoom]
+    [globe, isMotionReduced, latitudeDeg, longitudeDeg, radiusPt, zoom]
   );
 
   function multiplyZoom(factor) {
@@ -42,5 +42,5 @@ export function useGlobeControls(globe, size) {
     zoom.set(isMotionReduced ? finalZoom : withTiming(finalZoom, ZOOM_TIMING));
   }
 
-  return { view, gesture, settledZoom, multiplyZoom };
+  return { view: { radiusPt, latitudeDeg, longitudeDeg }, gesture, settledZoom, multiplyZoom };
 }

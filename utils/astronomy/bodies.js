@@ -18,7 +18,7 @@ export const EQUATORIAL_RADIUS_KM = {
   neptune: 24764,
 };
 
-/** Returns the angular radius of a body's disc seen from `distanceAu`. */
+/** Returns the angular radius of `bodyId`, a key of EQUATORIAL_RADIUS_KM, at `distanceAu`. */
 export function computeAngularRadiusDeg(bodyId, distanceAu) {
   return toDegrees(Math.asin(EQUATORIAL_RADIUS_KM[bodyId] / (distanceAu * AU_KM)));
 }

@@ -1,5 +1,5 @@
-// Searches need a body's position at many nearby times. Quadratic interpolation between a few
-// ephemeris samples is much cheaper than evaluating the series each time.
+// Quadratic interpolation of `computeGeocentricEquatorial`. The rise, set and eclipse searches
+// evaluate a position at many nearby times, and interpolation is faster than summing the series.
 import { computeAngularRadiusDeg } from './bodies';
 import { computeGeocentricEquatorial } from './geocentricPosition';
 import { computeObserverOffsetEnu } from './observerOffset';
@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
 import { computeLength, subtractVectors } from '../math/vector';
 
-/** These steps keep the interpolation error at about 1″. */
+/** Intervals between ephemeris samples that limit the interpolation error to about 1″. */
 const SAMPLE_STEP_MS = { sun: 2 * DAY_MS, moon: 4 * HOUR_MS };
 const PLANET_SAMPLE_STEP_MS = 13 * HOUR_MS;
 
@@ -28,19 +28,19 @@ export function createGeocentricInterpolator(bodyId, originTimeMs) {
 
   return (timeMs) => {
     const stepCount = (timeMs - originTimeMs) / stepMs;
-    // Each parabola spans two steps and is centered on an odd index.
+    // `middleIndex` is odd, so each parabola spans 2 × `stepMs` and adds only two samples.
     const middleIndex = 2 * Math.floor(stepCount / 2) + 1;
-    const first = getSample(middleIndex - 1);
-    const middle = getSample(middleIndex);
-    const last = getSample(middleIndex + 1);
+    const firstSample = getSample(middleIndex - 1);
+    const middleSample = getSample(middleIndex);
+    const lastSample = getSample(middleIndex + 1);
     const offset = stepCount - middleIndex;
     const firstWeight = (offset * (offset - 1)) / 2;
     const middleWeight = 1 - offset * offset;
     const lastWeight = (offset * (offset + 1)) / 2;
     return {
-      x: firstWeight * first.x + middleWeight * middle.x + lastWeight * last.x,
-      y: firstWeight * first.y + middleWeight * middle.y + lastWeight * last.y,
-      z: firstWeight * first.z + middleWeight * middle.z + lastWeight * last.z,
+      x: firstWeight * firstSample.x + middleWeight * middleSample.x + lastWeight * lastSample.x,
+      y: firstWeight * firstSample.y + middleWeight * middleSample.y + lastWeight * lastSample.y,
+      z: firstWeight * firstSample.z + middleWeight * middleSample.z + lastWeight * lastSample.z,
     };
   };
 }

@@ -16,7 +16,7 @@ import {
   subtractVectors,
 } from '../math/vector';
 
-/** The Moon cannot touch Earth's umbra at a phase angle above 1.1°. */
+/** At a `phaseAngleDeg` above 1.1°, the Moon's disc cannot intersect Earth's umbra. */
 const MAX_ECLIPSE_PHASE_ANGLE_DEG = 1.1;
 
 function computeObserverState(observer, timeMs) {
@@ -63,12 +63,16 @@ function computeTopocentricPosition(bodyId, observerState) {
 }
 
 /**
- * Returns the apparent, topocentric, airless position of one of `BODY_IDS`: `{ id, directionEnu,
- * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction,
- * eclipse }`. `magnitude` and `illuminatedFraction` are geocentric and ignore eclipses.
+ * Returns a body's apparent topocentric position, without refraction: `{ id, directionEnu,
+ * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction, eclipse
+ * }`. `magnitude` and `illuminatedFraction` are geocentric and ignore eclipses.
  *
  * `eclipse` is null unless the body is the Moon in Earth's umbra. Then it is the result of
  * `computeLunarEclipsePhase` with `umbraOffsetEnu`, a vector from the Moon to the umbra's center.
+ *
+ * @param bodyId an element of BODY_IDS
+ * @param observer WGS 84 `{ lat, lon, elevationM }`, with `lat` and `lon` in degrees north and east
+ * @param timeMs milliseconds since the Unix epoch, in the years 1900 to 2100
  */
 export function computeBodyPosition(bodyId, observer, timeMs) {
   return computeTopocentricPosition(bodyId, computeObserverState(observer, timeMs));

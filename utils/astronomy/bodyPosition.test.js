@@ -5,12 +5,15 @@ import { computeBodyPosition, computeBodyPositions } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
 import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
 import { LONDON } from '../../tests/support/observers';
+import { runInTimeZone } from '../../tests/support/runInTimeZone';
 import { toEnuDirection } from '../math/direction';
+import { MINUTE_MS } from '../math/duration';
 import { computeCrossProduct, computeLength, subtractVectors } from '../math/vector';
 
+const LOS_ANGELES = { lat: 34.1, lon: -118.2, elevationM: 0 };
 const TIME_MS = Date.parse('2027-01-07T22:00Z');
 
-function compareWithReference(bodyId) {
+function listReferencePairs(bodyId) {
   const referenceName = bodyId[0].toUpperCase() + bodyId.slice(1);
   return positions.cases.map((row) => ({
     actual: computeBodyPosition(bodyId, toObserver(row), Date.parse(row.timeUtc)),
@@ -19,7 +22,7 @@ function compareWithReference(bodyId) {
 }
 
 function computeMaxErrorArcsec(bodyId) {
-  const pairs = compareWithReference(bodyId);
+  const pairs = listReferencePairs(bodyId);
   return Math.max(...pairs.map(({ actual, expected }) => computeErrorArcsec(actual, expected)));
 }
 
@@ -33,9 +36,10 @@ describe('computeBodyPosition', () => {
   });
 
   test.each(BODY_IDS)('the magnitude of %s is within 0.3 of the reference', (bodyId) => {
-    const errors = compareWithReference(bodyId)
+    const errors = listReferencePairs(bodyId)
       .filter(({ expected }) => expected.magnitude !== null)
       .map(({ actual, expected }) => Math.abs(actual.magnitude - expected.magnitude));
+    expect(errors).not.toHaveLength(0);
     expect(Math.max(...errors)).toBeLessThan(0.3);
   });
 
@@ -46,19 +50,28 @@ describe('computeBodyPosition', () => {
     );
   });
 
-  test('parallax puts the Moon below Venus on 2026-06-17 at 50° N, 10° E', () => {
+  // Parallax lowers the Moon by about 1°, which puts it below Venus.
+  test.each([
+    ['moon', 11.69],
+    ['venus', 12.42],
+  ])('%s is at altitude %d° from 50° N, 10° E at 2026-06-17T20:30Z', (bodyId, expectedDeg) => {
     const observer = { lat: 50, lon: 10, elevationM: 0 };
-    const timeMs = Date.parse('2026-06-17T20:30Z');
-    expect(computeBodyPosition('moon', observer, timeMs).altitudeDeg).toBeCloseTo(11.69, 2);
-    expect(computeBodyPosition('venus', observer, timeMs).altitudeDeg).toBeCloseTo(12.42, 2);
+    const { altitudeDeg } = computeBodyPosition(bodyId, observer, Date.parse('2026-06-17T20:30Z'));
+    expect(altitudeDeg).toBeCloseTo(expectedDeg, 2);
   });
 
-  test('Jupiter is at altitude 21.7°, azimuth 85.9° from Los Angeles at 2023-08-19T08:00Z', () => {
-    const losAngeles = { lat: 34.1, lon: -118.2, elevationM: 0 };
-    const jupiter = computeBodyPosition('jupiter', losAngeles, Date.parse('2023-08-19T08:00Z'));
-    expect(Math.abs(jupiter.altitudeDeg - 21.7)).toBeLessThan(0.1);
-    expect(Math.abs(jupiter.azimuthDeg - 85.9)).toBeLessThan(0.1);
-  });
+  test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
+    'with TZ=%s, Jupiter is at altitude 21.7°, azimuth 85.9° from Los Angeles at 2023-08-19T08:00Z',
+    (timeZone) => {
+      const jupiter = runInTimeZone(timeZone, {
+        modulePath: require.resolve('./bodyPosition'),
+        functionName: 'computeBodyPosition',
+        args: ['jupiter', LOS_ANGELES, Date.parse('2023-08-19T08:00Z')],
+      });
+      expect(Math.abs(jupiter.altitudeDeg - 21.7)).toBeLessThan(0.1);
+      expect(Math.abs(jupiter.azimuthDeg - 85.9)).toBeLessThan(0.1);
+    }
+  );
 
   test('the Sun has an angular radius of 16′16″ near perihelion', () => {
     const sun = computeBodyPosition('sun', LONDON, TIME_MS);
@@ -69,7 +82,7 @@ describe('computeBodyPosition', () => {
     const observer = { lat: -33.9, lon: 151.2, elevationM: 0 };
     const [sun, moon] = computeBodyPositions(observer, Date.parse('2024-09-23T20:00Z'));
 
-    test('is at altitude 25.3° and azimuth 344.0°', () => {
+    test('is at altitude 25.3°, azimuth 344.0°', () => {
       expect(moon.altitudeDeg).toBeCloseTo(25.3, 1);
       expect(moon.azimuthDeg).toBeCloseTo(344, 1);
     });
@@ -79,7 +92,7 @@ describe('computeBodyPosition', () => {
     });
 
     test('is illuminated from the right', () => {
-      // A turn to the right is clockwise about the up axis.
+      // In ENU, a negative `z` means that `sun` is clockwise from `moon`: to its right.
       expect(computeCrossProduct(moon.directionEnu, sun.directionEnu).z).toBeLessThan(0);
     });
   });
@@ -88,8 +101,11 @@ describe('computeBodyPosition', () => {
 describe("the Moon's eclipse field on 2028-07-06", () => {
   const reference = SearchLunarEclipse(new Date('2028-07-01'));
   const computeEclipse = (minutesAfterPeak) =>
-    computeBodyPosition('moon', LONDON, reference.peak.date.getTime() + minutesAfterPeak * 60000)
-      .eclipse;
+    computeBodyPosition(
+      'moon',
+      LONDON,
+      reference.peak.date.getTime() + minutesAfterPeak * MINUTE_MS
+    ).eclipse;
 
   test("has Astronomy Engine's obscuration at the peak, within 0.02", () => {
     expect(Math.abs(computeEclipse(0).obscuration - reference.obscuration)).toBeLessThan(0.02);

@@ -3,9 +3,10 @@
 import { computeAngularRadiusDeg } from './bodies';
 import { computeLength, computeSeparationDeg } from '../math/vector';
 
-/** Danjon's rule: the atmosphere enlarges the Earth that casts the shadow by 1%. */
-const SHADOW_ENLARGEMENT = 1.01;
+/** Danjon's rule: the atmosphere adds 1% to the radius of Earth that casts the shadow. */
+const DANJON_RADIUS_FACTOR = 1.01;
 
+/** Returns the area of the circular segment whose chord is `chordDistance` from the center. */
 function computeSegmentArea(radius, chordDistance) {
   const halfAngleRad = Math.acos(chordDistance / radius);
   return radius * (radius * halfAngleRad - chordDistance * Math.sin(halfAngleRad));
@@ -47,7 +48,7 @@ export function computeLunarEclipsePhase(sunPosition, moonPosition) {
   const sunRadiusDeg = computeAngularRadiusDeg('sun', sunDistanceAu);
   const moonRadiusDeg = computeAngularRadiusDeg('moon', moonDistanceAu);
   const parallaxSumDeg =
-    SHADOW_ENLARGEMENT * computeAngularRadiusDeg('earth', moonDistanceAu) +
+    DANJON_RADIUS_FACTOR * computeAngularRadiusDeg('earth', moonDistanceAu) +
     computeAngularRadiusDeg('earth', sunDistanceAu);
   const umbraRadiusDeg = parallaxSumDeg - sunRadiusDeg;
   const penumbraRadiusDeg = parallaxSumDeg + sunRadiusDeg;

@@ -1,4 +1,5 @@
-// The bundled table gives the date of each eclipse. The ephemeris gives its local circumstances.
+// ECLIPSE_TABLE holds each eclipse's approximate peak time. The type, contacts and visibility for
+// an `observer` are computed from the positions of the Sun and the Moon.
 import { bisectTime } from './bisectTime';
 import { createGeocentricInterpolator, createTopocentricInterpolator } from './bodyInterpolator';
 import { computeLunarEclipsePhase, computeSolarEclipsePhase } from './eclipseGeometry';
@@ -27,10 +28,10 @@ import { clampValue } from '../math/scalar';
  *   `timeMs`. Null before `visibleStartTimeMs`.
  */
 
-/** Every contact, at any location, is within this time of the tabulated peak. */
+/** At any location, every contact is within 3.5 h of the peak time in ECLIPSE_TABLE. */
 const HALF_WINDOW_MS = 3.5 * HOUR_MS;
 
-/** Exceeds the error of a rise or set, so that the body is up at `visiblePeakTimeMs`. */
+/** 2 s exceeds the error of `bisectTime`, so `isAboveHorizon` is true at `visiblePeakTimeMs`. */
 const HORIZON_MARGIN_MS = 2 * SECOND_MS;
 
 function createSolarModel(observer, originTimeMs) {
@@ -51,7 +52,7 @@ function createLunarModel(observer, originTimeMs) {
   };
 }
 
-/** Returns `{ startTimeMs, peakTimeMs, endTimeMs }`, or `null` if the discs do not touch. */
+/** Returns `{ startTimeMs, peakTimeMs, endTimeMs }`, or null if the discs do not overlap. */
 function findContacts(computePhase, windowStartTimeMs, windowEndTimeMs) {
   const isEclipsed = (timeMs) => computePhase(timeMs).type !== null;
   const isSeparating = (timeMs) =>
@@ -68,34 +69,38 @@ function findContacts(computePhase, windowStartTimeMs, windowEndTimeMs) {
 }
 
 /**
- * Returns the part of `contacts` that is above the horizon and not over at `timeMs`, if any. Near
- * the poles a body can set and rise again during an eclipse; the part nearer the peak is returned.
+ * Returns the `{ startTimeMs, peakTimeMs, endTimeMs }` within `contacts` in which the body is above
+ * the horizon, or null if none ends after `timeMs`. Near the poles a body can set and rise again
+ * during an eclipse; the interval nearest to `contacts.peakTimeMs` is returned.
  */
-function findVisiblePart(computePosition, observer, contacts, timeMs) {
-  const computePeakOffsetMs = (part) => Math.abs(part.peakTimeMs - contacts.peakTimeMs);
-  return splitAtHorizonCrossings(
+function findVisibleInterval(computePosition, observer, contacts, timeMs) {
+  const intervals = splitAtHorizonCrossings(
     computePosition,
     observer,
     contacts.startTimeMs,
     contacts.endTimeMs
-  )
-    .filter(({ isAbove, endTimeMs }) => isAbove && endTimeMs > timeMs)
-    .filter(({ startTimeMs, endTimeMs }) => endTimeMs - startTimeMs > 2 * HORIZON_MARGIN_MS)
-    .map(({ startTimeMs, endTimeMs }) => ({
-      startTimeMs,
-      peakTimeMs: clampValue(
-        contacts.peakTimeMs,
-        startTimeMs + HORIZON_MARGIN_MS,
-        endTimeMs - HORIZON_MARGIN_MS
-      ),
-      endTimeMs,
-    }))
-    .sort((first, second) => computePeakOffsetMs(first) - computePeakOffsetMs(second))[0];
+  );
+  let nearestInterval = null;
+  let minPeakOffsetMs = Infinity;
+  for (const { startTimeMs, endTimeMs, isAbove } of intervals) {
+    if (!isAbove || endTimeMs <= timeMs) continue;
+    const earliestPeakTimeMs = startTimeMs + HORIZON_MARGIN_MS;
+    const latestPeakTimeMs = endTimeMs - HORIZON_MARGIN_MS;
+    if (latestPeakTimeMs <= earliestPeakTimeMs) continue;
+
+    const peakTimeMs = clampValue(contacts.peakTimeMs, earliestPeakTimeMs, latestPeakTimeMs);
+    const peakOffsetMs = Math.abs(peakTimeMs - contacts.peakTimeMs);
+    if (peakOffsetMs < minPeakOffsetMs) {
+      nearestInterval = { startTimeMs, peakTimeMs, endTimeMs };
+      minPeakOffsetMs = peakOffsetMs;
+    }
+  }
+  return nearestInterval;
 }
 
-/** Returns the interval within `visiblePart` in which the phase has `peakType`. */
-function findPeakPhase(computePhase, visiblePart, peakType) {
-  const { startTimeMs, peakTimeMs, endTimeMs } = visiblePart;
+/** Returns the interval within `visibleInterval` in which the phase has `peakType`. */
+function findPeakPhase(computePhase, visibleInterval, peakType) {
+  const { startTimeMs, peakTimeMs, endTimeMs } = visibleInterval;
   const hasPeakType = (timeMs) => computePhase(timeMs).type === peakType;
   return {
     peakPhaseStartTimeMs: hasPeakType(startTimeMs)
@@ -107,11 +112,11 @@ function findPeakPhase(computePhase, visiblePart, peakType) {
   };
 }
 
-/** Returns the phase at `timeMs`, or null before `visiblePart`. */
-function computeCurrentPhase(computePhase, visiblePart, timeMs) {
-  if (timeMs < visiblePart.startTimeMs) return null;
-  // `visiblePart.endTimeMs` is up to 1 s after the last contact, where `type` is already null.
-  return computePhase(Math.min(timeMs, visiblePart.endTimeMs - 2 * SECOND_MS));
+/** Returns the phase at `timeMs`, or null before `visibleInterval`. */
+function computeCurrentPhase(computePhase, visibleInterval, timeMs) {
+  if (timeMs < visibleInterval.startTimeMs) return null;
+  // `visibleInterval.endTimeMs` is up to 1 s after the last contact, where `type` is already null.
+  return computePhase(Math.min(timeMs, visibleInterval.endTimeMs - 2 * SECOND_MS));
 }
 
 function computeLocalEclipse(tabulatedTimeMs, createModel, observer, timeMs) {
@@ -122,23 +127,24 @@ function computeLocalEclipse(tabulatedTimeMs, createModel, observer, timeMs) {
   }
   const { computePhase, computePosition } = createModel(observer, windowStartTimeMs);
   const contacts = findContacts(computePhase, windowStartTimeMs, windowEndTimeMs);
-  const visiblePart = contacts && findVisiblePart(computePosition, observer, contacts, timeMs);
-  if (!visiblePart) {
+  const visibleInterval =
+    contacts && findVisibleInterval(computePosition, observer, contacts, timeMs);
+  if (!visibleInterval) {
     return null;
   }
   const peakPhase = computePhase(contacts.peakTimeMs);
-  const visiblePhase = computePhase(visiblePart.peakTimeMs);
+  const visiblePhase = computePhase(visibleInterval.peakTimeMs);
   return {
     ...contacts,
     type: peakPhase.type,
     obscuration: peakPhase.obscuration,
     visibleType: visiblePhase.type,
-    visibleStartTimeMs: visiblePart.startTimeMs,
-    visiblePeakTimeMs: visiblePart.peakTimeMs,
-    visibleEndTimeMs: visiblePart.endTimeMs,
+    visibleStartTimeMs: visibleInterval.startTimeMs,
+    visiblePeakTimeMs: visibleInterval.peakTimeMs,
+    visibleEndTimeMs: visibleInterval.endTimeMs,
     visibleObscuration: visiblePhase.obscuration,
-    ...findPeakPhase(computePhase, visiblePart, visiblePhase.type),
-    currentPhase: computeCurrentPhase(computePhase, visiblePart, timeMs),
+    ...findPeakPhase(computePhase, visibleInterval, visiblePhase.type),
+    currentPhase: computeCurrentPhase(computePhase, visibleInterval, timeMs),
   };
 }
 
@@ -153,7 +159,7 @@ function findNextEclipse(tabulatedTimesMs, createModel, observer, timeMs) {
 }
 
 /**
- * Finds the solar eclipse that `observer` can see at `timeMs`, otherwise the next one.
+ * Returns the first solar eclipse visible to `observer` whose `visibleEndTimeMs` is after `timeMs`.
  * @returns {Eclipse | null} `null` if there is none before the end of 2100.
  */
 export function findNextSolarEclipse(observer, timeMs) {
@@ -161,7 +167,8 @@ export function findNextSolarEclipse(observer, timeMs) {
 }
 
 /**
- * Finds the lunar eclipse of any type that `observer` can see at `timeMs`, otherwise the next one.
+ * Returns the first lunar eclipse visible to `observer` whose `visibleEndTimeMs` is after `timeMs`.
+ * Its `type` can be 'penumbral'.
  * @returns {Eclipse | null} `null` if there is none before the end of 2100.
  */
 export function findNextLunarEclipse(observer, timeMs) {

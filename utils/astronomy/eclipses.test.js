@@ -21,19 +21,27 @@ describe.each([
   { findNextEclipse: findNextLunarEclipse, referenceKey: 'nextLunar', bodyId: 'moon' },
   { findNextEclipse: findNextSolarEclipse, referenceKey: 'nextSolar', bodyId: 'sun' },
 ])('the next eclipse of the $bodyId', ({ findNextEclipse, referenceKey, bodyId }) => {
-  test.each(reference.cases)('matches the reference at $site after $timeUtc', (row) => {
+  describe.each(reference.cases)('at $site after $timeUtc', (row) => {
     const expected = row[referenceKey];
-    const { type, startTimeMs, peakTimeMs, endTimeMs, obscuration } = findNextEclipse(
-      toObserver(row),
-      Date.parse(row.timeUtc)
-    );
-    expect(type).toBe(expected.type);
-    expect(computeErrorSeconds(peakTimeMs, expected.peakUtc)).toBeLessThan(PEAK_TOLERANCE_SECONDS);
-    expect(computeErrorSeconds(startTimeMs, expected.startUtc)).toBeLessThan(
-      CONTACT_TOLERANCE_SECONDS
-    );
-    expect(computeErrorSeconds(endTimeMs, expected.endUtc)).toBeLessThan(CONTACT_TOLERANCE_SECONDS);
-    expect(Math.abs(obscuration - expected.obscuration)).toBeLessThan(OBSCURATION_TOLERANCE);
+    const actual = findNextEclipse(toObserver(row), Date.parse(row.timeUtc));
+
+    test(`has the type '${expected.type}'`, () => {
+      expect(actual.type).toBe(expected.type);
+    });
+
+    test.each([
+      ['startTimeMs', CONTACT_TOLERANCE_SECONDS, expected.startUtc],
+      ['peakTimeMs', PEAK_TOLERANCE_SECONDS, expected.peakUtc],
+      ['endTimeMs', CONTACT_TOLERANCE_SECONDS, expected.endUtc],
+    ])('%s is within %d s of %s', (key, toleranceSeconds, expectedUtc) => {
+      expect(computeErrorSeconds(actual[key], expectedUtc)).toBeLessThan(toleranceSeconds);
+    });
+
+    test(`obscuration is within ${OBSCURATION_TOLERANCE} of ${expected.obscuration}`, () => {
+      expect(Math.abs(actual.obscuration - expected.obscuration)).toBeLessThan(
+        OBSCURATION_TOLERANCE
+      );
+    });
   });
 
   test('is above the horizon at visiblePeakTimeMs', () => {
@@ -50,17 +58,23 @@ describe.each([
 });
 
 describe('findNextSolarEclipse', () => {
-  test('skips the eclipse of 2027-02-06, whose shadow misses London in daytime', () => {
+  test('skips 2027-02-06 in London, which is in daylight but outside the penumbra', () => {
     expect(findPeakDate(findNextSolarEclipse, LONDON, '2027-01-07T00:00Z')).toBe('2027-08-02');
   });
 
-  test('returns an eclipse in progress until its last contact', () => {
+  test('returns the eclipse of 2030-06-01 at 06:20Z, before its last contact in London', () => {
     expect(findPeakDate(findNextSolarEclipse, LONDON, '2030-06-01T06:20Z')).toBe('2030-06-01');
+  });
+
+  test('skips the eclipse of 2030-06-01 at 06:24Z, after its last contact in London', () => {
     expect(findPeakDate(findNextSolarEclipse, LONDON, '2030-06-01T06:24Z')).not.toBe('2030-06-01');
   });
 
-  test('returns an eclipse in progress only until sunset', () => {
+  test('returns the eclipse of 2027-08-02 at 11:14Z, before sunset in Singapore', () => {
     expect(findPeakDate(findNextSolarEclipse, SINGAPORE, '2027-08-02T11:14Z')).toBe('2027-08-02');
+  });
+
+  test('skips the eclipse of 2027-08-02 at 11:18Z, after sunset in Singapore', () => {
     expect(findPeakDate(findNextSolarEclipse, SINGAPORE, '2027-08-02T11:18Z')).not.toBe(
       '2027-08-02'
     );
@@ -72,10 +86,13 @@ describe('findNextSolarEclipse', () => {
       const { horizonEvent, visiblePeakUtc, visibleObscuration } = row.nextSolar;
       const actual = findNextSolarEclipse(toObserver(row), Date.parse(row.timeUtc));
 
-      test(`the visible peak is the phase at ${horizonEvent}`, () => {
+      test(`visiblePeakTimeMs is the time of ${horizonEvent}`, () => {
         expect(computeErrorSeconds(actual.visiblePeakTimeMs, visiblePeakUtc)).toBeLessThan(
           PEAK_TOLERANCE_SECONDS
         );
+      });
+
+      test(`visibleObscuration is the obscuration at ${horizonEvent}`, () => {
         expect(Math.abs(actual.visibleObscuration - visibleObscuration)).toBeLessThan(
           OBSCURATION_TOLERANCE
         );
@@ -93,8 +110,11 @@ describe('findNextSolarEclipse', () => {
 });
 
 describe('findNextLunarEclipse', () => {
-  test('returns an eclipse in progress until its last contact', () => {
+  test('returns the eclipse of 2029-12-20 at 01:39Z, before its last contact', () => {
     expect(findPeakDate(findNextLunarEclipse, LONDON, '2029-12-21T01:39Z')).toBe('2029-12-20');
+  });
+
+  test('skips the eclipse of 2029-12-20 at 01:43Z, after its last contact', () => {
     expect(findPeakDate(findNextLunarEclipse, LONDON, '2029-12-21T01:43Z')).not.toBe('2029-12-20');
   });
 

@@ -6,7 +6,7 @@ import EPHEMERIS from '../../assets/data/ephemeris.json';
 const VALUES_PER_TERM = 3;
 
 function evaluateSeries(series, centuries, maxTermCount) {
-  // Hermes would otherwise look up the global `Math` for every term.
+  // A local `cos` avoids one lookup of the global `Math` per term on Hermes.
   const { cos, min } = Math;
   let sum = 0;
   for (let power = series.length - 1; power >= 0; power--) {

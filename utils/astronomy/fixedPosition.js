@@ -2,7 +2,10 @@ import { computeJ2000ToEnu } from './skyRotation';
 import { toEquatorialDirection, toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
 
-/** Returns the airless `{ directionEnu, altitudeDeg, azimuthDeg }` of J2000 `{ raDeg, decDeg }`. */
+/**
+ * Returns `{ directionEnu, altitudeDeg, azimuthDeg }`, without refraction, for `coordinates`, a
+ * J2000 `{ raDeg, decDeg }`.
+ */
 export function computeFixedPosition(coordinates, observer, timeMs) {
   const j2000ToEnu = computeJ2000ToEnu(observer, timeMs);
   const directionEnu = transformVector(j2000ToEnu, toEquatorialDirection(coordinates));

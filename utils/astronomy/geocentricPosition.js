@@ -5,23 +5,32 @@ import { JULIAN_CENTURY_MS, toJulianCenturies } from './timeScales';
 import { toRadians } from '../math/angle';
 import { SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
-import { addVectors, computeLength, scaleVector, subtractVectors } from '../math/vector';
+import {
+  addVectors,
+  computeLength,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+} from '../math/vector';
 
 export const LIGHT_TIME_CENTURIES_PER_AU = (499.004784 * SECOND_MS) / JULIAN_CENTURY_MS;
 
 /** Earth's mean orbital speed as a fraction of the speed of light. */
 const ABERRATION_CONSTANT_RAD = toRadians(20.49552 / 3600);
 
-/** Three terms give the distance within 1%, which as a light time is an error under 0.5″. */
+/** 3 terms give `distanceAu` within 1%. The resulting light-time error is under 0.5″. */
 const LIGHT_TIME_TERM_COUNT = 3;
 
 const ORIGIN = { x: 0, y: 0, z: 0 };
 
-/** Returns the values at `timeMs` that the positions of all bodies share. */
+/**
+ * Returns the `earthState` parameter of `computeApparentVectors` at `timeMs`: `{ centuries,
+ * heliocentricEcliptic, aberrationEcliptic, eclipticToEquatorial }`.
+ */
 export function computeEarthState(timeMs) {
   const centuries = toJulianCenturies(timeMs);
   const heliocentricEcliptic = computeEclipticPosition('earth', centuries);
-  // The velocity of a circular orbit gives the aberration within 0.4″.
+  // `tangent` assumes a circular orbit, which changes `aberrationEcliptic` by at most 0.4″.
   const tangent = { x: -heliocentricEcliptic.y, y: heliocentricEcliptic.x, z: 0 };
   return {
     centuries,
@@ -31,7 +40,7 @@ export function computeEarthState(timeMs) {
   };
 }
 
-/** Returns the heliocentric position from which a planet emitted the light now reaching Earth. */
+/** Returns the heliocentric position of `planetId` one light time before `earthState`. */
 function computeEmissionPosition(planetId, earthState) {
   const estimate = computeEclipticPosition(planetId, earthState.centuries, LIGHT_TIME_TERM_COUNT);
   const distanceAu = computeLength(subtractVectors(estimate, earthState.heliocentricEcliptic));
@@ -39,10 +48,11 @@ function computeEmissionPosition(planetId, earthState) {
   return computeEclipticPosition(planetId, emissionCenturies);
 }
 
-/** Returns a body's `{ geocentricEcliptic, heliocentricEcliptic }` in the ecliptic of date. */
+/** Returns `{ geocentricEcliptic, heliocentricEcliptic }` in AU, in the ecliptic of date. */
 export function computeApparentVectors(bodyId, earthState) {
   if (bodyId === 'moon') {
-    // The Moon shares Earth's orbital velocity, and its own light time moves it by only 0.7″.
+    // The Moon shares Earth's orbital velocity, so `aberrationEcliptic` does not apply. Its
+    // light-time correction of 0.7″ is omitted.
     const geocentricEcliptic = computeEclipticPosition('moon', earthState.centuries);
     const heliocentricEcliptic = addVectors(earthState.heliocentricEcliptic, geocentricEcliptic);
     return { geocentricEcliptic, heliocentricEcliptic };
@@ -54,9 +64,14 @@ export function computeApparentVectors(bodyId, earthState) {
   return { geocentricEcliptic: addVectors(astrometric, aberration), heliocentricEcliptic };
 }
 
-/** Returns a body's apparent geocentric position in the equatorial frame of date. */
+/** Returns the apparent position of `bodyId` in AU, in the equatorial frame of date. */
 export function computeGeocentricEquatorial(bodyId, timeMs) {
   const earthState = computeEarthState(timeMs);
   const { geocentricEcliptic } = computeApparentVectors(bodyId, earthState);
   return transformVector(earthState.eclipticToEquatorial, geocentricEcliptic);
+}
+
+/** Returns the geocentric unit vector to the Sun in SGP4's frame: true equator, mean equinox. */
+export function computeSunDirectionOfDate(timeMs) {
+  return normalizeVector(computeGeocentricEquatorial('sun', timeMs));
 }

@@ -1,4 +1,4 @@
-/** The airless altitude of the apparent horizon: standard refraction raises an object by 34′. */
+/** The unrefracted altitude of the apparent horizon, where standard refraction is 34′. */
 export const HORIZON_ALTITUDE_DEG = -34 / 60;
 
 /** Returns the angle of the upper limb above the apparent horizon; 0 at rise and at set. */
@@ -7,7 +7,7 @@ export function computeHorizonClearanceDeg({ altitudeDeg, angularRadiusDeg = 0 }
   return altitudeDeg + angularRadiusDeg - HORIZON_ALTITUDE_DEG;
 }
 
-/** Tests whether airless `{ altitudeDeg, angularRadiusDeg = 0 }` lies between rise and set. */
+/** Returns whether the upper limb of the unrefracted `position` is above the apparent horizon. */
 export function isAboveHorizon(position) {
   'worklet';
   return computeHorizonClearanceDeg(position) >= 0;

@@ -1,11 +1,16 @@
 import { isAboveHorizon } from './horizon';
 
-test('the threshold of a point source is −34′', () => {
-  expect(isAboveHorizon({ altitudeDeg: -33.9 / 60 })).toBe(true);
-  expect(isAboveHorizon({ altitudeDeg: -34.1 / 60 })).toBe(false);
+test.each([
+  [-33.9, true],
+  [-34.1, false],
+])('isAboveHorizon for a point source at %d′ returns %p', (altitudeArcmin, expected) => {
+  expect(isAboveHorizon({ altitudeDeg: altitudeArcmin / 60 })).toBe(expected);
 });
 
-test('the threshold of a disc applies to its upper limb', () => {
-  expect(isAboveHorizon({ altitudeDeg: -49.9 / 60, angularRadiusDeg: 16 / 60 })).toBe(true);
-  expect(isAboveHorizon({ altitudeDeg: -50.1 / 60, angularRadiusDeg: 16 / 60 })).toBe(false);
+test.each([
+  [-49.9, true],
+  [-50.1, false],
+])('isAboveHorizon for a disc of radius 16′ at %d′ returns %p', (altitudeArcmin, expected) => {
+  const position = { altitudeDeg: altitudeArcmin / 60, angularRadiusDeg: 16 / 60 };
+  expect(isAboveHorizon(position)).toBe(expected);
 });

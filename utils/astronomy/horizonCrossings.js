@@ -5,16 +5,16 @@ import { SIDEREAL_RATE_DEG_PER_MS } from './timeScales';
 import { toRadians } from '../math/angle';
 import { DAY_MS, MINUTE_MS } from '../math/duration';
 
-/** An upper bound for the Moon, whose declination changes fastest. */
+/** 8° a day is an upper bound for the Moon, whose declination changes fastest. */
 const MAX_DECLINATION_RATE_DEG_PER_MS = 8 / DAY_MS;
 
-/** A body that crosses the horizon twice within this step passes it by less than 10″. */
+/** Two crossings within 5 min can be missed. Between them, the horizon clearance is under 10″. */
 const MIN_STEP_MS = 5 * MINUTE_MS;
 
 /**
  * Returns the time of the first rise or set between `startTimeMs` and `endTimeMs`, or `null`.
- * Each step is the shortest time in which the body could reach the horizon, so that the short
- * days and nights of high latitudes are not skipped.
+ * `stepMs` is the time to reach the horizon at `maxAltitudeRateDegPerMs`, so the search does not
+ * skip the short days and nights of high latitudes.
  */
 export function findHorizonCrossing(computePosition, observer, startTimeMs, endTimeMs) {
   const maxAltitudeRateDegPerMs =

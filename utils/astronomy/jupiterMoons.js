@@ -67,22 +67,21 @@ const ORBITS = [
   },
 ];
 
-function evaluateAngleRad([epochDeg, rateDegPerDay], days) {
-  return toRadians(epochDeg + rateDegPerDay * days);
+function evaluateAngleRad([epochDeg, rateDegPerDay], daysSinceEpoch) {
+  return toRadians(epochDeg + rateDegPerDay * daysSinceEpoch);
 }
 
 /** Returns a moon's position in the frame of Jupiter's equator, whose x axis is `EQUATOR_NODE`. */
-function computeOrbitPosition(orbit, days) {
-  const meanLongitudeRad = evaluateAngleRad(orbit.meanLongitude, days);
-  const anomalyRad = meanLongitudeRad - evaluateAngleRad(orbit.periapsis, days);
+function computeOrbitPosition(orbit, daysSinceEpoch) {
+  const meanLongitudeRad = evaluateAngleRad(orbit.meanLongitude, daysSinceEpoch);
+  const anomalyRad = meanLongitudeRad - evaluateAngleRad(orbit.periapsis, daysSinceEpoch);
   const longitudeRad = meanLongitudeRad + 2 * orbit.eccentricity * Math.sin(anomalyRad);
   const radius = orbit.meanRadius * (1 - orbit.eccentricity * Math.cos(anomalyRad));
-  const latitudeRad = orbit.latitudeTerms.reduce(
-    (sum, { amplitudeRad, node }) =>
-      sum + amplitudeRad * Math.sin(longitudeRad - evaluateAngleRad(node, days)),
-    0
-  );
-  const angleFromNodeRad = longitudeRad - evaluateAngleRad(EQUATOR_NODE, days);
+  let latitudeRad = 0;
+  for (const { amplitudeRad, node } of orbit.latitudeTerms) {
+    latitudeRad += amplitudeRad * Math.sin(longitudeRad - evaluateAngleRad(node, daysSinceEpoch));
+  }
+  const angleFromNodeRad = longitudeRad - evaluateAngleRad(EQUATOR_NODE, daysSinceEpoch);
   return {
     x: radius * Math.cos(angleFromNodeRad),
     y: radius * Math.sin(angleFromNodeRad),
@@ -90,21 +89,25 @@ function computeOrbitPosition(orbit, days) {
   };
 }
 
-function computeJupiterToEcliptic(centuries, days) {
+/** Returns the rotation from the frame of `computeOrbitPosition` to the ecliptic of date. */
+function computeJupiterToEcliptic(centuries, daysSinceEpoch) {
   const precessionSince1950Rad = toRadians(1.3966626 * (centuries + 0.5));
-  const equatorNodeRad = evaluateAngleRad(EQUATOR_NODE, days) + precessionSince1950Rad;
+  const equatorNodeRad = evaluateAngleRad(EQUATOR_NODE, daysSinceEpoch) + precessionSince1950Rad;
   const orbitNodeRad = toRadians(100.464407 + 1.0209774 * centuries);
   const orbitInclinationRad = toRadians(1.303267);
   const axialTiltRad = toRadians(3.120262);
-  return [
+  const orbitToEcliptic = multiplyMatrices(
     createRotationZ(orbitNodeRad),
-    createRotationX(orbitInclinationRad),
+    createRotationX(orbitInclinationRad)
+  );
+  const equatorToOrbit = multiplyMatrices(
     createRotationZ(equatorNodeRad - orbitNodeRad),
-    createRotationX(axialTiltRad),
-  ].reduce(multiplyMatrices);
+    createRotationX(axialTiltRad)
+  );
+  return multiplyMatrices(orbitToEcliptic, equatorToOrbit);
 }
 
-/** Projects an offset from Jupiter's center as seen along `lineOfSight`, with `pole` up. */
+/** Projects `offset` from Jupiter's center onto the plane normal to `lineOfSight`. */
 function projectOffset(offset, lineOfSight, pole) {
   const east = normalizeVector(computeCrossProduct(pole, lineOfSight));
   const north = normalizeVector(computeCrossProduct(lineOfSight, east));
@@ -128,12 +131,12 @@ export function computeJupiterMoons(timeMs) {
   const jupiter = computeApparentVectors('jupiter', earthState);
   const distanceAu = computeLength(jupiter.geocentricEcliptic);
   const centuries = earthState.centuries - distanceAu * LIGHT_TIME_CENTURIES_PER_AU;
-  const days = centuries * DAYS_PER_CENTURY + EPOCH_TO_J2000_DAYS;
-  const jupiterToEcliptic = computeJupiterToEcliptic(centuries, days);
+  const daysSinceEpoch = centuries * DAYS_PER_CENTURY + EPOCH_TO_J2000_DAYS;
+  const jupiterToEcliptic = computeJupiterToEcliptic(centuries, daysSinceEpoch);
   const pole = transformVector(jupiterToEcliptic, { x: 0, y: 0, z: 1 });
 
   return ORBITS.map((orbit) => {
-    const offset = transformVector(jupiterToEcliptic, computeOrbitPosition(orbit, days));
+    const offset = transformVector(jupiterToEcliptic, computeOrbitPosition(orbit, daysSinceEpoch));
     const fromEarth = projectOffset(offset, jupiter.geocentricEcliptic, pole);
     const fromSun = projectOffset(offset, jupiter.heliocentricEcliptic, pole);
     return {

@@ -3,7 +3,7 @@ import reference from '../../tests/fixtures/jupiter-moons.json';
 
 const MOON_NAMES = ['Io', 'Europa', 'Ganymede', 'Callisto'];
 
-test('lists the moons from the innermost to the outermost', () => {
+test('computeJupiterMoons returns the moons by ascending orbital radius', () => {
   const moonIds = computeJupiterMoons(Date.UTC(2027, 0, 7)).map((moon) => moon.id);
   expect(moonIds).toEqual(['io', 'europa', 'ganymede', 'callisto']);
 });

@@ -3,7 +3,7 @@ import { computeDotProduct, computeLength } from '../math/vector';
 
 const SUN_MAGNITUDE_AT_1_AU = -26.74;
 
-/** The magnitude at 1 AU from both Sun and observer, by power of the phase angle in degrees. */
+/** The magnitude at 1 AU from both Sun and observer. Element n multiplies `phaseAngleDeg`ⁿ. */
 const PHASE_POLYNOMIALS = {
   moon: [0.23, 0.026, 0, 0, 4e-9],
   mercury: [-0.613, 6.328e-2, -1.6336e-3, 3.3644e-5, -3.4265e-7, 1.6893e-9, -3.0334e-12],
@@ -15,17 +15,21 @@ const PHASE_POLYNOMIALS = {
   neptune: [-7],
 };
 
-/** Beyond this phase angle, forward scattering in its clouds brightens Venus. */
+/** Above this `phaseAngleDeg`, VENUS_SCATTERING_POLYNOMIAL models forward scattering by clouds. */
 const VENUS_SCATTERING_PHASE_DEG = 163.7;
 const VENUS_SCATTERING_POLYNOMIAL = [236.05828, -2.81914, 8.39034e-3];
 
-/** The J2000 direction. A century of precession changes the magnitude by about 0.02. */
+/** In the J2000 ecliptic. Omitting precession causes an error of about 0.02 mag per century. */
 const SATURN_POLE_ECLIPTIC = { x: 0.08548, y: 0.46244, z: 0.88252 };
 
 function computePhaseMagnitude(bodyId, phaseAngleDeg) {
   const isScattering = bodyId === 'venus' && phaseAngleDeg > VENUS_SCATTERING_PHASE_DEG;
   const coefficients = isScattering ? VENUS_SCATTERING_POLYNOMIAL : PHASE_POLYNOMIALS[bodyId];
-  return coefficients.reduceRight((sum, coefficient) => sum * phaseAngleDeg + coefficient, 0);
+  let magnitude = 0;
+  for (let power = coefficients.length - 1; power >= 0; power--) {
+    magnitude = magnitude * phaseAngleDeg + coefficients[power];
+  }
+  return magnitude;
 }
 
 function computeRingMagnitude(geocentricEcliptic, phaseAngleDeg) {

@@ -3,16 +3,16 @@ import { splitAtHorizonCrossings } from './horizonCrossings';
 import { DAY_MS } from '../math/duration';
 
 /**
- * Returns the night in progress at `timeMs`, otherwise the coming one, as
+ * Returns the night in progress at `timeMs`, otherwise the next one, as
  * `{ kind, startTimeMs, endTimeMs }`:
- * - `'night'`: from sunset, which may be past, to sunrise.
- * - `'polarNight'`: the Sun is down for 24 h or more. The interval starts at `timeMs` or the last
- *   sunset, whichever is later, and ends 24 h later or at the first sunrise.
- * - `'midnightSun'`: the Sun does not set within the next 24 h, which are the interval.
+ * - `'night'`: from sunset, which can precede `timeMs`, to sunrise.
+ * - `'polarNight'`: the Sun is below the horizon for 24 h or more. The interval starts at `timeMs`
+ *   or the last sunset, whichever is later, and ends 24 h later or at the first sunrise.
+ * - `'midnightSun'`: the Sun does not set within 24 h. The interval is the 24 h from `timeMs`.
  */
 export function findTonight(observer, timeMs) {
   const computeSunPosition = createTopocentricInterpolator('sun', observer, timeMs);
-  // This range shows whether a night that starts within 24 h either way lasts 24 h.
+  // The range extends to `timeMs` + 48 h, so it covers 24 h of any night that starts within 24 h.
   const intervals = splitAtHorizonCrossings(
     computeSunPosition,
     observer,

@@ -12,7 +12,7 @@ import { transformVector } from '../math/matrix';
 const SEARCH_WINDOW_MS = { sun: 370 * DAY_MS, moon: 35 * DAY_MS };
 const PLANET_SEARCH_WINDOW_MS = 3 * DAY_MS;
 
-/** Exceeds the interpolation error, so that a target is above the horizon at its `riseTimeMs`. */
+/** 1 s exceeds the interpolation error, so `isAboveHorizon` is true at `riseTimeMs`. */
 const EVENT_MARGIN_MS = SECOND_MS;
 
 const SIN_HORIZON_ALTITUDE = Math.sin(toRadians(HORIZON_ALTITUDE_DEG));
@@ -22,8 +22,8 @@ function toEventTimeMs(crossingTimeMs) {
 }
 
 /**
- * Returns `{ riseTimeMs, settingTimeMs }`, each the next one after `timeMs`. For a planet, each is
- * `null` if there is none within three days.
+ * Returns the first `{ riseTimeMs, settingTimeMs }` of `bodyId` after `timeMs`. For a planet, each
+ * is null if there is none within PLANET_SEARCH_WINDOW_MS.
  */
 export function findBodyRiseSet(bodyId, observer, timeMs) {
   const computePosition = createTopocentricInterpolator(bodyId, observer, timeMs);

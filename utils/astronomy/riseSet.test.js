@@ -50,7 +50,7 @@ describe('findBodyRiseSet', () => {
     );
   });
 
-  test('the Sun is up at the North Pole from 18 March to 25 September', () => {
+  test('the Sun is above the horizon at latitude 90° from 18 March to 25 September', () => {
     const observer = { lat: 90, lon: 0, elevationM: 0 };
     const { riseTimeMs, settingTimeMs } = findBodyRiseSet('sun', observer, Date.UTC(2027, 0));
     expect(new Date(riseTimeMs).toISOString()).toMatch(/^2027-03-18/);

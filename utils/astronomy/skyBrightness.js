@@ -1,16 +1,16 @@
 import { interpolateValue } from '../math/scalar';
 
-/** The Sun's center is at this geometric altitude at sunrise and sunset. */
+/** The unrefracted altitude of the Sun's center at sunset: 34′ of refraction and a 16′ radius. */
 const SUNSET_ALTITUDE_DEG = -0.833;
 
-/** Each twilight ends when the Sun's center is at this geometric altitude. */
+/** The unrefracted altitude of the Sun's center at the end of each twilight. */
 export const CIVIL_TWILIGHT_END_DEG = -6;
 export const NAUTICAL_TWILIGHT_END_DEG = -12;
 const ASTRONOMICAL_TWILIGHT_END_DEG = -18;
 
 /**
- * Approximate naked-eye limits under a clear sky, by descending solar altitude: Venus shows at
- * sunset, first-magnitude stars at the end of civil twilight, and most stars after nautical.
+ * Approximate naked-eye limits under a clear sky, by descending `sunAltitudeDeg`. Venus is visible
+ * at sunset, first-magnitude stars at −6°, and most stars at −12°.
  */
 const MAGNITUDE_LIMITS = [
   { sunAltitudeDeg: SUNSET_ALTITUDE_DEG, magnitude: -3.5 },
@@ -19,20 +19,21 @@ const MAGNITUDE_LIMITS = [
   { sunAltitudeDeg: ASTRONOMICAL_TWILIGHT_END_DEG, magnitude: 6 },
 ];
 
-/** Returns whether the Sun is up at the geometric altitude `sunAltitudeDeg`. */
+/** Returns whether the unrefracted `sunAltitudeDeg` is above SUNSET_ALTITUDE_DEG. */
 export function isDaylight(sunAltitudeDeg) {
   return sunAltitudeDeg > SUNSET_ALTITUDE_DEG;
 }
 
-/** Estimates the magnitude of the faintest point of light that the unaided eye can see. */
+/** Returns the naked-eye limiting magnitude at `sunAltitudeDeg`, from MAGNITUDE_LIMITS. */
 export function computeLimitingMagnitude(sunAltitudeDeg) {
   const darkerIndex = MAGNITUDE_LIMITS.findIndex((limit) => limit.sunAltitudeDeg < sunAltitudeDeg);
   if (darkerIndex === 0) return MAGNITUDE_LIMITS[0].magnitude;
   if (darkerIndex === -1) return MAGNITUDE_LIMITS[MAGNITUDE_LIMITS.length - 1].magnitude;
 
-  const brighter = MAGNITUDE_LIMITS[darkerIndex - 1];
-  const darker = MAGNITUDE_LIMITS[darkerIndex];
+  const brighterLimit = MAGNITUDE_LIMITS[darkerIndex - 1];
+  const darkerLimit = MAGNITUDE_LIMITS[darkerIndex];
   const fraction =
-    (sunAltitudeDeg - brighter.sunAltitudeDeg) / (darker.sunAltitudeDeg - brighter.sunAltitudeDeg);
-  return interpolateValue(brighter.magnitude, darker.magnitude, fraction);
+    (sunAltitudeDeg - brighterLimit.sunAltitudeDeg) /
+    (darkerLimit.sunAltitudeDeg - brighterLimit.sunAltitudeDeg);
+  return interpolateValue(brighterLimit.magnitude, darkerLimit.magnitude, fraction);
 }

@@ -1,5 +1,5 @@
 // Rotations between frames. "Equatorial" is the frame of date whose x axis is the mean equinox,
-// so the mean sidereal angle takes it to the observer's ENU frame.
+// so the mean sidereal angle rotates it to the observer's ENU frame.
 import { computeSiderealAngleRad, toJulianCenturies } from './timeScales';
 import { toRadians } from '../math/angle';
 import {
@@ -11,7 +11,7 @@ import {
 
 const ARCSECOND_RAD = toRadians(1 / 3600);
 
-/** The two largest terms of the IAU 1980 nutation. The next one is 0.2″. */
+/** Sums the two largest terms of the IAU 1980 nutation. The largest omitted term is 0.2″. */
 function computeNutation(centuries) {
   const moonNodeRad = toRadians(125.04452 - 1934.136261 * centuries);
   const semiannualRad = 2 * toRadians(280.4665 + 36000.7698 * centuries);

@@ -18,9 +18,9 @@ const DELTA_T_START_TIME_MS = Date.UTC(1900, 0, 1);
 const DELTA_T_STEP_MS = 10 * JULIAN_YEAR_MS;
 
 function computeDeltaTMs(timeMs) {
-  const position = (timeMs - DELTA_T_START_TIME_MS) / DELTA_T_STEP_MS;
-  const index = clampValue(Math.floor(position), 0, DELTA_T_SECONDS.length - 2);
-  const fraction = position - index;
+  const fractionalIndex = (timeMs - DELTA_T_START_TIME_MS) / DELTA_T_STEP_MS;
+  const index = clampValue(Math.floor(fractionalIndex), 0, DELTA_T_SECONDS.length - 2);
+  const fraction = fractionalIndex - index;
   return interpolateValue(DELTA_T_SECONDS[index], DELTA_T_SECONDS[index + 1], fraction) * SECOND_MS;
 }
 
@@ -29,7 +29,7 @@ export function toJulianCenturies(timeMs) {
   return (timeMs + computeDeltaTMs(timeMs) - J2000_TIME_MS) / JULIAN_CENTURY_MS;
 }
 
-/** Returns the local mean sidereal angle (IAU 1982), not wrapped to one turn. */
+/** Returns the local mean sidereal angle (IAU 1982), not wrapped to [0, 2π). */
 export function computeSiderealAngleRad(observer, timeMs) {
   const elapsedMs = timeMs - J2000_TIME_MS;
   const centuries = elapsedMs / JULIAN_CENTURY_MS;

@@ -12,14 +12,18 @@ export const COMPASS_POINTS = [
   'northWest',
 ];
 
+const COMPASS_STEP_DEG = 360 / COMPASS_POINTS.length;
+
 /** Returns the entry of COMPASS_POINTS that is nearest to `azimuthDeg`. */
 export function getCompassPoint(azimuthDeg) {
-  return COMPASS_POINTS[Math.round(wrapDegrees(azimuthDeg) / 45) % COMPASS_POINTS.length];
+  const stepCount = Math.round(wrapDegrees(azimuthDeg) / COMPASS_STEP_DEG);
+  return COMPASS_POINTS[stepCount % COMPASS_POINTS.length];
 }
 
 /** Returns the translation key of the altitude range that contains `altitudeDeg`. */
 export function getAltitudeBand(altitudeDeg) {
   if (altitudeDeg < 25) return 'low';
   if (altitudeDeg < 55) return 'middle';
-  return altitudeDeg < 78 ? 'high' : 'overhead';
+  if (altitudeDeg < 78) return 'high';
+  return 'overhead';
 }

@@ -1,9 +1,9 @@
-// A globe is seen in orthographic projection. In the planet's frame, y is the north pole, z is
+// The projection is orthographic. In the planet's frame, y is the north pole, z is
 // longitude 0° and x is longitude 90° east.
 import { toDegrees, toRadians } from '../math/angle';
 import { clampValue } from '../math/scalar';
 
-/** At zoom 1 the whole globe fits. Beyond the maximum, the textures have no more detail to show. */
+/** At zoom 1 the whole globe fits its view. Zoom 4 reaches the textures' resolution. */
 export const ZOOM_RANGE = { minimum: 1, maximum: 4 };
 
 /** The globe's diameter at zoom 1, as a fraction of the shorter side of its view. */
@@ -16,15 +16,15 @@ export function clampZoom(zoom) {
   return clampValue(zoom, ZOOM_RANGE.minimum, ZOOM_RANGE.maximum);
 }
 
-/** Returns the equatorial radius at which `globe`, with any rings, fits a view at every angle. */
+/** Returns the equatorial radius at which a globe and its `rings` fit `width` × `height`. */
 export function computeFittedRadiusPt({ rings }, { width, height }) {
   const fillFraction = rings ? RINGS_FILL_FRACTION / rings.outerRadii : DISC_FILL_FRACTION;
   return (fillFraction * Math.min(width, height)) / 2;
 }
 
 /**
- * Returns the change `{ latitudeDeg, longitudeDeg }` of the point facing the viewer that keeps the
- * middle of the disc under a finger that moves by `deltaXPt` (right) and `deltaYPt` (down).
+ * Returns the change `{ latitudeDeg, longitudeDeg }` of the sub-observer point that moves the
+ * surface at the disc's center by `deltaXPt` (right) and `deltaYPt` (down).
  */
 export function computeDragRotation({ deltaXPt, deltaYPt }, radiusPt, rollDeg) {
   'worklet';
@@ -37,8 +37,8 @@ export function computeDragRotation({ deltaXPt, deltaYPt }, radiusPt, rollDeg) {
 }
 
 /**
- * Returns the rotation from the planet's frame to that of a viewer above the given point: x is
- * right, y is up and z is toward the viewer.
+ * Returns the rotation from the planet's frame to the view frame of the sub-observer point
+ * `latitudeDeg`, `longitudeDeg`: x is right, y is up and z is toward the viewer.
  */
 export function createPlanetToView(latitudeDeg, longitudeDeg) {
   'worklet';
@@ -46,9 +46,10 @@ export function createPlanetToView(latitudeDeg, longitudeDeg) {
   const sinLat = Math.sin(toRadians(latitudeDeg));
   const cosLon = Math.cos(toRadians(longitudeDeg));
   const sinLon = Math.sin(toRadians(longitudeDeg));
+  // prettier-ignore
   return [
-    [cosLon, 0, -sinLon],
-    [-sinLat * sinLon, cosLat, -sinLat * cosLon],
-    [cosLat * sinLon, sinLat, cosLat * cosLon],
-  ].flat();
+    cosLon, 0, -sinLon,
+    -sinLat * sinLon, cosLat, -sinLat * cosLon,
+    cosLat * sinLon, sinLat, cosLat * cosLon,
+  ];
 }

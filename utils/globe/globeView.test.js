@@ -1,7 +1,7 @@
 import { GLOBES } from './globes';
 import { computeDragRotation, computeFittedRadiusPt } from './globeView';
 
-test('with the north pole to the right, a drag to the left raises only the latitude', () => {
+test('at rollDeg 90, a leftward drag of one radius adds 57.3° to latitudeDeg only', () => {
   const rotation = computeDragRotation({ deltaXPt: -100, deltaYPt: 0 }, 100, 90);
   expect(rotation).toEqual({
     latitudeDeg: expect.closeTo(57.296),
@@ -9,7 +9,7 @@ test('with the north pole to the right, a drag to the left raises only the latit
   });
 });
 
-test('with the north pole to the right, a downward drag lowers only the longitude', () => {
+test('at rollDeg 90, a downward drag of one radius subtracts 57.3° from longitudeDeg only', () => {
   const rotation = computeDragRotation({ deltaXPt: 0, deltaYPt: 100 }, 100, 90);
   expect(rotation).toEqual({
     latitudeDeg: expect.closeTo(0),
@@ -21,7 +21,7 @@ test('with the north pole to the right, a downward drag lowers only the longitud
 test.each([
   ['mars', 1],
   ['saturn', 2.27],
-])('%s nearly fills the shorter side of its view', (planetId, extentRadii) => {
+])('%s is 160 to 200 pt wide in a 300 × 200 pt view', (planetId, extentRadii) => {
   const radiusPt = computeFittedRadiusPt(GLOBES[planetId], { width: 300, height: 200 });
   expect(2 * extentRadii * radiusPt).toBeGreaterThan(160);
   expect(2 * extentRadii * radiusPt).toBeLessThan(200);

@@ -1,9 +1,9 @@
 /**
- * The shape and opening view of each planet's globe. Lengths are in equatorial radii.
+ * The shape and initial view of each planet's globe. Lengths are in equatorial radii.
  *
  * - `flattening`: 1 − polar radius.
- * - `latitudeDeg`, `longitudeDeg`: the point that first faces the viewer, chosen to show a
- *   landmark. Longitude is east of the texture's middle column.
+ * - `latitudeDeg`, `longitudeDeg`: the initial sub-observer point, which shows a prominent
+ *   surface feature. `longitudeDeg` is measured east from the texture's center column.
  * - `rollDeg`: clockwise angle of the north pole from the top of the screen.
  * - `rings`: the distances from the planet's center that the ring texture spans.
  */

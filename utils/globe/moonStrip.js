@@ -1,25 +1,31 @@
-/** Callisto's orbit, 26.6 Jupiter radii to each side, and room for its label. */
+/** In Jupiter radii: Callisto's maximum offset of 26.6 on each side, plus a label margin. */
 export const STRIP_WIDTH_RADII = 58;
 
-/** The width of a one-letter label on the narrowest strip. */
+/** 12 pt on the narrowest strip (200 pt), which exceeds the 9 pt width of a one-letter label. */
 const MIN_LABEL_SPACING_RADII = 3.5;
 
 /** Returns why `moon` cannot be seen: 'occulted', 'eclipsed' or 'inTransit'; or null if it can. */
 export function getHiddenReason({ isOcculted, isEclipsed, isInTransit }) {
   if (isOcculted) return 'occulted';
   if (isEclipsed) return 'eclipsed';
-  // A small telescope does not separate a moon from the bright disc behind it.
+  // `isInTransit` counts as hidden: a small telescope does not resolve a moon against the disc.
   return isInTransit ? 'inTransit' : null;
 }
 
-/** Moves ascending `positions` apart, equally in both directions, to at least `spacing`. */
+/**
+ * Returns ascending `positions` displaced to at least `spacing` apart. It averages a rightward and
+ * a leftward displacement, so the result is symmetric.
+ */
 function spreadPositions(positions, spacing) {
-  return positions.map((_position, index) => {
-    const bounds = positions.map((other, otherIndex) => other + (index - otherIndex) * spacing);
-    const lowerBound = Math.max(...bounds.slice(0, index + 1));
-    const upperBound = Math.min(...bounds.slice(index));
-    return (lowerBound + upperBound) / 2;
-  });
+  const shiftedRight = [...positions];
+  for (let index = 1; index < positions.length; index++) {
+    shiftedRight[index] = Math.max(positions[index], shiftedRight[index - 1] + spacing);
+  }
+  const shiftedLeft = [...positions];
+  for (let index = positions.length - 2; index >= 0; index--) {
+    shiftedLeft[index] = Math.min(positions[index], shiftedLeft[index + 1] - spacing);
+  }
+  return shiftedRight.map((position, index) => (position + shiftedLeft[index]) / 2);
 }
 
 /**

@@ -9,22 +9,22 @@ test.each([
   [{ isEclipsed: true }, 'eclipsed'],
   [{ isInTransit: true }, 'inTransit'],
   [{ isOcculted: true, isEclipsed: true }, 'occulted'],
-])('the hidden reason of %j is %s', (moon, expectedReason) => {
+])('getHiddenReason(%j) returns %p', (moon, expectedReason) => {
   expect(getHiddenReason(moon)).toBe(expectedReason);
 });
 
 describe('layoutMoonStrip', () => {
-  test('an eastern moon is left of the middle, with its label under its dot', () => {
+  test('eastRadii 14.5 gives the fraction 0.25', () => {
     expect(layoutMoonStrip([{ id: 'ganymede', eastRadii: 14.5 }])).toEqual([
       { id: 'ganymede', dotFraction: 0.25, labelFraction: 0.25 },
     ]);
   });
 
-  test('a hidden moon is omitted', () => {
+  test('omits a moon with isEclipsed', () => {
     expect(layoutMoonStrip([{ id: 'io', eastRadii: -1.6, isEclipsed: true }])).toEqual([]);
   });
 
-  test('the labels of two coincident moons are symmetric about them', () => {
+  test('the labels of two coincident moons are symmetric about dotFraction', () => {
     const [left, right] = layoutMoonStrip([{ eastRadii: 5 }, { eastRadii: 5 }]);
     expect((left.labelFraction + right.labelFraction) / 2).toBeCloseTo(left.dotFraction, 6);
   });

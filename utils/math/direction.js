@@ -1,7 +1,7 @@
 // Conversions between angles and unit vectors. ENU is x east, y true north, z up.
 import { toDegrees, toRadians, wrapDegrees } from './angle';
 
-/** Returns the ENU direction of an altitude and an azimuth (from north through east). */
+/** Returns the ENU unit vector of `altitudeDeg` and `azimuthDeg` (from north through east). */
 export function toEnuDirection({ altitudeDeg, azimuthDeg }) {
   'worklet';
   const altitudeRad = toRadians(altitudeDeg);
@@ -22,7 +22,7 @@ export function toHorizontalCoordinates({ x, y, z }) {
   };
 }
 
-/** Returns the equatorial direction (x to the equinox, z to the north pole) of RA and Dec. */
+/** Returns the unit vector of `raDeg` and `decDeg`: x to the equinox, z to the north pole. */
 export function toEquatorialDirection({ raDeg, decDeg }) {
   const raRad = toRadians(raDeg);
   const decRad = toRadians(decDeg);

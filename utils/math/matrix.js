@@ -10,7 +10,7 @@ export function transformVector(matrix, { x, y, z }) {
   };
 }
 
-/** Returns the transpose, which for a rotation is the inverse. */
+/** Returns the transpose of `m`, which is its inverse if `m` is a rotation. */
 export function transposeMatrix(m) {
   'worklet';
   return [m[0], m[3], m[6], m[1], m[4], m[7], m[2], m[5], m[8]];
@@ -31,21 +31,21 @@ export function multiplyMatrices(a, b) {
   return product;
 }
 
-/** Right-handed rotation of vectors about the x axis. */
+/** Returns the matrix of a right-handed rotation by `angleRad` about the x axis. */
 export function createRotationX(angleRad) {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);
   return [1, 0, 0, 0, cos, -sin, 0, sin, cos];
 }
 
-/** Right-handed rotation of vectors about the y axis. */
+/** Returns the matrix of a right-handed rotation by `angleRad` about the y axis. */
 export function createRotationY(angleRad) {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);
   return [cos, 0, sin, 0, 1, 0, -sin, 0, cos];
 }
 
-/** Right-handed rotation of vectors about the z axis. */
+/** Returns the matrix of a right-handed rotation by `angleRad` about the z axis. */
 export function createRotationZ(angleRad) {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);

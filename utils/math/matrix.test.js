@@ -14,15 +14,15 @@ const Z_AXIS = { x: 0, y: 0, z: 1 };
 const RIGHT_ANGLE_RAD = Math.PI / 2;
 
 test.each([
-  ['x', createRotationX, Y_AXIS, Z_AXIS],
-  ['y', createRotationY, Z_AXIS, X_AXIS],
-  ['z', createRotationZ, X_AXIS, Y_AXIS],
-])('a rotation about %s is right-handed', (_axis, createRotation, input, expected) => {
+  ['createRotationX(π/2) maps +y to +z', createRotationX, Y_AXIS, Z_AXIS],
+  ['createRotationY(π/2) maps +z to +x', createRotationY, Z_AXIS, X_AXIS],
+  ['createRotationZ(π/2) maps +x to +y', createRotationZ, X_AXIS, Y_AXIS],
+])('%s', (_title, createRotation, input, expected) => {
   const actual = transformVector(createRotation(RIGHT_ANGLE_RAD), input);
   expect(computeSeparationDeg(actual, expected)).toBeCloseTo(0);
 });
 
-test('a product applies its right operand first', () => {
+test('multiplyMatrices(a, b) applies b first', () => {
   const product = multiplyMatrices(
     createRotationX(RIGHT_ANGLE_RAD),
     createRotationZ(RIGHT_ANGLE_RAD)
@@ -30,7 +30,7 @@ test('a product applies its right operand first', () => {
   expect(computeSeparationDeg(transformVector(product, X_AXIS), Z_AXIS)).toBeCloseTo(0);
 });
 
-test('the transpose inverts a rotation', () => {
+test('transposeMatrix inverts a rotation of π/2 about z', () => {
   const inverse = transposeMatrix(createRotationZ(RIGHT_ANGLE_RAD));
   expect(computeSeparationDeg(transformVector(inverse, Y_AXIS), X_AXIS)).toBeCloseTo(0);
 });

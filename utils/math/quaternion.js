@@ -12,25 +12,24 @@ function multiplyQuaternions(a, b) {
   };
 }
 
-/** Scales four components to length 1. */
 function normalizeQuaternion({ x, y, z, w }) {
   const length = Math.sqrt(x * x + y * y + z * z + w * w);
   return { x: x / length, y: y / length, z: z / length, w: w / length };
 }
 
-/** Returns whether all four components are finite. */
+/** Returns whether none of `x`, `y`, `z` and `w` is NaN or infinite. */
 export function isFiniteQuaternion({ x, y, z, w }) {
-  return Number.isFinite(x + y + z + w);
+  return Number.isFinite(x) && Number.isFinite(y) && Number.isFinite(z) && Number.isFinite(w);
 }
 
 /** Returns the quaternion of a rotation vector. An omitted component is 0. */
-export function createRotationQuaternion({ x = 0, y = 0, z = 0 }) {
+function createRotationQuaternion({ x = 0, y = 0, z = 0 }) {
   const angleRad = Math.sqrt(x * x + y * y + z * z);
   const factor = angleRad === 0 ? 0 : Math.sin(angleRad / 2) / angleRad;
   return { x: x * factor, y: y * factor, z: z * factor, w: Math.cos(angleRad / 2) };
 }
 
-/** Returns the product of rotation vectors, which applies the last one first. */
+/** Returns the quaternion that applies `rotationVectors` from the last to the first. */
 export function composeRotations(rotationVectors) {
   return rotationVectors.map(createRotationQuaternion).reduce(multiplyQuaternions);
 }
@@ -42,7 +41,10 @@ export function rotateQuaternion(quaternion, rotationVector) {
   );
 }
 
-/** Returns the shortest fixed-frame rotation vector from `start` to `end`, of either sign. */
+/**
+ * Returns the shortest fixed-frame rotation vector from the quaternion `start` to `end`. Negating
+ * either quaternion does not change the result.
+ */
 export function computeRotationBetween(start, end) {
   const difference = multiplyQuaternions(end, {
     x: -start.x,
@@ -71,9 +73,10 @@ export function toRotationMatrix({ x, y, z, w }) {
   ];
 }
 
-/** Converts a row-major rotation matrix to a quaternion. */
+/** Converts the row-major rotation matrix `m` to a quaternion. */
 export function toQuaternion(m) {
-  // Each branch is the quaternion scaled by a component that is far from 0 in that branch.
+  // Each branch computes the quaternion times 4w, 4x, 4y or 4z. `trace` and `largestDiagonal`
+  // select a factor that is not near 0, which keeps the normalization stable.
   const trace = m[0] + m[4] + m[8];
   if (trace > 0) {
     return normalizeQuaternion({ x: m[7] - m[5], y: m[2] - m[6], z: m[3] - m[1], w: 1 + trace });

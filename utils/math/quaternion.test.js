@@ -5,12 +5,10 @@ import { createRotationX, createRotationZ, multiplyMatrices } from './matrix';
 import {
   composeRotations,
   computeRotationBetween,
-  createRotationQuaternion,
   rotateQuaternion,
   toQuaternion,
   toRotationMatrix,
 } from './quaternion';
-import { computeLength } from './vector';
 import { createAngleArbitrary } from '../../tests/support/skyArbitraries';
 
 const COMPONENT_ARBITRARY = createAngleArbitrary(-180, 180).map(toRadians);
@@ -18,10 +16,13 @@ const QUATERNION_ARBITRARY = record({
   x: COMPONENT_ARBITRARY,
   y: COMPONENT_ARBITRARY,
   z: COMPONENT_ARBITRARY,
-}).map(createRotationQuaternion);
+}).map((rotationVector) => composeRotations([rotationVector]));
 
+/** Compares matrices, because the quaternions q and −q are the same rotation. */
 function expectSameRotation(actual, expected) {
-  expect(computeLength(computeRotationBetween(actual, expected))).toBeLessThan(1e-9);
+  expect(toRotationMatrix(actual)).toEqual(
+    toRotationMatrix(expected).map((element) => expect.closeTo(element, 9))
+  );
 }
 
 test('composeRotations equals the matrix product in the same order', () => {
@@ -47,8 +48,8 @@ test('rotateQuaternion inverts computeRotationBetween', () => {
   );
 });
 
-test('computeRotationBetween takes the shorter arc from 359° to 1°', () => {
-  const start = createRotationQuaternion({ z: toRadians(359) });
-  const end = createRotationQuaternion({ z: toRadians(1) });
+test('computeRotationBetween returns +2° from 359° to 1°', () => {
+  const start = composeRotations([{ z: toRadians(359) }]);
+  const end = composeRotations([{ z: toRadians(1) }]);
   expect(computeRotationBetween(start, end).z).toBeCloseTo(toRadians(2), 12);
 });

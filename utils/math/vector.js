@@ -43,13 +43,13 @@ export function normalizeVector(vector) {
   return scaleVector(vector, 1 / computeLength(vector));
 }
 
-/** Returns the angle between two vectors of any length, in [0, 180]. */
+/** Returns the angle between `a` and `b`, which can have any length, in [0°, 180°]. */
 export function computeSeparationDeg(a, b) {
   'worklet';
   return toDegrees(Math.atan2(computeLength(computeCrossProduct(a, b)), computeDotProduct(a, b)));
 }
 
-/** Returns vector number `index` of `components`, which holds x, y and z for each. */
+/** Returns the vector at `index` of `components`, a flat `[x, y, z, x, y, z, ...]` array. */
 export function getPackedVector(components, index) {
   'worklet';
   return { x: components[3 * index], y: components[3 * index + 1], z: components[3 * index + 2] };

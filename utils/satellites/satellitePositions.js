@@ -1,8 +1,8 @@
 import { computeSatelliteMagnitude, computeShadowDepthKm } from './illumination';
 import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
 import { propagateOrbit } from './orbit';
+import { computeSunDirectionOfDate } from '../astronomy/geocentricPosition';
 import { isAboveHorizon } from '../astronomy/horizon';
-import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
 import { toRadians } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';

@@ -3,8 +3,8 @@
 import { computeShadowDepthKm } from './illumination';
 import { computeObserverFrame, toTopocentricEnuKm } from './observerFrame';
 import { computeOrbitExtremes, propagateOrbit } from './orbit';
+import { computeSunDirectionOfDate } from '../astronomy/geocentricPosition';
 import { CIVIL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
-import { computeSunDirectionOfDate } from '../astronomy/sunDirection';
 import { SIDEREAL_RATE_DEG_PER_MS } from '../astronomy/timeScales';
 import { toDegrees, toRadians } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
