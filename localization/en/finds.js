@@ -20,6 +20,6 @@ export const finds = {
     action: 'Delete',
     label: 'Delete {{name}}, {{time}}',
     title: 'Delete this find?',
-    message: '{{name}}, found {{time}}\nThis can’t be undone.',
+    message: '{{name}}, found {{time}}. This can’t be undone.',
   },
 };

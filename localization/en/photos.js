@@ -14,7 +14,7 @@ export const photos = {
   unreadableTitle: 'Couldn’t show this photo',
   unreadableMessage: 'It may be damaged. Go back and try again.',
   turned:
-    'Your phone moved, so the names may not line up. Retake it, holding still until it appears.',
+    'Your phone moved, so the names may be off. Hold still and retake it.',
   retake: 'Retake',
   save: 'Save',
   share: 'Share',
@@ -36,7 +36,7 @@ export const photos = {
   discard: {
     action: 'Discard',
     photoTitle: 'Discard this photo?',
-    photoMessage: 'It hasn’t been saved, and you can’t get it back.',
+    photoMessage: 'It hasn’t been saved.',
     captionTitle: 'Discard your changes?',
     captionMessage: 'The caption will stay as it was.',
   },
