@@ -13,8 +13,7 @@ export const photos = {
   skyPhoto: 'Sky photo',
   unreadableTitle: 'Couldn’t show this photo',
   unreadableMessage: 'It may be damaged. Go back and try again.',
-  turned:
-    'Your phone moved, so the names may be off. Hold still and retake it.',
+  turned: 'Your phone moved, so the names may be off. Hold still and retake it.',
   retake: 'Retake',
   save: 'Save',
   share: 'Share',
