@@ -115,6 +115,25 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['localization/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: BOUNDARY_LIBRARIES },
+            {
+              group: ['**/utils/**'],
+              importNamePattern: '^(compute|find|search)',
+              message: 'localization/ only formats. Pass the result as a parameter.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['utils/**'],
     ignores: TEST_FILES,
     rules: {

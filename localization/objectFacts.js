@@ -1,19 +1,15 @@
 import { formatViewClass, formatViewingRequirement } from './objectText';
-import { isFigure, listFigureStars } from '../utils/catalog/constellations';
-import { computeFigureSpanDeg } from '../utils/catalog/figureOutline';
-import { getLightAgeYears } from '../utils/catalog/lightAge';
 import { getNoEventReason, roundUpToMinute } from '../utils/catalog/nextEvent';
-import { BODY_KINDS, findObjectRiseSet } from '../utils/catalog/objectPosition';
+import { BODY_KINDS } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
 import { wrapDegrees } from '../utils/math/angle';
 import { DAY_MS, HOUR_MS } from '../utils/math/duration';
-import { findNextVisiblePass } from '../utils/satellites/passes';
 
 function roundToTenth(value) {
   return Math.round(value * 10) / 10;
 }
 
-/** Formats `value` to one decimal, with a true minus sign and without a negative zero. */
+/** Formats `value` to one decimal, with U+2212 as the minus sign. −0.04 gives "0.0". */
 function formatDecimal(value) {
   return roundToTenth(value).toFixed(1).replace('-', '−');
 }
@@ -24,34 +20,32 @@ function formatMagnitude(t, { magnitude, isSunlit, eclipse }) {
   return magnitude === null ? t('details:unknown') : formatDecimal(magnitude);
 }
 
-function formatLightAgeFacts(t, skyObject) {
+function formatLightAgeFacts(t, { skyObject, lightAgeYears }) {
   if (skyObject.kind !== 'star') return {};
-  const years = getLightAgeYears(skyObject);
-  if (years === null) return { lightAge: t('details:distanceUnknown') };
-  return { lightAge: t('details:lightAge', { name: skyObject.name, years }) };
+  if (lightAgeYears === null) return { lightAge: t('details:distanceUnknown') };
+  return { lightAge: t('details:lightAge', { name: skyObject.name, years: lightAgeYears }) };
 }
 
 function formatEclipseFacts(t, { eclipse }) {
   return eclipse ? { eclipse: t(`details:eclipse.${eclipse.type}`) } : {};
 }
 
-function formatFigureFacts(t, figure) {
-  const stars = listFigureStars(figure);
+function formatFigureFacts(t, { kind, aliases }, figure) {
   const facts = {
-    brightestStar: stars[0].name,
-    size: t('details:size', { spanDeg: Math.round(computeFigureSpanDeg(figure)) }),
-    viewClass: formatViewingRequirement(t, figure),
+    brightestStar: figure.brightestStarName,
+    size: t('details:size', { spanDeg: Math.round(figure.spanDeg) }),
+    viewClass: formatViewingRequirement(t, figure.viewingRequirement),
   };
-  if (figure.kind === 'asterism') {
-    facts.constellation = [...new Set(stars.map((star) => star.constellation))].join(', ');
-  } else if (figure.aliases.length > 0) {
-    facts.alias = figure.aliases[0];
+  if (kind === 'asterism') {
+    facts.constellation = figure.constellationNames.join(', ');
+  } else if (aliases.length > 0) {
+    facts.alias = aliases[0];
   }
   return facts;
 }
 
-function formatAppearanceFacts(t, { skyObject, position }) {
-  if (isFigure(skyObject)) return formatFigureFacts(t, skyObject);
+function formatAppearanceFacts(t, { skyObject, position, figure }) {
+  if (figure) return formatFigureFacts(t, skyObject, figure);
   if (skyObject.kind === 'radiant') return { viewClass: t('details:meteorViewing') };
   const { kind, name, designation, constellation, viewClass } = skyObject;
   const facts = {};
@@ -66,60 +60,61 @@ function formatPositionFacts(t, { altitudeDeg, azimuthDeg }) {
   return {
     altitude: `${formatDecimal(altitudeDeg)}°`,
     azimuth: t('details:azimuth', {
-      // Wrap after rounding, so that 359.97° is 0.0°.
+      // `wrapDegrees` follows the rounding, so that an `azimuthDeg` of 359.97 gives "0.0".
       degrees: formatDecimal(wrapDegrees(roundToTenth(azimuthDeg))),
       compassLetters: t(`sky:compassLetters.${getCompassPoint(azimuthDeg)}`),
     }),
   };
 }
 
-function formatRiseSetFacts(t, { skyObject, observer, timeMs, position, formatShortEventTime }) {
-  const { riseTimeMs, settingTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
+function formatNoRiseOrSet(t, { skyObject, position }) {
+  if (!position.isUp) return t(`targets:${getNoEventReason(skyObject)}`);
+  return t(BODY_KINDS.includes(skyObject.kind) ? 'details:staysUp' : 'details:alwaysUp');
+}
+
+function formatRiseSetFacts(t, details, formatShortEventTime) {
+  const { timeMs, position } = details;
+  const { riseTimeMs, settingTimeMs } = details.riseSet;
   if (riseTimeMs === null && settingTimeMs === null) {
-    const upKey = BODY_KINDS.includes(skyObject.kind) ? 'details:staysUp' : 'details:alwaysUp';
-    return { riseAndSet: t(position.isUp ? upKey : `targets:${getNoEventReason(skyObject)}`) };
+    return { riseAndSet: formatNoRiseOrSet(t, details) };
   }
-  const rise = riseTimeMs !== null && {
-    rises: formatShortEventTime(roundUpToMinute(riseTimeMs), timeMs),
+  const riseFacts =
+    riseTimeMs === null ? {} : { rises: formatShortEventTime(roundUpToMinute(riseTimeMs), timeMs) };
+  const setFacts =
+    settingTimeMs === null ? {} : { sets: formatShortEventTime(settingTimeMs, timeMs) };
+  return position.isUp ? { ...setFacts, ...riseFacts } : { ...riseFacts, ...setFacts };
+}
+
+function formatNextPass(t, { satellite: { nextPass }, timeMs }, formatShortEventTime) {
+  if (!nextPass) return t('targets:noPass');
+  if (nextPass.startTimeMs <= timeMs) return t('details:passInProgress');
+  return formatShortEventTime(nextPass.startTimeMs, timeMs);
+}
+
+function formatDataAge(t, dataAgeMs) {
+  return dataAgeMs < DAY_MS
+    ? t('details:hoursOld', { count: Math.floor(dataAgeMs / HOUR_MS) })
+    : t('details:daysOld', { count: Math.floor(dataAgeMs / DAY_MS) });
+}
+
+function formatEventFacts(t, details, formatShortEventTime) {
+  if (!details.satellite) return formatRiseSetFacts(t, details, formatShortEventTime);
+  return {
+    nextPass: formatNextPass(t, details, formatShortEventTime),
+    dataAge: formatDataAge(t, details.satellite.dataAgeMs),
   };
-  const setting = settingTimeMs !== null && { sets: formatShortEventTime(settingTimeMs, timeMs) };
-  return position.isUp ? { ...setting, ...rise } : { ...rise, ...setting };
-}
-
-function formatNextPass(t, { skyObject, observer, timeMs, formatShortEventTime }) {
-  const pass = findNextVisiblePass(skyObject.orbitalElement, observer, timeMs);
-  if (!pass) return t('targets:noPass');
-  return pass.startTimeMs <= timeMs
-    ? t('details:passInProgress')
-    : formatShortEventTime(pass.startTimeMs, timeMs);
-}
-
-function formatDataAge(t, { epoch }, realTimeMs) {
-  const ageMs = Math.max(realTimeMs - Date.parse(epoch), 0);
-  return ageMs < DAY_MS
-    ? t('details:hoursOld', { count: Math.floor(ageMs / HOUR_MS) })
-    : t('details:daysOld', { count: Math.floor(ageMs / DAY_MS) });
 }
 
 /**
- * Returns the facts of the detail sheet, as `{ labelKey: text }` in display order.
- *
- * @param context `{ skyObject, position, observer, timeMs, realTimeMs, formatShortEventTime }`
+ * Formats `details`, the result of `computeObjectDetails`, as `{ labelKey: text }` in display
+ * order. `formatShortEventTime` is that of `createTimeFormatters`.
  */
-export function formatObjectFacts(t, context) {
-  const { skyObject, position, realTimeMs } = context;
-  const eventFacts =
-    skyObject.kind === 'satellite'
-      ? {
-          nextPass: formatNextPass(t, context),
-          dataAge: formatDataAge(t, skyObject.orbitalElement, realTimeMs),
-        }
-      : formatRiseSetFacts(t, context);
+export function formatObjectFacts(t, details, formatShortEventTime) {
   return {
-    ...formatLightAgeFacts(t, skyObject),
-    ...formatEclipseFacts(t, position),
-    ...formatPositionFacts(t, position),
-    ...eventFacts,
-    ...formatAppearanceFacts(t, context),
+    ...formatLightAgeFacts(t, details),
+    ...formatEclipseFacts(t, details.position),
+    ...formatPositionFacts(t, details.position),
+    ...formatEventFacts(t, details, formatShortEventTime),
+    ...formatAppearanceFacts(t, details),
   };
 }

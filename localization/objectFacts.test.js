@@ -1,22 +1,16 @@
 import { i18n } from './i18n';
 import { formatObjectFacts } from './objectFacts';
 import { LONDON } from '../tests/support/observers';
-import { computeObjectPosition } from '../utils/catalog/objectPosition';
+import { computeObjectDetails } from '../utils/catalog/objectDetails';
 import { getSkyObject } from '../utils/catalog/skyObjects';
 
 const POLARIS_ID = 'hip-11767';
 const SIRIUS_ID = 'hip-32349';
 
 function formatFactsAt(objectId, timeUtc) {
-  const skyObject = getSkyObject(objectId);
-  const timeMs = Date.parse(timeUtc);
-  return formatObjectFacts(i18n.t, {
-    skyObject,
-    position: computeObjectPosition(skyObject, LONDON, timeMs),
-    observer: LONDON,
-    timeMs,
-    formatShortEventTime: String,
-  });
+  const conditions = { observer: LONDON, timeMs: Date.parse(timeUtc) };
+  const details = computeObjectDetails(getSkyObject(objectId), conditions);
+  return formatObjectFacts(i18n.t, details, String);
 }
 
 test('the first fact of Sirius is its light age as a sentence', () => {

@@ -1,23 +1,22 @@
-import { getViewingRequirement } from '../utils/catalog/viewingRequirement';
 import { getAltitudeBand, getCompassPoint } from '../utils/format/skyDirection';
 
-/** Returns the name as used within a sentence: "Jupiter", "the Moon". */
+/** Returns `name`, with the definite article if `hasArticle`: "Jupiter", "the Moon". */
 export function formatNameInSentence(t, { name, hasArticle }) {
   return hasArticle ? t('objects:nameWithArticle', { name }) : name;
 }
 
-/** Returns the nearest compass point: "northeast". */
+/** Returns the compass point nearest to `azimuthDeg`: "northeast". */
 export function formatCompassPoint(t, azimuthDeg) {
   return t(`objects:compassPoints.${getCompassPoint(azimuthDeg)}`);
 }
 
-/** Returns a direction in words: "low in the east". */
+/** Formats `altitudeDeg` and `azimuthDeg` without numbers: "low in the east". */
 export function formatDirection(t, { altitudeDeg, azimuthDeg }) {
   const compassPoint = formatCompassPoint(t, azimuthDeg);
   return t(`objects:directions.${getAltitudeBand(altitudeDeg)}`, { compassPoint });
 }
 
-/** Returns the object's type: "Planet", "Globular cluster". */
+/** Formats `deepSkyType` if it is set, otherwise `kind`: "Globular cluster", "Planet". */
 export function formatObjectType(t, { kind, deepSkyType }) {
   return t(`objects:types.${deepSkyType ?? kind}`);
 }
@@ -27,12 +26,12 @@ export function formatViewClass(t, { viewClass }) {
   return t(`objects:viewClasses.${viewClass ?? 'notVisible'}`);
 }
 
-/** Returns the text of `getViewingRequirement(skyObject)`: "Dark sky", "Binoculars". */
-export function formatViewingRequirement(t, skyObject) {
-  return t(`objects:viewClasses.${getViewingRequirement(skyObject)}`);
+/** Formats a result of `getViewingRequirement`: "Dark sky", "Binoculars". */
+export function formatViewingRequirement(t, viewingRequirement) {
+  return t(`objects:viewClasses.${viewingRequirement}`);
 }
 
-/** Returns why `skyObject` has no position. */
+/** Returns the reason that `computeObjectPosition` returned null for `skyObject`. */
 export function formatUnavailableReason(t, skyObject, orbitalDataStatus) {
   const lacksData = skyObject.kind === 'satellite' && orbitalDataStatus !== 'current';
   return t(`objects:unavailableReasons.${lacksData ? orbitalDataStatus : 'otherTime'}`);

@@ -1,12 +1,11 @@
 import { formatDirection, formatViewingRequirement } from './objectText';
 import { getNoEventReason } from '../utils/catalog/nextEvent';
-import { isInSolarZone } from '../utils/guidance/solarZone';
 
 const MESSIER_DESIGNATION_PATTERN = /^M\d+$/;
 
 /** Formats a `position` above the horizon: "Low in the east", or "Too close to the Sun". */
-export function formatRowDirection(t, position, realSun) {
-  if (isInSolarZone(position.directionEnu, realSun)) return t('targets:nearSun');
+export function formatRowDirection(t, position, isNearSun) {
+  if (isNearSun) return t('targets:nearSun');
   return t('targets:direction', { direction: formatDirection(t, position) });
 }
 
@@ -20,20 +19,13 @@ export function formatRowEvent(t, skyObject, eventTimeText) {
   return t(textKey, { time: eventTimeText });
 }
 
-function isLostInDaylight({ skyObject, position }, sun) {
-  if (!sun.isUp || skyObject.viewClass === null) return false;
-  return skyObject.kind !== 'moon' || isInSolarZone(position.directionEnu, sun);
+/** Formats `invisibilityReason` if it is not null, otherwise `viewingRequirement`. */
+export function formatRowRequirement(t, { invisibilityReason, viewingRequirement }) {
+  if (invisibilityReason) return t(`targets:${invisibilityReason}`);
+  return formatViewingRequirement(t, viewingRequirement);
 }
 
-/** Returns the viewing requirement of `row.skyObject`, or why it is invisible while it is up. */
-export function formatRowRequirement(t, row, sun) {
-  const { skyObject, position } = row;
-  if (position?.isUp && isLostInDaylight(row, sun)) return t('targets:lostInDaylight');
-  if (position?.isUp && position.isSunlit === false) return t('targets:inShadow');
-  return formatViewingRequirement(t, skyObject);
-}
-
-/** Returns the alias that the search matched, else a named object's Messier number, else null. */
+/** Returns `matchedAlias`, else a Messier `designation` that differs from `name`, else null. */
 export function getRowAlias({ skyObject: { name, designation }, matchedAlias }) {
   if (matchedAlias) return matchedAlias;
   return designation !== name && MESSIER_DESIGNATION_PATTERN.test(designation) ? designation : null;

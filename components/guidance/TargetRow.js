@@ -12,6 +12,11 @@ import {
   getRowAlias,
 } from '../../localization/targetText';
 import { findNextRiseOrPass } from '../../utils/catalog/nextEvent';
+import {
+  getRowInvisibilityReason,
+  getViewingRequirement,
+} from '../../utils/catalog/viewingRequirement';
+import { isInSolarZone } from '../../utils/guidance/solarZone';
 import { AppText } from '../AppText';
 import { ObjectPicture } from '../ObjectPicture';
 import { SpringPressable } from '../SpringPressable';
@@ -31,7 +36,9 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   );
 
   if (!position) return formatUnavailableReason(t, skyObject, orbitalDataStatus);
-  if (position.isUp) return formatRowDirection(t, position, realSun);
+  if (position.isUp) {
+    return formatRowDirection(t, position, isInSolarZone(position.directionEnu, realSun));
+  }
   if (isEventDeferred) return t('belowHorizon');
   return formatRowEvent(t, skyObject, nextEvent && formatEventTime(nextEvent.timeMs, timeMs));
 }
@@ -42,7 +49,10 @@ export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) 
   const { skyObject, position } = row;
   const alias = getRowAlias(row);
   const locationText = useLocationText(row, conditions);
-  const requirementText = formatRowRequirement(t, row, conditions.sun);
+  const requirementText = formatRowRequirement(t, {
+    invisibilityReason: getRowInvisibilityReason(row, conditions.sun),
+    viewingRequirement: getViewingRequirement(skyObject),
+  });
   return (
     <SpringPressable
       aria-label={`${skyObject.name}. ${locationText}. ${requirementText}`}

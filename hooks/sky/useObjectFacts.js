@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatObjectFacts } from '../../localization/objectFacts';
 import { formatUnavailableReason } from '../../localization/objectText';
-import { computeObjectPosition } from '../../utils/catalog/objectPosition';
+import { computeObjectDetails } from '../../utils/catalog/objectDetails';
 import { MINUTE_MS } from '../../utils/math/duration';
 import { useClockTimeMs } from '../time/useClockTimeMs';
 import { useTimeFormat } from '../time/useTimeFormat';
@@ -14,14 +14,7 @@ export function useObjectFacts(skyObject, observer, timeMs) {
   const { orbitalDataStatus } = useSatellites();
   const { formatShortEventTime } = useTimeFormat();
   const realTimeMs = useClockTimeMs(MINUTE_MS);
-  const position = computeObjectPosition(skyObject, observer, timeMs);
-  if (!position) return { position: formatUnavailableReason(t, skyObject, orbitalDataStatus) };
-  return formatObjectFacts(t, {
-    skyObject,
-    position,
-    observer,
-    timeMs,
-    realTimeMs,
-    formatShortEventTime,
-  });
+  const details = computeObjectDetails(skyObject, { observer, timeMs, realTimeMs });
+  if (!details) return { position: formatUnavailableReason(t, skyObject, orbitalDataStatus) };
+  return formatObjectFacts(t, details, formatShortEventTime);
 }

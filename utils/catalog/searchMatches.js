@@ -3,7 +3,7 @@ import UFuzzy from '@leeoniya/ufuzzy';
 import { getSearchIndex } from './searchIndex';
 
 /** How a term matches an entry of the search index. A lower rank is a better match. */
-export const MATCH_RANK = { exact: 0, plural: 1, misspelt: 2, prefix: 3, category: 4, partial: 5 };
+const MATCH_RANK = { exact: 0, plural: 1, misspelt: 2, prefix: 3, category: 4, partial: 5 };
 
 /** A shorter term matches no category, and has no typing errors other than a transposition. */
 const MIN_SPECIFIC_TERM_LENGTH = 4;

@@ -1,4 +1,5 @@
 import { isFigure, listFigureStars } from './constellations';
+import { isInSolarZone } from '../guidance/solarZone';
 
 /** The faintest star that a beginner can identify from a town. */
 const TOWN_STAR_MAGNITUDE_LIMIT = 3.5;
@@ -26,4 +27,19 @@ export function getViewingRequirement(skyObject) {
   const { viewClass } = skyObject;
   if (viewClass === 'eye' && needsDarkSky(skyObject)) return 'darkSky';
   return viewClass ?? 'notVisible';
+}
+
+function isLostInDaylight({ skyObject, position }, sun) {
+  if (!sun.isUp || skyObject.viewClass === null) return false;
+  return skyObject.kind !== 'moon' || isInSolarZone(position.directionEnu, sun);
+}
+
+/**
+ * Returns 'lostInDaylight' or 'inShadow' if `row.skyObject` is above the horizon but invisible,
+ * otherwise null. `row` is a result of `createTargetRow`, and `sun` of `computeSunPosition`.
+ */
+export function getRowInvisibilityReason(row, sun) {
+  if (!row.position?.isUp) return null;
+  if (isLostInDaylight(row, sun)) return 'lostInDaylight';
+  return row.position.isSunlit === false ? 'inShadow' : null;
 }

@@ -1,5 +1,10 @@
-import { getSkyObject } from './skyObjects';
-import { getViewingRequirement } from './viewingRequirement';
+import { computeSunPosition } from './objectPosition';
+import { getSkyObject, STATION_ID } from './skyObjects';
+import { createTargetRow } from './targetList';
+import { getRowInvisibilityReason, getViewingRequirement } from './viewingRequirement';
+import { ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
+import { LONDON } from '../../tests/support/observers';
+import { createSatellites } from '../satellites/satellites';
 
 test.each([
   ['Jupiter', 'eye', 'jupiter'],
@@ -17,4 +22,19 @@ test.each([
   ['Voyager 1', 'notVisible', 'voyager-1'],
 ])("the viewing requirement of %s is '%s'", (_name, expectedRequirement, id) => {
   expect(getViewingRequirement(getSkyObject(id))).toBe(expectedRequirement);
+});
+
+test.each([
+  ['Venus by day', 'lostInDaylight', 'venus', '2027-01-07T09:00Z'],
+  ['the new Moon by day', 'lostInDaylight', 'moon', '2027-01-07T12:00Z'],
+  ['the first-quarter Moon by day', null, 'moon', '2027-01-15T15:00Z'],
+  ['Saturn below the horizon by day', null, 'saturn', '2027-01-07T09:00Z'],
+  ['Voyager 1 by day', null, 'voyager-1', '2027-01-07T09:00Z'],
+  ['the eclipsed station', 'inShadow', STATION_ID, '2027-01-07T00:48:25Z'],
+  ['M31 at night', null, 'm31', '2027-01-07T22:00Z'],
+])('getRowInvisibilityReason for %s returns %p', (_description, expectedReason, id, timeUtc) => {
+  const timeMs = Date.parse(timeUtc);
+  const satellites = createSatellites([ISS_ELEMENT]);
+  const row = createTargetRow(getSkyObject(id), { observer: LONDON, timeMs, satellites });
+  expect(getRowInvisibilityReason(row, computeSunPosition(LONDON, timeMs))).toBe(expectedReason);
 });
