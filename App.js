@@ -28,7 +28,7 @@ import { AppNavigator } from './screens/AppNavigator';
 import { LockedScreen } from './screens/LockedScreen';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 
-/** These providers are outside the error boundary, so that RecoveryScreen keeps night mode. */
+/** These providers are outside `ErrorBoundary`, so that `nightMode` applies to RecoveryScreen. */
 function BaseProviders({ children }) {
   return (
     <GestureHandlerRootView>

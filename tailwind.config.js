@@ -1,15 +1,15 @@
 const { DAY_PALETTE } = require('./utils/palettes');
 
 module.exports = {
-  // Absolute, because `npm run dev:phone` runs in dev/: NativeWind finds its native stylesheet only
-  // if the working directory is Metro's project root.
+  // The `content` paths are absolute because `npm run dev:phone` runs in dev/: NativeWind finds its
+  // native stylesheet only if the working directory is Metro's project root.
   content: ['App.js', 'screens/**/*.js', 'components/**/*.js'].map(
     (glob) => `${__dirname}/${glob}`
   ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
-    // Replaces Tailwind's own colours, so that no class can bypass night mode.
+    // `colors` replaces Tailwind's defaults, so every colour class reads the active palette.
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(DAY_PALETTE).map((name) => [name, `var(--${name})`])),

@@ -4,7 +4,7 @@ import { formatCompassPoint, formatDirection } from './objectText';
 import { formatDateTime } from '../utils/format/dateTime';
 import { MINUTE_MS } from '../utils/math/duration';
 
-/** Below this altitude, a position is described as on the horizon. */
+/** Below this `altitudeDeg`, `formatPosition` uses the text 'highlights:onHorizon'. */
 const HORIZON_BAND_DEG = 3;
 
 function formatPosition(t, position) {

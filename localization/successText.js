@@ -1,6 +1,6 @@
 import { formatDirection, formatNameInSentence, formatObjectType } from './objectText';
 
-/** Returns where the target is: from `hint.reference`, else from the aim, else in the sky. */
+/** Formats the offset from `hint.reference`, else 'success:nearAim', else `position`. */
 function formatLocation(t, { hint, position }, isPointingAtTarget) {
   if (hint.reference) {
     return t('success:fromReference', {

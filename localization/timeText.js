@@ -4,7 +4,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { formatDateTime } from '../utils/format/dateTime';
 import { HOUR_MS } from '../utils/math/duration';
 
-/** A time of day less than this far from its reference time is unambiguous without a date. */
+/** Within 12 h of `referenceTimeMs`, a time of day is unambiguous without a date. */
 const UNAMBIGUOUS_OFFSET_MS = 12 * HOUR_MS;
 
 const DAY_KEYS_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -16,7 +16,7 @@ function needsDate(timeMs, referenceTimeMs) {
   );
 }
 
-/** Returns formatters for times in the device's time zone, which they name if `hasZoneName`. */
+/** Returns formatters for the device's time zone. With `hasZoneName`, times include its name. */
 export function createTimeFormatters(t, hasZoneName) {
   /** Returns "04:35". */
   function formatTime(timeMs) {
@@ -32,12 +32,12 @@ export function createTimeFormatters(t, hasZoneName) {
     return { time: formatTime(timeMs), day: formatDateTime(timeMs, 'day') };
   }
 
-  /** Returns "at 04:35", or "on 9 Jan at 04:35" if `timeMs` is far from `referenceTimeMs`. */
+  /** Returns "at 04:35", or "on 9 Jan at 04:35" if `needsDate(timeMs, referenceTimeMs)`. */
   function formatEventTime(timeMs, referenceTimeMs) {
     return t(needsDate(timeMs, referenceTimeMs) ? 'onDayAtTime' : 'atTime', formatParts(timeMs));
   }
 
-  /** Returns "04:35", or "9 Jan, 04:35" if `timeMs` is far from `referenceTimeMs`. */
+  /** Returns "04:35", or "9 Jan, 04:35" if `needsDate(timeMs, referenceTimeMs)`. */
   function formatShortEventTime(timeMs, referenceTimeMs) {
     return needsDate(timeMs, referenceTimeMs)
       ? t('dayAndTime', formatParts(timeMs))

@@ -13,7 +13,7 @@ const IMAGES = [
   { fileName: 'icon.png', markFraction: 0.68, background: '#050807', ...BRAND_COLORS },
   // Android masks the outer third of an adaptive icon and of a splash icon.
   { fileName: 'adaptive-icon.png', markFraction: 0.46, background: '#00000000', ...BRAND_COLORS },
-  // The splash appears before night mode can apply, so it is dim.
+  // The splash screen is shown before `nightMode` is read, so `accent` and `star` are dark.
   {
     fileName: 'splash-icon.png',
     markFraction: 0.6,

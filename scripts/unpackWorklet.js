@@ -1,3 +1,4 @@
+/** Does not compare with `Object.prototype`, because `value` can come from another VM context. */
 function isPlainObject(value) {
   if (typeof value !== 'object' || value === null) return false;
   const prototype = Object.getPrototypeOf(value);

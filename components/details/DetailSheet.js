@@ -33,7 +33,7 @@ function FactGrid({ facts }) {
   );
 }
 
-/** The facts about `skyObject` at the sky's time, with Take me to and, for a planet, its globe. */
+/** Renders the facts of `skyObject` at `useSkyTimeMs`, with actions unless its `kind` is 'sun'. */
 export function DetailSheet({ skyObject, observer, onClose }) {
   const { t } = useTranslation('details');
   const navigation = useNavigation();

@@ -14,6 +14,15 @@ function toConstellationId(abbreviation) {
   return `constellation-${abbreviation.toLowerCase()}`;
 }
 
+/** Converts the `polyline` [a, b, c] to the endpoints of its segments: [a, b, b, c]. */
+function toSegmentIndices(polyline) {
+  const segmentIndices = [];
+  for (let index = 1; index < polyline.length; index++) {
+    segmentIndices.push(polyline[index - 1], polyline[index]);
+  }
+  return segmentIndices;
+}
+
 /**
  * Converts `polylines`, arrays of indices into `stars`, to `{ raDeg, decDeg, lineStarIndices }`.
  * The position is the centroid of the distinct vertices.
@@ -26,9 +35,7 @@ function buildFigureGeometry(polylines, stars) {
   });
   return {
     ...toEquatorialCoordinates([signedRaDeg, Number(decDeg.toFixed(4))]),
-    lineStarIndices: polylines.flatMap((polyline) =>
-      polyline.slice(1).flatMap((endIndex, segmentIndex) => [polyline[segmentIndex], endIndex])
-    ),
+    lineStarIndices: polylines.flatMap(toSegmentIndices),
   };
 }
 

@@ -12,7 +12,7 @@ const AU_KM = 149597870.7;
 const RADIANS_PER_ARCSECOND = Math.PI / 180 / 3600;
 const MILLENNIA_PER_CENTURY = 0.1;
 
-/** Precession in longitude by power of time. It refers ELP/MPP02 to the equinox of date. */
+/** Precession in longitude, from J2000 to the equinox of date. Element n multiplies centuriesⁿ. */
 const PRECESSION_ARCSEC = [0, 5028.79695, 1.112];
 
 function roundValue(value, decimalCount) {
@@ -21,12 +21,12 @@ function roundValue(value, decimalCount) {
 
 /** Returns one flat `[amplitude, phase, frequency, ...]` array per power, largest term first. */
 function packSeries(terms, minAmplitude) {
-  const keptTerms = terms
+  const retainedTerms = terms
     .filter((term) => Math.abs(term.amplitude) >= minAmplitude)
     .sort((first, second) => Math.abs(second.amplitude) - Math.abs(first.amplitude));
-  const maxPower = Math.max(...keptTerms.map((term) => term.power));
+  const maxPower = Math.max(...retainedTerms.map((term) => term.power));
   return Array.from({ length: maxPower + 1 }, (_, power) =>
-    keptTerms
+    retainedTerms
       .filter((term) => term.power === power)
       .flatMap(({ amplitude, phase, frequency }) => [
         roundValue(amplitude, 8),
@@ -61,8 +61,15 @@ function convertMoonTerms(termsByPower, unitFactor) {
   );
 }
 
+/** Returns the amplitude of the first term of power 0, which is the constant term. */
+function getMeanDistance(distanceTermsByPower) {
+  const [amplitude] = distanceTermsByPower[0][0];
+  return amplitude;
+}
+
+/** `L`, `B` and `R` hold the terms of longitude, latitude and distance. */
 function buildPlanetSeries({ L, B, R }) {
-  const meanDistanceAu = R[0][0][0];
+  const meanDistanceAu = getMeanDistance(R);
   return {
     meanDistanceAu,
     longitude: packSeries(convertPlanetTerms(L, 1), MIN_PLANET_AMPLITUDE),
@@ -72,7 +79,7 @@ function buildPlanetSeries({ L, B, R }) {
 }
 
 function buildMoonSeries({ W1: meanLongitudeRad, L, B, R }) {
-  const meanDistanceKm = R[0][0][0];
+  const meanDistanceKm = getMeanDistance(R);
   const secularTerms = PRECESSION_ARCSEC.map((precessionArcsec, power) => ({
     power,
     amplitude: meanLongitudeRad[power] + precessionArcsec * RADIANS_PER_ARCSECOND,

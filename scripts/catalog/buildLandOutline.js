@@ -26,15 +26,17 @@ function simplifyRing(ring) {
   const vertices = [];
   for (const vertex of ring) {
     const [lon, lat] = vertex.map((angleDeg) => Number(angleDeg.toFixed(1)));
-    const previous = vertices.at(-1);
-    const spacingDeg = previous ? Math.hypot(lon - previous[0], lat - previous[1]) : Infinity;
+    const previousVertex = vertices.at(-1);
+    const spacingDeg = previousVertex
+      ? Math.hypot(lon - previousVertex[0], lat - previousVertex[1])
+      : Infinity;
     const isOnAntimeridian = Math.abs(lon) === 180;
     if (isOnAntimeridian || spacingDeg >= MIN_VERTEX_SPACING_DEG) vertices.push([lon, lat]);
   }
   return vertices;
 }
 
-/** Builds the coarse land outline: unclosed rings of `[lon, lat]` to fill on a flat map. */
+/** Builds land-outline.json: unclosed rings of `[lon, lat]` for an equirectangular map. */
 function buildLandOutline() {
   const rings = toPlanarRings(feature(topology, topology.objects.land))
     .map(simplifyRing)

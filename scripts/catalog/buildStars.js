@@ -11,11 +11,18 @@ const DESCRIPTIVE_NAME_PATTERN = / Star$| of the |Galacticus/;
 const BAYER_PATTERN = /^([α-ωa-zA-Z])(\d)?$/;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
-/** Returns the Bayer designation, else the Flamsteed designation, else ''. */
+/** Formats `bayer`, such as 'α1', as 'α¹'. Returns null unless it matches BAYER_PATTERN. */
+function formatBayerLetter(bayer) {
+  const match = BAYER_PATTERN.exec(bayer);
+  if (!match) return null;
+  const [, letter, digit] = match;
+  return digit ? letter + SUPERSCRIPT_DIGITS[digit] : letter;
+}
+
+/** Returns the Bayer designation of `hipNumber`, else its Flamsteed designation, else ''. */
 function formatDesignation(hipNumber) {
   const { bayer = '', flam: flamsteedNumber, c: constellationId } = sourceNames[hipNumber] ?? {};
-  const [, letter, digit] = BAYER_PATTERN.exec(bayer) ?? [];
-  const prefix = letter ? letter + (SUPERSCRIPT_DIGITS[digit] ?? '') : flamsteedNumber;
+  const prefix = formatBayerLetter(bayer) ?? flamsteedNumber;
   return prefix && constellationId in CONSTELLATION_NAMES ? `${prefix} ${constellationId}` : '';
 }
 

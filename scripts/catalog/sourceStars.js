@@ -10,7 +10,7 @@ function toEquatorialCoordinates([signedRaDeg, decDeg]) {
   return { raDeg: Number(((signedRaDeg + 360) % 360).toFixed(4)), decDeg };
 }
 
-/** Returns the stars of the catalogue, brightest first. */
+/** Returns `{ hipNumber, magnitude, colorIndex, raDeg, decDeg }` by ascending `magnitude`. */
 function readStars() {
   const mira = starsToMagnitude8.features.find(({ id }) => id === MIRA_HIP_NUMBER);
   return [...starsToMagnitude6.features, mira]

@@ -30,7 +30,7 @@ function formatMitLicense(copyright) {
   return `MIT License\n\nCopyright (c) ${copyright}\n\n${terms}`;
 }
 
-/** Returns the notices of the fonts and the library that ship inside other authors' packages. */
+/** Returns the notices of Inter, Ionicons and Skia, which other npm packages embed. */
 function listEmbeddedNotices() {
   return [
     {
@@ -72,7 +72,9 @@ function createNotice({ name, type, content, url }) {
   if (content) return { name, license: type, text: content };
   const copyright = COPYRIGHTS_BY_REPOSITORY_URL[url];
   if (type !== 'MIT' || !copyright) {
-    throw new Error(`${name} (${type}) has no licence file, and no copyright is listed for ${url}`);
+    throw new Error(
+      `${name} (${type}) has no licence file; add ${url} to COPYRIGHTS_BY_REPOSITORY_URL if it is MIT`
+    );
   }
   return { name, license: type, text: formatMitLicense(copyright) };
 }
