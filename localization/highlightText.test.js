@@ -13,7 +13,7 @@ function describeCard(kind, timeUtc, { observer = SITES.london, ...overrides } =
   return describeHighlight(i18n.t, card, context);
 }
 
-describe('a future eclipse', () => {
+describe('describeHighlight for a future eclipse', () => {
   test.each([
     ['solarEclipse', 'partial', 0.004, 'The Moon just touches the edge of the Sun.'],
     ['solarEclipse', 'partial', 0.998, 'The Moon covers 99% of the Sun.'],
@@ -23,23 +23,23 @@ describe('a future eclipse', () => {
     ['lunarEclipse', 'partial', 0.001, 'Earth’s shadow just touches the edge of the Moon.'],
     ['lunarEclipse', 'partial', 0.024, '2% of the Moon is in Earth’s shadow.'],
     ['lunarEclipse', 'total', 1, 'The whole Moon is in Earth’s shadow.'],
-  ])('of kind %s, type %s, obscuration %d reads "%s"', (kind, type, obscuration, expected) => {
+  ])('kind %s, type %s, obscuration %d reads "%s"', (kind, type, obscuration, expected) => {
     const { lines } = describeCard(kind, '2027-01-07T22:00Z', { peak: { type, obscuration } });
     expect(lines[1]).toBe(expected);
   });
 
-  test('that peaks at sunset is on the horizon', () => {
+  test('a peak at sunset is described as on the horizon', () => {
     const { lines } = describeCard('solarEclipse', '2028-01-20T12:00Z');
     expect(lines[0]).toMatch(/on the horizon in the southwest/);
   });
 
-  test('that is penumbral names the partial eclipse of 2028-01-12', () => {
+  test('a penumbral eclipse also names the partial eclipse of 2028-01-12', () => {
     const { lines } = describeCard('lunarEclipse', '2027-01-07T22:00Z');
     expect(lines[2]).toBe('A partial one follows on 12 Jan 2028.');
   });
 });
 
-describe('a total eclipse in progress', () => {
+describe('describeHighlight for a total eclipse in progress', () => {
   test('is titled partial 77 min before solar totality', () => {
     const { title } = describeCard('solarEclipse', '2027-08-02T08:45Z', { observer: SITES.luxor });
     expect(title).toBe('Partial solar eclipse');

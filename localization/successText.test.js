@@ -33,7 +33,7 @@ function formatLine(skyObject, isPointingAtTarget) {
   return formatSuccessLine(t, computeLine(skyObject), { isPointingAtTarget });
 }
 
-describe('the line in London at 2027-01-07T22:00Z', () => {
+describe('formatSuccessLine in London at 2027-01-07T22:00Z', () => {
   test.each([
     ['jupiter', 'The brightest light near where you’re pointing.'],
     ['m31', 'A faint patch a fist’s width to the right of Mirach. It needs a dark sky.'],
@@ -64,7 +64,7 @@ describe('the line in London at 2027-01-07T22:00Z', () => {
   });
 });
 
-describe('the fact at 2027-01-07T22:00Z', () => {
+describe('formatFact at 2027-01-07T22:00Z', () => {
   const formatFactOf = (skyObject) => formatFact(t, computeLine(skyObject).fact);
 
   test.each([
@@ -107,7 +107,7 @@ describe('the fact at 2027-01-07T22:00Z', () => {
   });
 });
 
-describe('a line with a reference agrees with Astronomy Engine', () => {
+describe('formatSuccessLine with a reference', () => {
   const RADIANS_PER_DEGREE = Math.PI / 180;
 
   /** Half of a 45° sector, plus 1° for the difference between the two ephemerides. */
@@ -203,7 +203,7 @@ describe('a line with a reference agrees with Astronomy Engine', () => {
     assert(lineProperty, { numRuns: 100 });
   }
 
-  test('in its direction from the reference', () => {
+  test('the direction from the reference agrees with Astronomy Engine', () => {
     assertForLines(POINT_TARGETS, ({ text, target, reference, conditions }) => {
       pre(!text.includes(success.sides.unspecified));
       const sectorIndex = SIDES_CLOCKWISE.findIndex((side) =>
@@ -213,7 +213,7 @@ describe('a line with a reference agrees with Astronomy Engine', () => {
     });
   });
 
-  test('in its distance from the reference', () => {
+  test('the distance from the reference agrees with Astronomy Engine', () => {
     assertForLines(POINT_TARGETS, ({ text, target, reference, conditions }) => {
       const { angleDeg, toleranceDeg } = HAND_SPANS.find(({ words }) =>
         text.includes(` ${words} `)
@@ -223,14 +223,14 @@ describe('a line with a reference agrees with Astronomy Engine', () => {
     });
   });
 
-  test('in that the reference is above the apparent horizon', () => {
+  test('the reference is above the apparent horizon in Astronomy Engine', () => {
     assertForLines([...POINT_TARGETS, ...FIGURES], ({ reference, conditions }) => {
       const altitudeDeg = computeHorizontalRad(reference, conditions).altitude / RADIANS_PER_DEGREE;
       expect(altitudeDeg).toBeGreaterThan(-0.85);
     });
   });
 
-  test('in the part of a figure that holds its brightest star', () => {
+  test('figurePart agrees with the position of the brightest star in Astronomy Engine', () => {
     assertForLines(FIGURES, ({ text, target, reference, conditions }) => {
       const match = /(?:at|on) its (.+)\.$/.exec(text);
       pre(match !== null);
