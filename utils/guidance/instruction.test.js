@@ -206,3 +206,12 @@ test.each([
   });
   expect(status.instruction.size).toBe(expectedSize);
 });
+
+test('a target 9° away, 31° from the Sun and in line with it, gets a small step', () => {
+  const instruction = getInstruction({
+    pose: { azimuthDeg: 0, altitudeDeg: 50 },
+    target: { azimuthDeg: 0, altitudeDeg: 41 },
+    sun: { azimuthDeg: 0, altitudeDeg: 10 },
+  });
+  expect(instruction).toEqual({ type: 'move', direction: 'down', size: 'small' });
+});

@@ -8,8 +8,8 @@ import {
   toScreenAngleRad,
   toTangentEnu,
 } from './bearing';
-import { isSunHazardous, SOLAR_CLEARANCE_DEG } from './solarZone';
-import { toDegrees, wrapSignedDegrees } from '../math/angle';
+import { isSunHazardous, SOLAR_CLEARANCE_DEG, SOLAR_EXCLUSION_RADIUS_DEG } from './solarZone';
+import { toDegrees, toRadians, wrapSignedDegrees } from '../math/angle';
 import { toHorizontalCoordinates } from '../math/direction';
 import { transformVector } from '../math/matrix';
 import { computeSeparationDeg } from '../math/vector';
@@ -21,6 +21,9 @@ const LARGE_MIN_DISTANCE_DEG = 40;
 const MEDIUM_MIN_DISTANCE_DEG = 8;
 const TURN_AROUND_MIN_AZIMUTH_DEG = 120;
 const TURN_AROUND_MIN_DISTANCE_DEG = 45;
+
+/** The longest step that a user makes for each size: 35° or 10°, plus 30%. */
+const MAX_STEPS_DEG = { large: 45.5, medium: 13 };
 
 /** Below this camera altitude, a 67° field of view contains no sky. */
 const GROUND_ALTITUDE_DEG = -35;
@@ -61,25 +64,33 @@ function reuseIfEqual(instruction, previousInstruction) {
   return isEqual ? previousInstruction : instruction;
 }
 
-/** A 'large' step is about 35°, so one toward the Sun could cross SOLAR_CLEARANCE_DEG. */
-function isLargeStepSafe({ aim, bearingDeg, isAimNearSun }, sun, wasLarge) {
-  if (!isSunHazardous(sun) || isAimNearSun) return true;
-  const offSunDeg = Math.abs(wrapSignedDegrees(bearingDeg - computeBearingDeg(aim, sun)));
-  const sunDistanceDeg = computeSeparationDeg(aim.directionEnu, sun.directionEnu);
-  return (
-    isAboveThreshold(sunDistanceDeg, SOLAR_CLEARANCE_DEG + LARGE_MIN_DISTANCE_DEG, wasLarge) ||
-    isAboveThreshold(offSunDeg, 90 + SECTOR_WIDTH_DEG / 2, wasLarge)
-  );
+/**
+ * Returns the largest size, up to `maxSize`, whose longest step along `stepBearingDeg` stays
+ * outside the Sun's zone. A detour is curved, so it allows no 'large' step.
+ */
+function limitSizeNearSun({ route, sun }, stepBearingDeg, maxSize, previousSize) {
+  if (!isSunHazardous(sun) || route.isAimNearSun) return maxSize;
+  const sunDistanceDeg = computeSeparationDeg(route.aim.directionEnu, sun.directionEnu);
+  const approachFraction = Math.cos(toRadians(stepBearingDeg - computeBearingDeg(route.aim, sun)));
+
+  function isSafe(size) {
+    const remainingDeg = sunDistanceDeg - approachFraction * MAX_STEPS_DEG[size];
+    return isAboveThreshold(remainingDeg, SOLAR_EXCLUSION_RADIUS_DEG, size === previousSize);
+  }
+
+  if (maxSize === 'large' && !route.isDetour && isSafe('large')) return 'large';
+  return maxSize !== 'small' && isSafe('medium') ? 'medium' : 'small';
 }
 
-function selectMove({ route, deviceToEnu, sun }, usesScreenAxes, previousInstruction) {
+function selectMove(input, usesScreenAxes, previousInstruction) {
+  const { route, deviceToEnu } = input;
   const angleDeg = usesScreenAxes
     ? toDegrees(toScreenAngleRad(toTangentEnu(route.aim, route.bearingDeg), deviceToEnu))
     : route.bearingDeg;
   const direction = selectDirection(angleDeg, route.distanceDeg, previousInstruction?.direction);
-  const distanceSize = selectSize(route.distanceDeg, previousInstruction?.size);
-  const canBeLarge = isLargeStepSafe(route, sun, previousInstruction?.size === 'large');
-  const size = distanceSize === 'large' && !canBeLarge ? 'medium' : distanceSize;
+  const stepBearingDeg = route.bearingDeg + toBearingDeg(direction) - angleDeg;
+  const maxSize = selectSize(route.distanceDeg, previousInstruction?.size);
+  const size = limitSizeNearSun(input, stepBearingDeg, maxSize, previousInstruction?.size);
   return reuseIfEqual({ type: 'move', direction, size }, previousInstruction);
 }
 

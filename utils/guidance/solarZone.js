@@ -25,7 +25,10 @@ const LOOKAHEAD_DEG = 90;
 /** Bias of `selectSide` toward `previousSide`. */
 const SIDE_HYSTERESIS_DEG = 20;
 
-/** At a larger bearing from the Sun, the aim is already below it and need not pass above it. */
+/** A route beneath a lower Sun would come within one spoken step, 10°, of the ground. */
+const LOW_SUN_ALTITUDE_DEG = SOLAR_CLEARANCE_DEG + 10;
+
+/** An aim or a target at a larger bearing from the Sun is beneath it, so the route is too. */
 const BELOW_SUN_DEG = 135;
 
 /** Returns whether `sun` is above the horizon or about to rise. */
@@ -64,17 +67,18 @@ function computeBlockedHalfAngleDeg({ sunDistanceDeg, clearanceDeg, travelDeg })
 
 /**
  * Returns the side on which to pass the Sun: 1 for the right, −1 for the left. That is the side of
- * `offsetDeg`, unless the turn crosses the azimuth of a Sun whose clearance reaches the ground.
+ * `offsetDeg`, unless the turn crosses the azimuth of a Sun below LOW_SUN_ALTITUDE_DEG.
  */
-function selectSide({ aim, sun, turnDeg }, offsetDeg, previousSide) {
+function selectSide({ aim, target, sun, turnDeg }, offsetDeg, previousSide) {
   const sunTurnFraction = wrapSignedDegrees(sun.azimuthDeg - aim.azimuthDeg) / turnDeg;
   const crossesLowSun =
-    sun.altitudeDeg < SOLAR_CLEARANCE_DEG && sunTurnFraction > 0 && sunTurnFraction < 1;
+    sun.altitudeDeg < LOW_SUN_ALTITUDE_DEG && sunTurnFraction > 0 && sunTurnFraction < 1;
   const upperSide = -Math.sign(turnDeg);
   const hysteresisDeg = previousSide === upperSide ? SIDE_HYSTERESIS_DEG : 0;
-  if (crossesLowSun && Math.abs(computeBearingDeg(sun, aim)) < BELOW_SUN_DEG + hysteresisDeg) {
-    return upperSide;
-  }
+  const hasEndBelowSun =
+    Math.abs(computeBearingDeg(sun, aim)) > BELOW_SUN_DEG + hysteresisDeg ||
+    Math.abs(computeBearingDeg(sun, target)) > BELOW_SUN_DEG;
+  if (crossesLowSun && !hasEndBelowSun) return upperSide;
   return offsetDeg + previousSide * SIDE_HYSTERESIS_DEG >= 0 ? 1 : -1;
 }
 

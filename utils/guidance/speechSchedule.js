@@ -1,5 +1,5 @@
 // Decides when to speak. An utterance is a list of phrases, each `{ type }`: an optional milestone,
-// a topic that has changed, new notices, and then the instruction.
+// a topic that has changed, new notices, and then the instruction. A Sun warning comes first.
 
 const DIRECTION_INTERVAL_MS = 3000;
 
@@ -118,9 +118,10 @@ export function scheduleSpeech(session, timeMs) {
   const newNotices = notices.filter((type) => !spokenNotices.includes(type));
   const changes = listChanges(speech, topic);
 
+  const hasNewWarning = newNotices.includes('sunWarning');
   const isDue =
     changes.length > 0 ||
-    newNotices.includes('sunWarning') ||
+    hasNewWarning ||
     // While `isVoiceOn` is false, a screen reader receives changes but no repeated instruction.
     (session.isVoiceOn && instruction !== null && isInstructionDue(speech, instruction, timeMs));
   if (!isDue) {
@@ -128,7 +129,7 @@ export function scheduleSpeech(session, timeMs) {
     return { speech: hasNoticeEnded ? { ...speech, spokenNotices } : speech, phrases: [] };
   }
 
-  const preambleTypes = [...changes, ...newNotices];
+  const preambleTypes = hasNewWarning ? [...newNotices, ...changes] : [...changes, ...newNotices];
   return {
     speech: {
       milestone: null,

@@ -126,6 +126,12 @@ describe('sunWarning', () => {
     });
   });
 
+  test('precedes the opening of a run that starts inside the zone', () => {
+    const sun = { azimuthDeg: 90, altitudeDeg: 30 };
+    const run = startGuidanceRun({ pose: NEAR_SUN_POSE, target: TARGET, sun });
+    expect(run.getUtterances()).toEqual(['sunWarning opening move']);
+  });
+
   test('has time to finish before the next direction', () => {
     const run = enterSolarZone();
     run.sendSamples({ durationMs: 7000 });
