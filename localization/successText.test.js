@@ -37,7 +37,7 @@ describe('formatSuccessLine in London at 2027-01-07T22:00Z', () => {
   test.each([
     ['jupiter', 'The brightest light near where you’re pointing.'],
     ['m31', 'A faint patch a fist’s width to the right of Mirach. It needs a dark sky.'],
-    ['constellation-ori', 'Trace it from Rigel, the bright star at its bottom.'],
+    ['constellation-ori', 'Trace it from Rigel, the bright star at its lower right.'],
     [STATION_ID, 'Its position is no longer known.'],
   ])('for %s is "%s"', (id, expectedText) => {
     expect(formatLine(getSkyObject(id), true)).toBe(expectedText);

@@ -1,6 +1,6 @@
+const { Spherical, SphereFromVector, VectorFromSphere } = require('astronomy-engine');
 const sourceLabels = require('d3-celestial/data/constellations.json');
 const sourceLines = require('d3-celestial/data/constellations.lines.json');
-const { geoCentroid } = require('d3-geo');
 
 const { CONSTELLATION_NAMES } = require('./constellationNames');
 const { readTable } = require('./readTable');
@@ -8,6 +8,9 @@ const { findBrightestStarIndex, readStars, toEquatorialCoordinates } = require('
 
 /** `sourceLines` gives each vertex as coordinates within one arcminute of its star. */
 const VERTEX_TOLERANCE_DEG = 1 / 60;
+
+/** The magnitude at which a star's weight in `computeCentroid` is zero. */
+const ZERO_WEIGHT_MAGNITUDE = 7;
 
 /** Returns the sky object id for an IAU `abbreviation`: 'constellation-ori' for 'Ori'. */
 function toConstellationId(abbreviation) {
@@ -24,17 +27,27 @@ function toSegmentIndices(polyline) {
 }
 
 /**
- * Converts `polylines`, arrays of indices into `stars`, to `{ raDeg, decDeg, lineStarIndices }`.
- * The position is the centroid of the distinct vertices.
+ * Returns the `{ raDeg, decDeg }` of the centroid of `stars`, weighted by brightness. Unweighted,
+ * Orion's faint club and shield would put it 8° from the Belt.
  */
+function computeCentroid(stars) {
+  const sum = { x: 0, y: 0, z: 0 };
+  for (const { raDeg, decDeg, magnitude } of stars) {
+    const weight = (ZERO_WEIGHT_MAGNITUDE - magnitude) ** 2;
+    const { x, y, z } = VectorFromSphere(new Spherical(decDeg, raDeg, weight), 0);
+    sum.x += x;
+    sum.y += y;
+    sum.z += z;
+  }
+  const { lon, lat } = SphereFromVector(sum);
+  return { raDeg: Number(lon.toFixed(4)), decDeg: Number(lat.toFixed(4)) };
+}
+
+/** Converts `polylines`, arrays of star indices, to `{ raDeg, decDeg, lineStarIndices }`. */
 function buildFigureGeometry(polylines, stars) {
   const vertices = [...new Set(polylines.flat())].map((starIndex) => stars[starIndex]);
-  const [signedRaDeg, decDeg] = geoCentroid({
-    type: 'MultiPoint',
-    coordinates: vertices.map((star) => [star.raDeg, star.decDeg]),
-  });
   return {
-    ...toEquatorialCoordinates([signedRaDeg, Number(decDeg.toFixed(4))]),
+    ...computeCentroid(vertices),
     lineStarIndices: polylines.flatMap(toSegmentIndices),
   };
 }

@@ -14,7 +14,7 @@ const MAX_STEP_COUNT = 6;
 
 /** `roughPose` is the figure's direction in the default scenario, to the nearest 5°. */
 const FIGURES = [
-  { name: 'Orion', objectId: 'constellation-ori', roughPose: { azimuthDeg: 175, altitudeDeg: 45 } },
+  { name: 'Orion', objectId: 'constellation-ori', roughPose: { azimuthDeg: 175, altitudeDeg: 40 } },
   {
     name: 'Big Dipper',
     objectId: 'asterism-big-dipper',

@@ -19,7 +19,8 @@ function createFigure(record, kind) {
 
 /**
  * Sky objects for the 88 constellations and the seven asterisms. `raDeg` and `decDeg` are the
- * centroid of the figure's stars, and `lineStarIndices` has the format of CONSTELLATION_LINES.
+ * brightness-weighted centroid of the figure's stars, and `lineStarIndices` has the format of
+ * CONSTELLATION_LINES.
  */
 export const FIGURES = [
   ...records.constellations.map((record) => createFigure(record, 'constellation')),
