@@ -65,27 +65,31 @@ export function selectCenteredCandidates(candidates, { centerX, centerY }, previ
 }
 
 /**
- * Returns the label of a centered `candidate`, or null. If no placement avoids the other symbols,
- * the label has a leader line and covers them.
+ * Returns the labels of `centeredCandidates` alone; the parameters are those of `layoutLabels`. If
+ * no placement avoids the other symbols, a label has a leader line and covers them.
  */
-function fitCenteredLabel(candidate, input, centeredLabels, previousLabel) {
+export function layoutCenteredLabels(input) {
   'worklet';
-  const { candidates, centeredCandidates, area, obstacles } = input;
-  const boxIndex = createBoxIndex(area.bottom, obstacles);
-  centeredLabels.forEach((label) => addLabelBox(boxIndex, label));
-  const coveringLabel = fitLabel(boxIndex, area, candidate, LEADER_PLACEMENTS, previousLabel);
+  const { candidates, centeredCandidates, area, obstacles, previousLabels } = input;
+  const labels = [];
+  centeredCandidates.forEach((candidate) => {
+    const { key, rank, y } = candidate;
+    const previous = previousLabels.find((label) => label.candidate.key === key);
+    const boxIndex = createBoxIndex(area.bottom, obstacles);
+    labels.forEach((label) => addLabelBox(boxIndex, label));
+    const coveringLabel = fitLabel(boxIndex, area, candidate, LEADER_PLACEMENTS, previous);
 
-  candidates
-    .filter(
-      (other) =>
-        Math.abs(other.y - candidate.y) < MAX_LABEL_REACH_PT &&
-        (other.isBright || other.rank < candidate.rank)
-    )
-    .concat(centeredCandidates)
-    .forEach((other) => addSymbolBox(boxIndex, other));
-  // `previousLabel.placement` is first because it displaces no other label.
-  const placements = previousLabel ? [previousLabel.placement, ...ALL_PLACEMENTS] : ALL_PLACEMENTS;
-  return fitLabel(boxIndex, area, candidate, placements, previousLabel) ?? coveringLabel;
+    centeredCandidates.forEach((other) => addSymbolBox(boxIndex, other));
+    candidates.forEach((other) => {
+      const isNear = other.y > y - MAX_LABEL_REACH_PT && other.y < y + MAX_LABEL_REACH_PT;
+      if (isNear && (other.isBright || other.rank < rank)) addSymbolBox(boxIndex, other);
+    });
+    // `previous.placement` is first because it displaces no other label.
+    const placements = previous ? [previous.placement, ...ALL_PLACEMENTS] : ALL_PLACEMENTS;
+    const label = fitLabel(boxIndex, area, candidate, placements, previous) ?? coveringLabel;
+    if (label) labels.push({ ...label, isCentered: true });
+  });
+  return labels;
 }
 
 /**
@@ -104,30 +108,26 @@ export function layoutLabels(input) {
   const previousByKey = new Map();
   previousLabels.forEach((label) => previousByKey.set(label.candidate.key, label));
 
+  const labels = layoutCenteredLabels(input);
   const boxIndex = createBoxIndex(area.bottom, obstacles);
-  const labels = [];
-  centeredCandidates.forEach((candidate) => {
-    const label = fitCenteredLabel(candidate, input, labels, previousByKey.get(candidate.key));
-    addSymbolBox(boxIndex, candidate);
-    if (!label) return;
-    addLabelBox(boxIndex, label);
-    labels.push({ ...label, isCentered: true });
-  });
+  labels.forEach((label) => addLabelBox(boxIndex, label));
+  candidates
+    .filter((candidate) => candidate.isBright)
+    .concat(centeredCandidates)
+    .forEach((candidate) => addSymbolBox(boxIndex, candidate));
 
-  candidates.filter(({ isBright }) => isBright).forEach((bright) => addSymbolBox(boxIndex, bright));
-  candidates.forEach((candidate) => {
-    if (centeredCandidates.includes(candidate)) return;
+  for (let index = 0; index < candidates.length; index++) {
+    const candidate = candidates[index];
+    if (centeredCandidates.includes(candidate)) continue;
     const previous = previousByKey.get(candidate.key);
-    if (!candidate.isBright) {
-      const isCovered = isSymbolCovered(boxIndex, candidate, previous);
-      addSymbolBox(boxIndex, candidate);
-      if (isCovered) return;
-    }
-    const placements = candidate.isBright ? ALL_PLACEMENTS : ADJACENT_PLACEMENTS;
-    const label = fitLabel(boxIndex, area, candidate, placements, previous);
-    if (!label) return;
+    const { isBright } = candidate;
+    const placements = isBright ? ALL_PLACEMENTS : ADJACENT_PLACEMENTS;
+    const isEligible = isBright || !isSymbolCovered(boxIndex, candidate, previous);
+    const label = isEligible && fitLabel(boxIndex, area, candidate, placements, previous);
+    if (!isBright) addSymbolBox(boxIndex, candidate);
+    if (!label) continue;
     addLabelBox(boxIndex, label);
     labels.push(label);
-  });
+  }
   return labels;
 }

@@ -1,6 +1,6 @@
 import { HOLD_RADIUS_DEG } from '../../../utils/guidance/hold';
 import { ARROW_RADIUS_PT, computeArrowPlacement } from '../../../utils/projection/arrowPlacement';
-import { layoutLabels } from '../../../utils/projection/labelLayout';
+import { layoutCenteredLabels } from '../../../utils/projection/labelLayout';
 import { toScreenRadiusPt } from '../../../utils/projection/viewport';
 import { getBadgeBox } from '../../sky/draw/drawBadge';
 import { createLabelCandidate } from '../../sky/draw/labels';
@@ -37,9 +37,10 @@ function createCandidate({ style }, { id, name, noteKey }, role, point, radiusPt
 
 /**
  * Returns the geometry of `overlay`: `{ ringRadiusPt, targetPoint, referencePoint, arrow, labels,
- * obstacles }`. `obstacles` are the boxes that other labels must avoid.
+ * obstacles }`. `obstacles` are the boxes that other labels must avoid. `labels` avoid the symbols
+ * of the bright `skyCandidates` where possible.
  */
-export function layoutGuidance(frame, overlay, previousLabels) {
+export function layoutGuidance(frame, overlay, skyCandidates, previousLabels) {
   'worklet';
   const { viewport, clearArea } = frame;
   const { target, reference } = overlay;
@@ -63,9 +64,9 @@ export function layoutGuidance(frame, overlay, previousLabels) {
     candidates.push(createCandidate(frame, reference, 'planet', referencePoint, radiusPt));
     obstacles.push(createSquareBox(referencePoint, REFERENCE_RADIUS_PT));
   }
-  const labels = layoutLabels({
-    candidates,
-    centeredCandidates: [],
+  const labels = layoutCenteredLabels({
+    candidates: skyCandidates,
+    centeredCandidates: candidates,
     area: clearArea,
     obstacles,
     previousLabels,

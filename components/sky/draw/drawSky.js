@@ -56,33 +56,30 @@ export function drawSky(canvas, input) {
   'worklet';
   const { controlBoxes = [], overlay, previousLabels } = input;
   const frame = createFrame(canvas, input);
-  const guidance = overlay && layoutGuidance(frame, overlay, previousLabels);
   if (overlay?.isSkyHidden) {
-    drawGuidance(frame, overlay, guidance);
-    return guidance.labels;
+    const layout = layoutGuidance(frame, overlay, [], previousLabels);
+    drawGuidance(frame, overlay, layout);
+    return layout.labels;
   }
 
-  const compassBadges = listCompassBadges(frame);
   let candidates = drawObjects(frame).sort((first, second) => first.rank - second.rank);
-  let obstacles = controlBoxes.concat(compassBadges.map((badge) => badge.box));
-  if (guidance) {
+  const compassBadges = listCompassBadges(frame);
+  const obstacles = controlBoxes.concat(compassBadges.map((badge) => badge.box));
+  let guidance = null;
+  if (overlay) {
     // `guidance.labels` holds the labels of the target and the reference.
     const { target, reference } = overlay;
     candidates = candidates.filter(({ id }) => id !== target?.id && id !== reference?.id);
-    obstacles = obstacles.concat(guidance.obstacles, guidance.labels);
+    guidance = layoutGuidance(frame, overlay, candidates, previousLabels);
+    obstacles.push(...guidance.obstacles, ...guidance.labels);
   }
 
   const labels = layoutSkyLabels(frame, { candidates, obstacles, previousLabels });
-  // `drawHorizon` dims the labels below the horizon, except the centered ones.
-  drawLabels(
-    frame,
-    labels.filter((label) => !label.isCentered)
-  );
+  const centeredLabels = labels.filter((label) => label.isCentered);
+  // `drawHorizon` dims the labels below the horizon, except `centeredLabels`, which come first.
+  drawLabels(frame, labels.slice(centeredLabels.length));
   drawHorizon(frame, compassBadges);
-  drawLabels(
-    frame,
-    labels.filter((label) => label.isCentered)
-  );
+  drawLabels(frame, centeredLabels);
   if (!guidance) return labels;
   drawGuidance(frame, overlay, guidance);
   return guidance.labels.concat(labels);
