@@ -59,8 +59,8 @@ function listInvisibleObjects(observer, timeMs) {
 }
 
 /**
- * Returns all that a frame needs besides the orientation, as plain data: the rotation of the fixed
- * sky, and the `objects` that are not in it, in drawing order.
+ * Returns the `scene` input of `drawSky`, as plain data: the rotation `j2000ToEnu` of FIXED_SKY,
+ * and all other `objects`, in drawing order.
  *
  * The sky is that of `timeMs`. `hazardousSunEnu` is the direction of the real Sun, at
  * `clockTimeMs`, or null unless `isSunHazardous`.
@@ -84,7 +84,7 @@ export function computeScene({ observer, timeMs, clockTimeMs = timeMs, satellite
   };
 }
 
-/** Returns the direction of `position` at `ageMs` after its scene. Only satellites have a rate. */
+/** Returns the direction of `position` at `ageMs` after its scene. Only satellites move. */
 export function extrapolateDirection(position, ageMs) {
   'worklet';
   if (!position.directionRateEnuPerS) return position.directionEnu;

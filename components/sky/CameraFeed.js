@@ -7,7 +7,8 @@ import { GAIN_COLORS, NIGHT_TINT_COLOR } from '../../utils/palettes';
 const ISOLATED_STYLE = [StyleSheet.absoluteFill, { isolation: 'isolate' }];
 
 /**
- * The camera preview under its Brighten gain and its night tint. `camera` is from `useSkyCamera`.
+ * The camera preview, with a gain layer for `brighten` and a tint layer for `nightMode`. `camera`
+ * is the result of `useSkyCamera`.
  */
 export function CameraFeed({ camera }) {
   const { Preview, isGainAvailable } = useServices().camera;

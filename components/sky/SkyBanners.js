@@ -10,8 +10,8 @@ import { useToast } from '../../hooks/useToast';
 import { Banner } from '../Banner';
 
 /**
- * The notices that apply to the sky, most urgent first, and at most `maxCount` of them. A dismissed
- * one does not return until the app restarts.
+ * Renders the first `maxCount` applicable banners, in order of priority. `dismissedIds` is not
+ * persisted, so a dismissed banner can reappear after a restart.
  */
 export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   const { t } = useTranslation('sky', { keyPrefix: 'banners' });

@@ -22,8 +22,8 @@ function useTypefaces() {
 }
 
 /**
- * Returns the `style` input of `drawSky` for the settings, or null while fonts load. `fixedPalette`
- * replaces the active palette.
+ * Returns the `style` input of `drawSky` for the settings, or null while typefaces load.
+ * `fixedPalette` replaces the active palette.
  */
 export function useSkyStyle(fixedPalette) {
   const { t } = useTranslation('sky');

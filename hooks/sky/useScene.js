@@ -9,8 +9,8 @@ import { useSettings } from '../useSettings';
 
 /**
  * Returns an observable of the scene, with the monotonic `elapsedMs` of its creation.
- * While `isActive`, it updates every second and on every scrub step, without a React render.
- * Otherwise it is null, so that nothing uses the scene of an earlier time or location.
+ * While `isActive`, it updates every SCENE_INTERVAL_MS and on each change of `skyTime`, without a
+ * React render. Otherwise its value is null, so that no reader gets a stale time or `observer`.
  */
 export function useScene({ observer, isActive }) {
   const { clock } = useServices();

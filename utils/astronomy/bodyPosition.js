@@ -19,6 +19,9 @@ import {
 /** At a `phaseAngleDeg` above 1.1°, the Moon's disc cannot intersect Earth's umbra. */
 const MAX_ECLIPSE_PHASE_ANGLE_DEG = 1.1;
 
+/** A typical value, 10 magnitudes. Dust in Earth's atmosphere changes it by several magnitudes. */
+const UMBRA_FLUX_FRACTION = 1e-4;
+
 function computeObserverState(observer, timeMs) {
   const earthState = computeEarthState(timeMs);
   const equatorialToEnu = computeEquatorialToEnu(observer, timeMs);
@@ -37,6 +40,11 @@ function computeUmbralEclipse(moonEcliptic, { earthState, eclipticToEnu }) {
   return { ...phase, umbraOffsetEnu: transformVector(eclipticToEnu, scaleVector(umbraToMoon, -1)) };
 }
 
+/** Returns the increase in the Moon's magnitude, which is 0 if `eclipse` is null. */
+function computeEclipseDimming(eclipse) {
+  return eclipse ? -2.5 * Math.log10(1 - eclipse.obscuration + UMBRA_FLUX_FRACTION) : 0;
+}
+
 function computeTopocentricPosition(bodyId, observerState) {
   const { earthState, eclipticToEnu, offsetEnu } = observerState;
   const vectors = computeApparentVectors(bodyId, earthState);
@@ -49,23 +57,26 @@ function computeTopocentricPosition(bodyId, observerState) {
       ? 0
       : computeSeparationDeg(vectors.geocentricEcliptic, vectors.heliocentricEcliptic);
   const canBeEclipsed = bodyId === 'moon' && phaseAngleDeg < MAX_ECLIPSE_PHASE_ANGLE_DEG;
+  const eclipse = canBeEclipsed
+    ? computeUmbralEclipse(vectors.geocentricEcliptic, observerState)
+    : null;
   return {
     id: bodyId,
     directionEnu: scaleVector(topocentricEnu, 1 / distanceAu),
     altitudeDeg,
     azimuthDeg,
-    magnitude: computeMagnitude(bodyId, vectors, phaseAngleDeg),
+    magnitude: computeMagnitude(bodyId, vectors, phaseAngleDeg) + computeEclipseDimming(eclipse),
     distanceAu,
     angularRadiusDeg: computeAngularRadiusDeg(bodyId, distanceAu),
     illuminatedFraction: (1 + Math.cos(toRadians(phaseAngleDeg))) / 2,
-    eclipse: canBeEclipsed ? computeUmbralEclipse(vectors.geocentricEcliptic, observerState) : null,
+    eclipse,
   };
 }
 
 /**
  * Returns a body's apparent topocentric position, without refraction: `{ id, directionEnu,
  * altitudeDeg, azimuthDeg, magnitude, distanceAu, angularRadiusDeg, illuminatedFraction, eclipse
- * }`. `magnitude` and `illuminatedFraction` are geocentric and ignore eclipses.
+ * }`. `magnitude` and `illuminatedFraction` are geocentric.
  *
  * `eclipse` is null unless the body is the Moon in Earth's umbra. Then it is the result of
  * `computeLunarEclipsePhase` with `umbraOffsetEnu`, a vector from the Moon to the umbra's center.

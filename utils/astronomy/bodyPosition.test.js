@@ -120,6 +120,11 @@ describe("the Moon's eclipse field on 2028-07-06", () => {
   });
 });
 
+test('the totally eclipsed Moon at 2028-12-31T16:52Z is fainter than magnitude −5', () => {
+  const moon = computeBodyPosition('moon', LONDON, Date.parse('2028-12-31T16:52Z'));
+  expect(moon.magnitude).toBeGreaterThan(-5);
+});
+
 describe('computeBodyPositions', () => {
   test('equals computeBodyPosition for each of BODY_IDS', () => {
     const expected = BODY_IDS.map((bodyId) => computeBodyPosition(bodyId, LONDON, TIME_MS));

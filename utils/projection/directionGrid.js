@@ -1,7 +1,7 @@
-// A spatial index of fixed directions. A frame skips about seven eighths of them by cell.
+// A spatial index of fixed directions. `projectGrid` culls about 7/8 of them by cell.
 import { CULLING_MARGIN_PT } from './projectPoint';
 
-/** Cells are cubes of this side, centered on multiples of it. About 300 meet the unit sphere. */
+/** The side of a cubic cell, and the spacing of cells. About 300 intersect the unit sphere. */
 const CELL_SIZE = 1 / 4;
 const CELL_RADIUS = (Math.sqrt(3) * CELL_SIZE) / 2;
 
@@ -12,7 +12,7 @@ export function createDirectionGrid(directions) {
     const cellX = Math.round(directions[offset] / CELL_SIZE);
     const cellY = Math.round(directions[offset + 1] / CELL_SIZE);
     const cellZ = Math.round(directions[offset + 2] / CELL_SIZE);
-    // Cell coordinates are between -4 and 4, so this key is unique.
+    // Cell coordinates are between -4 and 4, so `key` is unique.
     const key = 100 * cellX + 10 * cellY + cellZ;
     if (!cellsByKey.has(key)) {
       cellsByKey.set(key, {

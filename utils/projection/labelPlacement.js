@@ -14,9 +14,8 @@ const SIDE_MARGIN_PT = 5;
 
 // Hysteresis against sensor noise. A new placement needs these extra distances from other boxes and
 // from the edges of `area`; the placement of `previousLabel` needs none.
-const HYSTERESIS_X_PT = 6;
-const HYSTERESIS_Y_PT = 3;
-const EDGE_HYSTERESIS_PT = 10;
+const HYSTERESIS_PT = { gapX: 6, gapY: 3, edgeGap: 10 };
+const NO_HYSTERESIS_PT = { gapX: 0, gapY: 0, edgeGap: 0 };
 
 /** Too short for another label to lie between a symbol and its own label. */
 const LEADER_LENGTH_PT = 18;
@@ -66,7 +65,7 @@ export function addLabelBox(boxIndex, label) {
 export function isSymbolCovered(boxIndex, candidate, previousLabel) {
   'worklet';
   const { x, y } = candidate;
-  const extentPt = candidate.radiusPt + (previousLabel ? 0 : HYSTERESIS_X_PT);
+  const extentPt = candidate.radiusPt + (previousLabel ? 0 : HYSTERESIS_PT.gapX);
   return hasOverlap(boxIndex, x - extentPt, y - extentPt, x + extentPt, y + extentPt, candidate);
 }
 
@@ -78,28 +77,28 @@ export function fitLabel(boxIndex, area, candidate, placements, previousLabel) {
   'worklet';
   const { x, y, radiusPt, widthPt, heightPt } = candidate;
   const insetPt = Math.min(x - area.left, area.right - x, y - area.top, area.bottom - y);
-  if (insetPt < (previousLabel ? 0 : EDGE_HYSTERESIS_PT)) return null;
+  if (insetPt < (previousLabel ? 0 : HYSTERESIS_PT.edgeGap)) return null;
 
+  const previousName = previousLabel?.placement.name;
+  const halfWidthPt = widthPt / 2;
+  const halfHeightPt = heightPt / 2;
   const minLeft = area.left + SIDE_MARGIN_PT;
   const maxLeft = area.right - SIDE_MARGIN_PT - widthPt;
   for (let index = 0; index < placements.length; index++) {
     const placement = placements[index];
-    const hysteresisFactor = placement.name === previousLabel?.placement.name ? 0 : 1;
-    const edgeGapPt = hysteresisFactor * EDGE_HYSTERESIS_PT;
+    const { gapX, gapY, edgeGap } =
+      placement.name === previousName ? NO_HYSTERESIS_PT : HYSTERESIS_PT;
     const offsetPt = radiusPt + SYMBOL_GAP_PT + placement.leaderPt;
 
-    const top = y - heightPt / 2 + placement.directionY * (offsetPt + heightPt / 2);
+    const top = y - halfHeightPt + placement.directionY * (offsetPt + halfHeightPt);
     const bottom = top + heightPt;
-    if (top - edgeGapPt < area.top || bottom + edgeGapPt > area.bottom) continue;
-    let left = x - widthPt / 2 + placement.directionX * (offsetPt + widthPt / 2);
-    if (left - edgeGapPt < minLeft || left + edgeGapPt > maxLeft) {
+    if (top - edgeGap < area.top || bottom + edgeGap > area.bottom) continue;
+    let left = x - halfWidthPt + placement.directionX * (offsetPt + halfWidthPt);
+    if (left - edgeGap < minLeft || left + edgeGap > maxLeft) {
       if (placement.directionX !== 0) continue;
       left = clampValue(left, minLeft, maxLeft);
     }
     const right = left + widthPt;
-
-    const gapX = hysteresisFactor * HYSTERESIS_X_PT;
-    const gapY = hysteresisFactor * HYSTERESIS_Y_PT;
     if (!hasOverlap(boxIndex, left - gapX, top - gapY, right + gapX, bottom + gapY, candidate)) {
       return { left, top, right, bottom, candidate, placement };
     }

@@ -1,13 +1,13 @@
 // Device axes: x right, y toward the top edge, z out of the screen. Screen y increases downward.
 
-/** Nearer to the image plane than this, screen coordinates grow without bound. */
+/** Minimum component along the camera axis. Screen coordinates diverge as `depth` nears 0. */
 const MIN_DEPTH = 0.05;
 
-/** An object this far outside the viewport can still cover pixels inside it. */
+/** A symbol whose center is this far outside the viewport can still cover pixels inside it. */
 export const CULLING_MARGIN_PT = 12;
 
 /**
- * Returns the screen `{ x, y }` of a direction, or null if it is not in front.
+ * Returns the screen `{ x, y }` of a direction, or null if its depth is below MIN_DEPTH.
  * `toDevice` rotates it to device axes.
  */
 export function projectPoint({ x, y, z }, toDevice, viewport) {
@@ -21,7 +21,7 @@ export function projectPoint({ x, y, z }, toDevice, viewport) {
   };
 }
 
-/** Returns whether a projected point, which may be null, is in or just outside the viewport. */
+/** Returns whether `point`, which may be null, is within CULLING_MARGIN_PT of the viewport. */
 export function isInViewport(point, viewport) {
   'worklet';
   return (

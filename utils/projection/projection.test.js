@@ -6,6 +6,7 @@ import { computeHorizonLine } from './horizonLine';
 import { isInViewport, projectPoint } from './projectPoint';
 import { createSegments, projectSegments } from './projectSegments';
 import { createViewport, toScreenRadiusPt } from './viewport';
+import { CONSTELLATION_LINES } from '../catalog/constellations';
 import { STAR_CATALOG } from '../catalog/starCatalog';
 import { toEnuDirection } from '../math/direction';
 import { transposeMatrix } from '../math/matrix';
@@ -61,7 +62,7 @@ test('a direction projects as in the gnomonic projection of d3-geo', () => {
   );
 });
 
-test('a direction behind the camera is omitted', () => {
+test('projectGrid omits a direction behind the camera', () => {
   const directions = packDirections({ azimuthDeg: 180, altitudeDeg: 0 });
   expect(
     projectGrid(
@@ -89,8 +90,23 @@ test('culling omits no star that is in the viewport', () => {
   );
 });
 
-describe('segments', () => {
-  test('one that crosses the view with both ends outside it is kept', () => {
+describe('projectSegments', () => {
+  test('keeps every constellation segment whose start is in the viewport', () => {
+    const segments = createSegments(STAR_DIRECTIONS, CONSTELLATION_LINES);
+    fc.assert(
+      fc.property(POSE_ARBITRARY, (pose) => {
+        const toDevice = toEnuToDevice(pose);
+        const expectedStarts = segments
+          .map(({ start }) => projectPoint(start, toDevice, VIEWPORT))
+          .filter((point) => point && point.x > 0 && point.x < 390 && point.y > 0 && point.y < 844);
+        const starts = projectSegments(segments, toDevice, VIEWPORT).map(({ start }) => start);
+        expect(starts).toEqual(expect.arrayContaining(expectedStarts));
+      }),
+      { numRuns: 30 }
+    );
+  });
+
+  test('keeps a segment that crosses the viewport with both ends outside it', () => {
     const directions = packDirections(
       { azimuthDeg: 5, altitudeDeg: 36 },
       { azimuthDeg: 20, altitudeDeg: 22 }
@@ -105,8 +121,8 @@ describe('segments', () => {
   });
 });
 
-describe('the horizon', () => {
-  test('is f·tan(altitude) below the center, and turns against the roll', () => {
+describe('computeHorizonLine', () => {
+  test('altitude 45° with roll 30° gives offsetPt = focalLengthPt, rollRad = −π/6', () => {
     const deviceToEnu = createPoseMatrix({ azimuthDeg: 70, altitudeDeg: 45, rollDeg: 30 });
     expect(computeHorizonLine(deviceToEnu, VIEWPORT, 5000)).toEqual({
       offsetPt: expect.closeTo(VIEWPORT.focalLengthPt),
@@ -117,7 +133,7 @@ describe('the horizon', () => {
   test.each([
     [90, 5000],
     [-90, -5000],
-  ])('at altitude %d° has the limiting offset', (altitudeDeg, expectedPt) => {
+  ])('altitude %d° gives the limit offsetPt = %d', (altitudeDeg, expectedPt) => {
     expect(
       computeHorizonLine(createPoseMatrix({ azimuthDeg: 0, altitudeDeg }), VIEWPORT, 5000).offsetPt
     ).toBe(expectedPt);

@@ -1,6 +1,6 @@
 import { toRadians } from '../math/angle';
 
-/** No camera API reports the field of view. Most phones' main lens is equivalent to this one. */
+/** The 35 mm equivalent of a typical main lens. No camera API reports the field of view. */
 const EQUIVALENT_FOCAL_LENGTH_MM = 26;
 
 /** The long side of a 4:3 frame that has the diagonal of a 36 × 24 mm frame. */

@@ -1,4 +1,4 @@
-// A badge is a short text of capitals or digits on a dark pill.
+// A badge is a short text of capitals or digits on a dark rounded rectangle.
 import { createCenteredBox, setOpacity } from './primitives';
 import { measureTextWidthPt } from '../../../utils/projection/labelLayout';
 

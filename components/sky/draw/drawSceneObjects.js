@@ -89,7 +89,7 @@ export function drawSceneObjects(frame) {
     drawSymbol(frame, object, point, radiusPt);
     if (frame.isQuiet && !isBright) return;
 
-    // A later object is nearer, and its label takes priority.
+    // An object with a higher `index` is drawn on top, so it gets a lower `rank`.
     const rank =
       (isBright ? LABEL_RANKS.brightSceneObject : LABEL_RANKS.faintSceneObject) -
       index * RANK_PER_INDEX;

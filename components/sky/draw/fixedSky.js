@@ -1,4 +1,4 @@
-// The fixed objects in the form that a frame reads. It is built and copied to the UI thread once.
+// FIXED_SKY holds the catalogue data that `drawSky` reads. It is copied to the UI thread once.
 import { computeStarRadiusPt, getStarLabelRole, getStarPaintIndex } from './starAppearance';
 import { CONSTELLATION_LINES, CONSTELLATIONS } from '../../../utils/catalog/constellations';
 import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';

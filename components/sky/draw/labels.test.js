@@ -219,6 +219,14 @@ describe('a tap', () => {
   });
 });
 
+test('the label of a target 4° above Sirius does not cover Sirius', () => {
+  const { azimuthDeg, altitudeDeg } = computeExpectedPose(SIRIUS, DEFAULT_SKY);
+  const directionEnu = toEnuDirection({ azimuthDeg, altitudeDeg: altitudeDeg + 4 });
+  const overlay = { ...EMPTY_OVERLAY, target: { id: 'mars', name: 'Mars', directionEnu } };
+  const [targetLabel] = drawCenteredFrame(SIRIUS, { overlay }).previousLabels;
+  expect(targetLabel).toMatchObject({ candidate: { id: 'mars' }, placement: { name: 'above' } });
+});
+
 test('in the Virgo Cluster, the deep-sky circle count equals the deep-sky label count', () => {
   const canvas = { ...STUB_CANVAS, drawCircle: jest.fn() };
   const labels = drawSky(canvas, drawCenteredFrame(getSkyObject('m87')));

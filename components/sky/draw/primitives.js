@@ -1,6 +1,6 @@
 import { projectPoint } from '../../../utils/projection/projectPoint';
 
-/** Returns the screen `{ x, y }` of `directionEnu` in `frame`, or null if it is not in front. */
+/** Returns the screen `{ x, y }` of `directionEnu` in `frame`, or null behind the camera. */
 export function projectEnuDirection(frame, directionEnu) {
   'worklet';
   return projectPoint(directionEnu, frame.enuToDevice, frame.viewport);
@@ -28,7 +28,7 @@ export function createCenteredRect(x, y, halfWidthPt, halfHeightPt) {
   };
 }
 
-/** Sets the opacity of `paint` and returns it. Every use of such a paint must set its opacity. */
+/** Mutates the alpha of `paint` and returns `paint`. Every use of that paint must set `opacity`. */
 export function setOpacity(paint, opacity) {
   'worklet';
   paint.setAlphaf(opacity);

@@ -3,6 +3,8 @@ import { clampValue } from '../../../utils/math/scalar';
 /** The faintest magnitude of a first-magnitude star. */
 export const FIRST_MAGNITUDE_LIMIT = 1.5;
 
+const SECOND_MAGNITUDE_LIMIT = 2.5;
+
 /** The radius of a glow, in units of the radius of its symbol. */
 export const GLOW_RADII = 4;
 
@@ -24,7 +26,7 @@ const BRIGHTNESS_CLASSES = [
   { maxMagnitude: Infinity, opacity: 0.4 },
 ];
 
-/** Every combination of palette colour and opacity, so that a frame changes no paint. */
+/** Every combination of palette colour and opacity, so that `drawStars` mutates no paint. */
 export const STAR_PAINT_CLASSES = COLOR_CLASSES.flatMap(({ colorName }) =>
   BRIGHTNESS_CLASSES.map(({ opacity }) => ({ colorName, opacity }))
 );
@@ -41,7 +43,7 @@ export function getStarPaintIndex(magnitude, colorIndex) {
 /** Returns the key in `style.textStyles` for the label of a star of `magnitude`. */
 export function getStarLabelRole(magnitude) {
   if (magnitude <= FIRST_MAGNITUDE_LIMIT) return 'brightStar';
-  return magnitude <= FIRST_MAGNITUDE_LIMIT + 1 ? 'star' : 'faintStar';
+  return magnitude <= SECOND_MAGNITUDE_LIMIT ? 'star' : 'faintStar';
 }
 
 /** Returns the drawn radius of a star or planet of `magnitude`. */
