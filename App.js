@@ -9,11 +9,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from './components/DoubleTapGuard';
+import { createThumbnails } from './components/photos/images';
 import { FONT_FILES } from './components/theme';
 import { ThemeRoot } from './components/ThemeRoot';
 import { ToastHost } from './components/ToastHost';
 import { GuidanceProvider } from './hooks/guidance/useGuidance';
 import { ObserverProvider } from './hooks/location/useObserver';
+import { PendingCaptureProvider } from './hooks/photos/usePendingCapture';
+import { PhotoLibraryProvider } from './hooks/photos/usePhotoLibrary';
 import { SkyTimeProvider } from './hooks/time/useSkyTime';
 import { ForecastProvider } from './hooks/tonight/useForecast';
 import { AccessibilityProvider } from './hooks/useAccessibility';
@@ -59,7 +62,11 @@ function AppContent() {
           <SatellitesProvider>
             <ForecastProvider>
               <GuidanceProvider>
-                <AppNavigator />
+                <PhotoLibraryProvider createThumbnails={createThumbnails}>
+                  <PendingCaptureProvider>
+                    <AppNavigator />
+                  </PendingCaptureProvider>
+                </PhotoLibraryProvider>
               </GuidanceProvider>
             </ForecastProvider>
           </SatellitesProvider>

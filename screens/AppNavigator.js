@@ -17,8 +17,6 @@ import { PhotosScreen } from './PhotosScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { SkyScreen } from './SkyScreen';
 import { TargetsScreen } from './TargetsScreen';
-import { PhotoLibraryProvider } from '../components/photos/usePhotoLibrary';
-import { PendingCaptureProvider } from '../hooks/photos/usePendingCapture';
 import { usePalette } from '../hooks/usePalette';
 import { useSettings } from '../hooks/useSettings';
 
@@ -38,33 +36,29 @@ export function AppNavigator() {
   const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background, card: background } };
   return (
     <NavigationContainer theme={theme}>
-      <PhotoLibraryProvider>
-        <PendingCaptureProvider>
-          <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, statusBarHidden: nightMode }}>
-            {hasCompletedFirstRun ? (
-              <>
-                <Stack.Screen name="Sky" component={SkyScreen} />
-                <Stack.Screen name="Targets" component={TargetsScreen} />
-                <Stack.Screen name="Highlights" component={HighlightsScreen} />
-                <Stack.Screen name="Forecast" component={ForecastScreen} />
-                <Stack.Screen name="Globe" component={GlobeScreen} />
-                <Stack.Screen name="Capture" component={CaptureScreen} />
-                <Stack.Screen name="More" component={MoreScreen} />
-                <Stack.Screen name="Photos" component={PhotosScreen} />
-                <Stack.Screen name="Photo" component={PhotoScreen} />
-                <Stack.Screen name="Finds" component={FindsScreen} />
-                <Stack.Screen name="Settings" component={SettingsScreen} />
-                <Stack.Screen name="Location" component={LocationScreen} />
-                <Stack.Screen name="Help" component={HelpScreen} />
-                <Stack.Screen name="Licenses" component={LicensesScreen} />
-                <Stack.Screen name="License" component={LicenseScreen} />
-              </>
-            ) : (
-              <Stack.Screen name="FirstRun" component={FirstRunScreen} />
-            )}
-          </Stack.Navigator>
-        </PendingCaptureProvider>
-      </PhotoLibraryProvider>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, statusBarHidden: nightMode }}>
+        {hasCompletedFirstRun ? (
+          <>
+            <Stack.Screen name="Sky" component={SkyScreen} />
+            <Stack.Screen name="Targets" component={TargetsScreen} />
+            <Stack.Screen name="Highlights" component={HighlightsScreen} />
+            <Stack.Screen name="Forecast" component={ForecastScreen} />
+            <Stack.Screen name="Globe" component={GlobeScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="More" component={MoreScreen} />
+            <Stack.Screen name="Photos" component={PhotosScreen} />
+            <Stack.Screen name="Photo" component={PhotoScreen} />
+            <Stack.Screen name="Finds" component={FindsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Location" component={LocationScreen} />
+            <Stack.Screen name="Help" component={HelpScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="License" component={LicenseScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+        )}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

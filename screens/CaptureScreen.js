@@ -11,12 +11,12 @@ import { CaptionField } from '../components/photos/CaptionField';
 import { CapturePreview } from '../components/photos/CapturePreview';
 import { PhotoControls } from '../components/photos/PhotoControls';
 import { PhotoFrame } from '../components/photos/PhotoFrame';
-import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { usePhotoPicture } from '../components/photos/usePhotoPicture';
 import { Screen } from '../components/Screen';
 import { useCaptionDraft } from '../hooks/photos/useCaptionDraft';
 import { useCaptureSave } from '../hooks/photos/useCaptureSave';
 import { usePendingCapture } from '../hooks/photos/usePendingCapture';
+import { usePhotoLibrary } from '../hooks/photos/usePhotoLibrary';
 
 /** Above this `turnAngleDeg`, labels can be visibly offset from the objects in the still. */
 const MAX_TURN_ANGLE_DEG = 3;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { LoadStatus } from '../components/LoadStatus';
 import { PhotoGrid } from '../components/photos/PhotoGrid';
-import { usePhotoLibrary } from '../components/photos/usePhotoLibrary';
 import { Screen } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
+import { usePhotoLibrary } from '../hooks/photos/usePhotoLibrary';
 import { usePhotoList } from '../hooks/photos/usePhotoList';
 
 /** The saved photos. */

@@ -1,15 +1,17 @@
 import { createContext, useContext, useState } from 'react';
 
-import { createThumbnails } from './images';
-import { useServices } from '../../hooks/useServices';
-import { useStore } from '../../hooks/useStore';
 import { createPhotoLibrary } from '../../utils/photos/photoLibrary';
 import { PHOTOS_STORE } from '../../utils/storage/photos';
+import { useServices } from '../useServices';
+import { useStore } from '../useStore';
 
 const PhotoLibraryContext = createContext(null);
 
-/** Holds the one photo library, so that the operations of all screens share its mutex. */
-export function PhotoLibraryProvider({ children }) {
+/**
+ * Provides one photo library, so that the operations of all screens share its mutex.
+ * `createThumbnails` is a prop because it is drawing code, which is in components/.
+ */
+export function PhotoLibraryProvider({ createThumbnails, children }) {
   const { photoStorage, mediaLibrary, logger } = useServices();
   const store = useStore(PHOTOS_STORE);
   const [library] = useState(() =>
