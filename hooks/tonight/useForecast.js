@@ -14,7 +14,7 @@ import {
 } from '../../utils/forecast/forecastLoader';
 import { summarizeForecast } from '../../utils/forecast/summarizeForecast';
 import { MINUTE_MS } from '../../utils/math/duration';
-import { FORECAST_CACHE_STORE } from '../../utils/storage/forecastCache';
+import { FORECAST_CACHE_STORE, FORECAST_REFUSAL_STORE } from '../../utils/storage/forecastCache';
 import { useClockTimeMs } from '../time/useClockTimeMs';
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
@@ -23,11 +23,14 @@ import { useStore, useStoredValue } from '../useStore';
 
 const ForecastLoaderContext = createContext(null);
 
-/** Provides one forecast loader, so that a retry delay or back-off outlives the screens. */
+/** Provides one forecast loader, so that a pending request or retry delay outlives the screens. */
 export function ForecastProvider({ children }) {
   const { forecastSource, clock } = useServices();
   const store = useStore(FORECAST_CACHE_STORE);
-  const [loader] = useState(() => createForecastLoader({ forecastSource, clock, store }));
+  const refusalStore = useStore(FORECAST_REFUSAL_STORE);
+  const [loader] = useState(() =>
+    createForecastLoader({ forecastSource, clock, store, refusalStore })
+  );
   return <ForecastLoaderContext value={loader}>{children}</ForecastLoaderContext>;
 }
 
@@ -41,7 +44,8 @@ export function useForecast(observer) {
   const { cloudSharing, hasCompletedFirstRun } = useSettings();
   const isForeground = useIsForeground();
   const timeMs = useClockTimeMs(MINUTE_MS);
-  const { value: cache, status } = useStoredValue(FORECAST_CACHE_STORE);
+  const { value: cache, status: cacheStatus } = useStoredValue(FORECAST_CACHE_STORE);
+  const { status: refusalStatus } = useStoredValue(FORECAST_REFUSAL_STORE);
   const loader = useContext(ForecastLoaderContext);
   const request = useSyncExternalStore(loader.subscribe, loader.getRequest);
 
@@ -50,7 +54,8 @@ export function useForecast(observer) {
     [cache, cloudSharing, observer, timeMs]
   );
   const needsRefresh = summary === null || summary.isExpired;
-  const canRequest = cloudSharing && hasCompletedFirstRun && isForeground && status !== 'loading';
+  const areStoresLoaded = cacheStatus !== 'loading' && refusalStatus !== 'loading';
+  const canRequest = cloudSharing && hasCompletedFirstRun && isForeground && areStoresLoaded;
   const { roundedLat, roundedLon } = observer;
 
   // `request` and `timeMs` are not dependencies, so a failure is not retried by a timer.

@@ -39,12 +39,13 @@ export function getRequestStatus(request, area, timeMs) {
 
 /**
  * Returns a loader that requests forecasts and writes them to `store`. A failed request leaves
- * `store` unchanged. An `area` is `{ roundedLat, roundedLon }`.
+ * `store` unchanged. `refusalStore` holds the start of the back-off, and must have been loaded
+ * before a request. An `area` is `{ roundedLat, roundedLon }`.
  *
  * `getRequest()` returns the latest request as `{ roundedLat, roundedLon, timeMs, status }`, or
- * null if there is none or it succeeded.
+ * null if there is none or it succeeded. During a back-off it can lack the coordinates.
  */
-export function createForecastLoader({ forecastSource, clock, store }) {
+export function createForecastLoader({ forecastSource, clock, store, refusalStore }) {
   const latestRequest = createObservable(null);
 
   function storeForecast({ roundedLat, roundedLon, timeMs }, hours) {
@@ -53,10 +54,23 @@ export function createForecastLoader({ forecastSource, clock, store }) {
     store.updateValue(() => cache).catch(ignoreLoggedError);
   }
 
+  function storeRefusal({ timeMs }) {
+    refusalStore.updateValue(() => new Date(timeMs).toISOString()).catch(ignoreLoggedError);
+  }
+
+  function getStoredRefusal() {
+    const refusedAt = refusalStore.getSnapshot().value;
+    return refusedAt === null ? null : { timeMs: Date.parse(refusedAt), status: 'refused' };
+  }
+
   /** Requests the forecast for `area`, except during a back-off. */
   async function requestForecast({ roundedLat, roundedLon }) {
     const timeMs = clock.getTimeMs();
-    if (getBackoffMinutes(latestRequest.getValue(), timeMs) > 0) return;
+    const refusal = getStoredRefusal();
+    if (getBackoffMinutes(refusal, timeMs) > 0) {
+      latestRequest.setValue(refusal);
+      return;
+    }
 
     const request = { roundedLat, roundedLon, timeMs, status: 'loading' };
     latestRequest.setValue(request);
@@ -66,8 +80,9 @@ export function createForecastLoader({ forecastSource, clock, store }) {
       storeForecast(request, hours);
       latestRequest.setValue(null);
     } catch (error) {
-      if (latestRequest.getValue() !== request) return;
-      latestRequest.setValue({ ...request, status: classifyError(error) });
+      const status = classifyError(error);
+      if (status === 'refused') storeRefusal(request);
+      if (latestRequest.getValue() === request) latestRequest.setValue({ ...request, status });
     }
   }
 

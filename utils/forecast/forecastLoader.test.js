@@ -7,18 +7,28 @@ const HOURS = [{ time: '1970-01-01T00:00:00Z', cloudPct: 5 }];
 
 let timeMs;
 let cache;
+let refusedAt;
 let getForecast;
 let loader;
+
+function createTestLoader() {
+  return createForecastLoader({
+    forecastSource: { get: getForecast },
+    clock: { getTimeMs: () => timeMs },
+    store: { updateValue: async (updater) => (cache = updater(cache)) },
+    refusalStore: {
+      getSnapshot: () => ({ value: refusedAt }),
+      updateValue: async (updater) => (refusedAt = updater(refusedAt)),
+    },
+  });
+}
 
 beforeEach(() => {
   timeMs = 0;
   cache = null;
+  refusedAt = null;
   getForecast = jest.fn().mockRejectedValue(new Error('Simulated network failure'));
-  loader = createForecastLoader({
-    forecastSource: { get: getForecast },
-    clock: { getTimeMs: () => timeMs },
-    store: { updateValue: async (updater) => (cache = updater(cache)) },
-  });
+  loader = createTestLoader();
 });
 
 test('stores only the rounded location with the hours', async () => {
@@ -75,6 +85,22 @@ describe.each([403, 429])('after status %i', (status) => {
       expect(getForecast).toHaveBeenCalledTimes(expectedCount);
     }
   );
+
+  test.each([
+    [14, 1],
+    [15, 2],
+  ])('a new loader after %i min makes %i requests in total', async (minutes, expectedCount) => {
+    timeMs = minutes * MINUTE_MS;
+    await createTestLoader().requestForecastIfDue(LONDON);
+    expect(getForecast).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test('the status of a new loader after 14 min is refused', async () => {
+    timeMs = 14 * MINUTE_MS;
+    const newLoader = createTestLoader();
+    await newLoader.requestForecastIfDue(LONDON);
+    expect(getRequestStatus(newLoader.getRequest(), LONDON, timeMs)).toBe('refused');
+  });
 
   test.each([
     [14, 'refused'],

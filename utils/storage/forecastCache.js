@@ -17,3 +17,10 @@ export const FORECAST_CACHE_STORE = {
   ),
   defaultValue: null,
 };
+
+/** The time of the latest request that ended in status 403 or 429, which starts a back-off. */
+export const FORECAST_REFUSAL_STORE = {
+  name: 'forecastRefusedAt',
+  schema: v.nullable(TIMESTAMP_SCHEMA),
+  defaultValue: null,
+};
