@@ -3,7 +3,10 @@ import * as v from 'valibot';
 import { LATITUDE_SCHEMA, LONGITUDE_SCHEMA } from '../location/observer';
 import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
-/** The latest fix, rounded by `roundFix`. It is used at launch until a new fix arrives. */
+/**
+ * The latest fix, rounded by `roundFix`. It is used at launch until a new fix arrives. Release
+ * 1.0.0 stored unrounded coordinates, so `redactText` truncates each number to one decimal.
+ */
 export const DEVICE_FIX_STORE = {
   name: 'deviceFix',
   schema: v.nullable(
@@ -14,4 +17,5 @@ export const DEVICE_FIX_STORE = {
     })
   ),
   defaultValue: null,
+  redactText: (text) => text.replace(/(\.\d)\d+/g, '$1'),
 };

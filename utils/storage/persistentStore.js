@@ -28,11 +28,13 @@ async function backUpUnreadableText(storage, key, text) {
  * 'readFailed'. `hasUnsavedChanges` is true from a failed write of an update to the next success.
  *
  * @param storage the storage service
- * @param definition `{ name, schema, defaultValue, recoverValue }`. The optional
- *   `recoverValue(text)` returns what is still usable in unreadable text.
+ * @param definition `{ name, schema, defaultValue, recoverValue, redactText }`. The last two are
+ *   optional and receive unreadable text: `recoverValue` returns its usable part, and `redactText`
+ *   returns the text to back up.
  */
 export function createPersistentStore(storage, definition) {
-  const { name, schema, defaultValue, recoverValue = () => defaultValue } = definition;
+  const { name, schema, defaultValue } = definition;
+  const { recoverValue = () => defaultValue, redactText = (text) => text } = definition;
   const key = getStorageKey(name);
   const mutex = new Mutex();
   const snapshot = createObservable({
@@ -64,7 +66,7 @@ export function createPersistentStore(storage, definition) {
     const value = text === null ? defaultValue : decodeStoredValue(text, schema);
     if (value !== undefined) return { value, wasCorrupt: false };
 
-    textToBackUp = text;
+    textToBackUp = redactText(text);
     const recoveredValue = recoverValue(text);
     // With full storage, `recoveredValue` still loads, and the next write repeats the backup.
     await writeValue(recoveredValue).catch(ignoreLoggedError);
