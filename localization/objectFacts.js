@@ -1,4 +1,4 @@
-import { formatViewClass, formatViewingRequirement } from './objectText';
+import { formatViewingRequirement } from './objectText';
 import { getNoEventReason, roundUpToMinute } from '../utils/catalog/nextEvent';
 import { BODY_KINDS } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
@@ -30,11 +30,19 @@ function formatEclipseFacts(t, { eclipse }) {
   return eclipse ? { eclipse: t(`details:eclipse.${eclipse.type}`) } : {};
 }
 
-function formatFigureFacts(t, { kind, aliases }, figure) {
+/** The text for 'darkSky' includes its `viewClass`, 'eye', which a list row has no room for. */
+function formatViewClass(t, { viewingRequirement }) {
+  if (viewingRequirement === 'darkSky') return t('details:eyeInDarkSky');
+  return formatViewingRequirement(t, viewingRequirement);
+}
+
+function formatFigureFacts(t, details) {
+  const { skyObject, figure } = details;
+  const { kind, aliases } = skyObject;
   const facts = {
     brightestStar: figure.brightestStarName,
     size: t('details:size', { spanDeg: Math.round(figure.spanDeg) }),
-    viewClass: formatViewingRequirement(t, figure.viewingRequirement),
+    viewClass: formatViewClass(t, details),
   };
   if (kind === 'asterism') {
     facts.constellation = figure.constellationNames.join(', ');
@@ -44,13 +52,16 @@ function formatFigureFacts(t, { kind, aliases }, figure) {
   return facts;
 }
 
-function formatAppearanceFacts(t, { skyObject, position, figure }) {
-  if (figure) return formatFigureFacts(t, skyObject, figure);
+function formatAppearanceFacts(t, details) {
+  const { skyObject, position, viewingRequirement, figure } = details;
+  if (figure) return formatFigureFacts(t, details);
   if (skyObject.kind === 'radiant') return { viewClass: t('details:meteorViewing') };
   const { kind, name, designation, constellation, viewClass } = skyObject;
   const facts = {};
   if (viewClass) facts.magnitude = formatMagnitude(t, position);
-  if (kind === 'deepsky' || viewClass !== 'eye') facts.viewClass = formatViewClass(t, skyObject);
+  if (kind === 'deepsky' || viewingRequirement !== 'eye') {
+    facts.viewClass = formatViewClass(t, details);
+  }
   if (constellation) facts.constellation = constellation;
   if (designation && designation !== name) facts.designation = designation;
   return facts;

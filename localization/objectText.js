@@ -21,11 +21,6 @@ export function formatObjectType(t, { kind, deepSkyType }) {
   return t(`objects:types.${deepSkyType ?? kind}`);
 }
 
-/** Returns the catalogue's `viewClass`: "Binoculars", "Not visible". */
-export function formatViewClass(t, { viewClass }) {
-  return t(`objects:viewClasses.${viewClass ?? 'notVisible'}`);
-}
-
 /** Formats a result of `getViewingRequirement`: "Dark sky", "Binoculars". */
 export function formatViewingRequirement(t, viewingRequirement) {
   return t(`objects:viewClasses.${viewingRequirement}`);

@@ -28,6 +28,7 @@ export const details = {
   lightAge: 'This light left {{name}} {{years, number}} years ago.',
   azimuth: '{{degrees}}° {{compassLetters}}',
   size: '{{spanDeg}}° across',
+  eyeInDarkSky: 'Naked eye, in a dark sky',
   meteorViewing: 'Naked eye. Watch the whole sky, not just this point.',
   alwaysUp: 'Always up',
   staysUp: 'Stays up for days',

@@ -11,7 +11,6 @@ function computeFigureDetails(figure) {
     brightestStarName: stars[0].name,
     constellationNames: [...new Set(stars.map((star) => star.constellation))],
     spanDeg: computeFigureSpanDeg(figure),
-    viewingRequirement: getViewingRequirement(figure),
   };
 }
 
@@ -24,8 +23,8 @@ function computeSatelliteDetails({ orbitalElement }, { observer, timeMs, realTim
 
 /**
  * Returns the values of the detail sheet, or null if `computeObjectPosition` returns null:
- * `{ skyObject, timeMs, position, riseSet, lightAgeYears, figure, satellite }`. `figure` and
- * `satellite` are null for an object of another `kind`.
+ * `{ skyObject, timeMs, position, riseSet, lightAgeYears, viewingRequirement, figure, satellite }`.
+ * `figure` and `satellite` are null for an object of another `kind`.
  *
  * @param conditions `{ observer, timeMs, realTimeMs }`, where `timeMs` is the displayed time
  */
@@ -40,6 +39,7 @@ export function computeObjectDetails(skyObject, conditions) {
     position,
     riseSet: findObjectRiseSet(skyObject, observer, timeMs),
     lightAgeYears: getLightAgeYears(skyObject),
+    viewingRequirement: getViewingRequirement(skyObject),
     figure: isFigure(skyObject) ? computeFigureDetails(skyObject) : null,
     satellite: isSatellite ? computeSatelliteDetails(skyObject, conditions) : null,
   };
