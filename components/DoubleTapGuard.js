@@ -62,8 +62,8 @@ export function DoubleTapGuard({ children }) {
 
 /**
  * Returns `acceptTap({ pageX, pageY, isRepeatable })`, which returns false for a tap in the dead
- * zone. An `isRepeatable` tap leaves no dead zone. A screen-reader or keyboard activation has no
- * `pageX`, and is always accepted.
+ * zone. An `isRepeatable` tap leaves no dead zone. A TalkBack or keyboard activation has no
+ * `pageX`, and is always accepted. VoiceOver sends a touch at the control's centre.
  */
 export function useTapGuard() {
   return useContext(TapGuardContext);
