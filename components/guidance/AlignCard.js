@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { VoiceToggle } from './VoiceToggle';
 
 /** The steps that follow a confirmation that was not applied. */
 const WARNING_STEPS = ['alignMismatch', 'alignLarge', 'alignUnchanged'];
