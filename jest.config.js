@@ -5,14 +5,38 @@ const SEED_SETUP_FILE = '<rootDir>/tests/support/seedPropertyTests.js';
 /** Packages, beyond the preset's, that publish only syntax which Jest cannot load. */
 const UNCOMPILED_PACKAGES = ['@shopify/react-native-skia', 'nativewind', 'p-timeout'];
 
+/** Paths in node_modules that need Babel: Flow sources, and worklets that a test inspects. */
+const BABEL_PACKAGE_PATHS = [
+  'react-native/',
+  '@react-native/',
+  'react-native-gesture-handler/.*/(pan|pinch)Gesture',
+];
+
+/** In Jest's sandbox, reading a global is many times slower than reading one of these bindings. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'Float32Array', 'Math', 'Number', 'Object', 'Symbol'];
+
+/** Returns Jest's `transform`: Babel for the app, as for Hermes, and esbuild for most packages. */
+function createTransform(platform) {
+  const esbuildPattern = `/node_modules/(?!${BABEL_PACKAGE_PATHS.join('|')}).+\\.(m?js|tsx?)$`;
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  return {
+    [esbuildPattern]: ['<rootDir>/tests/support/esbuildTransformer.js', { platform }],
+    // `engine: 'hermes'` counts default parameters in a function's `length`, which would make
+    // `test.each` wait for a `done` callback.
+    '\\.test\\.js$': ['babel-jest', { caller }],
+    '\\.[jt]sx?$': ['babel-jest', { caller: { ...caller, engine: 'hermes' } }],
+  };
+}
+
 /** Pure modules, scripts, and the tests of adapters that use a loopback server. */
 const unitProject = {
   displayName: 'unit',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{utils,scripts,localization}/**/*.test.js', '<rootDir>/**/*.node.test.js'],
+  transform: createTransform('ios'),
   // p-timeout and the d3 packages publish only ES modules.
-  transform: { '\\.m?js$': 'babel-jest' },
   transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|p-timeout)'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   setupFiles: [SEED_SETUP_FILE],
 };
 
@@ -25,9 +49,15 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/{tests/app,components,hooks,services}/**/*.test.js'],
     testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/app/emptyModule.js' },
-    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`)
-    ),
+    transform: createTransform(platform),
+    transformIgnorePatterns: [
+      ...expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`)
+      ),
+      // React Native publishes its renderer already compiled.
+      '/react-native/Libraries/Renderer/implementations/',
+    ],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: [
       SEED_SETUP_FILE,
       'react-native-gesture-handler/jestSetup',
@@ -51,7 +81,7 @@ process.env.TZ = 'Europe/London';
 
 module.exports = {
   projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android'), browserProject],
-  // Generous, because no test measures time and the first one in a worker compiles React Native.
+  // 120 s covers the Babel compilation of React Native in a worker's first test.
   testTimeout: 120000,
   // A larger worker can take longer to free its memory than the 500 ms that Jest allows for exit.
   workerIdleMemoryLimit: '1GB',

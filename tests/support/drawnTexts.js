@@ -13,14 +13,18 @@ function recordDrawnTexts() {
   const recorderPrototype = globalThis.CanvasKit.PictureRecorder.prototype;
   const beginRecording = recorderPrototype.beginRecording;
   let texts = [];
+  let hasCircle = false;
 
   recorderPrototype.beginRecording = function () {
     texts = [];
+    hasCircle = false;
     return beginRecording.apply(this, arguments);
   };
   // Every sky picture calls `drawCircle`, for a star or the reticle, even if it has no text.
   canvasPrototype.drawCircle = function () {
-    globalThis.drawnTexts = texts;
+    // Assigning a global is slow in Jest's sandbox, so it is done once for each picture.
+    if (!hasCircle) globalThis.drawnTexts = texts;
+    hasCircle = true;
     return drawCircle.apply(this, arguments);
   };
   canvasPrototype.drawText = function (text, left, y, _paint, font) {

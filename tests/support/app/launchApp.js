@@ -13,24 +13,28 @@ import { findText, recordDrawnTexts } from '../drawnTexts';
 import { SCREEN_SIZE } from '../skyReference';
 import { createSensorEmitter, resetSensors } from './sensors';
 
-/** 20 Hz: a third of the frames of a phone, which keeps the tests quick. */
-const SAMPLE_INTERVAL_MS = 50;
+/** The interval of sensor samples and of animation frames: 20 Hz, a third of a phone's rate. */
+const FRAME_INTERVAL_MS = 50;
 
 const measuredViews = new WeakSet();
 
-/**
- * Jest has no layout engine, so each new view that measures itself is told that it fills the
- * screen.
- */
+/** Jest has no layout engine, so this calls each new view's `onLayout` with SCREEN_SIZE. */
 function reportLayouts() {
   const views = screen.UNSAFE_root.findAll(
-    // The controls over the sky let touches through. They get no layout, so they cover no label.
+    // The 'box-none' views hold the controls. At SCREEN_SIZE they would hide every sky label.
     ({ type, props }) => type === 'View' && props.onLayout && props.pointerEvents !== 'box-none'
   );
   for (const view of views.filter((candidate) => !measuredViews.has(candidate))) {
     measuredViews.add(view);
     view.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...SCREEN_SIZE } }, persist() {} });
   }
+}
+
+function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  // The mock of react-native-worklets has no delay, so it runs an animation at 1,000 Hz.
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 }
 
 function mockAppState() {
@@ -60,7 +64,7 @@ function mockAppState() {
 export async function launchApp(options = {}) {
   const { settings, textsByKey = {}, missingSensors = [], editServices } = options;
   const scenario = { ...DEFAULT_SCENARIO, skipFirstRun: true, ...options.scenario };
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  installFakeTimers();
   recordDrawnTexts();
   resetSensors(missingSensors);
   if (!options.textsByKey || settings) {
@@ -81,6 +85,7 @@ export async function launchApp(options = {}) {
   editServices?.(services);
   const emitSensorEvents = createSensorEmitter(scenario);
   let pose = { azimuthDeg: 180, altitudeDeg: 30 };
+  let measuredRenderCount = 0;
 
   const app = {
     /** The fakes read it on every call, so a test can change it while the app runs. */
@@ -90,13 +95,14 @@ export async function launchApp(options = {}) {
     renderCount: 0,
     setAppState: mockAppState(),
 
-    /** Lets time pass while the sensors report the current pose. */
+    /** Advances the fake timers by `durationMs`, and emits sensor events for `pose` each frame. */
     async advanceTime(durationMs) {
-      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
         await act(async () => {
-          reportLayouts();
+          if (app.renderCount > measuredRenderCount) reportLayouts();
+          measuredRenderCount = app.renderCount;
           emitSensorEvents(pose, scenario);
-          await jest.advanceTimersByTimeAsync(SAMPLE_INTERVAL_MS);
+          await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
         });
       }
     },

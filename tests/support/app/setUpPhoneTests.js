@@ -9,6 +9,9 @@ jest.mock(
 
 setDeviceLocale('en-GB');
 
+// React's development build captures a stack for each element. This is V8's default; Jest's is 100.
+Error.stackTraceLimit = 10;
+
 afterEach(() => {
   jest.restoreAllMocks();
   // The preset's mocks retain the arguments of every call, which is megabytes for each test.
