@@ -8,6 +8,7 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
+import { measureStarLabelWidthsPt } from './draw/fixedSky';
 import { STAR_PAINT_CLASSES } from './draw/starAppearance';
 
 /** An arrow toward −y, inside a circle of radius 24 pt about the origin. */
@@ -139,13 +140,15 @@ export function createSkyStyle({
   compassLabels,
   isMotionReduced,
 }) {
+  const textStyles = createTextStyles(palette, typefaces, fontScale);
   return {
     paints: createPaints(palette, brighten),
     starPaints: STAR_PAINT_CLASSES.map(({ colorName, opacity }) =>
       createFillPaint(palette[colorName], opacity + brighten * OPACITY_STEP)
     ),
     starScale: 1 + brighten * STAR_SCALE_STEP,
-    textStyles: createTextStyles(palette, typefaces, fontScale),
+    textStyles,
+    starLabelWidthsPt: measureStarLabelWidthsPt(textStyles, layers.magLimit),
     arrowPath: Skia.Path.MakeFromSVGString(ARROW_SVG_PATH),
     intersectClipOp: ClipOp.Intersect,
     layers,

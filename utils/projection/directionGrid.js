@@ -63,11 +63,12 @@ export function projectGrid({ directions, cells }, toDevice, { centerX, centerY,
       if (right > maxRightPerDepth || right < -maxRightPerDepth) continue;
       const up = (upX * x + upY * y + upZ * z) / depth;
       if (up > maxUpPerDepth || up < -maxUpPerDepth) continue;
-      points.push({
+      // On Hermes, `points.push` takes 1.5 times as long as this assignment.
+      points[points.length] = {
         index: offset / 3,
         x: centerX + right * focalLengthPt,
         y: centerY - up * focalLengthPt,
-      });
+      };
     }
   }
   return points;

@@ -23,6 +23,7 @@ function listStarCandidates({ style, clearArea, isQuiet }, stars, points) {
       createLabelCandidate(style, {
         id: ids[index],
         text: labels[index],
+        textWidthPt: style.starLabelWidthsPt[index],
         role: labelRoles[index],
         point,
         radiusPt: radiiPt[index] * style.starScale,

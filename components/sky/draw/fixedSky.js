@@ -5,6 +5,7 @@ import { DEEP_SKY_OBJECTS } from '../../../utils/catalog/skyObjects';
 import { getStarId, STAR_CATALOG } from '../../../utils/catalog/starCatalog';
 import { toEquatorialDirection } from '../../../utils/math/direction';
 import { createDirectionGrid } from '../../../utils/projection/directionGrid';
+import { measureTextWidthPt } from '../../../utils/projection/labelLayout';
 import { createSegments } from '../../../utils/projection/projectSegments';
 
 function createObjectGrid(objects) {
@@ -56,3 +57,11 @@ export const FIXED_SKY = {
     objects: DEEP_SKY_BY_MAGNITUDE.map(({ id, name, viewClass }) => ({ id, name, viewClass })),
   },
 };
+
+/** Returns the label width of each star to `magLimit`, by index, so that no frame measures it. */
+export function measureStarLabelWidthsPt(textStyles, magLimit) {
+  const { labelRoles } = FIXED_SKY.stars;
+  return labels
+    .filter((_label, index) => magnitudes[index] <= magLimit)
+    .map((label, index) => measureTextWidthPt(label, textStyles[labelRoles[index]]));
+}

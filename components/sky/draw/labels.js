@@ -23,6 +23,7 @@ export const RANK_PER_INDEX = 1e-7;
  * @param fields.id the id of the sky object that a tap on the label selects
  * @param fields.key identifies the label between frames; the default is `id`
  * @param fields.role a key of `style.textStyles`
+ * @param fields.textWidthPt the width of `fields.text`; it is measured if omitted
  * @param fields.noteKey an optional key of `style.notes`, for a second line
  * @param fields.radiusPt the radius of the symbol at `fields.point`; 0 if there is none
  * @param fields.rank a lower rank is placed earlier; the default is LABEL_RANKS.brightSceneObject
@@ -34,7 +35,7 @@ export function createLabelCandidate(style, fields) {
   const { textStyles } = style;
   const textStyle = textStyles[role];
   const note = noteKey ? style.notes[noteKey] : null;
-  const textWidthPt = measureTextWidthPt(text, textStyle);
+  const textWidthPt = fields.textWidthPt ?? measureTextWidthPt(text, textStyle);
   return {
     id,
     key,
