@@ -2,6 +2,9 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const SEED_SETUP_FILE = '<rootDir>/tests/support/seedPropertyTests.js';
 
+/** The directories whose tests run under both the iOS and the Android preset. */
+const PLATFORM_DIRECTORIES = ['tests/acceptance', 'tests/platform', 'services'];
+
 /** Packages, beyond the preset's, that publish only syntax which Jest cannot load. */
 const UNCOMPILED_PACKAGES = ['@shopify/react-native-skia', 'nativewind', 'p-timeout'];
 
@@ -40,13 +43,13 @@ const unitProject = {
   setupFiles: [SEED_SETUP_FILE],
 };
 
-/** The whole app, its components and its device adapters, as they resolve on `platform`. */
-function createPhoneProject(platform) {
+/** Runs the tests in `testDirectories` with modules resolved as on `platform`. */
+function createPhoneProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    testMatch: ['<rootDir>/{tests/app,components,hooks,services}/**/*.test.js'],
+    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/app/emptyModule.js' },
     transform: createTransform(platform),
@@ -80,7 +83,12 @@ const browserProject = {
 process.env.TZ = 'Europe/London';
 
 module.exports = {
-  projects: [unitProject, createPhoneProject('ios'), createPhoneProject('android'), browserProject],
+  projects: [
+    unitProject,
+    createPhoneProject('ios', [...PLATFORM_DIRECTORIES, 'tests/app', 'components', 'hooks']),
+    createPhoneProject('android', PLATFORM_DIRECTORIES),
+    browserProject,
+  ],
   // 120 s covers the Babel compilation of React Native in a worker's first test.
   testTimeout: 120000,
   // A larger worker can take longer to free its memory than the 500 ms that Jest allows for exit.

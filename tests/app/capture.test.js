@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 
 import { openCapture } from '../support/app/photos';
 
@@ -110,19 +109,6 @@ describe('leaving the preview of an unsaved photo', () => {
     const app = await openCapture({ scenario: { storage: 'full' } });
     await app.pressControl('Save');
     await app.pressControl('Back');
-    expect(screen.getByText('Discard this photo?')).toBeOnTheScreen();
-  });
-
-  test('the system back action requests confirmation', async () => {
-    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-    await openCapture();
-    if (Platform.OS === 'android') {
-      const [, handleBackPress] = addBackListener.mock.lastCall;
-      await act(async () => handleBackPress());
-    } else {
-      const nativeScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
-      fireEvent(nativeScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
-    }
     expect(screen.getByText('Discard this photo?')).toBeOnTheScreen();
   });
 

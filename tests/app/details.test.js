@@ -1,27 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launchApp';
+import { openDetails, readFact } from '../support/app/sky';
 import { computeReferencePose } from '../support/skyReference';
-
-async function openDetails(name, scenario) {
-  const app = await launchApp({ scenario });
-  await app.aimAt(computeReferencePose(name, scenario));
-  await app.tapLabel(name);
-  return app;
-}
-
-function readFact(label) {
-  let cell = screen.getByText(label).parent;
-  while (!cell.props.accessible) cell = cell.parent;
-  return within(cell).getAllByText(/./)[1].props.children;
-}
-
-describe('acceptance check 5', () => {
-  test('Vega, 25 light-years away, has a light age of 25 years', async () => {
-    await openDetails('Vega', { timeUtc: '2027-01-07T18:00Z' });
-    expect(readFact('Light age')).toBe('This light left Vega 25 years ago.');
-  });
-});
 
 test('a star fainter than magnitude 3 has an unknown distance', async () => {
   const app = await launchApp({ settings: { magLimit: 4, showLines: false } });

@@ -1,81 +1,30 @@
 import { screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
+import {
+  FLY_IN_DURATION_MS,
+  getGlobePicture,
+  getOffsetLabels,
+  measureDiameterPt,
+  mockGlobeTexture,
+  openJupiterGlobe,
+  openJupiterSheet,
+  pinchGlobe,
+  renderCenterLine,
+  SCAN_RADIUS_PT,
+} from '../support/app/globe';
 import { launchApp } from '../support/app/launchApp';
-import {
-  expectReferenceOffsets,
-  MOONS_TIME_UTC,
-  OFFSET_LABEL_PATTERN,
-} from '../support/jupiterMoonsReference';
-import {
-  createGridTexture,
-  getDominantChannels,
-  measureCoveragePx,
-  renderPixels,
-} from '../support/skiaPixels';
-import { computeReferencePose, SCREEN_CENTER, SCREEN_SIZE } from '../support/skyReference';
+import { scrubHours } from '../support/app/sky';
+import { expectReferenceOffsets, MOONS_TIME_UTC } from '../support/jupiterMoonsReference';
+import { getDominantChannels } from '../support/skiaPixels';
+import { computeReferencePose, SCREEN_SIZE } from '../support/skyReference';
 
 const skiaMock = jest.requireMock('@shopify/react-native-skia');
 
-/** Red in the west, which faces the viewer when Jupiter's globe opens, and blue in the east. */
-const HEMISPHERE_TEXTURE = createGridTexture([['red', 'blue']]);
-
-const FLY_IN_DURATION_MS = 1500;
-
-/** Half of a line that is longer than the globe's diameter at any zoom. */
-const SCAN_RADIUS_PT = 2 * SCREEN_SIZE.width;
-
-beforeEach(() => {
-  jest.spyOn(skiaMock, 'useImage').mockImplementation((file) => file && HEMISPHERE_TEXTURE);
-});
-
-async function openJupiterSheet(scenarioOverrides) {
-  const scenario = { timeUtc: MOONS_TIME_UTC, ...scenarioOverrides };
-  const app = await launchApp({ scenario });
-  await app.aimAt(computeReferencePose('Jupiter', scenario));
-  await app.tapLabel('Jupiter');
-  return app;
-}
-
-async function openJupiterGlobe(scenarioOverrides) {
-  const app = await openJupiterSheet(scenarioOverrides);
-  await app.pressControl('Open globe');
-  await app.advanceTime(FLY_IN_DURATION_MS);
-  return app;
-}
-
-function getOffsetLabels() {
-  return screen.getAllByLabelText(OFFSET_LABEL_PATTERN).map(({ props }) => props['aria-label']);
-}
-
-function getGlobePicture() {
-  const globe = screen.getByRole('img', { name: /^Globe of Jupiter/ });
-  return globe.findByType('skPicture').props.picture.get();
-}
-
-/** Returns the pixels of the horizontal line through the globe's center, at one pixel per pt. */
-function renderCenterLine() {
-  const [pixels] = renderPixels({ width: 2 * SCAN_RADIUS_PT, height: 1 }, (canvas) => {
-    canvas.translate(SCAN_RADIUS_PT - SCREEN_CENTER.x, -SCREEN_CENTER.y);
-    canvas.drawPicture(getGlobePicture());
-  });
-  return pixels;
-}
+beforeEach(mockGlobeTexture);
 
 function getCenterHue() {
   return getDominantChannels(renderCenterLine()[SCAN_RADIUS_PT]);
-}
-
-function measureDiameterPt() {
-  return measureCoveragePx(renderCenterLine());
-}
-
-function pinchGlobe(app, scale) {
-  return app.performGesture('globe-pinch', [
-    { state: State.BEGAN, scale: 1 },
-    { state: State.ACTIVE, scale: 1 },
-    { state: State.ACTIVE, scale },
-  ]);
 }
 
 function dragGlobe(app, { translationX, velocityX }) {
@@ -86,25 +35,6 @@ function dragGlobe(app, { translationX, velocityX }) {
     { state: State.END, translationX, velocityX },
   ]);
 }
-
-describe('acceptance check 6', () => {
-  test("Jupiter's sheet lists the four moons with their offsets", async () => {
-    await openJupiterSheet();
-    expectReferenceOffsets(getOffsetLabels(), MOONS_TIME_UTC);
-  });
-
-  test("Jupiter's globe lists the four moons with their offsets", async () => {
-    await openJupiterGlobe();
-    expectReferenceOffsets(getOffsetLabels(), MOONS_TIME_UTC);
-  });
-
-  test('a pinch zooms the globe by its scale', async () => {
-    const app = await openJupiterGlobe();
-    const initialDiameterPt = measureDiameterPt();
-    await pinchGlobe(app, 2);
-    expect(measureDiameterPt() / initialDiameterPt).toBeCloseTo(2);
-  });
-});
 
 describe('moons', () => {
   test.each([
@@ -122,8 +52,7 @@ describe('moons', () => {
   test('the globe screen shows them at the chosen time, and names that time', async () => {
     const app = await launchApp({ scenario: { timeUtc: '2027-02-09T01:58:00Z' } });
     await app.pressControl('Change time: Now');
-    // The slider's range is 24 hours with the present in the middle, so this is 6 hours earlier.
-    await app.moveSlider('Time, 12 hours either way', 6 * 60);
+    await scrubHours(app, -6);
     await app.aimAt(computeReferencePose('Jupiter', { timeUtc: MOONS_TIME_UTC }));
     await app.tapLabel('Jupiter');
     await app.pressControl('Open globe');

@@ -1,69 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '../support/app/launchApp';
+import {
+  denyLocationInFirstRun,
+  openLocationForm,
+  spyOnPrompts,
+  submitCoordinates,
+} from '../support/app/location';
 import { computeReferencePose, measureOffCenterDeg, SCREEN_SIZE } from '../support/skyReference';
 
 const MANUAL_LONDON = { locationMode: 'manual', manualLat: 51.5, manualLon: -0.1 };
-
-async function openLocationForm(app) {
-  await app.pressControl('More');
-  await app.pressControl(/Settings/);
-  await app.pressControl(/Place set by hand/);
-}
-
-async function submitCoordinates(app, latText, lonText) {
-  await app.typeText('Latitude', latText);
-  await app.typeText('Longitude', lonText);
-  await app.pressControl('Use this location');
-}
-
-function spyOnPrompts({ camera, location }) {
-  jest.spyOn(camera, 'requestPermission');
-  jest.spyOn(location, 'requestPermission');
-}
-
-async function denyLocationInFirstRun(scenario) {
-  const app = await launchApp({
-    scenario: { ...scenario, skipFirstRun: false, location: 'denied' },
-    editServices: spyOnPrompts,
-  });
-  await app.pressControl('Continue');
-  await app.pressControl('Continue');
-  return app;
-}
-
-describe('acceptance check 2', () => {
-  const SYDNEY = { lat: -33.9, lon: 151.2, timeUtc: '2027-01-07T11:00Z' };
-
-  async function enterSydneyInSettings() {
-    const app = await denyLocationInFirstRun(SYDNEY);
-    await app.pressControl('Skip for now');
-    await app.pressControl('Open the sky');
-    await openLocationForm(app);
-    await submitCoordinates(app, '33.9 S', '151,2');
-    await app.pressControl('Back');
-    await app.pressControl('Back');
-    return app;
-  }
-
-  test('the sky is drawn for coordinates entered in Settings', async () => {
-    const app = await enterSydneyInSettings();
-    await app.aimAt(computeReferencePose('Canopus', SYDNEY));
-    expect(measureOffCenterDeg(app.findDrawnText('Canopus'))).toBeLessThan(3);
-  });
-
-  test('the location prompt does not repeat, even after a restart', async () => {
-    const { services, textsByKey } = await enterSydneyInSettings();
-    screen.unmount();
-    const restarted = await launchApp({
-      textsByKey,
-      scenario: { location: 'denied' },
-      editServices: spyOnPrompts,
-    });
-    expect(services.location.requestPermission).toHaveBeenCalledTimes(1);
-    expect(restarted.services.location.requestPermission).not.toHaveBeenCalled();
-  });
-});
 
 describe('the first run', () => {
   test('requests each permission only on its step’s Continue', async () => {

@@ -1,32 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { PNG } from 'pngjs';
-
 import { launchApp } from '../support/app/launchApp';
-import { openCapture, openSavedPhoto } from '../support/app/photos';
+import { listPhotoPixels, openCapture } from '../support/app/photos';
 import {
   createPortraitJpeg,
   createSensorJpeg,
   STILL_GRAY_LEVEL,
 } from '../support/app/syntheticStill';
-import { renderBytes } from '../support/skiaPixels';
-import { computeReferencePose, offsetPose, SCREEN_SIZE } from '../support/skyReference';
-
-function listPixels({ data, width }) {
-  return Array.from({ length: data.length / 4 }, (_value, index) => ({
-    x: index % width,
-    y: Math.floor(index / width),
-    red: data[4 * index],
-    green: data[4 * index + 1],
-    blue: data[4 * index + 2],
-  }));
-}
-
-/** Returns the pixels of the view that Save captures, at one pixel per pt of the Sky screen. */
-function listPhotoPixels() {
-  const { picture } = screen.getByTestId('captured-view').findByType('skPicture').props;
-  const data = renderBytes(SCREEN_SIZE, (canvas) => canvas.drawPicture(picture));
-  return listPixels({ data, width: SCREEN_SIZE.width });
-}
+import { computeReferencePose, offsetPose } from '../support/skyReference';
 
 /** Returns the center of the bounding box of the still's marker in the photo. */
 function findMarkerCenter() {
@@ -108,40 +87,5 @@ describe('the watermark', () => {
     await app.pressControl('Close');
     await app.pressControl('Capture');
     expect(app.findDrawnText('Sky shown for a chosen time: 8 Jan 2027, 22:00 GMT')).toBeDefined();
-  });
-});
-
-describe('acceptance check 12', () => {
-  const NIGHT_OPTIONS = { settings: { nightMode: true } };
-  const ZERO_GREEN_AND_BLUE_ROWS = Array(10).fill(0);
-
-  function getGreenAndBlueRows(view) {
-    return view.findByType('skMatrixColorFilter').props.matrix.slice(5, 15);
-  }
-
-  test('the Capture preview has a colour matrix with zero green and blue rows', async () => {
-    await openCapture(NIGHT_OPTIONS);
-    expect(getGreenAndBlueRows(screen.getByTestId('night-cover'))).toEqual(
-      ZERO_GREEN_AND_BLUE_ROWS
-    );
-  });
-
-  test('the Photo screen has a colour matrix with zero green and blue rows', async () => {
-    await openSavedPhoto('Orion', NIGHT_OPTIONS);
-    expect(getGreenAndBlueRows(screen.getByRole('img'))).toEqual(ZERO_GREEN_AND_BLUE_ROWS);
-  });
-
-  test('a thumbnail has only red pixels', async () => {
-    const app = await openSavedPhoto('Orion', NIGHT_OPTIONS);
-    await app.pressControl('Back');
-    const base64 = screen.getByTestId('photo-thumbnail').props.source.uri.split(',')[1];
-    const pixels = listPixels(PNG.sync.read(Buffer.from(base64, 'base64')));
-    expect(pixels.some(({ red }) => red > 0)).toBe(true);
-    expect(pixels.some(({ green, blue }) => green + blue > 0)).toBe(false);
-  });
-
-  test('the captured view has no colour filter', async () => {
-    await openCapture(NIGHT_OPTIONS);
-    expect(listPhotoPixels().some(({ green, blue }) => green > 200 && blue > 200)).toBe(true);
   });
 });

@@ -2,40 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { SKY_IMAGE_BASE64 } from '../../dev/fakes/skyImage';
 import { launchApp } from '../support/app/launchApp';
-import { openPhotos, openSavedPhoto } from '../support/app/photos';
-
-async function renamePhoto(app, caption) {
-  await app.pressControl('Rename');
-  await app.typeText('Caption', caption);
-  await app.pressControl('Save');
-}
-
-async function deletePhoto(app) {
-  await app.pressControl('Delete');
-  await app.pressControl('Delete');
-}
+import { deletePhoto, openPhotos, openSavedPhoto, renamePhoto } from '../support/app/photos';
 
 async function restartAtPhotos({ textsByKey }) {
   screen.unmount();
   await openPhotos(await launchApp({ textsByKey }));
 }
-
-describe('acceptance check 11', () => {
-  test('a renamed photo is listed with its new caption', async () => {
-    const app = await openSavedPhoto('Orion');
-    await renamePhoto(app, 'The Dog Star');
-    await app.pressControl('Back');
-    expect(screen.getByText('The Dog Star')).toBeOnTheScreen();
-    expect(screen.getByText('7 Jan 2027')).toBeOnTheScreen();
-  });
-
-  test('a deleted photo leaves no entry or file', async () => {
-    const app = await openSavedPhoto('Orion');
-    await deletePhoto(app);
-    expect(screen.getByText('No sky photos yet.')).toBeOnTheScreen();
-    expect(await app.services.photoStorage.listFileNames()).toEqual([]);
-  });
-});
 
 test('a caption with path, markup and i18next syntax is unchanged after a restart', async () => {
   const caption = '../星空\\ "سماء" 👨‍👩‍👧 <b>{{count}}</b> $t(title) %2F';

@@ -2,41 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { positions } from '../fixtures/satellite-passes.json';
 import { launchApp } from '../support/app/launchApp';
+import { fetchOrbitsAt } from '../support/app/satellites';
 import { measureOffCenterDeg } from '../support/skyReference';
 
 /** The station over London, in Earth's shadow. */
 const [SHADOWED_POSITION] = positions;
-
-/**
- * Resolves to the storage of an app that fetched the canned orbits (epoch 2027-01-02) at `timeUtc`.
- */
-async function fetchOrbitsAt(timeUtc) {
-  const { textsByKey } = await launchApp({ scenario: { timeUtc } });
-  screen.unmount();
-  return textsByKey;
-}
-
-describe('acceptance check 10', () => {
-  async function launchOfflineWithOldOrbits() {
-    const textsByKey = await fetchOrbitsAt('2027-01-02T12:00Z');
-    return launchApp({
-      textsByKey,
-      scenario: { timeUtc: '2027-01-22T12:00Z', orbitalData: 'failing' },
-    });
-  }
-
-  test('offline with orbits 20 days old, the note shows', async () => {
-    await launchOfflineWithOldOrbits();
-    expect(screen.getByText('Satellite data out of date')).toBeOnTheScreen();
-  });
-
-  test('offline with orbits 20 days old, the station has no position', async () => {
-    const app = await launchOfflineWithOldOrbits();
-    await app.pressControl('Take me to');
-    await app.typeText('Search by name', 'ISS');
-    expect(screen.getByLabelText(/^Space Station\. Satellite data out of date/)).toBeOnTheScreen();
-  });
-});
 
 describe('refresh', () => {
   test.each([

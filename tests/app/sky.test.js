@@ -1,41 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { NavigationBar } from 'expo-navigation-bar';
-import { StatusBar } from 'expo-status-bar';
-import { Platform } from 'react-native';
 
 import { launchApp } from '../support/app/launchApp';
-import {
-  computeReferencePose,
-  measureOffCenterDeg,
-  measureScreenAngleDeg,
-  offsetPose,
-  SCREEN_CENTER,
-} from '../support/skyReference';
+import { computeReferencePose, measureOffCenterDeg, SCREEN_CENTER } from '../support/skyReference';
 
 const SIRIUS = computeReferencePose('Sirius');
-
-describe('acceptance check 1', () => {
-  async function launchFreshInstall() {
-    const app = await launchApp({ scenario: { skipFirstRun: false } });
-    await app.completeFirstRun();
-    return app;
-  }
-
-  test('a fresh install aimed at Sirius labels it within 3° of the center', async () => {
-    const app = await launchFreshInstall();
-    await app.aimAt(SIRIUS);
-    expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
-    expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
-  });
-
-  test('aiming 15° below Sirius puts its label 15° above the center', async () => {
-    const app = await launchFreshInstall();
-    await app.aimAt(offsetPose(SIRIUS, { altitudeDeg: -15 }));
-    const label = app.findDrawnText('Sirius');
-    expect(Math.abs(measureOffCenterDeg(label) - 15)).toBeLessThan(3);
-    expect(Math.abs(measureScreenAngleDeg(label))).toBeLessThan(1);
-  });
-});
 
 describe('the drawn sky', () => {
   test('moving the phone causes no React render', async () => {
@@ -45,14 +13,6 @@ describe('the drawn sky', () => {
     await app.aimAt(computeReferencePose('Jupiter'), 1500);
     expect(app.findDrawnText('Jupiter')).toBeDefined();
     expect(app.renderCount).toBe(0);
-  });
-
-  test('labels use true north where the declination is 23°', async () => {
-    const scenario = { lat: -41.3, lon: 174.8, timeUtc: '2027-01-07T09:00Z', location: 'denied' };
-    const settings = { locationMode: 'manual', manualLat: -41.3, manualLon: 174.8 };
-    const app = await launchApp({ scenario, settings });
-    await app.aimAt(computeReferencePose('Sirius', scenario));
-    expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
   });
 
   test('aiming at azimuth 270° on the horizon centers the W badge', async () => {
@@ -167,29 +127,4 @@ describe('the camera', () => {
       expect(screen.queryAllByTestId('camera-gain')).toHaveLength(expectedCount);
     }
   );
-});
-
-describe('acceptance check 12', () => {
-  test('night mode mounts the camera tint', async () => {
-    const app = await launchApp();
-    expect(screen.queryByTestId('camera-tint')).toBeNull();
-    await app.pressControl('Night mode', 'switch');
-    expect(screen.getByTestId('camera-tint')).toBeOnTheScreen();
-  });
-
-  test('night mode hides the navigation bar', async () => {
-    const app = await launchApp();
-    await app.pressControl('Night mode', 'switch');
-    expect(screen.UNSAFE_getByType(NavigationBar).props.hidden).toBe(true);
-  });
-
-  test('night mode hides the status bar', async () => {
-    const app = await launchApp();
-    await app.pressControl('Night mode', 'switch');
-    const isHidden =
-      Platform.OS === 'ios'
-        ? screen.UNSAFE_getByType('RNSScreen').props.statusBarHidden
-        : screen.UNSAFE_getByType(StatusBar).props.hidden;
-    expect(isHidden).toBe(true);
-  });
 });

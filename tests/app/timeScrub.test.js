@@ -1,44 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp } from '../support/app/launchApp';
-import { computeReferencePose, measureOffCenterDeg } from '../support/skyReference';
-
-async function openTimeSheet(options) {
-  const app = await launchApp(options);
-  await app.pressControl('Change time: Now');
-  return app;
-}
-
-function scrubHours(app, offsetHours) {
-  return app.moveSlider('Time, 12 hours either way', (12 + offsetHours) * 60);
-}
+import { measureLabelErrorDeg, openTimeSheet, scrubHours } from '../support/app/sky';
 
 async function pickDate(app, choices) {
   await app.pressControl(/^Change year/);
   for (const choice of choices) await app.pressControl(choice);
 }
-
-async function measureLabelErrorDeg(app, name, timeUtc) {
-  await app.aimAt(computeReferencePose(name, { timeUtc }));
-  return measureOffCenterDeg(app.findDrawnText(name));
-}
-
-describe('acceptance check 7', () => {
-  test('at +6 h a star has moved from the south to its position in the west', async () => {
-    const app = await openTimeSheet();
-    await scrubHours(app, 6);
-    expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-01-08T04:00Z')).toBeLessThan(3);
-    expect(app.findDrawnText('W')).toBeDefined();
-  });
-
-  test('Now restores the live sky', async () => {
-    const app = await openTimeSheet();
-    await scrubHours(app, 6);
-    await app.pressControl('Now');
-    expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-01-07T22:00Z')).toBeLessThan(3);
-    expect(screen.getByLabelText('Change time: Now')).toBeOnTheScreen();
-  });
-});
 
 test('a chosen time does not advance', async () => {
   const app = await openTimeSheet({ scenario: { timeUtc: '2027-01-07T22:00:57Z' } });

@@ -64,3 +64,14 @@ export function getDominantChannels(pixel) {
   const threshold = Math.max(pixel.red, pixel.green, pixel.blue) / 2;
   return ['red', 'green', 'blue'].filter((channel) => pixel[channel] > threshold).join('+');
 }
+
+/** Returns `{ x, y, red, green, blue }` for each pixel of the RGBA bytes `data`. */
+export function listPixels({ data, width }) {
+  return Array.from({ length: data.length / 4 }, (_value, index) => ({
+    x: index % width,
+    y: Math.floor(index / width),
+    red: data[4 * index],
+    green: data[4 * index + 1],
+    blue: data[4 * index + 2],
+  }));
+}

@@ -12,6 +12,14 @@ setDeviceLocale('en-GB');
 // React's development build captures a stack for each element. This is V8's default; Jest's is 100.
 Error.stackTraceLimit = 10;
 
+// Each read of a react-native export calls Jest's slow `require`. NativeWind reads `Platform` for
+// every element that it creates, and Testing Library reads `StyleSheet` for every one it inspects.
+const reactNative = jest.requireActual('react-native');
+Object.defineProperties(reactNative, {
+  Platform: { value: reactNative.Platform },
+  StyleSheet: { value: reactNative.StyleSheet },
+});
+
 afterEach(() => {
   jest.restoreAllMocks();
   // The preset's mocks retain the arguments of every call, which is megabytes for each test.

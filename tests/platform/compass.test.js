@@ -3,7 +3,43 @@ import { screen } from '@testing-library/react-native';
 import { DISTANCE_LABEL, isSuccessShown, JUPITER, launchGuidance } from '../support/app/guidance';
 import { launchApp } from '../support/app/launchApp';
 import { SENSORS } from '../support/app/sensors';
-import { FOCAL_LENGTH_PT } from '../support/skyReference';
+import { measureHorizontalErrorDeg } from '../support/app/sky';
+import {
+  computeReferencePose,
+  FOCAL_LENGTH_PT,
+  measureOffCenterDeg,
+  offsetPose,
+} from '../support/skyReference';
+
+test('labels use true north where the declination is 23°', async () => {
+  const scenario = { lat: -41.3, lon: 174.8, timeUtc: '2027-01-07T09:00Z', location: 'denied' };
+  const settings = { locationMode: 'manual', manualLat: -41.3, manualLon: 174.8 };
+  const app = await launchApp({ scenario, settings });
+  await app.aimAt(computeReferencePose('Sirius', scenario));
+  expect(measureOffCenterDeg(app.findDrawnText('Sirius'))).toBeLessThan(3);
+});
+
+describe('with a compass error that depends on the heading', () => {
+  const M31 = computeReferencePose('M31');
+
+  /** 10° in the east, at Jupiter, and 4° in the west, at M31. */
+  const getCompassErrorDeg = (azimuthDeg) => 7 + 3 * Math.sin((azimuthDeg * Math.PI) / 180);
+
+  test('finding M31, aligning on Jupiter and turning back ends within 1° of the true M31', async () => {
+    const app = await launchApp({ scenario: { getCompassErrorDeg } });
+    await app.pickTarget('Andromeda Galaxy');
+    await app.aimAt(offsetPose(M31, { azimuthDeg: -getCompassErrorDeg(M31.azimuthDeg) }), 3500);
+    await app.pressControl('Not there?');
+
+    await app.aimAt(offsetPose(JUPITER, { azimuthDeg: -getCompassErrorDeg(JUPITER.azimuthDeg) }));
+    await app.aimAt(JUPITER);
+    await app.pressControl('It’s in the ring');
+
+    await app.aimAt(M31, 3000);
+    expect(app.getOutputs('haptic')).toHaveLength(2);
+    expect(measureHorizontalErrorDeg(app, 'Andromeda Galaxy')).toBeLessThan(1);
+  });
+});
 
 describe('the figure-8 prompt', () => {
   const countPrompts = () => screen.queryAllByText(/figure-8/).length;
