@@ -5,7 +5,7 @@ import { FlatList, SectionList, View } from 'react-native';
 import { useTargetList } from '../../hooks/guidance/useTargetList';
 import { useChosenTimeMs } from '../../hooks/time/useSkyTime';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { isSunQuery } from '../../utils/catalog/targetSearch';
+import { isMeteorQuery, isSunQuery } from '../../utils/catalog/targetSearch';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { StatusMessage } from '../StatusMessage';
@@ -67,6 +67,14 @@ function SearchResults({ query, rows, renderItem }) {
       <View className="px-4 py-2">
         <Banner icon="sunny" message={t('sunNotOffered')} />
       </View>
+    );
+  } else if (isMeteorQuery(query)) {
+    notice = (
+      <StatusMessage
+        icon="sparkles-outline"
+        title={t('meteorTitle')}
+        message={t('meteorMessage')}
+      />
     );
   } else if (rows.length === 0) {
     notice = (

@@ -22,5 +22,7 @@ export const targets = {
   noMatchTitle: 'Nothing by that name',
   noMatchMessage:
     'Try a planet, a star, a constellation, “space station” or a number such as M31. Pluto, comets and Starlink aren’t included.',
+  meteorTitle: 'Looking for meteors?',
+  meteorMessage: 'When a shower is on, Tonight lists it and shows you where to look.',
   sunNotOffered: 'Upyonder won’t take you to the Sun, because looking at it can blind you.',
 };

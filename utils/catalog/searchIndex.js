@@ -1,6 +1,6 @@
 import { FIGURES } from './constellations';
 import { toNameTerm } from './searchTerm';
-import { DEEP_SKY_OBJECTS, INVISIBLE_OBJECTS, MOON_AND_PLANETS } from './skyObjects';
+import { DEEP_SKY_OBJECTS, getSkyObject, INVISIBLE_OBJECTS, MOON_AND_PLANETS } from './skyObjects';
 import { listBrightStars, listNamedStars } from './starCatalog';
 import { NAMED_SATELLITES_WITHOUT_DATA } from '../satellites/satellites';
 
@@ -43,6 +43,9 @@ function createCategoryEntries() {
     DEEP_SKY_OBJECTS.filter(({ deepSkyType }) => typePattern.test(deepSkyType));
   const categories = [
     { names: ['planets'], members: filterByKind(MOON_AND_PLANETS, 'planet') },
+    // Other planets' moons are not targets, so the name of a bright one lists its planet.
+    { names: ['Io', 'Europa', 'Ganymede', 'Callisto'], members: [getSkyObject('jupiter')] },
+    { names: ['Titan'], members: [getSkyObject('saturn')] },
     { names: ['satellites'], members: NAMED_SATELLITES_WITHOUT_DATA },
     { names: ['probes', 'spacecraft'], members: filterByKind(INVISIBLE_OBJECTS, 'probe') },
     { names: ['constellations'], members: FIGURES },

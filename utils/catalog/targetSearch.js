@@ -4,6 +4,7 @@ import { findMatches } from './searchMatches';
 import { toQueryWords } from './searchTerm';
 import { sortByKey } from './sortByKey';
 import { createTargetRow } from './targetList';
+import METEOR_SHOWERS from '../../assets/data/meteor-showers.json';
 
 /** Words of a request such as "where is the moon tonight". They are not matched on their own. */
 const STOP_WORDS = new Set(
@@ -17,6 +18,10 @@ const MAX_WORD_COUNT = 4;
 const SCORE_PER_WORD = 100;
 
 const SUN_WORD_PATTERN = /^sun(s|rise|set)?$/;
+
+/** The last word of each shower's name, in the singular: 'aquariid' for "Eta Aquariids". */
+const SHOWER_WORDS = METEOR_SHOWERS.map(({ name }) => toQueryWords(name).at(-1).slice(0, -1));
+const METEOR_PHRASES = ['meteor', 'shooting star', 'falling star', ...SHOWER_WORDS];
 
 const WELL_KNOWN_IDS = new Set([...WELL_KNOWN_FIGURE_IDS, 'm31', 'm42', 'm45']);
 
@@ -72,11 +77,19 @@ function getRelevanceKey({ match, position }) {
   ];
 }
 
+/** Returns whether `query` asks for meteors, which are not in the search index. */
+export function isMeteorQuery(query) {
+  const text = toQueryWords(query).join(' ');
+  return METEOR_PHRASES.some((phrase) => text.includes(phrase));
+}
+
 /**
  * Returns `{ skyObject, position, matchedAlias }` for the targets that match `query`, best first.
  * `matchedAlias` is null unless the match is by an alias. See docs/targets.md for the rules.
  */
 export function searchTargets(query, conditions) {
+  // `findWordMatches` would match "shooting star" by its second word.
+  if (isMeteorQuery(query)) return [];
   const results = findQueryMatches(toQueryWords(query)).map((match) => {
     const { skyObject, position } = createTargetRow(match.skyObject, conditions);
     return { skyObject, position, match };

@@ -1,7 +1,7 @@
 import { FIGURES } from './constellations';
 import { DEEP_SKY_OBJECTS, INVISIBLE_OBJECTS, MOON_AND_PLANETS } from './skyObjects';
 import { listNamedStars } from './starCatalog';
-import { isSunQuery, searchTargets } from './targetSearch';
+import { isMeteorQuery, isSunQuery, searchTargets } from './targetSearch';
 import { CANNED_ORBITAL_ELEMENTS } from '../../tests/support/cannedOrbitalElements';
 import { LONDON } from '../../tests/support/observers';
 import { createSatellites } from '../satellites/satellites';
@@ -143,7 +143,7 @@ test('"planets" returns the seven planets, those that are up first', () => {
   ]);
 });
 
-test.each(['pluto', 'earth', 'm111', 'ngc 225', '月', '🚀', '(zz[*', ''])(
+test.each(['pluto', 'earth', 'shooting star', 'm111', 'ngc 225', '月', '🚀', '(zz[*', ''])(
   '%j returns no rows',
   (query) => {
     expect(searchNames(query)).toEqual([]);
@@ -176,4 +176,24 @@ test.each([
   ['su', false],
 ])('isSunQuery(%j) is %p', (query, expected) => {
   expect(isSunQuery(query)).toBe(expected);
+});
+
+test.each([
+  ['shooting stars', true],
+  ['Meteor shower', true],
+  ['the Perseids', true],
+  ['geminid', true],
+  ['gemini', false],
+  ['orion id', false],
+  ['north star', false],
+])('isMeteorQuery(%j) is %p', (query, expected) => {
+  expect(isMeteorQuery(query)).toBe(expected);
+});
+
+test.each([
+  ['europa', 'Jupiter'],
+  ['Ganymede', 'Jupiter'],
+  ['titan', 'Saturn'],
+])('the moon %j returns only %s', (query, expectedName) => {
+  expect(searchNames(query)).toEqual([expectedName]);
 });
