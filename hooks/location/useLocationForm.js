@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isKeystroke } from '../../utils/location/isKeystroke';
 import { splitCoordinatePair, validateCoordinate } from '../../utils/location/parseCoordinate';
 import { useSettings, useUpdateSettings } from '../useSettings';
 
@@ -41,8 +42,7 @@ export function useLocationForm() {
 
   function setText(axis, text) {
     // A pair that is typed one character at a time is incomplete, so only `submitForm` splits it.
-    const isPasted = Math.abs(text.length - texts[axis].length) !== 1;
-    const pastedPair = isPasted ? splitCoordinatePair(text) : null;
+    const pastedPair = isKeystroke(texts[axis], text) ? null : splitCoordinatePair(text);
     if (pastedPair) {
       replaceTexts(pastedPair);
     } else {
