@@ -44,14 +44,6 @@ export function FindsScreen({ navigation }) {
         )
       }
     >
-      {status === 'ready' && hasUnsavedChanges && (
-        <View className="px-4 pb-2">
-          <Banner
-            message={t('unsaved.message')}
-            action={{ label: t('common:retry'), onPress: retrySave }}
-          />
-        </View>
-      )}
       <LoadStatus namespace="finds" status={status} wasCorrupt={wasCorrupt} onRetry={retryLoad} />
       {status === 'ready' && finds.length === 0 && (
         <StatusMessage icon="telescope-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
@@ -64,6 +56,15 @@ export function FindsScreen({ navigation }) {
       )}
       {status === 'ready' && finds.length > 0 && (
         <FindList finds={finds} unsavedFinds={unsavedFinds} onDelete={setFindToDelete} />
+      )}
+      {/* Below the list, because the toast of a failed `retrySave` covers the top of the screen. */}
+      {status === 'ready' && hasUnsavedChanges && (
+        <View className="px-4 py-3">
+          <Banner
+            message={t('unsaved.message')}
+            action={{ label: t('common:retry'), onPress: retrySave }}
+          />
+        </View>
       )}
     </Screen>
   );

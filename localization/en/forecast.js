@@ -28,7 +28,7 @@ export const forecast = {
     unknown: 'No verdict for tonight',
   },
   clearRanges: 'Clear {{ranges}}',
-  rangeSeparator: ', then ',
+  rangeSeparator: ',\nthen ',
   reasons: {
     worthIt: 'At least 2 clear hours {{period}}.',
     worthItInTwilight: 'The sky won’t get dark in that time, so expect only the brightest objects.',
