@@ -10,6 +10,9 @@ const FIELDS_BY_STYLE = {
   dateTime: { ...DATE_FIELDS, ...TIME_FIELDS },
 };
 
+/** The Unicode blocks from Hebrew to Arabic Extended-A. */
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+
 /** Constructing an Intl.DateTimeFormat takes milliseconds on Android, so instances are reused. */
 const formatterCache = new Map();
 
@@ -32,6 +35,14 @@ function createFormatter(style, hasZoneName) {
 }
 
 /**
+ * Encloses right-to-left `text` in U+2067 and U+2069. Without this isolate, an English sentence
+ * displays the day, the month and the year out of order.
+ */
+function isolateRightToLeftText(text) {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u2067${text}\u2069` : text;
+}
+
+/**
  * Formats `timeMs` in the device's locale and time zone, with the Gregorian calendar.
  *
  * @param style a key of FIELDS_BY_STYLE
@@ -43,5 +54,5 @@ export function formatDateTime(timeMs, style, hasZoneName = false) {
   if (!formatterCache.has(cacheKey)) {
     formatterCache.set(cacheKey, createFormatter(style, hasZoneName));
   }
-  return formatterCache.get(cacheKey).format(timeMs);
+  return isolateRightToLeftText(formatterCache.get(cacheKey).format(timeMs));
 }
