@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,14 +9,20 @@ import { useLayoutSize } from '../hooks/useLayoutSize';
 const ROW_CLASSES = 'min-h-11 flex-row items-center gap-2.5';
 const CHEVRON_SIZE_PT = 14;
 
-/** Mean character width of each text variant, largest first. */
-const CHARACTER_WIDTHS_PT = { display: 15.5, title: 11.5 };
+/** Text variants, largest first, with the width that each needs for one character of the title. */
+const TITLE_SIZES = [
+  { variant: 'display', characterWidthPt: 15.5 },
+  { variant: 'title', characterWidthPt: 11.5 },
+  // This one may wrap, so it needs about 60% of its mean character width of 9 pt.
+  { variant: 'heading', characterWidthPt: 5.5 },
+];
 
-/** Returns the largest text variant in which `title` fits one line of `widthPt`. */
+/** Returns the largest variant that fits `widthPt`. 'display' also requires `isEmphasized`. */
 function selectVariant(title, widthPt, isEmphasized) {
-  const variants = isEmphasized ? ['display', 'title'] : ['title'];
-  const fits = (variant) => title.length * CHARACTER_WIDTHS_PT[variant] <= widthPt;
-  return variants.find(fits) ?? 'heading';
+  const size = TITLE_SIZES.slice(isEmphasized ? 0 : 1).find(
+    ({ characterWidthPt }) => title.length * characterWidthPt <= widthPt
+  );
+  return size?.variant ?? 'label';
 }
 
 /**
@@ -38,8 +44,12 @@ export function SheetTitle({ overline, title, picture, titleAction, isEmphasized
             {overline}
           </AppText>
         )}
-        <AppText variant={selectVariant(title, widthPt, isEmphasized)} numberOfLines={2}>
-          <Text role="heading">{title}</Text>
+        <AppText
+          variant={selectVariant(title, widthPt, isEmphasized)}
+          role="heading"
+          aria-label={title}
+        >
+          {title}
           {titleAction && <Icon name="chevron-forward" tone="secondary" sizePt={CHEVRON_SIZE_PT} />}
         </AppText>
       </View>

@@ -46,7 +46,7 @@ test('on a 320 × 568 screen, a card with a two-line name stays 68 pt below the 
   await app.aimAt({ ...computeReferencePose('M31'), altitudeDeg: 85 });
   await app.pickTarget('Andromeda Galaxy');
   await app.readText('Overhead, directions follow the screen.');
-  const title = await app.page.getByLabel('About Andromeda Galaxy').boundingBox();
+  const title = await app.page.getByLabel('Andromeda Galaxy. Open details').boundingBox();
   const cardPaddingPt = 12;
   expect(title.y - cardPaddingPt).toBeGreaterThanOrEqual(568 / 2 + 68);
 });

@@ -39,8 +39,9 @@ function formatHiddenReason(t, { skyObject, invisibilityReason }) {
   return t(`guidance:hidden.${invisibilityReason ?? 'belowHorizon'}`, { name });
 }
 
-/** Returns the confirmation that Align has added `correctionDeg`. */
-export function formatCorrection(t, correctionDeg) {
+/** Returns the toast for the `milestone` with which Align ended. */
+export function formatAlignmentResult(t, { milestone, correctionDeg }) {
+  if (milestone !== 'aligned') return t(`guidance:${milestone}`);
   return t('guidance:align.correction', { correctionDeg: Math.abs(correctionDeg).toFixed(1) });
 }
 
@@ -73,11 +74,8 @@ export function formatPhrase(t, { type, direction, size }, context) {
       return t(`${key}.${size}`, { direction: t(`guidance:directions.${direction}`) });
     case 'opening':
       return t(key, formatNameAndDirection(t, context));
-    case 'openingAtChosenTime':
-      return t(key, {
-        ...formatNameAndDirection(t, context),
-        time: context.formatFullTime(context.chosenTimeMs),
-      });
+    case 'chosenTime':
+      return t(key, { time: context.formatFullTime(context.chosenTimeMs) });
     case 'unavailable':
       return formatUnavailableReason(t, context.skyObject, context.orbitalDataStatus);
     case 'belowHorizon':
@@ -94,6 +92,7 @@ export function formatPhrase(t, { type, direction, size }, context) {
       return formatSuccessLine(t, context.successLine, context);
     case 'alignLeading':
     case 'alignMismatch':
+    case 'alignLarge':
       return t(key, formatNameAndDirection(t, context.reference));
     default:
       return t(key);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { formatPhrase } from '../../localization/guidanceText';
+import { QUESTION_STEPS } from '../../utils/guidance/alignmentSteps';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -9,10 +10,7 @@ import { ButtonRow } from '../ButtonRow';
 import { VoiceToggle } from './VoiceToggle';
 
 /** The steps that follow a confirmation that was not applied. */
-const WARNING_STEPS = ['alignMismatch', 'alignLarge', 'alignUnchanged'];
-
-/** The WARNING_STEPS that a second confirmation overrides. */
-const QUESTION_STEPS = ['alignLarge', 'alignUnchanged'];
+const WARNING_STEPS = ['alignMismatch', ...QUESTION_STEPS];
 
 function AlignButtons({ status: { alignmentStep, isSighting, hasOtherReferences } }) {
   const { t } = useTranslation('guidance', { keyPrefix: 'align' });

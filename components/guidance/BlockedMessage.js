@@ -8,11 +8,11 @@ import { ButtonRow } from '../ButtonRow';
 import { TABULAR_NUMBERS_STYLE } from '../theme';
 import { NowButton } from './NowButton';
 
-/** Says why `status.blockingState` gives no guidance, and offers the sky at `status.nextEvent`. */
+/** Says why `status.state` gives no guidance, and offers the sky at `status.nextEvent`. */
 export function BlockedMessage({ status }) {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();
-  const { skyObject, blockingState, nextEvent, chosenTimeMs } = status;
+  const { skyObject, state, nextEvent, chosenTimeMs } = status;
   const hasCountdown = nextEvent !== null && skyObject.kind === 'satellite';
   const isLive = chosenTimeMs === null;
   return (
@@ -24,9 +24,9 @@ export function BlockedMessage({ status }) {
       )}
       <AppText
         variant={hasCountdown ? 'caption' : 'body'}
-        tone={blockingState === 'solarExclusion' ? 'warning' : 'primary'}
+        tone={state === 'solarExclusion' ? 'warning' : 'primary'}
       >
-        {formatPhrase(t, { type: blockingState }, status)}
+        {formatPhrase(t, { type: state }, status)}
       </AppText>
       {(nextEvent || !isLive) && (
         <ButtonRow>

@@ -8,11 +8,14 @@ import { RunSheet } from './RunSheet';
 import { SuccessCard } from './SuccessCard';
 import { useGuidanceStatus } from '../../hooks/guidance/useGuidance';
 
-function RunContent({ status }) {
-  if (status.blockingState === 'awaitingPass') return <PassCountdown status={status} />;
-  if (status.blockingState) return <BlockedMessage status={status} />;
-  return <Directions status={status} />;
-}
+const CONTENT_BY_STATE = {
+  unavailable: BlockedMessage,
+  belowHorizon: BlockedMessage,
+  solarExclusion: BlockedMessage,
+  awaitingPass: PassCountdown,
+  guiding: Directions,
+  onTarget: Directions,
+};
 
 /** The card for the controller's run or alignment. Its title calls `onOpenDetails(skyObject)`. */
 export function GuidanceCard({ onOpenDetails }) {
@@ -23,6 +26,8 @@ export function GuidanceCard({ onOpenDetails }) {
   if (status.alignmentStep) return <AlignCard status={status} />;
   if (!status.skyObject) return null;
   if (status.successLine) return <SuccessCard status={status} onOpenDetails={onOpenDetails} />;
+
+  const Content = CONTENT_BY_STATE[status.state];
   return (
     <RunSheet
       skyObject={status.skyObject}
@@ -30,7 +35,7 @@ export function GuidanceCard({ onOpenDetails }) {
       closeLabel={t('cancel')}
       onOpenDetails={onOpenDetails}
     >
-      <RunContent status={status} />
+      <Content status={status} />
     </RunSheet>
   );
 }

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { useSaveStatus } from '../../hooks/guidance/useSaveStatus';
 import { formatPhrase } from '../../localization/guidanceText';
 import { formatFact } from '../../localization/successText';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { ObjectPicture } from '../ObjectPicture';
 import { CardNote } from './CardNote';
-import { NowButton } from './NowButton';
 import { RunSheet } from './RunSheet';
+import { SuccessButtons } from './SuccessButtons';
 
 const NOTE_PROPS_BY_SAVE_STATUS = {
   chosenTime: { icon: 'time-outline' },
@@ -21,81 +17,65 @@ const NOTE_PROPS_BY_SAVE_STATUS = {
   failed: { icon: 'alert-circle-outline', tone: 'warning' },
 };
 
-/** In a shorter window the card uses COMPACT_SIZES, so that it fits below the screen center. */
-const MIN_REGULAR_HEIGHT_PT = 700;
+/** In a narrower window the card uses COMPACT_SIZES, so that it fits below the screen center. */
+const MIN_REGULAR_WIDTH_PT = 360;
 const REGULAR_SIZES = { pictureSizePt: 56, lineVariant: 'body', noteVariant: 'caption' };
-const COMPACT_SIZES = { pictureSizePt: 40, lineVariant: 'caption', noteVariant: 'footnote' };
+const COMPACT_SIZES = { pictureSizePt: 36, lineVariant: 'caption', noteVariant: 'footnote' };
 
-/** The result of a run. While the target is out of view, it offers the way back. */
+/**
+ * The result of a run: the picture, the success line, one fact and the save status. While
+ * `status.hasArrow` the card has less height, so it omits what the user needs least.
+ */
 export function SuccessCard({ status, onOpenDetails }) {
   const { t } = useTranslation('guidance');
-  const navigation = useNavigation();
-  const controller = useGuidanceController();
   const { saveStatus, retrySave } = useSaveStatus(status);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_PT;
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH_PT;
   const { pictureSizePt, lineVariant, noteVariant } = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
-  const { skyObject, successLine, hasArrow: canResume, noticeType } = status;
+  const { skyObject, successLine, hasArrow } = status;
   const hasSaveFailed = saveStatus === 'failed';
-  const isAimNearSun = noticeType === 'sunWarning';
-
-  function openCloserLook() {
-    if (skyObject.kind === 'planet') navigation.navigate('Globe', { planetId: skyObject.id });
-    else onOpenDetails(skyObject);
-  }
-
-  const buttons = (
-    <ButtonRow>
-      {status.chosenTimeMs !== null && <NowButton />}
-      {hasSaveFailed && (
-        <Button variant="secondary" isCompact label={t('common:retry')} onPress={retrySave} />
-      )}
-      {!canResume && successLine.isObservable && !status.isDragMode && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('notThere')}
-          onPress={controller.openAlignment}
-        />
-      )}
-      {canResume && <Button isCompact label={t('guideBack')} onPress={controller.resumeRun} />}
-      <Button
-        variant={canResume ? 'secondary' : 'primary'}
-        isCompact
-        label={t('lookCloser')}
-        onPress={openCloserLook}
-      />
-    </ButtonRow>
+  const hasPictureAndFact = !(hasArrow && isCompact);
+  const isAimNearSun = status.noticeType === 'sunWarning';
+  const saveNote = saveStatus && (
+    <CardNote
+      {...NOTE_PROPS_BY_SAVE_STATUS[saveStatus]}
+      variant={noteVariant}
+      text={t(`saveStatus.${saveStatus}`)}
+    />
   );
 
   return (
     <RunSheet
       skyObject={skyObject}
-      picture={<ObjectPicture skyObject={skyObject} sizePt={pictureSizePt} />}
+      picture={hasPictureAndFact && <ObjectPicture skyObject={skyObject} sizePt={pictureSizePt} />}
       overline={t('foundOverline')}
       isEmphasized
       closeLabel={t('done')}
-      footer={buttons}
+      footer={
+        <SuccessButtons
+          status={status}
+          isCompact={isCompact}
+          onRetrySave={hasSaveFailed ? retrySave : null}
+          onOpenDetails={onOpenDetails}
+        />
+      }
       onOpenDetails={onOpenDetails}
     >
       <View className="gap-1">
+        {hasSaveFailed && saveNote}
         <AppText
           variant={lineVariant}
           tone={isAimNearSun || successLine.hint.key === 'nearSun' ? 'warning' : 'primary'}
         >
           {formatPhrase(t, { type: isAimNearSun ? 'sunWarning' : 'successLine' }, status)}
         </AppText>
-        <CardNote
-          icon="sparkles-outline"
-          variant={noteVariant}
-          text={formatFact(t, successLine.fact)}
-        />
-        {saveStatus && (hasSaveFailed || !canResume) && (
+        {hasPictureAndFact && (
           <CardNote
-            {...NOTE_PROPS_BY_SAVE_STATUS[saveStatus]}
+            icon="sparkles-outline"
             variant={noteVariant}
-            text={t(`saveStatus.${saveStatus}`)}
+            text={formatFact(t, successLine.fact)}
           />
         )}
+        {!hasSaveFailed && !hasArrow && saveNote}
       </View>
     </RunSheet>
   );

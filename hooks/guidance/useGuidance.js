@@ -1,7 +1,7 @@
 import { createContext, useContext, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatCorrection, formatUtterance } from '../../localization/guidanceText';
+import { formatAlignmentResult, formatUtterance } from '../../localization/guidanceText';
 import { createGuidanceController } from '../../utils/guidance/guidanceController';
 import { createOrientationPipeline } from '../../utils/orientation/orientationPipeline';
 import { FINDS_STORE } from '../../utils/storage/finds';
@@ -34,7 +34,7 @@ function useEnvironment() {
     isScreenReaderEnabled: useIsScreenReaderEnabled(),
     formatUtterance: (phrases, context) =>
       formatUtterance(t, phrases, { ...context, ...textContext }),
-    showCorrection: (correctionDeg) => showToast(formatCorrection(t, correctionDeg), 'accent'),
+    showMilestone: (result) => showToast(formatAlignmentResult(t, result), 'accent'),
   };
 }
 

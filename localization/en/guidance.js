@@ -1,11 +1,11 @@
 export const guidance = {
   voice: 'Spoken directions',
   done: 'Done',
-  openDetails: 'About {{name}}',
+  openDetails: '{{overline}} {{name}}. Open details',
   waiting: 'Point at the sky',
 
   opening: '{{name, capitalize}} is {{direction}}.',
-  openingAtChosenTime: 'On {{time}}, {{name}} is {{direction}}.',
+  chosenTime: 'This is the sky on {{time}}.',
   move: {
     large: 'A long way {{direction}}',
     medium: '{{direction, capitalize}}',
@@ -78,7 +78,7 @@ export const guidance = {
   found: 'You found {{name}}.',
   lookCloser: 'Look closer',
   notThere: 'Not there?',
-  guideBack: 'Guide me back',
+  resume: 'Guide me',
   saveStatus: {
     chosenTime: 'Only live finds are saved',
     saving: 'Saving…',
@@ -90,12 +90,14 @@ export const guidance = {
   alignSighting:
     'Find the brightest light near the line and put it in the ring. Not on camera? Hold the ring over it.',
   alignMismatch: 'That’s not {{name}}, so nothing changed. Look for it near the line.',
-  alignLarge: 'That’s an unusually large shift. Is it the brightest light near the line?',
+  alignLarge: 'That’s an unusually large shift. Are you sure that it’s {{name}}?',
   alignUnchanged: 'That’s where the app already had it. Is a real light in the ring?',
   alignNoReference:
     'Aligning needs the Moon, or a bright planet or star. None is easy to see right now.',
   alignNoSensors: 'Aligning needs motion sensors, and this phone’s aren’t responding.',
   aligned: 'Aligned.',
+  alreadyAligned: 'The sky was already there, so nothing moved.',
+  alignmentReset: 'Back to the phone’s own compass.',
   align: {
     title: 'Align',
     menuTitle: 'Align the compass',

@@ -81,11 +81,18 @@ describe('after finding Jupiter with a 10° compass bias', () => {
     expect(screen.getByText(/Is a real light in the ring\?$/)).toBeOnTheScreen();
   });
 
-  test('a double tap on Sirius, which is as high as Jupiter, does not apply its 49° shift', async () => {
+  test('a double tap 30° from Jupiter does not apply the shift', async () => {
     const app = await pressNotThere();
-    await app.aimAt(computeReferencePose('Sirius'));
+    await app.aimAt(offsetPose(JUPITER, { azimuthDeg: -40 }));
     await app.doubleTapControl('It’s in the ring', 'Yes, it is');
     expect(screen.getByText(/^That’s an unusually large shift/)).toBeOnTheScreen();
+  });
+
+  test('rejects a confirmation on Sirius, which is as high as Jupiter', async () => {
+    const app = await pressNotThere();
+    await app.aimAt(computeReferencePose('Sirius'));
+    await app.pressControl('It’s in the ring');
+    expect(screen.getByText(/^That’s not Jupiter, so nothing changed/)).toBeOnTheScreen();
   });
 
   test('aligning on the real Jupiter gives a second success without a second Find', async () => {

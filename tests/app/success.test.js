@@ -68,9 +68,9 @@ describe('after success, with the phone pointed at the ground', () => {
     expect(screen.getByText(/^The brightest light .*low in the east\.$/)).toBeOnTheScreen();
   });
 
-  test('Guide me back leads to a second success without a second Find', async () => {
+  test('Guide me leads to a second success without a second Find', async () => {
     const app = await lowerPhone();
-    await app.pressControl('Guide me back');
+    await app.pressControl('Guide me');
     await app.aimAt(JUPITER, 1400);
     expect(app.getOutputs('haptic')).toHaveLength(2);
     expect(app.readStoredValue('finds')).toHaveLength(1);

@@ -65,7 +65,7 @@ test.each([
 ])('in the state %s, the card opens the details of %s', async (_state, name, scenario) => {
   const app = await launchApp({ scenario });
   await app.pickTarget(name);
-  await app.pressControl(`About ${name}`);
+  await app.pressControl(`Take me to ${name}. Open details`);
   expect(screen.getByLabelText('Open globe')).toBeOnTheScreen();
 });
 
@@ -86,7 +86,7 @@ describe('at a chosen time', () => {
   test('the opening names the time', async () => {
     const app = await showSkyAtVenusRise();
     expect(app.getOutputs('speech').at(-1)).toBe(
-      'On 8 Jan 2027, 04:15, Venus is low in the southeast. A long way down and left'
+      'This is the sky on 8 Jan 2027, 04:15. Venus is low in the southeast. A long way down and left'
     );
   });
 

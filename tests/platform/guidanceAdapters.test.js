@@ -59,7 +59,7 @@ test('success requests one haptic of the type Success', async () => {
 test.each([
   ['Cancel', (app) => app.pressControl('Cancel')],
   ['muting', (app) => app.pressControl('Spoken directions', 'switch')],
-  ['a sheet', (app) => app.pressControl('About Jupiter')],
+  ['a sheet', (app) => app.pressControl(/Jupiter\. Open details$/)],
   ['another route', (app) => app.pressControl('More')],
   ['the background', (app) => app.setAppState('background')],
 ])('%s leaves the speech engine silent', async (_name, interruptRun) => {
@@ -95,7 +95,7 @@ if (Platform.OS === 'android') {
       const app = await launchWithAdapters();
       await app.pressControl('Align');
       await pressHardwareBack();
-      expect(screen.getByLabelText('About Jupiter')).toBeOnTheScreen();
+      expect(screen.getByLabelText(/Jupiter\. Open details$/)).toBeOnTheScreen();
     });
   });
 }

@@ -16,6 +16,12 @@ const MAX_ALTITUDE_ERROR_DEG = 5;
 /** About twice the 95th percentile of an undisturbed compass's error. */
 const LARGE_CORRECTION_DEG = 25;
 
+/** A smaller correction is within the user's aiming error. */
+const MIN_VISIBLE_CORRECTION_DEG = 1;
+
+/** The steps in which a second confirmation applies the correction. */
+export const QUESTION_STEPS = ['alignLarge', 'alignUnchanged'];
+
 /** Returns the alignment that starts at `timeMs` with `conditions.references[referenceIndex]`. */
 export function startAlignment({ conditions, isDragMode }, timeMs, referenceIndex = 0) {
   if (isDragMode) return { step: 'alignNoSensors', stepTimeMs: timeMs, reference: null };
@@ -62,23 +68,41 @@ export function isSighting({ step, reference }) {
   return reference !== null && step !== 'alignLeading';
 }
 
-/**
- * Checks the user's confirmation that the real reference is at `route.aim`.
- *
- * @returns `{ correctionDeg }`, the azimuth to add, or `{ rejectionStep }`. A second confirmation
- *   overrides 'alignLarge' and 'alignUnchanged'.
- */
-export function checkConfirmation({ step }, { aim, target, distanceDeg }) {
-  if (Math.abs(aim.altitudeDeg - target.altitudeDeg) > MAX_ALTITUDE_ERROR_DEG) {
-    return { rejectionStep: 'alignMismatch' };
-  }
-  const correctionDeg = wrapSignedDegrees(target.azimuthDeg - aim.azimuthDeg);
-  if (Math.abs(correctionDeg) > LARGE_CORRECTION_DEG && step !== 'alignLarge') {
-    return { rejectionStep: 'alignLarge' };
+function computeCorrectionDeg(aim, position) {
+  return wrapSignedDegrees(position.azimuthDeg - aim.azimuthDeg);
+}
+
+function isAtSameAltitude(aim, position) {
+  return Math.abs(aim.altitudeDeg - position.altitudeDeg) <= MAX_ALTITUDE_ERROR_DEG;
+}
+
+/** Returns whether a usual compass error explains an object of `position` at `aim`. */
+function isPlausible(aim, position) {
+  const isCorrectionUsual = Math.abs(computeCorrectionDeg(aim, position)) <= LARGE_CORRECTION_DEG;
+  return isAtSameAltitude(aim, position) && isCorrectionUsual;
+}
+
+function selectRejectionStep({ aim, target, distanceDeg }, references) {
+  if (!isAtSameAltitude(aim, target)) return 'alignMismatch';
+  if (!isPlausible(aim, target)) {
+    const isOtherReference = references.some(({ position }) => isPlausible(aim, position));
+    return isOtherReference ? 'alignMismatch' : 'alignLarge';
   }
   // A user who only followed the arrow is within this radius, with no real light in the ring.
-  if (distanceDeg <= ARRIVAL_RADIUS_DEG && step !== 'alignUnchanged') {
-    return { rejectionStep: 'alignUnchanged' };
-  }
-  return { correctionDeg };
+  return distanceDeg <= ARRIVAL_RADIUS_DEG ? 'alignUnchanged' : null;
+}
+
+/**
+ * Checks the user's confirmation that the real reference is at `tracking.route.aim`.
+ *
+ * @returns `{ rejectionStep }`, or `{ correctionDeg, milestone }`: the azimuth to add, and
+ *   'aligned' or 'alreadyAligned'
+ */
+export function checkConfirmation({ alignment, conditions, tracking: { route } }) {
+  const rejectionStep = selectRejectionStep(route, conditions.references);
+  const isOverridden = rejectionStep === alignment.step && QUESTION_STEPS.includes(rejectionStep);
+  if (rejectionStep && !isOverridden) return { rejectionStep };
+  const correctionDeg = computeCorrectionDeg(route.aim, route.target);
+  const isVisible = Math.abs(correctionDeg) >= MIN_VISIBLE_CORRECTION_DEG;
+  return { correctionDeg, milestone: isVisible ? 'aligned' : 'alreadyAligned' };
 }

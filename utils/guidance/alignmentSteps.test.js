@@ -4,7 +4,7 @@ const TARGET = { azimuthDeg: 110, altitudeDeg: 15 };
 const MOON = { azimuthDeg: 350, altitudeDeg: 35 };
 const REFERENCES = [
   { skyObject: { id: 'moon' }, position: createSkyPoint(MOON) },
-  { skyObject: { id: 'venus' }, position: createSkyPoint({ azimuthDeg: 250, altitudeDeg: 20 }) },
+  { skyObject: { id: 'venus' }, position: createSkyPoint({ azimuthDeg: 250, altitudeDeg: 33 }) },
 ];
 
 function openAlignment(inputs) {
@@ -58,7 +58,7 @@ describe('alignSighting', () => {
     run.sendSample({ pose: MOON });
     expect(run.overlay).toMatchObject({
       isSkyHidden: true,
-      levelAltitudeDeg: 35,
+      levelCenter: MOON,
       target: null,
       arrow: null,
     });
@@ -89,6 +89,12 @@ describe('a confirmation', () => {
 
   describe.each([
     ['6° too low', { azimuthDeg: 340, altitudeDeg: 29 }, 'alignMismatch', 0],
+    [
+      '10° from Venus, at the same altitude',
+      { azimuthDeg: 260, altitudeDeg: 33 },
+      'alignMismatch',
+      0,
+    ],
     ['26° aside', { azimuthDeg: 16, altitudeDeg: 35 }, 'alignLarge', 1],
     ['on the drawn reference', MOON, 'alignUnchanged', 1],
   ])('%s', (_, pose, expectedStep, expectedCount) => {
@@ -109,6 +115,12 @@ describe('a confirmation', () => {
     const run = confirmAt({ ...MOON, azimuthDeg: 0 });
     run.sendSample();
     expect(run.getUtterances().at(-1)).toBe('aligned opening move');
+  });
+
+  test('that is repeated on the drawn reference reports alreadyAligned', () => {
+    const run = confirmAt(MOON);
+    run.dispatchEvent('confirmAlignment');
+    expect(run.getEffects('showMilestone')).toMatchObject([{ milestone: 'alreadyAligned' }]);
   });
 
   test('that is repeated after it was applied has no effect', () => {

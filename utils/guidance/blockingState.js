@@ -16,16 +16,12 @@ export function getEventDelayMs({ nextEvent, chosenTimeMs, realTimeMs }) {
  * @param session.requiresVisiblePass whether a satellite that is up but invisible stays blocked
  */
 export function selectBlockingState({ skyObject, requiresVisiblePass }, conditions) {
-  const { position, nextEvent, invisibilityReason, sun } = conditions;
+  const { position, nextEvent, invisibilityReason, sun, chosenTimeMs } = conditions;
   if (!position) return 'unavailable';
 
-  const isPassImminent =
-    skyObject.kind === 'satellite' &&
-    nextEvent !== null &&
-    getEventDelayMs(conditions) <= PASS_LEAD_TIME_MS;
-  if (isPassImminent) {
-    return isInSolarZone(nextEvent.position.directionEnu, sun) ? 'solarExclusion' : 'awaitingPass';
-  }
+  // A chosen time does not advance, so there is nothing to wait for.
+  const hasNextPass = skyObject.kind === 'satellite' && nextEvent !== null && chosenTimeMs === null;
+  if (hasNextPass && getEventDelayMs(conditions) <= PASS_LEAD_TIME_MS) return 'awaitingPass';
   if (!position.isUp || (requiresVisiblePass && invisibilityReason)) return 'belowHorizon';
   return isInSolarZone(position.directionEnu, sun) ? 'solarExclusion' : null;
 }

@@ -55,15 +55,21 @@ describe('awaitingPass', () => {
     expect(run.getUtterances().at(-1)).toBe('passStart opening move');
   });
 
-  test('is followed by belowHorizon if the pass ends before a hold', () => {
+  test('ends with passStart although Align is open', () => {
     const run = pickSatellite(1, TOO_LOW);
+    run.dispatchEvent('openAlignment');
     run.sendSample({ intervalMs: 1000, ...IN_PASS });
-    run.sendSample({ ...IN_SHADOW, nextEvent: createPassEvent(5400) });
-    expect(run.status.state).toBe('belowHorizon');
+    expect(run.getUtterances().at(-1)).toBe('passStart opening move');
   });
 
-  test('gives way to solarExclusion if the real Sun is at the start of the pass', () => {
-    const run = pickSatellite(120, { ...BELOW_HORIZON, chosenTimeMs: 0, sun: PASS_START });
-    expect(run).toMatchObject({ status: { state: 'solarExclusion' }, overlay: null });
+  test('is replaced at a chosen time by belowHorizon, with that time', () => {
+    const run = pickSatellite(120, { ...BELOW_HORIZON, chosenTimeMs: 0 });
+    expect(run.getUtterances()).toEqual(['chosenTime belowHorizon']);
   });
+});
+
+test('a visible pass that ends before the hold is followed by belowHorizon', () => {
+  const run = pickSatellite(0, IN_PASS);
+  run.sendSample({ ...IN_SHADOW, nextEvent: createPassEvent(5400) });
+  expect(run.status.state).toBe('belowHorizon');
 });

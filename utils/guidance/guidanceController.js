@@ -45,10 +45,8 @@ export function createGuidanceController({ services, skyTime, findsStore, orient
       // A different time was chosen by the user, and outlasts the run.
       if (skyTime.getChosenTimeMs() === chosenTimeMs) skyTime.resetTime();
     },
-    addCorrection({ correctionDeg }) {
-      orientationPipeline.addAzimuthCorrection(correctionDeg);
-      environment.showCorrection(correctionDeg);
-    },
+    addCorrection: ({ correctionDeg }) => orientationPipeline.addAzimuthCorrection(correctionDeg),
+    showMilestone: (effect) => environment.showMilestone(effect),
     resetCorrection: () => orientationPipeline.resetCorrection(),
   };
 
@@ -97,7 +95,7 @@ export function createGuidanceController({ services, skyTime, findsStore, orient
 
     /**
      * Sets the values that come from React: `{ observer, findSkyObject(id), isScreenReaderEnabled,
-     * formatUtterance(phrases, context), showCorrection(correctionDeg) }`.
+     * formatUtterance(phrases, context), showMilestone({ milestone, correctionDeg }) }`.
      */
     setEnvironment(nextEnvironment) {
       environment = nextEnvironment;

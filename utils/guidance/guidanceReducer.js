@@ -25,6 +25,11 @@ const STOP_SPEECH = { type: 'stopSpeech' };
 /** Changes that return a found run to guidance. `find` stays, so no second one is logged. */
 const RESUME_GUIDANCE = { foundTimeMs: null, tracking: null };
 
+/** Returns changes that close Align and resume guidance with `milestone` and a new opening. */
+function restartGuidance(milestone) {
+  return { ...RESUME_GUIDANCE, alignment: null, speech: { ...INITIAL_SPEECH, milestone } };
+}
+
 function listEndEffects({ runChosenTimeMs }) {
   return runChosenTimeMs === null
     ? [STOP_SPEECH]
@@ -33,16 +38,18 @@ function listEndEffects({ runChosenTimeMs }) {
 
 function reduceConditions(session, { conditions, timeMs }) {
   const blockingState = session.skyObject && selectBlockingState(session, conditions);
-  const isWaiting = blockingState === 'belowHorizon' || blockingState === 'awaitingPass';
   const hasTimeChanged = conditions.chosenTimeMs !== session.conditions.chosenTimeMs;
+  const hasPassStarted =
+    session.blockingState === 'awaitingPass' && blockingState === null && !hasTimeChanged;
   return {
     changes: {
-      ...(hasTimeChanged && RESUME_GUIDANCE),
       conditions,
       conditionsTimeMs: timeMs,
       blockingState,
-      requiresVisiblePass: session.requiresVisiblePass || isWaiting,
+      requiresVisiblePass: session.requiresVisiblePass || !conditions.invisibilityReason,
       alignment: session.alignment && refreshAlignment({ ...session, conditions }, timeMs),
+      ...(hasTimeChanged && RESUME_GUIDANCE),
+      ...(hasPassStarted && restartGuidance('passStart')),
     },
   };
 }
@@ -50,18 +57,15 @@ function reduceConditions(session, { conditions, timeMs }) {
 function reduceConfirmAlignment(session, { timeMs }) {
   const { alignment, tracking } = session;
   if (!alignment || !isSighting(alignment) || !tracking) return {};
-  const { rejectionStep, correctionDeg } = checkConfirmation(alignment, tracking.route);
+  const { rejectionStep, correctionDeg, milestone } = checkConfirmation(session);
   if (rejectionStep) return { changes: { alignment: enterStep(alignment, rejectionStep, timeMs) } };
   return {
-    changes: {
-      ...RESUME_GUIDANCE,
-      alignment: null,
-      // `orientation` lacks the correction, so it would give a wrong first instruction.
-      orientation: null,
-      isAligned: true,
-      speech: { ...INITIAL_SPEECH, milestone: 'aligned' },
-    },
-    effects: [{ type: 'addCorrection', correctionDeg }],
+    // `orientation` lacks the correction, so it would give a wrong first instruction.
+    changes: { ...restartGuidance(milestone), orientation: null, isAligned: true },
+    effects: [
+      { type: 'addCorrection', correctionDeg },
+      { type: 'showMilestone', milestone, correctionDeg },
+    ],
   };
 }
 
@@ -105,8 +109,8 @@ const EVENT_HANDLERS = {
   confirmAlignment: reduceConfirmAlignment,
   closeAlignment: () => ({ changes: { alignment: null, tracking: null }, effects: [STOP_SPEECH] }),
   resetAlignment: () => ({
-    changes: { ...RESUME_GUIDANCE, isAligned: false },
-    effects: [{ type: 'resetCorrection' }],
+    changes: { ...restartGuidance('alignmentReset'), orientation: null, isAligned: false },
+    effects: [{ type: 'resetCorrection' }, { type: 'showMilestone', milestone: 'alignmentReset' }],
   }),
 };
 

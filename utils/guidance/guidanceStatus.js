@@ -13,7 +13,6 @@ export function selectGuidanceStatus(session) {
   return {
     skyObject: session.skyObject,
     state: session.state,
-    blockingState: session.blockingState,
     isVoiceOn: session.isVoiceOn,
     isDragMode: session.isDragMode,
     chosenTimeMs: conditions.chosenTimeMs,

@@ -21,8 +21,8 @@ export const EMPTY_OVERLAY = {
   /** `{ id, name, directionEnu }` of the object from which the success line locates `target`. */
   reference: null,
   isSkyHidden: false,
-  /** The altitude of Align's level line. */
-  levelAltitudeDeg: null,
+  /** `{ altitudeDeg, azimuthDeg }` of the middle of Align's level line. */
+  levelCenter: null,
 };
 
 /** The layer of these kinds can be off, so their marker draws the object as a dot. */
@@ -75,7 +75,7 @@ function createAlignmentOverlay({ alignment, conditions }, arrow) {
     hasReticle: true,
     arrow: needsArrow ? arrow : null,
     isSkyHidden: true,
-    levelAltitudeDeg: position.altitudeDeg,
+    levelCenter: { altitudeDeg: position.altitudeDeg, azimuthDeg: position.azimuthDeg },
   };
 }
 

@@ -10,7 +10,7 @@ export const EMPTY_RUN = {
   state: 'idle',
   /** The result of `selectBlockingState`. */
   blockingState: null,
-  /** True once the run has waited for a satellite, which is then guided to only while visible. */
+  /** False only while a satellite has had an `invisibilityReason` ever since the pick. */
   requiresVisiblePass: false,
   /** The result of `computeConditions`, and when it was computed. */
   conditions: DEFAULT_CONDITIONS,

@@ -8,15 +8,18 @@ const DEFAULT_PHRASE_DURATION_MS = 3000;
 const PHRASE_DURATIONS_MS = {
   aligned: 1000,
   passStart: 1000,
-  opening: 2000,
-  openingAtChosenTime: 7000,
+  chosenTime: 5000,
   alignLeading: 5000,
 };
+
+/** The opening lasts for the first duration, plus the second for each character of the name. */
+const OPENING_BASE_DURATION_MS = 1300;
+const NAME_CHARACTER_DURATION_MS = 100;
 
 const ONCE_PER_RUN_NOTICES = ['sunDetour', 'screenRelative'];
 
 export const INITIAL_SPEECH = {
-  /** 'found' or 'aligned' from when it happens until it is spoken. */
+  /** The phrase type of an event, such as 'found' or 'passStart', until it is spoken. */
   milestone: null,
   /** The result of `selectTopic` that was spoken last. */
   topic: null,
@@ -57,25 +60,26 @@ export function listNotices({ alignment, conditions, tracking }, instruction) {
 }
 
 /**
- * Returns the phrase that describes the state of `session`, as `{ type, key }`. It is spoken
- * whenever `type` or `key` changes. Returns null without a run or an alignment.
+ * Returns the phrase that describes the state of `session`, as `{ type, key, isAtChosenTime }`.
+ * It is spoken whenever `type` or `key` changes. Returns null without a run or an alignment.
  */
 function selectTopic({ skyObject, alignment, blockingState, foundTimeMs, conditions }) {
   const { successLine, chosenTimeMs } = conditions;
   if (alignment) return { type: alignment.step, key: alignment.stepTimeMs };
   if (!skyObject) return null;
   if (foundTimeMs !== null) return { type: 'successLine', key: successLine.hint.key };
-  if (blockingState) return { type: blockingState, key: chosenTimeMs };
-  return { type: chosenTimeMs === null ? 'opening' : 'openingAtChosenTime', key: chosenTimeMs };
+  return {
+    type: blockingState ?? 'opening',
+    key: chosenTimeMs,
+    isAtChosenTime: chosenTimeMs !== null,
+  };
 }
 
 /** Returns the phrase types for `speech.milestone` and for a change from `speech.topic`. */
 function listChanges(speech, topic) {
   const phraseTypes = speech.milestone ? [speech.milestone] : [];
-  const previousTopic = speech.topic;
-  if (topic && (topic.type !== previousTopic?.type || topic.key !== previousTopic.key)) {
-    const hasPassStarted = previousTopic?.type === 'awaitingPass' && topic.type === 'opening';
-    if (hasPassStarted) phraseTypes.push('passStart');
+  if (topic && (topic.type !== speech.topic?.type || topic.key !== speech.topic.key)) {
+    if (topic.isAtChosenTime) phraseTypes.push('chosenTime');
     phraseTypes.push(topic.type);
   }
   return phraseTypes;
@@ -86,11 +90,13 @@ function isInstructionDue({ lastInstructionType, preambleEndTimeMs }, instructio
   return lastInstructionType !== 'holdStill' && timeMs >= preambleEndTimeMs;
 }
 
-function estimateDurationMs(phraseTypes) {
-  return phraseTypes.reduce(
-    (sumMs, type) => sumMs + (PHRASE_DURATIONS_MS[type] ?? DEFAULT_PHRASE_DURATION_MS),
-    0
+function estimateDurationMs(phraseTypes, skyObject) {
+  const durationsMs = phraseTypes.map((type) =>
+    type === 'opening'
+      ? OPENING_BASE_DURATION_MS + NAME_CHARACTER_DURATION_MS * skyObject.name.length
+      : (PHRASE_DURATIONS_MS[type] ?? DEFAULT_PHRASE_DURATION_MS)
   );
+  return durationsMs.reduce((sumMs, durationMs) => sumMs + durationMs, 0);
 }
 
 /** Returns a schedule in which the instruction, and any notice that can repeat, is due at once. */
@@ -136,7 +142,7 @@ export function scheduleSpeech(session, timeMs) {
       topic,
       spokenNotices: [...spokenNotices, ...newNotices],
       lastInstructionType: instruction?.type ?? null,
-      preambleEndTimeMs: timeMs + estimateDurationMs(preambleTypes),
+      preambleEndTimeMs: timeMs + estimateDurationMs(preambleTypes, session.skyObject),
     },
     phrases: preambleTypes.map((type) => ({ type })).concat(instruction ?? []),
   };

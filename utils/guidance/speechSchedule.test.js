@@ -1,4 +1,4 @@
-import { startGuidanceRun } from '../../tests/support/guidanceRun';
+import { PLANET, startGuidanceRun } from '../../tests/support/guidanceRun';
 
 const TARGET = { azimuthDeg: 0, altitudeDeg: 30 };
 
@@ -15,6 +15,13 @@ describe('directions', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.sendSamples({ durationMs: 12000 });
     expect(getSpeechTimes(run)).toEqual([0, 5000, 8000, 11000]);
+  });
+
+  test('wait 6.5 s after the opening for a 22-character name', () => {
+    const skyObject = { ...PLANET, name: 'Large Magellanic Cloud' };
+    const run = startGuidanceRun({ skyObject, target: TARGET });
+    run.sendSamples({ durationMs: 7000 });
+    expect(getSpeechTimes(run)).toEqual([0, 6500]);
   });
 
   test('are computed when spoken', () => {
@@ -175,8 +182,8 @@ test('screenRelative is said once in a run', () => {
   expect(run.getUtterances()).toEqual(['opening screenRelative move', 'move', 'move']);
 });
 
-test('inShadow is said once, with the first direction after the target enters the shadow', () => {
-  const run = startGuidanceRun({ target: TARGET });
-  run.sendSamples({ durationMs: 11000, invisibilityReason: 'inShadow' });
-  expect(run.getUtterances()).toEqual(['opening move', 'inShadow move', 'move']);
+test('inShadow is said once for a target that is picked in the shadow', () => {
+  const run = startGuidanceRun({ target: TARGET, invisibilityReason: 'inShadow' });
+  run.sendSamples({ durationMs: 11000 });
+  expect(run.getUtterances()).toEqual(['opening inShadow move', 'move', 'move']);
 });

@@ -24,6 +24,9 @@ export function createOrientationPipeline() {
       headingTracker.addAzimuthCorrection(correctionDeg);
       filter = createOrientationFilter();
     },
-    resetCorrection: () => headingTracker.resetCorrection(),
+    resetCorrection() {
+      headingTracker.resetCorrection();
+      filter = createOrientationFilter();
+    },
   };
 }

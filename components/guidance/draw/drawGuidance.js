@@ -94,7 +94,7 @@ export function drawGuidance(frame, overlay, layout) {
     computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.isFound ? frame.successAgeMs : 0);
   if (overlay.isFound) drawSuccess(frame, targetPoint, ringRadiusPt, frame.successAgeMs);
   drawSegments(frame, overlay.segmentsEnu);
-  if (overlay.levelAltitudeDeg !== null) drawLevelLine(frame, overlay.levelAltitudeDeg);
+  if (overlay.levelCenter) drawLevelLine(frame, overlay.levelCenter);
   if (layout.referencePoint) drawReference(frame, layout);
   if (overlay.hasReticle) drawReticle(frame, ringRadiusPt, overlay.holdFraction);
   if (targetPoint && overlay.hasTrail && trailOpacity > 0) drawTrail(frame, layout, trailOpacity);

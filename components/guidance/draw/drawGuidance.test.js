@@ -35,7 +35,7 @@ const FRAME_CASES = [
   ['a marker', { overlay: createTestOverlay({ offsetDeg: 20 }) }],
   ['a hold', { overlay: createTestOverlay({ offsetDeg: 0.5, holdFraction: 0.4 }) }],
   ['a track', { overlay: createTestOverlay({ segmentsEnu: [5, 15].map(createDirectionAbove) }) }],
-  ['a level line', { overlay: { ...EMPTY_OVERLAY, levelAltitudeDeg: 60 } }],
+  ['a level line', { overlay: { ...EMPTY_OVERLAY, levelCenter: DEFAULT_POSE } }],
   [
     'the success moment',
     { overlay: { ...FOUND_OVERLAY, reference: REFERENCE }, successAgeMs: 700 },
@@ -108,7 +108,11 @@ test('a line joins the target to a reference 10° above it', () => {
 });
 
 test('a level line 2° below the aim passes 22 pt below the screen center', () => {
-  const overlay = { ...EMPTY_OVERLAY, isSkyHidden: true, levelAltitudeDeg: 58 };
+  const overlay = {
+    ...EMPTY_OVERLAY,
+    isSkyHidden: true,
+    levelCenter: { ...DEFAULT_POSE, altitudeDeg: 58 },
+  };
   expect(renderFrame({ overlay }).getPixel(0, RING_RADIUS_PT).green).toBeGreaterThan(100);
 });
 

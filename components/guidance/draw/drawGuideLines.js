@@ -8,6 +8,9 @@ const SEGMENT_GAP_PT = 4;
 /** Azimuth between the vertices of the level line. */
 const LEVEL_STEP_DEG = 4;
 
+/** Half the level line's length in azimuth. A full circle would pass other bright objects. */
+const LEVEL_REACH_DEG = 34;
+
 /** Draws the line from `start` to `end`, shortened by `startGapPt` and `endGapPt`. */
 function drawShortenedLine({ canvas, style }, start, end, startGapPt, endGapPt) {
   'worklet';
@@ -39,10 +42,11 @@ export function drawSegments(frame, segmentsEnu) {
   }
 }
 
-/** Draws the circle of constant `altitudeDeg` as a dashed line. */
-export function drawLevelLine(frame, altitudeDeg) {
+/** Draws a dashed arc of constant `altitudeDeg` that is centered on `centerDeg`. */
+export function drawLevelLine(frame, { altitudeDeg, azimuthDeg: centerDeg }) {
   'worklet';
-  for (let azimuthDeg = 0; azimuthDeg < 360; azimuthDeg += LEVEL_STEP_DEG) {
+  for (let offsetDeg = -LEVEL_REACH_DEG; offsetDeg < LEVEL_REACH_DEG; offsetDeg += LEVEL_STEP_DEG) {
+    const azimuthDeg = centerDeg + offsetDeg;
     drawSegment(
       frame,
       toEnuDirection({ altitudeDeg, azimuthDeg }),
