@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -49,7 +49,7 @@ export function SheetTitle({ overline, title, picture, titleAction, isEmphasized
           role="heading"
           aria-label={title}
         >
-          {title}
+          <Text>{title}</Text>
           {titleAction && <Icon name="chevron-forward" tone="secondary" sizePt={CHEVRON_SIZE_PT} />}
         </AppText>
       </View>

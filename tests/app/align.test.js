@@ -36,7 +36,7 @@ describe('on the Moon, with a 20° compass bias', () => {
 
   test('Reset restores the bias', async () => {
     const app = await alignFromMore(MOON);
-    for (const name of ['More', /^Align/, 'Reset', 'Close']) await app.pressControl(name);
+    for (const name of ['More', /^Align/, 'Reset']) await app.pressControl(name);
     await app.aimAt(offsetPose(SIRIUS, { azimuthDeg: -20 }));
     expect(measureHorizontalErrorDeg(app, 'Sirius')).toBeLessThan(0.5);
   });

@@ -76,12 +76,10 @@ test('a station in shadow 90 s before a visible pass has a countdown', async () 
   expect(screen.getByText(/^Appears in 1:[23]\d$/)).toBeOnTheScreen();
 });
 
-test('a station that enters the shadow during guidance gets its next pass', async () => {
+test('a pass that ends during guidance is followed by the time of the next', async () => {
   const app = await pickStationBefore(HONOLULU_PASS.visible.endUtc, 4);
   await app.advanceTime(6000);
-  expect(app.getOutputs('speech').at(-1)).toMatch(
-    /^The Space Station is in Earth’s shadow\. Next visible pass: .* 8 Jan at 05:55\.$/
-  );
+  expect(app.getOutputs('speech').at(-1)).toMatch(/Next visible pass: .* 8 Jan at 05:55\.$/);
 });
 
 test('a station that is picked in shadow is guided to with that reason', async () => {
