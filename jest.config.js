@@ -75,6 +75,7 @@ const browserProject = {
   displayName: 'browser',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/e2e/**/*.test.js'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   globalSetup: '<rootDir>/e2e/support/startPreviewServer.js',
   setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpBrowserTests.js'],
 };
@@ -89,6 +90,8 @@ module.exports = {
     createPhoneProject('android', PLATFORM_DIRECTORIES),
     browserProject,
   ],
+  testSequencer: '<rootDir>/tests/support/testSequencer.js',
+  maxWorkers: '100%',
   // 120 s covers the Babel compilation of React Native in a worker's first test.
   testTimeout: 120000,
   // A larger worker can take longer to free its memory than the 500 ms that Jest allows for exit.

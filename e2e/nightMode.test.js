@@ -26,7 +26,7 @@ describe('acceptance check 12', () => {
     [
       'the target list, guidance and Align',
       {},
-      ['Take me to', /^Jupiter\./, 'Align', 'It’s in the ring'],
+      ['Take me to', /^Jupiter\./, 'Align', 'I see it', 'It’s in the ring'],
     ],
     [
       'More, Finds, Help, Settings and Location',
@@ -57,6 +57,23 @@ describe('acceptance check 12', () => {
     await app.pressControl('Enter a place by hand');
     await app.typeText('Latitude', '12');
     await expectRedAfterEachPress(app, ['Back']);
+  });
+
+  test('Highlights has only red pixels at both scroll ends', async () => {
+    const app = await openApp({ nightMode: true, timeUtc: '2027-01-03T22:00:00Z' });
+    await app.pressControl('Tonight');
+    await app.readText('Quadrantids meteor shower');
+    await expectOnlyRedPixels(app.page);
+    await app.page.getByText('Never look at the Sun').scrollIntoViewIfNeeded();
+    await expectOnlyRedPixels(app.page);
+  });
+
+  test('Forecast has only red pixels', async () => {
+    const app = await openApp({ nightMode: true });
+    await app.pressControl('Tonight');
+    await app.pressControl(/^Cloud forecast/);
+    await app.readText('Based on data from MET Norway');
+    await expectOnlyRedPixels(app.page);
   });
 
   test('the camera tint passes at most a quarter of the blue', async () => {

@@ -36,7 +36,7 @@ describe('acceptance check 5', () => {
     const app = await openApp(scenario);
     await app.aimAt(computeReferencePose('Vega', scenario));
     await app.tapLabel('Vega');
-    expect(await app.readText(/years$/)).toBe('25 years');
+    expect(await app.readText(/years ago/)).toBe('This light left Vega 25 years ago.');
   });
 });
 

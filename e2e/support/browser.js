@@ -5,6 +5,9 @@ const { chromium } = require('playwright-core');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Without a GPU, Chromium's software compositor is faster than its emulated GPU. */
+const LAUNCH_ARGUMENTS = ['--disable-gpu-compositing', '--disable-gpu-rasterization'];
+
 let browserPromise = null;
 
 function findChromium() {
@@ -21,14 +24,8 @@ function findChromium() {
 
 /** Resolves to the headless browser, which starts on first use. */
 function getBrowser() {
-  browserPromise ??= chromium.launch({ executablePath: findChromium() });
+  browserPromise ??= chromium.launch({ executablePath: findChromium(), args: LAUNCH_ARGUMENTS });
   return browserPromise;
-}
-
-/** Closes every page, which discards its storage. */
-async function closePages() {
-  const contexts = (await browserPromise)?.contexts() ?? [];
-  await Promise.all(contexts.map((context) => context.close()));
 }
 
 /** Stops the browser if it is running. */
@@ -37,4 +34,4 @@ async function closeBrowser() {
   browserPromise = null;
 }
 
-module.exports = { closeBrowser, closePages, getBrowser };
+module.exports = { closeBrowser, getBrowser };

@@ -1,4 +1,4 @@
-const { getBrowser } = require('./browser');
+const { acquirePage } = require('./pagePool');
 const { findText, recordDrawnTexts } = require('../../tests/support/drawnTexts');
 
 const PHONES = {
@@ -8,9 +8,6 @@ const PHONES = {
 
 const TIMEOUT_MS = 60000;
 const CONDITION_CHECK_INTERVAL_MS = 100;
-
-/** Messages of uncaught errors in any page. A test that leaves one here fails. */
-const pageErrors = [];
 
 /** Polls `getValue` until it resolves to a truthy value, and resolves to that. */
 async function waitUntil(getValue) {
@@ -23,32 +20,24 @@ async function waitUntil(getValue) {
   throw new Error(`Timeout after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
 }
 
-/** Runs in the page. Resolves after enough frames for the filter to accept a new pose. */
-function waitForFrames() {
+/** Runs in the page. Resolves after 6 samples at 60 Hz, in which the filter accepts a pose. */
+function waitForSamples() {
   return new Promise((resolve) => {
-    const skipFrames = (frameCount) =>
-      frameCount === 0 ? resolve() : requestAnimationFrame(() => skipFrames(frameCount - 1));
-    skipFrames(6);
+    const skipSamples = (sampleCount) =>
+      sampleCount === 0 ? resolve() : setTimeout(() => skipSamples(sampleCount - 1), 17);
+    skipSamples(6);
   });
 }
 
-async function createPage({
+async function preparePage({
   phone = 'large',
   timezoneId = 'Europe/London',
   deviceScaleFactor = 1,
 }) {
   const { viewport, insets } = PHONES[phone];
-  const browser = await getBrowser();
-  const context = await browser.newContext({
-    viewport,
-    deviceScaleFactor,
-    timezoneId,
-    locale: 'en-GB',
-  });
-  context.setDefaultTimeout(TIMEOUT_MS);
-  const page = await context.newPage();
-  page.on('pageerror', (error) => pageErrors.push(error.stack));
-  const session = await context.newCDPSession(page);
+  const { page, session } = await acquirePage({ deviceScaleFactor, timezoneId, locale: 'en-GB' });
+  page.setDefaultTimeout(TIMEOUT_MS);
+  await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;
 }
@@ -65,7 +54,7 @@ async function waitForApp(page) {
  * @param device `{ phone: 'large' | 'small', timezoneId, deviceScaleFactor }`
  */
 async function openApp(scenario = {}, device = {}) {
-  const page = await createPage(device);
+  const page = await preparePage(device);
   await page.goto(
     `${process.env.PREVIEW_URL}/?${new URLSearchParams({ skipFirstRun: true, ...scenario })}`
   );
@@ -88,13 +77,11 @@ async function openApp(scenario = {}, device = {}) {
     findDrawnText: async (expected) =>
       findText(await page.evaluate(() => globalThis.drawnTexts), expected),
 
-    /**
-     * Waits until the drawn text `expected` has stopped moving, and resolves to `{ text, x, y }`.
-     */
+    /** Resolves to `{ text, x, y }` once the drawn text `expected` has stopped moving. */
     waitForDrawnText: (expected) =>
       waitUntil(async () => {
         const earlier = await app.findDrawnText(expected);
-        await page.evaluate(waitForFrames);
+        await page.evaluate(waitForSamples);
         const later = await app.findDrawnText(expected);
         return (
           earlier && later && Math.hypot(later.x - earlier.x, later.y - earlier.y) < 4 && later
@@ -121,4 +108,4 @@ async function openApp(scenario = {}, device = {}) {
   return app;
 }
 
-module.exports = { openApp, pageErrors, waitUntil };
+module.exports = { openApp, waitUntil };

@@ -1,10 +1,8 @@
 const { PNG } = require('pngjs');
 
-/**
- * Resolves to the largest `{ red, green, blue }` (0–255) in a screenshot of `page`, or of its
- * `clip`.
- */
+/** Resolves to the maximum `{ red, green, blue }` (0–255) in the next frame, within any `clip`. */
 async function measureMaxChannels(page, clip) {
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
   const { data } = PNG.sync.read(await page.screenshot({ clip }));
   const maxima = { red: 0, green: 0, blue: 0 };
   for (let offset = 0; offset < data.length; offset += 4) {

@@ -1,8 +1,8 @@
-const { closeBrowser, closePages } = require('./browser');
-const { pageErrors } = require('./openApp');
+const { closeBrowser } = require('./browser');
+const { pageErrors, releasePages } = require('./pagePool');
 
 afterEach(async () => {
-  await closePages();
+  await releasePages();
   expect(pageErrors.splice(0)).toEqual([]);
 });
 afterAll(closeBrowser);
