@@ -28,12 +28,20 @@ function drawObjects(frame) {
   );
 }
 
-function layoutSkyLabels({ viewport, clearArea }, { candidates, obstacles, previousLabels }) {
+function layoutSkyLabels(
+  { viewport, clearArea, scene },
+  { candidates, obstacles, previousLabels }
+) {
   'worklet';
   const input = { candidates, centeredCandidates: [], area: clearArea, obstacles, previousLabels };
+  // The hazardous Sun's label is a warning, so it is placed before every other label.
+  const suns = scene.hazardousSunEnu
+    ? candidates.filter(({ role }) => role === 'sun' || role === 'realSun')
+    : [];
+  const centered = selectCenteredCandidates(candidates, viewport, previousLabels);
   return layoutLabels({
     ...input,
-    centeredCandidates: selectCenteredCandidates(candidates, viewport, previousLabels),
+    centeredCandidates: suns.concat(centered.filter((candidate) => !suns.includes(candidate))),
     // In the first frame, a layout by `rank` alone gives the centered label its preferred side.
     previousLabels: previousLabels.length > 0 ? previousLabels : layoutLabels(input),
   });

@@ -150,6 +150,20 @@ describe.each([
     });
   });
 
+  test('the risen Sun beside the Moon and Mercury is labelled from every azimuth within 15°', () => {
+    const sky = { observer: LONDON, timeMs: Date.parse('2027-01-07T12:00Z') };
+    const azimuthsDeg = Array.from({ length: 30 }, (_value, index) => 164 + index);
+    const unlabelledAzimuthsDeg = azimuthsDeg.filter((azimuthDeg) => {
+      const [frameInput] = drawFrames(
+        sky,
+        [createPoseMatrix({ azimuthDeg, altitudeDeg: 15 })],
+        screen
+      );
+      return !listLabelIds(frameInput).includes('sun');
+    });
+    expect(unlabelledAzimuthsDeg).toEqual([]);
+  });
+
   test('under sensor noise at rest, no label changes its visibility or side twice in 1 s', () => {
     const random = createRandom(1);
     for (let skyIndex = 0; skyIndex < 10; skyIndex++) {
