@@ -1,14 +1,14 @@
-// A spatial index of boxes: for each row of the screen, a linked list of `{ box, next }`.
+// A spatial index of boxes: for each row of the screen, a linked list of the boxes that overlap it.
 // On Hermes, adding a node takes under half the time of `Array.prototype.push`.
 
 const ROW_HEIGHT_PT = 24;
 
-/** Adds `box` to each of `rows` that it overlaps. */
-export function addBox(rows, box) {
+/** Adds a box with these bounds and `owner` to each of `rows` that it overlaps. */
+export function addBox(rows, left, top, right, bottom, owner) {
   'worklet';
-  const endIndex = box.bottom / ROW_HEIGHT_PT;
-  for (let rowIndex = Math.floor(box.top / ROW_HEIGHT_PT); rowIndex < endIndex; rowIndex++) {
-    if (rowIndex >= 0) rows[rowIndex] = { box, next: rows[rowIndex] };
+  const endIndex = bottom / ROW_HEIGHT_PT;
+  for (let rowIndex = Math.floor(top / ROW_HEIGHT_PT); rowIndex < endIndex; rowIndex++) {
+    if (rowIndex >= 0) rows[rowIndex] = { left, top, right, bottom, owner, next: rows[rowIndex] };
   }
 }
 
@@ -16,7 +16,7 @@ export function addBox(rows, box) {
 export function createBoxIndex(heightPt, boxes) {
   'worklet';
   const rows = Array(Math.ceil(heightPt / ROW_HEIGHT_PT)).fill(null);
-  boxes.forEach((box) => addBox(rows, box));
+  boxes.forEach(({ left, top, right, bottom }) => addBox(rows, left, top, right, bottom, null));
   return rows;
 }
 
@@ -25,8 +25,7 @@ export function hasOverlap(rows, left, top, right, bottom, owner) {
   'worklet';
   const endIndex = bottom / ROW_HEIGHT_PT;
   for (let rowIndex = Math.floor(top / ROW_HEIGHT_PT); rowIndex < endIndex; rowIndex++) {
-    for (let node = rows[rowIndex]; node; node = node.next) {
-      const { box } = node;
+    for (let box = rows[rowIndex]; box; box = box.next) {
       if (box.left >= right || box.right <= left) continue;
       if (box.top < bottom && box.bottom > top && box.owner !== owner) return true;
     }

@@ -44,23 +44,15 @@ export function computeBoxDistancePt({ left, top, right, bottom }, point) {
  */
 export function selectCenteredCandidates(candidates, { centerX, centerY }, previousLabels) {
   'worklet';
-  const computeDistancePt = ({ x, y }) => Math.hypot(x - centerX, y - centerY);
-  const previousKeys = previousLabels
-    .filter((label) => label.isCentered)
-    .map((label) => label.candidate.key);
-  let nearest = null;
-  let minDistancePt = Infinity;
-  candidates.forEach((candidate) => {
-    const distancePt = computeDistancePt(candidate);
-    if (distancePt >= minDistancePt || candidate.radiusPt === 0) return;
-    nearest = candidate;
-    minDistancePt = distancePt;
-  });
+  const distancesPt = candidates.map(({ x, y, radiusPt }) =>
+    radiusPt === 0 ? Infinity : Math.hypot(x - centerX, y - centerY)
+  );
+  const minDistancePt = Math.min(...distancesPt);
   return candidates.filter(
-    (candidate) =>
-      candidate === nearest ||
-      (previousKeys.includes(candidate.key) &&
-        computeDistancePt(candidate) < minDistancePt + CENTER_HYSTERESIS_PT)
+    ({ key }, index) =>
+      distancesPt[index] < minDistancePt + CENTER_HYSTERESIS_PT &&
+      (distancesPt[index] === minDistancePt ||
+        previousLabels.some((label) => label.isCentered && label.candidate.key === key))
   );
 }
 

@@ -40,25 +40,13 @@ export function addSymbolBox(boxIndex, candidate) {
   'worklet';
   const { x, y } = candidate;
   const extentPt = candidate.radiusPt + NEIGHBOR_GAP_PT;
-  addBox(boxIndex, {
-    left: x - extentPt,
-    top: y - extentPt,
-    right: x + extentPt,
-    bottom: y + extentPt,
-    owner: candidate,
-  });
+  addBox(boxIndex, x - extentPt, y - extentPt, x + extentPt, y + extentPt, candidate);
 }
 
 /** Adds the box around `label` that other labels must avoid. */
-export function addLabelBox(boxIndex, label) {
+export function addLabelBox(boxIndex, { left, top, right, bottom, candidate }) {
   'worklet';
-  addBox(boxIndex, {
-    left: label.left - SIDE_MARGIN_PT,
-    top: label.top,
-    right: label.right + SIDE_MARGIN_PT,
-    bottom: label.bottom,
-    owner: label.candidate,
-  });
+  addBox(boxIndex, left - SIDE_MARGIN_PT, top, right + SIDE_MARGIN_PT, bottom, candidate);
 }
 
 /** Returns whether a box in `boxIndex` overlaps the symbol of `candidate`. */
