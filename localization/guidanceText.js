@@ -1,4 +1,4 @@
-// The texts of Take me to, which the cards and the voice share. A `context` is the result of
+// Formatters for the displayed and spoken text of Take me to. A `context` is the result of
 // `useGuidanceStatus`. For an utterance it also has the target's `position`.
 import {
   formatCompassPoint,
@@ -99,7 +99,7 @@ export function formatPhrase(t, { type, direction, size }, context) {
   }
 }
 
-/** Returns the text that the voice says for `phrases`. */
+/** Joins the results of `formatPhrase` for `phrases` into the text for `speakText`. */
 export function formatUtterance(t, phrases, context) {
   return phrases.map((phrase) => formatPhrase(t, phrase, context)).join(' ');
 }

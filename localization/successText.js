@@ -11,7 +11,7 @@ function formatLocation(t, { hint, position }, isPointingAtTarget) {
   }
   if (isPointingAtTarget) return t('success:nearAim');
   const direction = formatDirection(t, position);
-  // 'brightest' holds only within 15° of the target, not in all of "the east".
+  // The key 'brightest' is true only within 15° of the target, not in all of "the east".
   return hint.key === 'brightest' ? t('success:inSkyRegion', { direction }) : direction;
 }
 

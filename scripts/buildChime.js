@@ -4,7 +4,7 @@ const path = require('node:path');
 
 const { WaveFile } = require('wavefile');
 
-const OUTPUT_PATH = path.join(__dirname, '../assets/chime.wav');
+const CHIME_PATH = path.join(__dirname, '../assets/chime.wav');
 const SAMPLE_RATE_HZ = 44100;
 const CHANNEL_COUNT = 1;
 const MAX_16_BIT_SAMPLE = 32767;
@@ -46,4 +46,4 @@ const samples = Array.from({ length: sampleCount }, (_, index) =>
 );
 const waveFile = new WaveFile();
 waveFile.fromScratch(CHANNEL_COUNT, SAMPLE_RATE_HZ, '16', samples);
-writeFileSync(OUTPUT_PATH, waveFile.toBuffer());
+writeFileSync(CHIME_PATH, waveFile.toBuffer());

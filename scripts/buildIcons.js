@@ -6,7 +6,7 @@ const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 
 const MARK = require('../assets/mark.json');
 
-const IMAGE_SIZE_PX = 1024;
+const ICON_SIZE_PX = 1024;
 const BRAND_COLORS = { accent: '#34d399', star: '#fafafa' };
 
 const IMAGES = [
@@ -24,10 +24,10 @@ const IMAGES = [
 ];
 
 function renderImage(CanvasKit, { markFraction, background, accent, star }) {
-  const surface = CanvasKit.MakeSurface(IMAGE_SIZE_PX, IMAGE_SIZE_PX);
+  const surface = CanvasKit.MakeSurface(ICON_SIZE_PX, ICON_SIZE_PX);
   const canvas = surface.getCanvas();
-  const scale = (IMAGE_SIZE_PX * markFraction) / MARK.size;
-  const marginPx = (IMAGE_SIZE_PX * (1 - markFraction)) / 2;
+  const scale = (ICON_SIZE_PX * markFraction) / MARK.size;
+  const marginPx = (ICON_SIZE_PX * (1 - markFraction)) / 2;
   canvas.clear(CanvasKit.parseColorString(background));
   canvas.translate(marginPx, marginPx);
   canvas.scale(scale, scale);

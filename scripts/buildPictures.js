@@ -8,7 +8,7 @@ import { GLOBES } from '../utils/globe/globes';
 import { createPlanetToView } from '../utils/globe/globeView';
 import { NIGHT_COLOR_MATRIX } from '../utils/palettes';
 
-const OUTPUT_DIRECTORY = 'assets/pictures';
+const PICTURES_DIRECTORY = 'assets/pictures';
 
 /** 56 pt, the largest `sizePt` in use, at a pixel ratio of 3. */
 const IMAGE_SIZE_PX = 168;
@@ -91,10 +91,10 @@ async function buildPictures() {
     const surface = CanvasKit.MakeSurface(IMAGE_SIZE_PX, IMAGE_SIZE_PX);
     drawImage(CanvasKit, surface.getCanvas(), input);
     const bytes = surface.makeImageSnapshot().encodeToBytes();
-    writeFileSync(`${OUTPUT_DIRECTORY}/${imageName}.png`, bytes);
+    writeFileSync(`${PICTURES_DIRECTORY}/${imageName}.png`, bytes);
   };
 
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  mkdirSync(PICTURES_DIRECTORY, { recursive: true });
   for (const [bodyId, globe] of Object.entries({ moon: MOON_GLOBE, ...GLOBES })) {
     writeImage(bodyId, drawBody, { bodyId, globe, isNightMode: false });
     writeImage(`${bodyId}-night`, drawBody, { bodyId, globe, isNightMode: true });

@@ -102,7 +102,7 @@ function Preview({ ref, onError, onTimeout, onReady }) {
   );
 }
 
-/** The back camera. */
+/** The permission methods and the `Preview` component of the back camera. */
 export const camera = {
   ...createPermissionMethods(
     Camera.getCameraPermissionsAsync,

@@ -57,7 +57,7 @@ function subscribeToOrientation(clock, { onSample, onSourceChange, onMagneticFie
         stopFallback();
         emitSample(measurement, 'deviceMotion');
       } else if (currentSource === 'deviceMotion' && !isFallbackActive) {
-        // Android reports a NaN `rotation.beta` while the phone is upright, which is no timeout.
+        // Android reports a NaN `rotation.beta` while the phone is upright, so reset the timeout.
         lastActivityTimeMs = clock.getElapsedMs();
       }
     },

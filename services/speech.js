@@ -33,7 +33,8 @@ export function createSpeechService() {
       const requestId = ++latestRequestId;
       if (!isEngineReady) isEngineReady = await initializeEngine();
       if (!isEngineReady) throw new Error('getAvailableVoicesAsync returned no voice');
-      // After a failure the default session still plays speech, except in silent mode.
+      // If `configureAudioSession` rejects, the default session plays speech, except in silent
+      // mode.
       await configureAudioSession().catch((error) =>
         logger.logError('configureAudioSession', error)
       );

@@ -37,10 +37,8 @@ export function listDatePartValues(timeMs, part) {
  * clamped to the length of the month.
  */
 export function setDatePart(timeMs, part, value) {
-  const { year, month, day } = {
-    ...getDateParts(timeMs),
-    [part === 'decade' ? 'year' : part]: value,
-  };
+  const changedPart = part === 'decade' ? 'year' : part;
+  const { year, month, day } = { ...getDateParts(timeMs), [changedPart]: value };
   const date = Math.min(day, getDaysInMonth(new Date(year, month)));
   return set(timeMs, { year, month, date }).getTime();
 }

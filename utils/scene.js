@@ -54,7 +54,7 @@ function listInvisibleObjects(observer, timeMs) {
     const position = computeObjectPosition(skyObject, observer, timeMs);
     if (!position) return [];
     const noteKey = selectNoteKey(skyObject, position);
-    return { id, kind, name, noteKey, directionEnu: position.directionEnu };
+    return [{ id, kind, name, noteKey, directionEnu: position.directionEnu }];
   });
 }
 

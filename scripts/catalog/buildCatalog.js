@@ -9,7 +9,7 @@ const { buildLandOutline } = require('./buildLandOutline');
 const { buildStars } = require('./buildStars');
 const { buildTables } = require('./buildTables');
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/data');
+const DATA_DIRECTORY = path.join(__dirname, '../../assets/data');
 const BUILDERS = [
   buildStars,
   buildConstellations,
@@ -20,11 +20,11 @@ const BUILDERS = [
 ];
 
 async function buildCatalog() {
-  fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  fs.mkdirSync(DATA_DIRECTORY, { recursive: true });
   for (const buildFiles of BUILDERS) {
     for (const [fileName, value] of Object.entries(await buildFiles())) {
       const text = JSON.stringify(value) + '\n';
-      fs.writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), text);
+      fs.writeFileSync(path.join(DATA_DIRECTORY, fileName), text);
       console.log(`${fileName}: ${Buffer.byteLength(text)} bytes`);
     }
   }

@@ -2,7 +2,16 @@
 // that utils/astronomy/ephemeris.js evaluates.
 const { default: theories } = require('astronomia/data');
 
-const PLANET_IDS = ['mercury', 'venus', 'earth', 'mars', 'jupiter', 'saturn', 'uranus', 'neptune'];
+const VSOP87_PLANET_IDS = [
+  'mercury',
+  'venus',
+  'earth',
+  'mars',
+  'jupiter',
+  'saturn',
+  'uranus',
+  'neptune',
+];
 
 /** Minimum `amplitude` of a retained term, in radians or as a fraction of the mean distance. */
 const MIN_PLANET_AMPLITUDE = 1e-6;
@@ -97,7 +106,7 @@ function buildMoonSeries({ W1: meanLongitudeRad, L, B, R }) {
 
 /** Returns the series of the eight planets and the Moon, keyed by output file name. */
 function buildEphemeris() {
-  const planets = PLANET_IDS.map((id) => [id, buildPlanetSeries(theories[`vsop87D${id}`])]);
+  const planets = VSOP87_PLANET_IDS.map((id) => [id, buildPlanetSeries(theories[`vsop87D${id}`])]);
   return {
     'ephemeris.json': { ...Object.fromEntries(planets), moon: buildMoonSeries(theories.elpMppDe) },
   };

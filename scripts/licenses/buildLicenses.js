@@ -5,8 +5,8 @@ const path = require('node:path');
 const { collectNotices } = require('./collectNotices');
 const { readBundles } = require('../readBundles');
 
-const OUTPUT_PATH = path.join(__dirname, '../../assets/licenses.json');
+const LICENSES_PATH = path.join(__dirname, '../../assets/licenses.json');
 
 const notices = collectNotices(readBundles());
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);
+writeFileSync(LICENSES_PATH, `${JSON.stringify(notices, null, 2)}\n`);
 console.log(`assets/licenses.json: ${notices.length} notices`);

@@ -10,7 +10,7 @@ import { transformVector } from '../math/matrix';
 import { computeLength, subtractVectors } from '../math/vector';
 
 /** Intervals between ephemeris samples that limit the interpolation error to about 1″. */
-const SAMPLE_STEP_MS = { sun: 2 * DAY_MS, moon: 4 * HOUR_MS };
+const SAMPLE_STEP_MS_BY_BODY = { sun: 2 * DAY_MS, moon: 4 * HOUR_MS };
 const PLANET_SAMPLE_STEP_MS = 13 * HOUR_MS;
 
 /**
@@ -18,7 +18,7 @@ const PLANET_SAMPLE_STEP_MS = 13 * HOUR_MS;
  * `originTimeMs`.
  */
 export function createGeocentricInterpolator(bodyId, originTimeMs) {
-  const stepMs = SAMPLE_STEP_MS[bodyId] ?? PLANET_SAMPLE_STEP_MS;
+  const stepMs = SAMPLE_STEP_MS_BY_BODY[bodyId] ?? PLANET_SAMPLE_STEP_MS;
   const samplesByIndex = {};
 
   function getSample(index) {

@@ -21,7 +21,7 @@ import {
 
 const DAYS_PER_CENTURY = 36525;
 const EPOCH_TO_J2000_DAYS = 8544.5;
-const POLAR_RADIUS = 0.935;
+const POLAR_RADIUS_FRACTION = 0.935;
 
 /** The ascending node of Jupiter's equator on its orbit, from the B1950 equinox. */
 const EQUATOR_NODE = [316.5182, -0.00000208];
@@ -116,7 +116,7 @@ function projectOffset(offset, lineOfSight, pole) {
   return {
     eastRadii,
     northRadii,
-    isWithinDisc: Math.hypot(eastRadii, northRadii / POLAR_RADIUS) < 1,
+    isWithinDisc: Math.hypot(eastRadii, northRadii / POLAR_RADIUS_FRACTION) < 1,
     isOnFarSide: computeDotProduct(offset, lineOfSight) > 0,
   };
 }

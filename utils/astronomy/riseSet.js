@@ -9,7 +9,7 @@ import { DAY_MS, SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
 
 /** One cycle of declination, within which the Sun and the Moon rise and set even at the poles. */
-const SEARCH_WINDOW_MS = { sun: 370 * DAY_MS, moon: 35 * DAY_MS };
+const SEARCH_WINDOW_MS_BY_BODY = { sun: 370 * DAY_MS, moon: 35 * DAY_MS };
 const PLANET_SEARCH_WINDOW_MS = 3 * DAY_MS;
 
 /** 1 s exceeds the interpolation error, so `isAboveHorizon` is true at `riseTimeMs`. */
@@ -27,7 +27,7 @@ function toEventTimeMs(crossingTimeMs) {
  */
 export function findBodyRiseSet(bodyId, observer, timeMs) {
   const computePosition = createTopocentricInterpolator(bodyId, observer, timeMs);
-  const endTimeMs = timeMs + (SEARCH_WINDOW_MS[bodyId] ?? PLANET_SEARCH_WINDOW_MS);
+  const endTimeMs = timeMs + (SEARCH_WINDOW_MS_BY_BODY[bodyId] ?? PLANET_SEARCH_WINDOW_MS);
   const firstTimeMs = findHorizonCrossing(computePosition, observer, timeMs, endTimeMs);
   if (firstTimeMs === null) {
     return { riseTimeMs: null, settingTimeMs: null };

@@ -28,7 +28,7 @@ const MAX_FIGURE_COUNT = 3;
 /** Minimum `altitudeDeg`. Haze, trees and buildings usually hide a lower object. */
 const MIN_ALTITUDE_DEG = 10;
 
-/** The Moon and Venus, the only bodies this bright, are conspicuous at a lower altitude. */
+/** The Moon and Venus, the only bodies within `maxMagnitude`, are conspicuous from 5°. */
 const BRILLIANT_BODY = { maxMagnitude: -3.5, minAltitudeDeg: 5 };
 
 /** Minimum difference between the limiting magnitude and `position.magnitude`. */

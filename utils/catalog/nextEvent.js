@@ -10,9 +10,8 @@ export function roundUpToMinute(timeMs) {
 function findEventTimeMs(skyObject, observer, timeMs) {
   if (skyObject.kind === 'satellite') {
     const { orbitalElement } = skyObject;
-    return (
-      (orbitalElement && findNextVisiblePass(orbitalElement, observer, timeMs))?.startTimeMs ?? null
-    );
+    if (!orbitalElement) return null;
+    return findNextVisiblePass(orbitalElement, observer, timeMs)?.startTimeMs ?? null;
   }
   const { riseTimeMs } = findObjectRiseSet(skyObject, observer, timeMs);
   return riseTimeMs === null ? null : roundUpToMinute(riseTimeMs);
@@ -30,7 +29,7 @@ export function findNextRiseOrPass(skyObject, observer, timeMs) {
 }
 
 /**
- * Returns what it means that `findNextRiseOrPass` found none: 'neverRises' for a fixed object, and
+ * Returns the reason for a null from `findNextRiseOrPass`: 'neverRises' for a fixed object, and
  * 'staysDown' or 'noPass' for a moving one, whose search covers only the next days.
  */
 export function getNoEventReason({ kind }) {

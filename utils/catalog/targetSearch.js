@@ -11,7 +11,7 @@ const STOP_WORDS = new Set(
   'a and at can find i in is me my now of see show take the to tonight what where'.split(' ')
 );
 
-/** Each word scans the whole index, so this limit bounds the duration of a keystroke. */
+/** `findBestMatches` scans the index once per word, so this bounds the duration of a keystroke. */
 const MAX_WORD_COUNT = 4;
 
 /** Exceeds any sum of MAX_WORD_COUNT ranks, so one more matching word always scores higher. */

@@ -1,10 +1,13 @@
 import { isFigure, listFigureStars } from './constellations';
 import { isInSolarZone } from '../guidance/solarZone';
 
-/** The faintest star that a beginner can identify from a town. */
+/** The largest `mag` of a star that a beginner can identify from a town. */
 const TOWN_STAR_MAGNITUDE_LIMIT = 3.5;
 
-/** A deep-sky object's light is spread out. Only the Pleiades and the Hyades meet this limit. */
+/**
+ * The same limit for an 'openCluster', whose light is diffuse. Only the Pleiades and the Hyades
+ * meet it.
+ */
 const TOWN_CLUSTER_MAGNITUDE_LIMIT = 1.5;
 
 function needsDarkSky(skyObject) {

@@ -6,25 +6,25 @@ import { computeSunPosition } from '../catalog/objectPosition';
 import { sortByKey } from '../catalog/sortByKey';
 import { computeSeparationDeg } from '../math/vector';
 
-/** Buildings, trees or haze usually hide a lower object. */
-const MIN_ALTITUDE_DEG = 8;
+/** Minimum `altitudeDeg` of a reference. Buildings, trees or haze usually hide a lower one. */
+const MIN_REFERENCE_ALTITUDE_DEG = 8;
 
-/** At this altitude an aiming error of 1° is already an azimuth error of 3°. */
-const MAX_ALTITUDE_DEG = 70;
+/** At an `altitudeDeg` of 70°, an aiming error of 1° is an azimuth error of 3°. */
+const MAX_REFERENCE_ALTITUDE_DEG = 70;
 
-/** A fainter object is not distinguishable from the stars around it. */
-const MAX_MAGNITUDE = 1.5;
+/** An object with a larger `magnitude` is not distinguishable from the stars around it. */
+const MAX_REFERENCE_MAGNITUDE = 1.5;
 
-/** A camera preview shows an object this bright, so such a target is its own reference. */
+/** A camera preview shows objects to this `magnitude`, so such a target is its own reference. */
 const PREFERRED_TARGET_MAX_MAGNITUDE = 0;
 
-/** A reference must be this much brighter than the sky's limiting magnitude. */
+/** Minimum difference between the sky's limiting magnitude and a reference's `magnitude`. */
 const CONTRAST_MARGIN_MAGNITUDES = 1;
 
-/** An object nearer to a Sun that has set is hidden by twilight, and the Moon is new. */
+/** Minimum `elongationDeg` after sunset. Below it, twilight hides an object and the Moon is new. */
 const MIN_ELONGATION_DEG = 20;
 
-/** A reference must be the brightest object within this angle, which covers the compass error. */
+/** The search radius of `hasBrighterNeighbor`. 15° covers a typical compass error. */
 const ISOLATION_RADIUS_DEG = 15;
 
 function isVisible({ skyObject, position }, sun) {
@@ -33,7 +33,7 @@ function isVisible({ skyObject, position }, sun) {
   if (elongationDeg <= minElongationDeg) return false;
   if (isDaylight(sun.altitudeDeg)) return skyObject.kind === 'moon';
   const skyMaxMagnitude = computeLimitingMagnitude(sun.altitudeDeg) - CONTRAST_MARGIN_MAGNITUDES;
-  return position.magnitude <= Math.min(MAX_MAGNITUDE, skyMaxMagnitude);
+  return position.magnitude <= Math.min(MAX_REFERENCE_MAGNITUDE, skyMaxMagnitude);
 }
 
 function hasBrighterNeighbor({ directionEnu, magnitude }, candidates) {
@@ -53,8 +53,8 @@ export function selectAlignmentReferences(candidates, sun, targetId) {
   const references = candidates.filter((candidate) => {
     const { position } = candidate;
     return (
-      position.altitudeDeg >= MIN_ALTITUDE_DEG &&
-      position.altitudeDeg <= MAX_ALTITUDE_DEG &&
+      position.altitudeDeg >= MIN_REFERENCE_ALTITUDE_DEG &&
+      position.altitudeDeg <= MAX_REFERENCE_ALTITUDE_DEG &&
       isVisible(candidate, sun) &&
       !hasBrighterNeighbor(position, candidates)
     );
@@ -67,6 +67,6 @@ export function selectAlignmentReferences(candidates, sun, targetId) {
 
 /** Returns the result of `selectAlignmentReferences` for the Moon, planets and bright stars. */
 export function listAlignmentReferences(observer, timeMs, targetId) {
-  const candidates = listBrightObjects({ observer, timeMs, maxMagnitude: MAX_MAGNITUDE });
+  const candidates = listBrightObjects({ observer, timeMs, maxMagnitude: MAX_REFERENCE_MAGNITUDE });
   return selectAlignmentReferences(candidates, computeSunPosition(observer, timeMs), targetId);
 }

@@ -10,13 +10,16 @@ import { wrapSignedDegrees } from '../math/angle';
 /** 'alignLeading' ends at this distance from the drawn reference. */
 const ARRIVAL_RADIUS_DEG = 3;
 
-/** Tilt is accurate to 2°, so a larger altitude error means that another object is centered. */
+/** Tilt is accurate to 2°, so a larger error in `aim.altitudeDeg` gives 'alignMismatch'. */
 const MAX_ALTITUDE_ERROR_DEG = 5;
 
-/** About twice the 95th percentile of an undisturbed compass's error. */
+/**
+ * Maximum plausible `correctionDeg`: about twice the 95th percentile of an undisturbed compass's
+ * error.
+ */
 const LARGE_CORRECTION_DEG = 25;
 
-/** A smaller correction is within the user's aiming error. */
+/** A smaller `correctionDeg` is within the aiming error, and is reported as 'alreadyAligned'. */
 const MIN_VISIBLE_CORRECTION_DEG = 1;
 
 /** The steps in which a second confirmation applies the correction. */
@@ -48,9 +51,10 @@ export function refreshAlignment(session, timeMs) {
   const { alignment, conditions, isDragMode } = session;
   const reference = conditions.references[findReferenceIndex(session)];
   if (reference && !isDragMode) return { ...alignment, reference };
-  const restarted = startAlignment(session, timeMs);
-  const isStillImpossible = !restarted.reference && restarted.step === alignment.step;
-  return isStillImpossible ? alignment : restarted;
+  const restartedAlignment = startAlignment(session, timeMs);
+  const isStillImpossible =
+    !restartedAlignment.reference && restartedAlignment.step === alignment.step;
+  return isStillImpossible ? alignment : restartedAlignment;
 }
 
 /** Returns `alignment` in `step` from `timeMs`. */
@@ -76,19 +80,19 @@ function isAtSameAltitude(aim, position) {
   return Math.abs(aim.altitudeDeg - position.altitudeDeg) <= MAX_ALTITUDE_ERROR_DEG;
 }
 
-/** Returns whether a usual compass error explains an object of `position` at `aim`. */
-function isPlausible(aim, position) {
-  const isCorrectionUsual = Math.abs(computeCorrectionDeg(aim, position)) <= LARGE_CORRECTION_DEG;
-  return isAtSameAltitude(aim, position) && isCorrectionUsual;
+/** Returns whether a typical compass error explains the offset of `aim` from `position`. */
+function isAimPlausible(aim, position) {
+  const isCorrectionTypical = Math.abs(computeCorrectionDeg(aim, position)) <= LARGE_CORRECTION_DEG;
+  return isAtSameAltitude(aim, position) && isCorrectionTypical;
 }
 
 function selectRejectionStep({ aim, target, distanceDeg }, references) {
   if (!isAtSameAltitude(aim, target)) return 'alignMismatch';
-  if (!isPlausible(aim, target)) {
-    const isOtherReference = references.some(({ position }) => isPlausible(aim, position));
+  if (!isAimPlausible(aim, target)) {
+    const isOtherReference = references.some(({ position }) => isAimPlausible(aim, position));
     return isOtherReference ? 'alignMismatch' : 'alignLarge';
   }
-  // A user who only followed the arrow is within this radius, with no real light in the ring.
+  // Following the arrow alone ends within ARRIVAL_RADIUS_DEG, with no real object in the reticle.
   return distanceDeg <= ARRIVAL_RADIUS_DEG ? 'alignUnchanged' : null;
 }
 

@@ -19,7 +19,7 @@ export function selectBlockingState({ skyObject, requiresVisiblePass }, conditio
   const { position, nextEvent, invisibilityReason, sun, chosenTimeMs } = conditions;
   if (!position) return 'unavailable';
 
-  // A chosen time does not advance, so there is nothing to wait for.
+  // `chosenTimeMs` does not advance, so 'awaitingPass' would never end at a chosen time.
   const hasNextPass = skyObject.kind === 'satellite' && nextEvent !== null && chosenTimeMs === null;
   if (hasNextPass && getEventDelayMs(conditions) <= PASS_LEAD_TIME_MS) return 'awaitingPass';
   if (!position.isUp || (requiresVisiblePass && invisibilityReason)) return 'belowHorizon';

@@ -12,7 +12,7 @@ import { getPackedVector } from '../math/vector';
 
 /** Every field of the conditions, with its value where it does not apply. */
 export const DEFAULT_CONDITIONS = {
-  /** Epoch time of the clock. */
+  /** The result of `clock.getTimeMs()`. */
   realTimeMs: null,
   /** Epoch time that the sky shows, or null in the live sky. */
   chosenTimeMs: null,

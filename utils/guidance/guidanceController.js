@@ -13,7 +13,7 @@ function hasEqualFields(first, second) {
 }
 
 /**
- * Creates the owner of Take me to. It turns commands, orientation samples and scene updates into
+ * Creates the guidance controller. It turns commands, orientation samples and scene updates into
  * events for `reduceGuidance`, performs the effects, and publishes two observables: `status` for
  * the cards (see guidanceStatus.js) and `overlay` for the canvas (see overlay.js).
  *
@@ -34,7 +34,7 @@ export function createGuidanceController({ services, skyTime, findsStore, orient
       const context = { ...status.getValue(), position: session.conditions.position };
       const text = environment.formatUtterance(phrases, context);
       if (environment.isScreenReaderEnabled) return accessibility.announceText(text);
-      return session.isVoiceOn && speech.speakText(text);
+      return session.isVoiceOn ? speech.speakText(text) : undefined;
     },
     stopSpeech: () => speech.stopSpeech(),
     playHaptic: () => haptics.playSuccess(),
@@ -42,7 +42,7 @@ export function createGuidanceController({ services, skyTime, findsStore, orient
     saveFind: ({ find }) => findsStore.updateValue((finds) => [...finds, find]),
     chooseTime: ({ chosenTimeMs }) => skyTime.chooseTime(chosenTimeMs),
     releaseTime({ chosenTimeMs }) {
-      // A different time was chosen by the user, and outlasts the run.
+      // If `skyTime` no longer has `chosenTimeMs`, the user changed it, so it is not reset.
       if (skyTime.getChosenTimeMs() === chosenTimeMs) skyTime.resetTime();
     },
     addCorrection: ({ correctionDeg }) => orientationPipeline.addAzimuthCorrection(correctionDeg),

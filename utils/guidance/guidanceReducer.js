@@ -22,7 +22,7 @@ const MAX_ORIENTATION_AGE_MS = 1000;
 
 const STOP_SPEECH = { type: 'stopSpeech' };
 
-/** Changes that return a found run to guidance. `find` stays, so no second one is logged. */
+/** Changes that leave the 'found' state. `find` is kept, so that no second Find is saved. */
 const RESUME_GUIDANCE = { foundTimeMs: null, tracking: null };
 
 /** Returns changes that close Align and resume guidance with `milestone` and a new opening. */

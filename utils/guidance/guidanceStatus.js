@@ -3,7 +3,7 @@ import { getEventDelayMs } from './blockingState';
 import { listNotices, selectInstruction } from './speechSchedule';
 
 /**
- * Returns what the cards show and the voice says about `session`. A field keeps its identity across
+ * Returns the values of `session` that the cards and speech use. A field keeps its identity across
  * orientation samples until its displayed value changes. See session.js and conditions.js.
  */
 export function selectGuidanceStatus(session) {

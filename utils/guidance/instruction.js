@@ -4,7 +4,7 @@ import { isAboveThreshold, selectDrag, selectMovement } from './movement';
 
 const HOLD_STILL = { type: 'holdStill' };
 
-/** Beyond these camera altitudes gravity defines no usable "up", so directions use screen axes. */
+/** Beyond these values of `aim.altitudeDeg`, "up" is ill-defined, so directions use screen axes. */
 const OVERHEAD_ALTITUDE_DEG = 75;
 const FLAT_ALTITUDE_DEG = -80;
 
@@ -28,8 +28,8 @@ function isCentered({ instruction, holdStillStartTimeMs }, distanceDeg, timeMs) 
     const isInGracePeriod = timeMs - holdStillStartTimeMs <= HOLD_STILL_GRACE_MS;
     return distanceDeg <= (isInGracePeriod ? HOLD_STILL_EXIT_RADIUS_DEG : HOLD_RADIUS_DEG);
   }
-  const isOnEdge = holdStillStartTimeMs !== null;
-  return distanceDeg <= (isOnEdge ? HOLD_STILL_REENTRY_RADIUS_DEG : HOLD_RADIUS_DEG);
+  const isReentering = holdStillStartTimeMs !== null;
+  return distanceDeg <= (isReentering ? HOLD_STILL_REENTRY_RADIUS_DEG : HOLD_RADIUS_DEG);
 }
 
 /**

@@ -22,10 +22,10 @@ const MEDIUM_MIN_DISTANCE_DEG = 8;
 const TURN_AROUND_MIN_AZIMUTH_DEG = 120;
 const TURN_AROUND_MIN_DISTANCE_DEG = 45;
 
-/** The longest step that a user makes for each size: 35° or 10°, plus 30%. */
+/** The largest rotation that a user makes for each `size`: 35° or 10°, plus 30%. */
 const MAX_STEPS_DEG = { large: 45.5, medium: 13 };
 
-/** Below this camera altitude, a 67° field of view contains no sky. */
+/** Below this `aim.altitudeDeg`, a 67° field of view contains no sky. */
 const GROUND_ALTITUDE_DEG = -35;
 
 const THRESHOLD_HYSTERESIS_DEG = 1;
@@ -65,24 +65,24 @@ function reuseIfEqual(instruction, previousInstruction) {
 }
 
 /**
- * Returns the largest size, up to `maxSize`, whose longest step along `stepBearingDeg` stays
- * outside the Sun's zone. A detour is curved, so it allows no 'large' step.
+ * Returns the largest `size`, up to `maxSize`, whose longest step along `stepBearingDeg` stays
+ * outside the Sun's zone. A route with `isDetour` is curved, so it allows no 'large' step.
  */
 function limitSizeNearSun({ route, sun }, stepBearingDeg, maxSize, previousSize) {
   if (!isSunHazardous(sun) || route.isAimNearSun) return maxSize;
   const sunDistanceDeg = computeSeparationDeg(route.aim.directionEnu, sun.directionEnu);
   const approachFraction = Math.cos(toRadians(stepBearingDeg - computeBearingDeg(route.aim, sun)));
 
-  function isSafe(size) {
+  function isStepSafe(size) {
     const remainingDeg = sunDistanceDeg - approachFraction * MAX_STEPS_DEG[size];
     return isAboveThreshold(remainingDeg, SOLAR_EXCLUSION_RADIUS_DEG, size === previousSize);
   }
 
-  if (maxSize === 'large' && !route.isDetour && isSafe('large')) return 'large';
-  return maxSize !== 'small' && isSafe('medium') ? 'medium' : 'small';
+  if (maxSize === 'large' && !route.isDetour && isStepSafe('large')) return 'large';
+  return maxSize !== 'small' && isStepSafe('medium') ? 'medium' : 'small';
 }
 
-function selectMove(input, usesScreenAxes, previousInstruction) {
+function selectDirectionalMove(input, usesScreenAxes, previousInstruction) {
   const { route, deviceToEnu } = input;
   const angleDeg = usesScreenAxes
     ? toDegrees(toScreenAngleRad(toTangentEnu(route.aim, route.bearingDeg), deviceToEnu))
@@ -94,7 +94,9 @@ function selectMove(input, usesScreenAxes, previousInstruction) {
   return reuseIfEqual({ type: 'move', direction, size }, previousInstruction);
 }
 
-/** The user faces along the top edge of a flat phone, and along the bottom edge of one overhead. */
+/**
+ * With `usesScreenAxes`, the user faces the device's +y axis if `aim` is down, and −y if it is up.
+ */
 function computeFacingAzimuthDeg({ route: { aim }, deviceToEnu }, usesScreenAxes) {
   if (!usesScreenAxes) return aim.azimuthDeg;
   const forwardDevice = { x: 0, y: aim.altitudeDeg < 0 ? 1 : -1, z: 0 };
@@ -141,7 +143,7 @@ export function selectMovement(input, usesScreenAxes, previousInstruction) {
   if (isTargetBehind(route, facingAzimuthDeg, wasTurn) && isTurnAroundSafe(input, wasTurn)) {
     return TURN_AROUND;
   }
-  return selectMove(input, usesScreenAxes, previousInstruction);
+  return selectDirectionalMove(input, usesScreenAxes, previousInstruction);
 }
 
 /** Returns `{ type: 'drag', direction, size }`. The finger moves opposite to `route.bearingDeg`. */

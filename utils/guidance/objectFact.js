@@ -6,13 +6,13 @@ import { JULIAN_YEAR_MS } from '../math/duration';
 const LIGHT_SPEED_KM_PER_S = 299792.458;
 const LIGHT_MINUTES_PER_AU = AU_KM / LIGHT_SPEED_KM_PER_S / 60;
 
-/** A longer light time is given in hours. */
+/** From this light time, the fact's `key` is 'lightHours' instead of 'lightMinutes'. */
 const MAX_LIGHT_TIME_MINUTES = 120;
 
-/** The station's range changes by up to 7 km/s, so a finer step would change every second. */
+/** A station's `rangeKm` changes by up to 7 km/s, so a finer step would change every second. */
 const RANGE_STEP_KM = 50;
 
-/** Catalogues disagree on the order of two stars whose magnitudes differ by less than this. */
+/** Catalogues disagree on the order of two stars whose `mag` differs by less than this. */
 const TIE_MAX_MAGNITUDE_DIFFERENCE = 0.1;
 
 function roundToTenth(value) {
@@ -47,7 +47,7 @@ function selectStarFact(star) {
 }
 
 function selectFigureFact(figure) {
-  // A constellation's lines can end on another's star, as those of Pegasus do on Alpheratz.
+  // `lineStarIndices` can include a star of another constellation, such as Alpheratz in Pegasus.
   const [first, second] = listFigureStars(figure).filter(
     (star) => figure.kind === 'asterism' || star.constellation === figure.name
   );

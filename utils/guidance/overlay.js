@@ -25,13 +25,17 @@ export const EMPTY_OVERLAY = {
   levelCenter: null,
 };
 
-/** The layer of these kinds can be off, so their marker draws the object as a dot. */
+/** Settings can hide the objects of these kinds, so their marker has `hasDot`. */
 const OPTIONAL_LAYER_KINDS = ['deepsky', 'satellite'];
 
-/** `roundedDistanceDeg` changes only when it is this far off, so that noise cannot toggle it. */
+/**
+ * Minimum difference from `distanceDeg` that updates `roundedDistanceDeg`. It exceeds the noise.
+ */
 const DISTANCE_HYSTERESIS_DEG = 0.9;
 
-/** While sighting, the arrow returns at this distance, which exceeds a usual compass error. */
+/**
+ * While `isSighting`, `arrow` is drawn beyond this distance, which exceeds a typical compass error.
+ */
 const SIGHTING_ARROW_MIN_DISTANCE_DEG = 30;
 
 function createTarget(skyObject, position, directionEnu) {

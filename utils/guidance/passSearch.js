@@ -2,7 +2,7 @@ import { computeObjectPosition } from '../catalog/objectPosition';
 import { interpolateValue } from '../math/scalar';
 import { findNextVisiblePass } from '../satellites/passes';
 
-/** Keeps each segment under 10° in a 7 min pass that peaks at 1°/s. */
+/** Keeps each segment of `segmentsEnu` under 10° in a 7 min pass that peaks at 1°/s. */
 const TRACK_SEGMENT_COUNT = 48;
 
 function addTrack(pass, satellite, observer) {

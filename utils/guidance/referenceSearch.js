@@ -10,10 +10,10 @@ export const NEIGHBOR_MAX_MAGNITUDE = 3;
 
 const NEW_MOON_MAX_FRACTION = 0.02;
 
-/** With a typical compass error, the user may be looking at any object within this radius. */
+/** With a typical compass error, the user can mistake any object within 15° for `target`. */
 const CONFUSION_RADIUS_DEG = 15;
 
-/** Objects whose magnitudes differ by less than this look equally bright. */
+/** Objects whose `magnitude` differs by less than this look equally bright. */
 const MIN_MAGNITUDE_DIFFERENCE = 0.3;
 
 const MAX_SEPARATION_DEG = 20;
@@ -21,19 +21,19 @@ const MAX_SEPARATION_DEG = 20;
 /** Below this altitude, haze or buildings often hide a reference. */
 const MIN_REFERENCE_ALTITUDE_DEG = 10;
 
-/** A reference is brighter than the sky's limiting magnitude by at least this much. */
-const VISIBILITY_MARGIN_MAGNITUDES = 1;
+/** Minimum difference between the sky's limiting magnitude and a reference's `magnitude`. */
+const CONTRAST_MARGIN_MAGNITUDES = 1;
 
-/** A star within this radius of an open cluster's center looks like one of its members. */
+/** A star within this radius of the center of an 'openCluster' looks like one of its members. */
 const CLUSTER_RADIUS_DEG = 1;
 
-/** A reference that is one magnitude brighter is preferred up to this much farther away. */
+/** In `computeCostDeg`, one magnitude of brightness offsets this much separation. */
 const COST_DEG_PER_MAGNITUDE = 4;
 
 /** The cost of a reference that is not clearly the brightest within CONFUSION_RADIUS_DEG. */
 const AMBIGUITY_COST_DEG = 3;
 
-/** Above this altitude, left and right depend on which way the user faces. */
+/** Above this `altitudeDeg`, 'left' and 'right' depend on which way the user faces. */
 const MAX_DIRECTION_ALTITUDE_DEG = 80;
 
 /** At arm's length, three fingers cover about 5° and a fist about 10°. */
@@ -106,7 +106,7 @@ function computeCostDeg(reference, target, neighbors) {
 export function findReference({ target, neighbors, sunAltitudeDeg }) {
   const maxMagnitude = Math.min(
     NEIGHBOR_MAX_MAGNITUDE,
-    computeLimitingMagnitude(sunAltitudeDeg) - VISIBILITY_MARGIN_MAGNITUDES,
+    computeLimitingMagnitude(sunAltitudeDeg) - CONTRAST_MARGIN_MAGNITUDES,
     target.skyObject.kind === 'star' ? target.position.magnitude : Infinity
   );
   const candidates = listNeighborsWithin(MAX_SEPARATION_DEG, target, neighbors)

@@ -7,7 +7,7 @@ import { SECOND_MS } from '../math/duration';
 import { clampValue, computeSmoothstep, interpolateValue } from '../math/scalar';
 import { computeSeparationDeg } from '../math/vector';
 
-/** The route is the great circle up to the first distance and a body turn beyond the second. */
+/** Between these values of `distanceDeg`, the route blends from the great circle to a body turn. */
 const DIRECT_ROUTE_MAX_DEG = 45;
 const BODY_TURN_MIN_DEG = 70;
 
@@ -20,8 +20,8 @@ const POLAR_BLEND_ALTITUDE_DEG = 70;
 /** A smaller deflection does not start a detour, so that noise does not toggle `isDetour`. */
 const MIN_DETOUR_DEFLECTION_DEG = 1;
 
-// Limits on the rotation of `arrowEnu`. The first makes a reversal last about 0.3 s. The second
-// adds to it in proportion to the aim's movement, so that the arrow does not lag in a fast turn.
+// Limits on the rotation of `arrowEnu`. MAX_SLEW_DEG_PER_S makes a reversal last about 0.3 s.
+// MAX_SLEW_DEG_PER_AIM_DEG multiplies `movementDeg`, so that the arrow does not lag in a fast turn.
 const MAX_SLEW_DEG_PER_S = 540;
 const MAX_SLEW_DEG_PER_AIM_DEG = 4;
 
@@ -68,7 +68,7 @@ function limitSlew({ aim, bearingDeg, timeMs }, previousRoute) {
   const elapsedS = Math.abs(timeMs - previousRoute.timeMs) / SECOND_MS;
   const movementDeg = computeSeparationDeg(aim.directionEnu, previousRoute.aim.directionEnu);
   const maxChangeDeg = MAX_SLEW_DEG_PER_S * elapsedS + MAX_SLEW_DEG_PER_AIM_DEG * movementDeg;
-  // The previous tangent stays valid across the zenith, where its bearing reverses.
+  // `previousRoute.arrowEnu` stays valid across the zenith, where its `bearingDeg` reverses.
   const startDeg = computeBearingDeg(aim, toHorizontalCoordinates(previousRoute.arrowEnu));
   const changeDeg = wrapSignedDegrees(bearingDeg - startDeg);
   return startDeg + clampValue(changeDeg, -maxChangeDeg, maxChangeDeg);

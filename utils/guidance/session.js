@@ -10,7 +10,7 @@ export const EMPTY_RUN = {
   state: 'idle',
   /** The result of `selectBlockingState`. */
   blockingState: null,
-  /** False only while a satellite has had an `invisibilityReason` ever since the pick. */
+  /** False only while a satellite has had an `invisibilityReason` since the 'start' event. */
   requiresVisiblePass: false,
   /** The result of `computeConditions`, and when it was computed. */
   conditions: DEFAULT_CONDITIONS,
@@ -18,11 +18,11 @@ export const EMPTY_RUN = {
   /** The result of `trackDestination`. Null while paused, or without an arrow or an orientation. */
   tracking: null,
   speech: INITIAL_SPEECH,
-  /** When the hold completed. Null before that, and after guidance resumes. */
+  /** The `timeMs` at which the hold completed. Null before that, and after RESUME_GUIDANCE. */
   foundTimeMs: null,
-  /** The one Find that this run has logged. */
+  /** The result of `createFind`. A run saves at most one. */
   find: null,
-  /** The epoch time that this run chose for the sky. It ends with the run. */
+  /** The epoch `chosenTimeMs` of this run's 'chooseTime' event. The end of the run releases it. */
   runChosenTimeMs: null,
   /** See alignmentSteps.js. Null unless Align is open. */
   alignment: null,

@@ -7,10 +7,12 @@ import { computeSeparationDeg } from '../math/vector';
 
 export const SOLAR_EXCLUSION_RADIUS_DEG = 30;
 
-/** The zone applies from this altitude, which the Sun reaches at least 8 min before sunrise. */
+/**
+ * The zone applies above this `sun.altitudeDeg`, which is reached at least 8 min before sunrise.
+ */
 const MIN_HAZARDOUS_SUN_ALTITUDE_DEG = -3;
 
-/** Minimum distance of a route from the Sun: the exclusion radius plus 5° for hand tremor. */
+/** Minimum distance of a route from the Sun: SOLAR_EXCLUSION_RADIUS_DEG plus 5° for hand tremor. */
 export const SOLAR_CLEARANCE_DEG = 35;
 
 /** Added to SOLAR_EXCLUSION_RADIUS_DEG for a direction that was inside the zone. */
@@ -25,11 +27,13 @@ const LOOKAHEAD_DEG = 90;
 /** Bias of `selectSide` toward `previousSide`. */
 const SIDE_HYSTERESIS_DEG = 20;
 
-/** A route beneath a lower Sun would come within one spoken step, 10°, of the ground. */
+/** Below this `sun.altitudeDeg`, a route under the Sun is within one 10° step of the horizon. */
 const LOW_SUN_ALTITUDE_DEG = SOLAR_CLEARANCE_DEG + 10;
 
-/** An aim or a target at a larger bearing from the Sun is beneath it, so the route is too. */
-const BELOW_SUN_DEG = 135;
+/**
+ * If the bearing from `sun` to `aim` or `target` exceeds this, the route can pass under the Sun.
+ */
+const BELOW_SUN_MIN_BEARING_DEG = 135;
 
 /** Returns whether `sun` is above the horizon or about to rise. */
 export function isSunHazardous(sun) {
@@ -76,8 +80,8 @@ function selectSide({ aim, target, sun, turnDeg }, offsetDeg, previousSide) {
   const upperSide = -Math.sign(turnDeg);
   const hysteresisDeg = previousSide === upperSide ? SIDE_HYSTERESIS_DEG : 0;
   const hasEndBelowSun =
-    Math.abs(computeBearingDeg(sun, aim)) > BELOW_SUN_DEG + hysteresisDeg ||
-    Math.abs(computeBearingDeg(sun, target)) > BELOW_SUN_DEG;
+    Math.abs(computeBearingDeg(sun, aim)) > BELOW_SUN_MIN_BEARING_DEG + hysteresisDeg ||
+    Math.abs(computeBearingDeg(sun, target)) > BELOW_SUN_MIN_BEARING_DEG;
   if (crossesLowSun && !hasEndBelowSun) return upperSide;
   return offsetDeg + previousSide * SIDE_HYSTERESIS_DEG >= 0 ? 1 : -1;
 }

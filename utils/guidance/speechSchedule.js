@@ -3,7 +3,7 @@
 
 const DIRECTION_INTERVAL_MS = 3000;
 
-/** Time to say a phrase at the default speech rate, about 2.7 words/s. */
+/** The duration of a phrase type that is not in PHRASE_DURATIONS_MS, at about 2.7 words/s. */
 const DEFAULT_PHRASE_DURATION_MS = 3000;
 const PHRASE_DURATIONS_MS = {
   aligned: 1000,
@@ -12,7 +12,7 @@ const PHRASE_DURATIONS_MS = {
   alignLeading: 5000,
 };
 
-/** The opening lasts for the first duration, plus the second for each character of the name. */
+/** 'opening' lasts this long, plus NAME_CHARACTER_DURATION_MS per character of `skyObject.name`. */
 const OPENING_BASE_DURATION_MS = 1300;
 const NAME_CHARACTER_DURATION_MS = 100;
 
@@ -34,7 +34,7 @@ function isOncePerRun(noticeType) {
   return ONCE_PER_RUN_NOTICES.includes(noticeType);
 }
 
-/** Returns whether `session` gives directions. Otherwise any arrow is silent. */
+/** Returns whether `session` has an instruction. Otherwise an arrow is drawn without speech. */
 function isDirecting({ skyObject, alignment, blockingState, foundTimeMs }) {
   if (alignment) return alignment.step === 'alignLeading';
   return skyObject !== null && !blockingState && foundTimeMs === null;
@@ -43,7 +43,7 @@ function isDirecting({ skyObject, alignment, blockingState, foundTimeMs }) {
 /** Returns the instruction that the card shows and the voice repeats, or null. */
 export function selectInstruction(session) {
   const { tracking } = session;
-  // A silent arrow also gets an instruction while it leads out of the Sun's exclusion zone.
+  // With `isAimNearSun`, every arrow has an instruction, which leads out of the Sun's zone.
   const hasInstruction = tracking && (isDirecting(session) || tracking.route.isAimNearSun);
   return hasInstruction ? tracking.instructionState.instruction : null;
 }
@@ -76,7 +76,7 @@ function selectTopic({ skyObject, alignment, blockingState, foundTimeMs, conditi
 }
 
 /** Returns the phrase types for `speech.milestone` and for a change from `speech.topic`. */
-function listChanges(speech, topic) {
+function listChangedPhraseTypes(speech, topic) {
   const phraseTypes = speech.milestone ? [speech.milestone] : [];
   if (topic && (topic.type !== speech.topic?.type || topic.key !== speech.topic.key)) {
     if (topic.isAtChosenTime) phraseTypes.push('chosenTime');
@@ -122,11 +122,11 @@ export function scheduleSpeech(session, timeMs) {
     (type) => isOncePerRun(type) || notices.includes(type)
   );
   const newNotices = notices.filter((type) => !spokenNotices.includes(type));
-  const changes = listChanges(speech, topic);
+  const changedTypes = listChangedPhraseTypes(speech, topic);
 
   const hasNewWarning = newNotices.includes('sunWarning');
   const isDue =
-    changes.length > 0 ||
+    changedTypes.length > 0 ||
     hasNewWarning ||
     // While `isVoiceOn` is false, a screen reader receives changes but no repeated instruction.
     (session.isVoiceOn && instruction !== null && isInstructionDue(speech, instruction, timeMs));
@@ -135,7 +135,9 @@ export function scheduleSpeech(session, timeMs) {
     return { speech: hasNoticeEnded ? { ...speech, spokenNotices } : speech, phrases: [] };
   }
 
-  const preambleTypes = hasNewWarning ? [...newNotices, ...changes] : [...changes, ...newNotices];
+  const preambleTypes = hasNewWarning
+    ? [...newNotices, ...changedTypes]
+    : [...changedTypes, ...newNotices];
   return {
     speech: {
       milestone: null,

@@ -12,33 +12,37 @@ import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness
 import { isFigure } from '../catalog/constellations';
 import { computeSeparationDeg } from '../math/vector';
 
-/** Maximum magnitude of an object that a line calls bright. */
+/** Maximum `magnitude` for the keys 'brightest', 'brightFigure' and 'starCluster'. */
 const BRIGHT_MAX_MAGNITUDE = 2.2;
 
-/** A fainter point source needs binoculars, except under an unusually dark sky. */
+/** A point source with a larger `magnitude` is 'needsBinoculars': only a very dark sky shows it. */
 const NAKED_EYE_MAX_MAGNITUDE = 5;
 
-/** A deep-sky object or a whole figure is as hard to see as a star that is this much fainter. */
+/**
+ * Added to the `magnitude` of a deep-sky object or a figure, which is harder to see than a star.
+ */
 const EXTENDED_OBJECT_PENALTY_MAGNITUDES = 1.5;
 
-/** Below this solar altitude, the unaided eye detects no twilight. */
+/** Below this `sunAltitudeDeg`, the unaided eye detects no twilight. */
 const DARK_SKY_SUN_ALTITUDE_DEG = -15;
 
-/** Above this solar altitude, optics show no faint object and could be aimed at the rising Sun. */
+/**
+ * Above this `sunAltitudeDeg`, optics show no faint object and could be aimed at the rising Sun.
+ */
 const OPTICS_MAX_SUN_ALTITUDE_DEG = -10;
 
 /** Replaces a `position.magnitude` of null. */
 const DEFAULT_MAGNITUDE = 3;
 
-/** Below this altitude, haze, trees or buildings usually hide a target. */
-const OBSTRUCTED_MAX_ALTITUDE_DEG = 5;
+/** Below this `altitudeDeg`, haze, trees or buildings usually hide a target. */
+const LOW_ON_HORIZON_MAX_ALTITUDE_DEG = 5;
 
 const CRESCENT_MAX_FRACTION = 0.35;
 
 /** A Moon with a larger `illuminatedFraction` hides diffuse objects from the unaided eye. */
 const BRIGHT_MOON_MIN_FRACTION = 0.6;
 
-/** A star within this fraction of a figure's radius from its centroid is described as central. */
+/** Within this fraction of a figure's radius from its centroid, `figurePart` is 'center'. */
 const CENTRAL_STAR_MAX_FRACTION = 0.4;
 
 /** The keys whose lines locate the target from a reference, if there is one. */
@@ -56,7 +60,7 @@ const FAINT_TARGET_KEYS = [
 function selectMoonKey({ target, sunAltitudeDeg }) {
   const { illuminatedFraction, altitudeDeg } = target.position;
   if (isNewMoon(target)) return 'moonNew';
-  if (altitudeDeg < OBSTRUCTED_MAX_ALTITUDE_DEG) return 'lowOnHorizon';
+  if (altitudeDeg < LOW_ON_HORIZON_MAX_ALTITUDE_DEG) return 'lowOnHorizon';
   if (isDaylight(sunAltitudeDeg)) return 'moonByDay';
   return illuminatedFraction < CRESCENT_MAX_FRACTION ? 'moonCrescent' : 'moon';
 }
@@ -84,7 +88,7 @@ function selectInvisibilityReason({
   if (isTwilight && effectiveMagnitude > computeLimitingMagnitude(sunAltitudeDeg)) {
     return 'twilight';
   }
-  return position.altitudeDeg < OBSTRUCTED_MAX_ALTITUDE_DEG ? 'lowOnHorizon' : null;
+  return position.altitudeDeg < LOW_ON_HORIZON_MAX_ALTITUDE_DEG ? 'lowOnHorizon' : null;
 }
 
 function isBrightMoon({ skyObject, position }) {
@@ -146,8 +150,8 @@ function selectHintByKind(context) {
  * adds its brightest star as `reference`, and `figurePart`: a direction name, 'center' or 'edge'.
  *
  * @param context.target `{ skyObject, position }`
- * @param context.neighbors the same for every object to NEIGHBOR_MAX_MAGNITUDE
- * @param context.figureStars the same for the stars of a figure, brightest first
+ * @param context.neighbors `{ skyObject, position }` for every object to NEIGHBOR_MAX_MAGNITUDE
+ * @param context.figureStars `{ skyObject, position }` for the stars of a figure, brightest first
  * @param context.sunAltitudeDeg the Sun's geometric altitude
  */
 export function selectSuccessHint(context) {

@@ -43,7 +43,7 @@ function selectHint({ skyObject, observer, realTimeMs, chosenTimeMs }, position)
     })),
     sunAltitudeDeg: sunPosition.altitudeDeg,
   });
-  // While the zone applies, the sky is so bright that 'faintPoint' is true of any visible planet.
+  // While `isSunHazardous`, the sky is so bright that 'faintPoint' is true of any visible planet.
   const hasUnsafeReference =
     hint.reference && isInSolarZone(hint.reference.position.directionEnu, sunPosition);
   return hasUnsafeReference ? { key: 'faintPoint' } : hint;

@@ -7,11 +7,10 @@ import { SECOND_MS } from '../math/duration';
 import { getCameraDirection } from '../orientation/pose';
 import { predictDirection } from '../satellites/predictDirection';
 
-/** An instruction leads a satellite by the interval between two spoken directions. */
+/** `leadRoute` ends this far ahead of a satellite: the interval between two spoken directions. */
 const LEAD_TIME_S = 3;
 
-// `isTargetInView` becomes true within the first distance and false beyond the second. The side of
-// a portrait screen is about 17° from its center.
+// Hysteresis of `isTargetInView`. The side of a portrait screen is about 17° from its center.
 const IN_VIEW_ENTRY_RADIUS_DEG = 13;
 const IN_VIEW_EXIT_RADIUS_DEG = 15;
 

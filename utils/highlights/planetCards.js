@@ -6,7 +6,7 @@ import { isAboveHorizon } from '../astronomy/horizon';
 import { CIVIL_TWILIGHT_END_DEG, computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { getSkyObject } from '../catalog/skyObjects';
 
-const MAGNITUDE_LIMIT = 0;
+const PLANET_MAGNITUDE_LIMIT = 0;
 
 /**
  * Returns the first consecutive `samples` in which the planet is above MIN_ALTITUDE_DEG and
@@ -61,7 +61,7 @@ function createPlanetCard({ id, magnitude }, { observer, night, timeMs, samples 
 /** Returns a Card for each planet brighter than magnitude 0 that is visible in `samples`. */
 export function findPlanetCards(conditions) {
   return computeBodyPositions(conditions.observer, conditions.night.startTimeMs)
-    .filter(({ id, magnitude }) => PLANET_IDS.includes(id) && magnitude < MAGNITUDE_LIMIT)
+    .filter(({ id, magnitude }) => PLANET_IDS.includes(id) && magnitude < PLANET_MAGNITUDE_LIMIT)
     .map((planet) => createPlanetCard(planet, conditions))
     .filter(Boolean);
 }

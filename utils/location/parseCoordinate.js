@@ -4,6 +4,7 @@ import { COORDINATE_LIMITS_DEG } from './observer';
 /** Longer text is rejected before any regular expression runs on it. */
 const MAX_TEXT_LENGTH = 128;
 
+const SIGNS_BY_TEXT = { '+': 1, '-': -1 };
 const HEMISPHERES = {
   N: { axis: 'lat', sign: 1 },
   S: { axis: 'lat', sign: -1 },
@@ -11,13 +12,15 @@ const HEMISPHERES = {
   W: { axis: 'lon', sign: -1 },
 };
 
-const LABEL = '(?:(lat|latitude|lon|long|longitude|lng) ?[:=]? ?)?';
-const HEMISPHERE = '(north|south|east|west|[nsew])?';
-const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
-const SECONDS = `(?:(?: ?' ?| |:)${NUMBER} ?"?| ?')?`;
-const MINUTES_AND_SECONDS = `(?:(?: ?° ?| |:)${NUMBER}${SECONDS}| ?°)?`;
+const LABEL_SUBPATTERN = '(?:(lat|latitude|lon|long|longitude|lng) ?[:=]? ?)?';
+const HEMISPHERE_SUBPATTERN = '(north|south|east|west|[nsew])?';
+const NUMBER_SUBPATTERN = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
+const SECONDS_SUBPATTERN = `(?:(?: ?' ?| |:)${NUMBER_SUBPATTERN} ?"?| ?')?`;
+const MINUTES_SUBPATTERN = `(?:(?: ?° ?| |:)${NUMBER_SUBPATTERN}${SECONDS_SUBPATTERN}| ?°)?`;
+/** Captures the label, hemisphere prefix, sign, degrees, minutes, seconds and hemisphere suffix. */
 const ANGLE_PATTERN = new RegExp(
-  `^${LABEL}${HEMISPHERE} ?([+-])? ?${NUMBER}${MINUTES_AND_SECONDS} ?${HEMISPHERE}$`,
+  `^${LABEL_SUBPATTERN}${HEMISPHERE_SUBPATTERN} ?([+-])? ?` +
+    `${NUMBER_SUBPATTERN}${MINUTES_SUBPATTERN} ?${HEMISPHERE_SUBPATTERN}$`,
   'i'
 );
 
@@ -60,7 +63,7 @@ function parseAngle(normalizedText) {
   }
 
   const hemisphere = HEMISPHERES[(prefix ?? suffix)?.[0].toUpperCase()];
-  const typedSign = { '+': 1, '-': -1 }[signText];
+  const typedSign = SIGNS_BY_TEXT[signText];
   const sign = typedSign ?? hemisphere?.sign ?? 1;
   const axis = label ? getLabelAxis(label) : hemisphere?.axis;
   if (hemisphere && hemisphere.axis !== axis) return { error: 'wrongHemisphere' };

@@ -10,7 +10,7 @@ const MAX_INCLINATION_ERROR_DEG = 10;
 const DEBOUNCE_MS = 2000;
 
 /** A longer gap between readings, such as time in the background, restarts the debounce. */
-const MAX_GAP_MS = 1000;
+const MAX_READING_GAP_MS = 1000;
 
 function isFieldPlausible({ fieldDevice, deviceToEnu, expectedField }) {
   const intensityRatio = computeLength(fieldDevice) / expectedField.intensityMicrotesla;
@@ -36,7 +36,7 @@ export function createCompassMonitor() {
     const isDisturbed = !isFieldPlausible(reading);
     if (isDisturbed === needsCalibration) {
       changeStartTimeMs = null;
-    } else if (changeStartTimeMs === null || timeMs - lastTimeMs > MAX_GAP_MS) {
+    } else if (changeStartTimeMs === null || timeMs - lastTimeMs > MAX_READING_GAP_MS) {
       changeStartTimeMs = timeMs;
     } else if (timeMs - changeStartTimeMs >= DEBOUNCE_MS) {
       needsCalibration = isDisturbed;

@@ -8,21 +8,23 @@ import { computeRotationBetween, rotateQuaternion, toRotationMatrix } from '../m
 import { clampValue } from '../math/scalar';
 import { computeLength, scaleVector } from '../math/vector';
 
-const DECAY_TIME_CONSTANT_S = 40;
+const DRIFT_TIME_CONSTANT_S = 40;
 
-/** Fast enough to cancel a gyroscope's bias, and too slow to follow a magnetic disturbance. */
+/**
+ * Limit of `decayDegPerS`: above a gyroscope's bias, and below the rate of a magnetic disturbance.
+ */
 const MAX_DECAY_DEG_PER_S = 0.7;
 
 /** Maximum interval over which one `angularVelocityRadPerS` is integrated. */
 const MAX_INTERVAL_S = 0.1;
 
-/** A longer interval between samples means that the sensors were restarted. */
+/** A longer `intervalS` means that the sensors were restarted. */
 const RESTART_INTERVAL_S = 1;
 
 /** After a start, the platform's azimuth converges for this long, by as much as 60°. */
 const WARM_UP_MS = 3000;
 
-/** Exceeds the disagreement that sensor noise causes between two consecutive samples. */
+/** Exceeds the `residualRad` that sensor noise causes between two consecutive samples. */
 const OUTLIER_THRESHOLD_DEG = 3;
 
 /**
@@ -42,7 +44,7 @@ function computeResidualDeg(previousSample, sample, intervalS) {
 
   // Compass error rotates only about the vertical axis, so a tilt residual marks a corrupt sample.
   if (toDegrees(Math.hypot(residualRad.x, residualRad.y)) > OUTLIER_THRESHOLD_DEG) return null;
-  // The platform also reads the gyroscope, so it reports most of any real turn.
+  // The platform's fusion includes the gyroscope, so a real turn leaves a small `residualDeg`.
   const turnDeg = toDegrees(computeLength(turnRad));
   const isGyroscopeSpike = turnDeg > OUTLIER_THRESHOLD_DEG && Math.abs(residualDeg) > turnDeg / 2;
   return isGyroscopeSpike ? null : residualDeg;
@@ -81,7 +83,7 @@ export function createHeadingTracker() {
     if (residualDeg === null) return;
 
     const decayDegPerS = clampValue(
-      driftDeg / DECAY_TIME_CONSTANT_S,
+      driftDeg / DRIFT_TIME_CONSTANT_S,
       -MAX_DECAY_DEG_PER_S,
       MAX_DECAY_DEG_PER_S
     );

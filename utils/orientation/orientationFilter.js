@@ -16,7 +16,7 @@ const VELOCITY_CUTOFF_HZ = 0.5;
 const MIN_INTERVAL_S = 1 / 120;
 
 /** Maximum interval between samples. A longer one resets the filter state. */
-const MAX_GAP_MS = 1000;
+const MAX_SAMPLE_INTERVAL_MS = 1000;
 
 function toTimeConstantS(cutoffHz) {
   return 1 / (2 * Math.PI * cutoffHz);
@@ -32,7 +32,8 @@ function createInitialState(sample) {
 
 function isContinuation(previousSample, sample) {
   return (
-    sample.source === previousSample.source && sample.timeMs - previousSample.timeMs <= MAX_GAP_MS
+    sample.source === previousSample.source &&
+    sample.timeMs - previousSample.timeMs <= MAX_SAMPLE_INTERVAL_MS
   );
 }
 

@@ -6,9 +6,9 @@ import { SECOND_MS } from '../math/duration';
 
 /**
  * Sample times are multiples of this step, so a Pass does not depend on the search's `startTimeMs`.
- * A pass that is visible for less than STEP_MS can be omitted.
+ * A pass that is visible for less than SEARCH_STEP_MS can be omitted.
  */
-const STEP_MS = 10 * SECOND_MS;
+const SEARCH_STEP_MS = 10 * SECOND_MS;
 
 /**
  * The visible interval of a pass: sunlit, at least 10° high, and with the Sun below -6°.
@@ -24,16 +24,16 @@ const STEP_MS = 10 * SECOND_MS;
 /** Returns the interval around `sampleTimeMs` in which `isVisible` holds, ends included. */
 function findVisibleInterval(isVisible, sampleTimeMs) {
   let firstSampleMs = sampleTimeMs;
-  while (isVisible(firstSampleMs - STEP_MS)) firstSampleMs -= STEP_MS;
+  while (isVisible(firstSampleMs - SEARCH_STEP_MS)) firstSampleMs -= SEARCH_STEP_MS;
   let lastSampleMs = sampleTimeMs;
-  while (isVisible(lastSampleMs + STEP_MS)) lastSampleMs += STEP_MS;
+  while (isVisible(lastSampleMs + SEARCH_STEP_MS)) lastSampleMs += SEARCH_STEP_MS;
   const hiddenTimeMs = bisectTime(
     (timeMs) => !isVisible(timeMs),
     lastSampleMs,
-    lastSampleMs + STEP_MS
+    lastSampleMs + SEARCH_STEP_MS
   );
   return {
-    startTimeMs: bisectTime(isVisible, firstSampleMs - STEP_MS, firstSampleMs),
+    startTimeMs: bisectTime(isVisible, firstSampleMs - SEARCH_STEP_MS, firstSampleMs),
     // `hiddenTimeMs` is up to 1 s late, and the element set may give no position at it.
     endTimeMs: Math.max(lastSampleMs, hiddenTimeMs - SECOND_MS),
   };
@@ -58,8 +58,9 @@ function createPass(orbitalElement, observer, { startTimeMs, endTimeMs }) {
 function findFirstPass(orbitalElement, observer, startTimeMs, endTimeMs) {
   const estimateDelayMs = createVisibilityDelayEstimator(orbitalElement, observer);
   const validity = getValidityInterval(orbitalElement);
-  const searchEndMs = Math.min(endTimeMs, validity.endTimeMs) + STEP_MS;
-  let sampleTimeMs = Math.floor(Math.max(startTimeMs, validity.startTimeMs) / STEP_MS) * STEP_MS;
+  const searchEndMs = Math.min(endTimeMs, validity.endTimeMs) + SEARCH_STEP_MS;
+  let sampleTimeMs =
+    Math.floor(Math.max(startTimeMs, validity.startTimeMs) / SEARCH_STEP_MS) * SEARCH_STEP_MS;
   while (sampleTimeMs < searchEndMs) {
     const delayMs = estimateDelayMs(sampleTimeMs);
     if (delayMs === 0) {
@@ -68,7 +69,7 @@ function findFirstPass(orbitalElement, observer, startTimeMs, endTimeMs) {
         return createPass(orbitalElement, observer, interval);
       }
     }
-    sampleTimeMs += Math.max(1, Math.ceil(delayMs / STEP_MS)) * STEP_MS;
+    sampleTimeMs += Math.max(1, Math.ceil(delayMs / SEARCH_STEP_MS)) * SEARCH_STEP_MS;
   }
   return null;
 }
