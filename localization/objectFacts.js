@@ -4,10 +4,7 @@ import { BODY_KINDS } from '../utils/catalog/objectPosition';
 import { getCompassPoint } from '../utils/format/skyDirection';
 import { wrapDegrees } from '../utils/math/angle';
 import { DAY_MS, HOUR_MS } from '../utils/math/duration';
-
-function roundToTenth(value) {
-  return Math.round(value * 10) / 10;
-}
+import { roundToTenth } from '../utils/math/scalar';
 
 /** Formats `value` to one decimal, with U+2212 as the minus sign. −0.04 gives "0.0". */
 function formatDecimal(value) {

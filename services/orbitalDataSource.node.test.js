@@ -2,9 +2,11 @@ import { createOrbitalDataSource } from './orbitalDataSource';
 import { formatCannedGroup } from '../dev/fakes/cannedOrbitalData';
 import { CANNED_ORBITAL_ELEMENTS } from '../tests/support/cannedOrbitalElements';
 import { installFakeTimeouts, startRecordingServer } from '../tests/support/recordingServer';
-import { EMPTY_ORBITAL_DATA, refreshOrbitalData } from '../utils/satellites/orbitalData';
+import { refreshOrbitalData } from '../utils/satellites/orbitalData';
+import { ORBITAL_DATA_STORE } from '../utils/storage/orbitalData';
 
 const NOW_MS = Date.parse('2027-01-22T12:00Z');
+const EMPTY_ORBITAL_DATA = ORBITAL_DATA_STORE.defaultValue;
 const STORED_DATA = { ...EMPTY_ORBITAL_DATA, elements: CANNED_ORBITAL_ELEMENTS };
 const TLE_TEXT = formatCannedGroup('stations');
 

@@ -2,7 +2,7 @@
 import { computeLimitingMagnitude } from '../../utils/astronomy/skyBrightness';
 import { listBrightObjects } from '../../utils/catalog/brightObjects';
 import { computeSunPosition } from '../../utils/catalog/objectPosition';
-import { isNewMoon } from '../../utils/guidance/referenceSearch';
+import { isNewMoon } from '../../utils/catalog/viewingRequirement';
 import { SECOND_MS } from '../../utils/math/duration';
 import { transposeMatrix } from '../../utils/math/matrix';
 import { createPoseMatrix } from '../../utils/orientation/pose';

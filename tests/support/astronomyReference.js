@@ -12,6 +12,11 @@ export function toObserver({ latitudeDeg, longitudeDeg }) {
   return { lat: latitudeDeg, lon: longitudeDeg, elevationM: 0 };
 }
 
+/** Returns the name of `bodyId` in the reference tables and Astronomy Engine: 'Mars' for 'mars'. */
+export function toReferenceName(bodyId) {
+  return bodyId[0].toUpperCase() + bodyId.slice(1);
+}
+
 /** Returns the J2000 `{ raDeg, decDeg }` of a reference star, with proper motion to `timeMs`. */
 export function computeStarCoordinates(starId, timeMs) {
   const star = positions.stars[starId];

@@ -4,6 +4,7 @@ export const PLANET_IDS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn', 'ura
 export const BODY_IDS = ['sun', 'moon', ...PLANET_IDS];
 
 export const AU_KM = 149597870.7;
+export const LIGHT_TIME_S_PER_AU = 499.004784;
 
 export const EQUATORIAL_RADIUS_KM = {
   sun: 696000,

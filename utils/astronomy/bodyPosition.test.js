@@ -3,8 +3,12 @@ import { SearchLunarEclipse } from 'astronomy-engine';
 import { BODY_IDS, PLANET_IDS } from './bodies';
 import { computeBodyPosition, computeBodyPositions } from './bodyPosition';
 import positions from '../../tests/fixtures/positions.json';
-import { computeErrorArcsec, toObserver } from '../../tests/support/astronomyReference';
-import { LONDON } from '../../tests/support/observers';
+import {
+  computeErrorArcsec,
+  toObserver,
+  toReferenceName,
+} from '../../tests/support/astronomyReference';
+import { LONDON, SYDNEY } from '../../tests/support/observers';
 import { runInTimeZone } from '../../tests/support/runInTimeZone';
 import { toEnuDirection } from '../math/direction';
 import { MINUTE_MS } from '../math/duration';
@@ -14,7 +18,7 @@ const LOS_ANGELES = { lat: 34.1, lon: -118.2, elevationM: 0 };
 const TIME_MS = Date.parse('2027-01-07T22:00Z');
 
 function listReferencePairs(bodyId) {
-  const referenceName = bodyId[0].toUpperCase() + bodyId.slice(1);
+  const referenceName = toReferenceName(bodyId);
   return positions.cases.map((row) => ({
     actual: computeBodyPosition(bodyId, toObserver(row), Date.parse(row.timeUtc)),
     expected: row.bodies[referenceName],
@@ -79,8 +83,7 @@ describe('computeBodyPosition', () => {
   });
 
   describe('the Moon from Sydney at 2024-09-23T20:00Z', () => {
-    const observer = { lat: -33.9, lon: 151.2, elevationM: 0 };
-    const [sun, moon] = computeBodyPositions(observer, Date.parse('2024-09-23T20:00Z'));
+    const [sun, moon] = computeBodyPositions(SYDNEY, Date.parse('2024-09-23T20:00Z'));
 
     test('is at altitude 25.3°, azimuth 344.0°', () => {
       expect(moon.altitudeDeg).toBeCloseTo(25.3, 1);

@@ -1,4 +1,5 @@
 // Apparent positions from Earth's center, in AU: corrected for light time and annual aberration.
+import { LIGHT_TIME_S_PER_AU } from './bodies';
 import { computeEclipticPosition } from './ephemeris';
 import { computeEclipticToEquatorial } from './skyRotation';
 import { JULIAN_CENTURY_MS, toJulianCenturies } from './timeScales';
@@ -13,7 +14,7 @@ import {
   subtractVectors,
 } from '../math/vector';
 
-export const LIGHT_TIME_CENTURIES_PER_AU = (499.004784 * SECOND_MS) / JULIAN_CENTURY_MS;
+export const LIGHT_TIME_CENTURIES_PER_AU = (LIGHT_TIME_S_PER_AU * SECOND_MS) / JULIAN_CENTURY_MS;
 
 /** Earth's mean orbital speed as a fraction of the speed of light. */
 const ABERRATION_CONSTANT_RAD = toRadians(20.49552 / 3600);

@@ -1,7 +1,10 @@
 import { listFigureStars } from './constellations';
 import { computeObjectPosition } from './objectPosition';
+import { isNewMoon } from './viewingRequirement';
+import { MIN_UNOBSTRUCTED_ALTITUDE_DEG } from '../astronomy/horizon';
 import { CIVIL_TWILIGHT_END_DEG, computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { isInSolarZone } from '../guidance/solarZone';
+import { MIN_PASS_ALTITUDE_DEG } from '../satellites/visibilityDelay';
 
 /** Ids of the figures that can be in the easy section, by descending priority. Model-labelled. */
 export const WELL_KNOWN_FIGURE_IDS = [
@@ -25,17 +28,11 @@ const MAX_ROW_COUNT = 8;
 /** Reserves some of MAX_ROW_COUNT for stars. */
 const MAX_FIGURE_COUNT = 3;
 
-/** Minimum `altitudeDeg`. Haze, trees and buildings usually hide a lower object. */
-const MIN_ALTITUDE_DEG = 10;
-
 /** The Moon and Venus, the only bodies within `maxMagnitude`, are conspicuous from 5°. */
 const BRILLIANT_BODY = { maxMagnitude: -3.5, minAltitudeDeg: 5 };
 
 /** Minimum difference between the limiting magnitude and `position.magnitude`. */
 const MAGNITUDE_MARGIN = 1.5;
-
-/** With a lower `illuminatedFraction`, the Moon is not visible in twilight. */
-const MIN_MOON_ILLUMINATED_FRACTION = 0.02;
 
 /** Maximum `mag` of a candidate star: the conventional limit of the first magnitude. */
 export const EASY_STAR_MAX_MAGNITUDE = 1.5;
@@ -45,7 +42,9 @@ const FIGURE_STAR_MAX_MAGNITUDE = 3;
 
 function isConspicuous({ altitudeDeg, magnitude }, sun) {
   const minAltitudeDeg =
-    magnitude <= BRILLIANT_BODY.maxMagnitude ? BRILLIANT_BODY.minAltitudeDeg : MIN_ALTITUDE_DEG;
+    magnitude <= BRILLIANT_BODY.maxMagnitude
+      ? BRILLIANT_BODY.minAltitudeDeg
+      : MIN_UNOBSTRUCTED_ALTITUDE_DEG;
   return (
     altitudeDeg >= minAltitudeDeg &&
     magnitude + MAGNITUDE_MARGIN <= computeLimitingMagnitude(sun.altitudeDeg)
@@ -53,14 +52,14 @@ function isConspicuous({ altitudeDeg, magnitude }, sun) {
 }
 
 function isVisiblePass({ isSunlit, altitudeDeg }, sun) {
-  return isSunlit && altitudeDeg >= MIN_ALTITUDE_DEG && sun.altitudeDeg < CIVIL_TWILIGHT_END_DEG;
+  return (
+    isSunlit && altitudeDeg >= MIN_PASS_ALTITUDE_DEG && sun.altitudeDeg < CIVIL_TWILIGHT_END_DEG
+  );
 }
 
 function isEasySolarSystemRow({ skyObject, position }, sun) {
   if (skyObject.kind === 'satellite') return position !== null && isVisiblePass(position, sun);
-  const isNewMoon =
-    skyObject.kind === 'moon' && position.illuminatedFraction < MIN_MOON_ILLUMINATED_FRACTION;
-  return !isNewMoon && isConspicuous(position, sun);
+  return !isNewMoon({ skyObject, position }) && isConspicuous(position, sun);
 }
 
 function isRecognizable(figure, { observer, timeMs, sun }) {

@@ -12,9 +12,14 @@ const PROBE_VALIDITY_YEARS = 15;
 /** The values of `kind` whose positions come from `computeBodyPosition`. */
 export const BODY_KINDS = ['sun', 'moon', 'planet'];
 
+/** Returns the Julian years from `probe.epoch` to `timeMs`. */
+export function computeYearsSinceEpoch(probe, timeMs) {
+  return (timeMs - Date.parse(probe.epoch)) / JULIAN_YEAR_MS;
+}
+
 /** Returns a probe's `{ raDeg, decDeg }` at `timeMs`, or null beyond PROBE_VALIDITY_YEARS. */
 export function computeProbeCoordinates(probe, timeMs) {
-  const elapsedYears = (timeMs - Date.parse(probe.epoch)) / JULIAN_YEAR_MS;
+  const elapsedYears = computeYearsSinceEpoch(probe, timeMs);
   if (Math.abs(elapsedYears) > PROBE_VALIDITY_YEARS) return null;
   return {
     raDeg: probe.raDeg + probe.raRateDegPerYear * elapsedYears,

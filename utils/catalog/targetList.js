@@ -10,12 +10,10 @@ import {
 import { sortByKey } from './sortByKey';
 import { listBrightStars } from './starCatalog';
 import { getViewingRequirement } from './viewingRequirement';
+import { MIN_UNOBSTRUCTED_ALTITUDE_DEG } from '../astronomy/horizon';
 import { isInSolarZone } from '../guidance/solarZone';
 
 const REQUIREMENTS_BY_DIFFICULTY = ['eye', 'darkSky', 'binoculars', 'telescope'];
-
-/** Below this altitude, haze usually hides a deep-sky object. */
-const HAZE_ALTITUDE_DEG = 10;
 
 /** Sorts an object with `mag: null`, such as a dark nebula, after the others. */
 const UNKNOWN_MAGNITUDE = 99;
@@ -51,7 +49,7 @@ function getDeepSkySortKey({ skyObject, position }, realSun) {
   return [
     !position.isUp,
     position.isUp && isInSolarZone(position.directionEnu, realSun),
-    position.altitudeDeg < HAZE_ALTITUDE_DEG,
+    position.altitudeDeg < MIN_UNOBSTRUCTED_ALTITUDE_DEG,
     REQUIREMENTS_BY_DIFFICULTY.indexOf(getViewingRequirement(skyObject)),
     !hasCommonName,
     skyObject.mag ?? UNKNOWN_MAGNITUDE,

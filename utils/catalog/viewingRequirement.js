@@ -10,6 +10,9 @@ const TOWN_STAR_MAGNITUDE_LIMIT = 3.5;
  */
 const TOWN_CLUSTER_MAGNITUDE_LIMIT = 1.5;
 
+/** Below this `illuminatedFraction`, the crescent is too thin to see. */
+const NEW_MOON_MAX_FRACTION = 0.02;
+
 function needsDarkSky(skyObject) {
   const { kind, deepSkyType, mag } = skyObject;
   if (isFigure(skyObject)) {
@@ -30,6 +33,11 @@ export function getViewingRequirement(skyObject) {
   const { viewClass } = skyObject;
   if (viewClass === 'eye' && needsDarkSky(skyObject)) return 'darkSky';
   return viewClass ?? 'notVisible';
+}
+
+/** Returns whether `skyObject` is the Moon, illuminated by less than NEW_MOON_MAX_FRACTION. */
+export function isNewMoon({ skyObject, position }) {
+  return skyObject.kind === 'moon' && position.illuminatedFraction < NEW_MOON_MAX_FRACTION;
 }
 
 function isLostInDaylight({ skyObject, position }, sun) {

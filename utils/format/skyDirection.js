@@ -1,4 +1,4 @@
-import { wrapDegrees } from '../math/angle';
+import { getNearestSector } from '../math/angle';
 
 /** Translation keys of the compass points, clockwise from north in steps of 45°. */
 export const COMPASS_POINTS = [
@@ -12,12 +12,9 @@ export const COMPASS_POINTS = [
   'northWest',
 ];
 
-const COMPASS_STEP_DEG = 360 / COMPASS_POINTS.length;
-
 /** Returns the entry of COMPASS_POINTS that is nearest to `azimuthDeg`. */
 export function getCompassPoint(azimuthDeg) {
-  const stepCount = Math.round(wrapDegrees(azimuthDeg) / COMPASS_STEP_DEG);
-  return COMPASS_POINTS[stepCount % COMPASS_POINTS.length];
+  return getNearestSector(COMPASS_POINTS, azimuthDeg);
 }
 
 /** Returns the translation key of the altitude range that contains `altitudeDeg`. */

@@ -1,6 +1,6 @@
 // A bearing is a direction of travel on the sky: 0° toward the zenith, 90° to the viewer's right.
 // `origin` and `destination` are `{ altitudeDeg, azimuthDeg }`.
-import { toDegrees, toRadians, wrapDegrees } from '../math/angle';
+import { getNearestSector, toDegrees, toRadians } from '../math/angle';
 import { toEnuDirection } from '../math/direction';
 import { transformVector, transposeMatrix } from '../math/matrix';
 import { addVectors, scaleVector } from '../math/vector';
@@ -19,13 +19,12 @@ const DIRECTION_NAMES = [
 
 export const SECTOR_WIDTH_DEG = 360 / DIRECTION_NAMES.length;
 
-/** Returns the nearest of the eight named directions. */
+/** Returns the element of DIRECTION_NAMES that is nearest to `bearingDeg`. */
 export function toDirectionName(bearingDeg) {
-  const sectorIndex = Math.round(wrapDegrees(bearingDeg) / SECTOR_WIDTH_DEG);
-  return DIRECTION_NAMES[sectorIndex % DIRECTION_NAMES.length];
+  return getNearestSector(DIRECTION_NAMES, bearingDeg);
 }
 
-/** Returns the bearing of a named direction, in [0, 360). */
+/** Returns the bearing of `directionName`, in [0, 360). */
 export function toBearingDeg(directionName) {
   return DIRECTION_NAMES.indexOf(directionName) * SECTOR_WIDTH_DEG;
 }

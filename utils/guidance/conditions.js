@@ -42,7 +42,7 @@ function computeFigureSegments({ lineStarIndices }, observer, timeMs) {
   );
 }
 
-function selectInvisibilityReason(position, observer, timeMs) {
+function selectSatelliteInvisibilityReason(position, observer, timeMs) {
   if (!position.isSunlit) return 'inShadow';
   const isSkyDark = computeSunPosition(observer, timeMs).altitudeDeg < CIVIL_TWILIGHT_END_DEG;
   return isSkyDark ? 'tooLow' : 'brightSky';
@@ -57,7 +57,9 @@ function computeSatelliteConditions(passSearch, position, observer, timeMs) {
     nextEvent:
       pass && !isInPass ? { timeMs: pass.startTimeMs, position: pass.startPosition } : null,
     invisibilityReason:
-      position.isUp && !isInPass ? selectInvisibilityReason(position, observer, timeMs) : null,
+      position.isUp && !isInPass
+        ? selectSatelliteInvisibilityReason(position, observer, timeMs)
+        : null,
     segmentsEnu: pass?.segmentsEnu ?? [],
   };
 }

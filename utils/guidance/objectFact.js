@@ -1,10 +1,10 @@
-import { AU_KM } from '../astronomy/bodies';
+import { LIGHT_TIME_S_PER_AU } from '../astronomy/bodies';
 import { listFigureStars } from '../catalog/constellations';
 import { getLightAgeYears } from '../catalog/lightAge';
-import { JULIAN_YEAR_MS } from '../math/duration';
+import { computeYearsSinceEpoch } from '../catalog/objectPosition';
+import { roundToTenth } from '../math/scalar';
 
-const LIGHT_SPEED_KM_PER_S = 299792.458;
-const LIGHT_MINUTES_PER_AU = AU_KM / LIGHT_SPEED_KM_PER_S / 60;
+const LIGHT_MINUTES_PER_AU = LIGHT_TIME_S_PER_AU / 60;
 
 /** From this light time, the fact's `key` is 'lightHours' instead of 'lightMinutes'. */
 const MAX_LIGHT_TIME_MINUTES = 120;
@@ -14,10 +14,6 @@ const RANGE_STEP_KM = 50;
 
 /** Catalogues disagree on the order of two stars whose `mag` differs by less than this. */
 const TIE_MAX_MAGNITUDE_DIFFERENCE = 0.1;
-
-function roundToTenth(value) {
-  return Math.round(value * 10) / 10;
-}
 
 function selectLightTimeFact({ distanceAu }) {
   const minutes = distanceAu * LIGHT_MINUTES_PER_AU;
@@ -33,8 +29,9 @@ function selectSatelliteFact(position) {
   return { key: 'range', rangeKm: Math.round(position.rangeKm / RANGE_STEP_KM) * RANGE_STEP_KM };
 }
 
-function selectProbeFact({ epoch, distanceAu, distanceRateAuPerYear }, timeMs) {
-  const elapsedYears = (timeMs - Date.parse(epoch)) / JULIAN_YEAR_MS;
+function selectProbeFact(probe, timeMs) {
+  const { distanceAu, distanceRateAuPerYear } = probe;
+  const elapsedYears = computeYearsSinceEpoch(probe, timeMs);
   const minutes = (distanceAu + distanceRateAuPerYear * elapsedYears) * LIGHT_MINUTES_PER_AU;
   return { key: 'signalHours', hours: Math.round(minutes / 60) };
 }

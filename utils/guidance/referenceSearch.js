@@ -1,14 +1,14 @@
 // Finds a bright object from which to locate a target, because no compass error affects their
 // relative position. `target`, a reference and each of `neighbors` is `{ skyObject, position }`.
 import { computeBearingDeg, toDirectionName } from './bearing';
+import { MIN_UNOBSTRUCTED_ALTITUDE_DEG } from '../astronomy/horizon';
 import { computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { findStarIndex, STAR_PROPER_NAMES } from '../catalog/starCatalog';
+import { isNewMoon } from '../catalog/viewingRequirement';
 import { computeSeparationDeg } from '../math/vector';
 
 /** `neighbors` must hold every object to this magnitude, which a town's sky still shows. */
 export const NEIGHBOR_MAX_MAGNITUDE = 3;
-
-const NEW_MOON_MAX_FRACTION = 0.02;
 
 /** With a typical compass error, the user can mistake any object within 15° for `target`. */
 const CONFUSION_RADIUS_DEG = 15;
@@ -17,9 +17,6 @@ const CONFUSION_RADIUS_DEG = 15;
 const MIN_MAGNITUDE_DIFFERENCE = 0.3;
 
 const MAX_SEPARATION_DEG = 20;
-
-/** Below this altitude, haze or buildings often hide a reference. */
-const MIN_REFERENCE_ALTITUDE_DEG = 10;
 
 /** Minimum difference between the sky's limiting magnitude and a reference's `magnitude`. */
 const CONTRAST_MARGIN_MAGNITUDES = 1;
@@ -47,11 +44,6 @@ const HAND_SPANS = [
   { name: 'oneAndAHalfFists', maxDeg: 17.5 },
   { name: 'twoFists', maxDeg: MAX_SEPARATION_DEG },
 ];
-
-/** Returns whether `{ skyObject, position }` is a Moon whose crescent is too thin to see. */
-export function isNewMoon({ skyObject, position }) {
-  return skyObject.kind === 'moon' && position.illuminatedFraction < NEW_MOON_MAX_FRACTION;
-}
 
 function measureSeparationDeg(first, second) {
   return computeSeparationDeg(first.position.directionEnu, second.position.directionEnu);
@@ -82,7 +74,7 @@ export function findCompetingNeighbor(target, neighbors) {
 
 function isUsableReference(neighbor, target) {
   const { skyObject, position } = neighbor;
-  if (position.altitudeDeg < MIN_REFERENCE_ALTITUDE_DEG) return false;
+  if (position.altitudeDeg < MIN_UNOBSTRUCTED_ALTITUDE_DEG) return false;
   if (skyObject.kind !== 'star') return true;
 
   const isClusterMember =

@@ -6,10 +6,10 @@ import {
   findDirectionName,
   findReference,
   isClearlyBrighter,
-  isNewMoon,
 } from './referenceSearch';
 import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness';
 import { isFigure } from '../catalog/constellations';
+import { isNewMoon } from '../catalog/viewingRequirement';
 import { computeSeparationDeg } from '../math/vector';
 
 /** Maximum `magnitude` for the keys 'brightest', 'brightFigure' and 'starCluster'. */

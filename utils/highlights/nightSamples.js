@@ -1,9 +1,6 @@
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { MINUTE_MS } from '../math/duration';
 
-/** Minimum altitude of a card's object. Buildings, trees and haze usually hide a lower one. */
-export const MIN_ALTITUDE_DEG = 10;
-
 /** A card needs separate samples for `startTimeMs` and `endTimeMs`. */
 export const MIN_SAMPLE_COUNT = 2;
 

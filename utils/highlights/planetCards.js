@@ -1,22 +1,25 @@
-import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findMaxSample, MIN_SAMPLE_COUNT } from './nightSamples';
 import { PLANET_IDS } from '../astronomy/bodies';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition, computeBodyPositions } from '../astronomy/bodyPosition';
-import { isAboveHorizon } from '../astronomy/horizon';
+import { isAboveHorizon, MIN_UNOBSTRUCTED_ALTITUDE_DEG } from '../astronomy/horizon';
 import { CIVIL_TWILIGHT_END_DEG, computeLimitingMagnitude } from '../astronomy/skyBrightness';
 import { getSkyObject } from '../catalog/skyObjects';
 
 const PLANET_MAGNITUDE_LIMIT = 0;
 
 /**
- * Returns the first consecutive `samples` in which the planet is above MIN_ALTITUDE_DEG and
- * `magnitude` is within the limiting magnitude.
+ * Returns the first consecutive `samples` in which the planet is above
+ * MIN_UNOBSTRUCTED_ALTITUDE_DEG and `magnitude` is within the limiting magnitude.
  */
 function findVisibleSamples(samples, computePosition, magnitude) {
   let visibleSamples = [];
   for (const { timeMs, sunAltitudeDeg } of samples) {
     const { altitudeDeg } = computePosition(timeMs);
-    if (altitudeDeg > MIN_ALTITUDE_DEG && magnitude <= computeLimitingMagnitude(sunAltitudeDeg)) {
+    if (
+      altitudeDeg > MIN_UNOBSTRUCTED_ALTITUDE_DEG &&
+      magnitude <= computeLimitingMagnitude(sunAltitudeDeg)
+    ) {
       visibleSamples.push({ timeMs, altitudeDeg, sunAltitudeDeg });
     } else if (visibleSamples.length >= MIN_SAMPLE_COUNT) {
       break;

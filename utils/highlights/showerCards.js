@@ -1,9 +1,9 @@
-import { findMaxSample, MIN_ALTITUDE_DEG, MIN_SAMPLE_COUNT } from './nightSamples';
+import { findMaxSample, MIN_SAMPLE_COUNT } from './nightSamples';
 import { findShowersNearPeak } from './showerPeaks';
 import { createTopocentricInterpolator } from '../astronomy/bodyInterpolator';
 import { computeBodyPosition } from '../astronomy/bodyPosition';
 import { computeFixedPosition } from '../astronomy/fixedPosition';
-import { isAboveHorizon } from '../astronomy/horizon';
+import { isAboveHorizon, MIN_UNOBSTRUCTED_ALTITUDE_DEG } from '../astronomy/horizon';
 import { NAUTICAL_TWILIGHT_END_DEG } from '../astronomy/skyBrightness';
 import { getRadiantId } from '../catalog/radiants';
 import { getSkyObject } from '../catalog/skyObjects';
@@ -42,7 +42,7 @@ function sampleShower(shower, observer, { timeMs, isMoonlit }) {
 function createShowerCard(shower, darkSamples, { observer, timeMs }) {
   const visibleSamples = darkSamples
     .map((sample) => sampleShower(shower, observer, sample))
-    .filter(({ radiant }) => radiant.altitudeDeg > MIN_ALTITUDE_DEG);
+    .filter(({ radiant }) => radiant.altitudeDeg > MIN_UNOBSTRUCTED_ALTITUDE_DEG);
   if (visibleSamples.length < MIN_SAMPLE_COUNT) return null;
 
   const { id, name, peakOffsetDays } = shower;

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { roundToTenth } from '../math/scalar';
+
 export const COORDINATE_LIMITS_DEG = { lat: 90, lon: 180 };
 
 function createCoordinateSchema(limitDeg) {
@@ -9,9 +11,9 @@ function createCoordinateSchema(limitDeg) {
 export const LATITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lat);
 export const LONGITUDE_SCHEMA = createCoordinateSchema(COORDINATE_LIMITS_DEG.lon);
 
-/** Rounds `coordinateDeg` to 0.1°, about 10 km. Adding 0 converts -0 to 0. */
+/** Rounds `coordinateDeg` to 0.1°, about 10 km. The result is never -0. */
 export function roundCoordinate(coordinateDeg) {
-  return Math.round(coordinateDeg * 10) / 10 + 0;
+  return roundToTenth(coordinateDeg);
 }
 
 /**

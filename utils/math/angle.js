@@ -23,3 +23,9 @@ export function wrapSignedDegrees(angleDeg) {
   'worklet';
   return wrapDegrees(angleDeg + 180) - 180;
 }
+
+/** Returns the element of `sectors` nearest to `angleDeg`. They are equally spaced from 0°. */
+export function getNearestSector(sectors, angleDeg) {
+  const sectorWidthDeg = 360 / sectors.length;
+  return sectors[Math.round(wrapDegrees(angleDeg) / sectorWidthDeg) % sectors.length];
+}

@@ -16,3 +16,8 @@ export function computeSmoothstep(zeroEdge, oneEdge, value) {
   const fraction = clampValue((value - zeroEdge) / (oneEdge - zeroEdge), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
+
+/** Rounds `value` to one decimal. Adding 0 converts -0 to 0. */
+export function roundToTenth(value) {
+  return Math.round(value * 10) / 10 + 0;
+}

@@ -1,6 +1,6 @@
 import { computeMagneticField } from './magneticField';
 import { createPoseQuaternion, getCameraDirection } from './pose';
-import { toDeviceToEnu } from './trueNorth';
+import { toDeviceToEnu } from './sensorConversion';
 import { toHorizontalCoordinates } from '../math/direction';
 
 // From the WMM2025 test values of NOAA NCEI and the British Geological Survey.

@@ -1,6 +1,6 @@
 import { createHeadingTracker } from './headingTracker';
 import { createOrientationFilter } from './orientationFilter';
-import { toDeviceToEnu } from './trueNorth';
+import { toDeviceToEnu } from './sensorConversion';
 
 /**
  * Creates the path from a sample of the orientation service to a device → true ENU matrix: heading

@@ -1,7 +1,12 @@
-// Converts expo-sensors measurements to device → magnetic ENU quaternions and angular velocities.
+// Converts expo-sensors measurements to device → ENU rotations and angular velocities.
 // `platform` is 'ios' or 'android'.
 import { toRadians } from '../math/angle';
-import { composeRotations, toQuaternion } from '../math/quaternion';
+import {
+  composeRotations,
+  rotateQuaternion,
+  toQuaternion,
+  toRotationMatrix,
+} from '../math/quaternion';
 import { computeCrossProduct, computeLength, normalizeVector, scaleVector } from '../math/vector';
 
 /** Below this horizontal field, magnetometer noise determines the heading. */
@@ -38,4 +43,12 @@ export function convertCompass({ accelerationDevice, fieldDevice }, platform) {
   const east = normalizeVector(scaledEast);
   const north = computeCrossProduct(up, east);
   return toQuaternion([east.x, east.y, east.z, north.x, north.y, north.z, up.x, up.y, up.z]);
+}
+
+/**
+ * Converts the quaternion `deviceToMagneticEnu` to the device → true ENU matrix, by adding
+ * `declinationDeg` to every azimuth.
+ */
+export function toDeviceToEnu(deviceToMagneticEnu, declinationDeg) {
+  return toRotationMatrix(rotateQuaternion(deviceToMagneticEnu, { z: toRadians(-declinationDeg) }));
 }

@@ -1,6 +1,10 @@
 import { createPoseMatrix, getCameraDirection } from './pose';
-import { convertCompass, convertDeviceMotion, convertRotationRate } from './sensorConversion';
-import { toDeviceToEnu } from './trueNorth';
+import {
+  convertCompass,
+  convertDeviceMotion,
+  convertRotationRate,
+  toDeviceToEnu,
+} from './sensorConversion';
 import { toleranceDeg, vectors } from '../../tests/fixtures/orientation-vectors.json';
 import { toRadians } from '../math/angle';
 

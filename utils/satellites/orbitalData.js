@@ -1,11 +1,8 @@
-import * as v from 'valibot';
-
 import { isElementValid } from './orbit';
 import { hasCompleteLastRecord, parseOrbitalElements } from './orbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
-import { TIMESTAMP_SCHEMA } from '../timestampSchema';
 
-const GROUPS = ['stations', 'visual'];
+export const ORBITAL_GROUPS = ['stations', 'visual'];
 
 /** Minimum interval between two requests for a group, by the `outcome` of the first. */
 const REQUEST_INTERVAL_MS = {
@@ -15,27 +12,7 @@ const REQUEST_INTERVAL_MS = {
   unreachable: 5 * MINUTE_MS,
 };
 
-const LAST_REQUEST_SCHEMA = v.nullable(
-  v.object({ timeMs: v.number(), outcome: v.picklist(Object.keys(REQUEST_INTERVAL_MS)) })
-);
-
-/** The stored value: the element sets of both groups, and the last request for each group. */
-export const ORBITAL_DATA_SCHEMA = v.object({
-  elements: v.array(
-    v.object({
-      noradId: v.number(),
-      name: v.string(),
-      epoch: TIMESTAMP_SCHEMA,
-      line1: v.string(),
-      line2: v.string(),
-      group: v.picklist(GROUPS),
-      fetchedAt: TIMESTAMP_SCHEMA,
-    })
-  ),
-  lastRequests: v.object({ stations: LAST_REQUEST_SCHEMA, visual: LAST_REQUEST_SCHEMA }),
-});
-
-export const EMPTY_ORBITAL_DATA = { elements: [], lastRequests: { stations: null, visual: null } };
+export const REQUEST_OUTCOMES = Object.keys(REQUEST_INTERVAL_MS);
 
 /**
  * Returns the status of `orbitalElements` at the device time `realTimeMs`:
@@ -55,7 +32,7 @@ export function getOrbitalDataStatus(orbitalElements, realTimeMs) {
 }
 
 function findDueGroups({ lastRequests }, timeMs) {
-  return GROUPS.filter((group) => {
+  return ORBITAL_GROUPS.filter((group) => {
     const request = lastRequests[group];
     // Without Math.abs, a `request.timeMs` from a fast device clock would block later requests.
     return !request || Math.abs(timeMs - request.timeMs) >= REQUEST_INTERVAL_MS[request.outcome];

@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 
-import {
-  EMPTY_ORBITAL_DATA,
-  getOrbitalDataStatus,
-  isOrbitalRefreshDue,
-  ORBITAL_DATA_SCHEMA,
-  refreshOrbitalData,
-} from './orbitalData';
+import { getOrbitalDataStatus, isOrbitalRefreshDue, refreshOrbitalData } from './orbitalData';
 import { formatCannedGroup } from '../../dev/fakes/cannedOrbitalData';
 import {
   createCannedOrbitalDataSource,
@@ -14,8 +8,10 @@ import {
 } from '../../dev/fakes/orbitalDataSource';
 import { CANNED_ORBITAL_ELEMENTS, ISS_ELEMENT } from '../../tests/support/cannedOrbitalElements';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../math/duration';
+import { ORBITAL_DATA_STORE } from '../storage/orbitalData';
 
 const NOW_MS = Date.parse('2027-01-07T22:00Z');
+const EMPTY_ORBITAL_DATA = ORBITAL_DATA_STORE.defaultValue;
 const STORED_DATA = { ...EMPTY_ORBITAL_DATA, elements: CANNED_ORBITAL_ELEMENTS };
 const cannedSource = createCannedOrbitalDataSource();
 
@@ -33,9 +29,9 @@ describe('refreshOrbitalData', () => {
     ]);
   });
 
-  test('returns a value that passes ORBITAL_DATA_SCHEMA after a JSON round trip', async () => {
+  test('returns a value that passes ORBITAL_DATA_STORE.schema after a JSON round trip', async () => {
     const orbitalData = await refreshFromSource(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
-    expect(v.parse(ORBITAL_DATA_SCHEMA, JSON.parse(JSON.stringify(orbitalData)))).toEqual(
+    expect(v.parse(ORBITAL_DATA_STORE.schema, JSON.parse(JSON.stringify(orbitalData)))).toEqual(
       orbitalData
     );
   });

@@ -12,7 +12,7 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '../math/duration';
 import { transformVector } from '../math/matrix';
 import { computeCrossProduct, computeSeparationDeg } from '../math/vector';
 
-const MIN_ALTITUDE_DEG = 10;
+export const MIN_PASS_ALTITUDE_DEG = 10;
 const POLAR_RADIUS_KM = 6356.752;
 /** Covers Earth's flattening, and changes of `apogeeRadiusKm` from perturbations and decay. */
 const FOOTPRINT_MARGIN_DEG = 1.5;
@@ -23,8 +23,8 @@ const MAX_SPEED_KM_PER_MS = 11.2 / SECOND_MS;
 
 /** Returns the geocentric angle from the observer within which the satellite can be 10° high. */
 function computeFootprintRadiusDeg(apogeeRadiusKm) {
-  const cosine = (POLAR_RADIUS_KM / apogeeRadiusKm) * Math.cos(toRadians(MIN_ALTITUDE_DEG));
-  return toDegrees(Math.acos(cosine)) - MIN_ALTITUDE_DEG + FOOTPRINT_MARGIN_DEG;
+  const cosine = (POLAR_RADIUS_KM / apogeeRadiusKm) * Math.cos(toRadians(MIN_PASS_ALTITUDE_DEG));
+  return toDegrees(Math.acos(cosine)) - MIN_PASS_ALTITUDE_DEG + FOOTPRINT_MARGIN_DEG;
 }
 
 /** Returns the angle at Earth's center between the observer and the equatorial `vector`. */
@@ -69,6 +69,6 @@ export function createVisibilityDelayEstimator(orbitalElement, observer) {
     if (illuminationDelayMs > 0) return illuminationDelayMs;
 
     const { altitudeDeg } = toHorizontalCoordinates(toTopocentricEnuKm(state.position, frame));
-    return altitudeDeg >= MIN_ALTITUDE_DEG ? 0 : SECOND_MS;
+    return altitudeDeg >= MIN_PASS_ALTITUDE_DEG ? 0 : SECOND_MS;
   };
 }
