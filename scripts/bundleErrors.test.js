@@ -14,7 +14,7 @@ test.each([
   ['lacks /App.js', { sources: ['App.js'] }],
   ['not Hermes bytecode', { bytes: Buffer.from('var bundle;') }],
   ['6000001 bytes', { bytes: Buffer.concat([VALID_BUNDLE.bytes], 6000001) }],
-])('reports "%s"', (expectedText, changes) => {
+])('returns one error that contains "%s"', (expectedText, changes) => {
   expect(listBundleErrors({ ...VALID_BUNDLE, ...changes })).toEqual([
     expect.stringContaining(expectedText),
   ]);

@@ -14,7 +14,7 @@ const POSITION = {
   timestamp: Date.UTC(2027, 0, 7),
 };
 
-test('converts a position to a fix', async () => {
+test('getCurrentFix resolves to the lat, lon and fixTime of the position', async () => {
   Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
   expect(await location.getCurrentFix()).toEqual({
     lat: -33.87,

@@ -9,13 +9,13 @@ jest.mock('expo-media-library', () => ({
 
 test('requests write-only access to no readable media type', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: true });
-  expect(await mediaLibrary.requestWriteAccess()).toBe(true);
+  await mediaLibrary.requestWriteAccess();
   expect(requestPermissionsAsync).toHaveBeenLastCalledWith(true, []);
 });
 
-test('a denied permission resolves to false', async () => {
-  requestPermissionsAsync.mockResolvedValue({ granted: false });
-  expect(await mediaLibrary.requestWriteAccess()).toBe(false);
+test.each([true, false])('requestWriteAccess resolves to granted=%s', async (granted) => {
+  requestPermissionsAsync.mockResolvedValue({ granted });
+  expect(await mediaLibrary.requestWriteAccess()).toBe(granted);
 });
 
 test('adds a photo without an album', async () => {

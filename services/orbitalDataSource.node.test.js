@@ -59,7 +59,7 @@ describe.each([
   ['1.3 MB', 'refused', (response) => response.end(TLE_TEXT.repeat(2000))],
   ['plain-text error', 'refused', (response) => response.end('No GP data found')],
   ['web page', 'refused', (response) => response.end('<html><body>Sign in</body></html>')],
-])('a %s response', (description, expectedOutcome, sendResponse) => {
+])('a %s response', (_description, expectedOutcome, sendResponse) => {
   test('does not modify the stored elements', async () => {
     const { elements } = await refreshFromServer(sendResponse);
     expect(elements).toBe(CANNED_ORBITAL_ELEMENTS);

@@ -15,7 +15,7 @@ const VECTOR = vectors.find(({ name }) => name === 'southwest-roll-25');
 const EXPECTED_MATRIX = VECTOR.expected.deviceToEnu
   .flat()
   .map((element) => expect.closeTo(element, 4));
-const FRAME_MS = 20;
+const SAMPLE_INTERVAL_MS = 20;
 
 function createFakeSensor() {
   const listeners = new Set();
@@ -57,10 +57,10 @@ function emitCompass(field = VECTOR[Platform.OS].magnetometer) {
   Magnetometer.emitMeasurement({ ...field, timestamp: jest.now() / 1000 });
 }
 
-/** Advances the clock, calling each of `emitters` once per frame. */
-async function runFrames(durationMs, ...emitters) {
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_MS) {
-    await jest.advanceTimersByTimeAsync(FRAME_MS);
+/** Advances the clock by `durationMs`, calling each of `emitters` every SAMPLE_INTERVAL_MS. */
+async function emitSamples(durationMs, ...emitters) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SAMPLE_INTERVAL_MS) {
+    await jest.advanceTimersByTimeAsync(SAMPLE_INTERVAL_MS);
     emitters.forEach((emitMeasurement) => emitMeasurement());
   }
 }
@@ -88,7 +88,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   ])('reports %s orientations with timeMs from the clock', async (source, emitMeasurement) => {
     Platform.OS = platform;
     const { samples, sources } = await subscribeToService();
-    await runFrames(2500, emitMeasurement);
+    await emitSamples(2500, emitMeasurement);
     expect(sources).toEqual([source]);
     expect(samples.at(-1)).toMatchObject({ source, timeMs: 2500 });
     expect(toRotationMatrix(samples.at(-1).deviceToMagneticEnu)).toEqual(EXPECTED_MATRIX);
@@ -128,7 +128,7 @@ describe('angular velocity', () => {
 
   test('is null with the compass source', async () => {
     const { samples } = await subscribeToService();
-    await runFrames(2500, emitCompass);
+    await emitSamples(2500, emitCompass);
     expect(samples.at(-1).angularVelocityRadPerS).toBeNull();
   });
 });
@@ -140,15 +140,15 @@ describe('invalid DeviceMotion events', () => {
     ['rotations that are never finite', () => emitRotation({ beta: NaN })],
   ])('%s give the source none after the timeout', async (_, emitMeasurement) => {
     const { samples, sources } = await subscribeToService();
-    await runFrames(4000, emitMeasurement);
+    await emitSamples(4000, emitMeasurement);
     expect(samples).toEqual([]);
     expect(sources).toEqual(['none']);
   });
 
   test('NaN from a working sensor is dropped without a fallback', async () => {
     const { samples, sources } = await subscribeToService();
-    await runFrames(100, emitRotation);
-    await runFrames(3000, () => emitRotation({ beta: NaN }), emitCompass);
+    await emitSamples(100, emitRotation);
+    await emitSamples(3000, () => emitRotation({ beta: NaN }), emitCompass);
     expect(samples.at(-1).timeMs).toBe(100);
     expect(sources).toEqual(['deviceMotion']);
   });
@@ -159,8 +159,8 @@ describe('fallback', () => {
     ['is unavailable', () => DeviceMotion.isAvailableAsync.mockResolvedValue(false)],
     ['rejects', () => DeviceMotion.isAvailableAsync.mockRejectedValue(new Error('Sensor failure'))],
     ['throws', () => DeviceMotion.addListener.mockImplementation(throwSensorError)],
-  ])('uses the compass without a timeout if DeviceMotion %s', async (_, breakSensor) => {
-    breakSensor();
+  ])('uses the compass without a timeout if DeviceMotion %s', async (_, injectSensorFault) => {
+    injectSensorFault();
     const { sources } = await subscribeToService();
     emitCompass();
     expect(sources).toEqual(['compass']);
@@ -175,8 +175,8 @@ describe('fallback', () => {
 
   test('uses the compass 2 s after the last new DeviceMotion timestamp', async () => {
     const { samples } = await subscribeToService();
-    await runFrames(500, emitRotation);
-    await runFrames(3000, () => emitRotation({ timestamp: 0.5 }), emitCompass);
+    await emitSamples(500, emitRotation);
+    await emitSamples(3000, () => emitRotation({ timestamp: 0.5 }), emitCompass);
     expect(samples.find(({ timeMs }) => timeMs > 500)).toMatchObject({
       source: 'compass',
       timeMs: 2500,
@@ -185,15 +185,15 @@ describe('fallback', () => {
 
   test('returns to DeviceMotion when it resumes', async () => {
     const { sources } = await subscribeToService();
-    await runFrames(2500, emitCompass);
-    await runFrames(500, emitRotation, emitCompass);
+    await emitSamples(2500, emitCompass);
+    await emitSamples(500, emitRotation, emitCompass);
     expect(sources).toEqual(['compass', 'deviceMotion']);
   });
 
   test('keeps only the 5 Hz magnetometer of the fallback after DeviceMotion resumes', async () => {
     await subscribeToService();
-    await runFrames(2500, emitCompass);
-    await runFrames(500, emitRotation, emitCompass);
+    await emitSamples(2500, emitCompass);
+    await emitSamples(500, emitRotation, emitCompass);
     expect(Accelerometer.listeners.size).toBe(0);
     expect(Magnetometer.setUpdateInterval).toHaveBeenLastCalledWith(200);
   });
@@ -215,7 +215,7 @@ describe('fallback', () => {
     DeviceMotion.isAvailableAsync.mockResolvedValue(false);
     const { sources } = await subscribeToService();
     emitCompass();
-    await runFrames(3000, emitMeasurement);
+    await emitSamples(3000, emitMeasurement);
     emitCompass();
     expect(sources).toEqual(['compass', 'none', 'compass']);
   });
@@ -245,7 +245,7 @@ describe.each([
 test('the compass limits magnetic field reports to 5 Hz', async () => {
   DeviceMotion.isAvailableAsync.mockResolvedValue(false);
   const { fields } = await subscribeToService();
-  await runFrames(2000, emitCompass);
+  await emitSamples(2000, emitCompass);
   expect(fields).toHaveLength(10);
 });
 
@@ -257,7 +257,7 @@ test.each([true, false])(
     );
     const { sources, unsubscribe } = await subscribeToService();
     unsubscribe();
-    await runFrames(200);
+    await emitSamples(200);
     expect(countListeners()).toBe(0);
     expect(sources).toEqual([]);
   }

@@ -14,6 +14,9 @@ test('listFileNames returns [] if the directory does not exist', async () => {
 test('writeFile creates exactly one decoded file in the document directory', async () => {
   await photoStorage.writeFile('a.jpg', btoa('pixels'));
   expect(disk.contentsByUri).toEqual({ 'file:///document/photos/a.jpg': 'pixels' });
+});
+
+test('getFileUri returns a URI in the photos directory', () => {
   expect(photoStorage.getFileUri('a.jpg')).toBe('file:///document/photos/a.jpg');
 });
 

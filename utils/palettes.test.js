@@ -38,14 +38,14 @@ test('no night colour has green or blue', () => {
   expect(colors.filter((color) => parseChannels(color).slice(1, 3).some(Boolean))).toEqual([]);
 });
 
-test('the night tint passes at most a quarter of the image', () => {
+test('NIGHT_TINT_COLOR has an alpha of at least 0.75', () => {
   expect(parseChannels(NIGHT_TINT_COLOR)[3]).toBeGreaterThanOrEqual(0.75);
 });
 
 test.each([
   ['day', DAY_PALETTE],
   ['night', NIGHT_PALETTE],
-])('%s text has a contrast of 4.5', (_name, palette) => {
+])('%s text has a contrast of at least 4.5', (_name, palette) => {
   expect(
     TEXT_PAIRS.filter(([text, surface]) => computeContrast(palette[text], palette[surface]) < 4.5)
   ).toEqual([]);

@@ -15,12 +15,12 @@ import { SECOND_MS } from '../math/duration';
 
 const isStarRow = (row) => row.body.startsWith('HIP');
 
-const observerArbitrary = record({
+const OBSERVER_ARBITRARY = record({
   lat: integer({ min: -60, max: 60 }),
   lon: integer({ min: -180, max: 180 }),
   elevationM: integer({ min: 0, max: 4000 }),
 });
-const timeArbitrary = integer({ min: Date.UTC(1900, 0), max: Date.UTC(2101, 0) });
+const TIME_ARBITRARY = integer({ min: Date.UTC(1900, 0), max: Date.UTC(2101, 0) });
 
 function expectReferenceTimes({ riseTimeMs, settingTimeMs }, row) {
   expect(computeErrorSeconds(riseTimeMs, row.nextRiseUtc)).toBeLessThan(row.toleranceSeconds);
@@ -43,10 +43,15 @@ describe('findBodyRiseSet', () => {
   test('isAboveHorizon becomes true at riseTimeMs', () => {
     const bodyArbitrary = constantFrom(...BODY_IDS);
     assert(
-      property(bodyArbitrary, observerArbitrary, timeArbitrary, (bodyId, observer, startTimeMs) => {
-        const { riseTimeMs } = findBodyRiseSet(bodyId, observer, startTimeMs);
-        expectRiseAt(riseTimeMs, (timeMs) => computeBodyPosition(bodyId, observer, timeMs));
-      })
+      property(
+        bodyArbitrary,
+        OBSERVER_ARBITRARY,
+        TIME_ARBITRARY,
+        (bodyId, observer, startTimeMs) => {
+          const { riseTimeMs } = findBodyRiseSet(bodyId, observer, startTimeMs);
+          expectRiseAt(riseTimeMs, (timeMs) => computeBodyPosition(bodyId, observer, timeMs));
+        }
+      )
     );
   });
 
@@ -70,7 +75,7 @@ describe('findFixedRiseSet', () => {
   test('isAboveHorizon becomes true at riseTimeMs', () => {
     const sirius = { raDeg: 101.287, decDeg: -16.716 };
     assert(
-      property(observerArbitrary, timeArbitrary, (observer, startTimeMs) => {
+      property(OBSERVER_ARBITRARY, TIME_ARBITRARY, (observer, startTimeMs) => {
         const { riseTimeMs } = findFixedRiseSet(sirius, observer, startTimeMs);
         expectRiseAt(riseTimeMs, (timeMs) => computeFixedPosition(sirius, observer, timeMs));
       })

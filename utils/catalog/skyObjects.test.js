@@ -19,7 +19,7 @@ describe('getSkyObject', () => {
     ['satellite-20580', 'satellite', 'Hubble', false],
     ['constellation-ori', 'constellation', 'Orion', false],
     ['asterism-big-dipper', 'asterism', 'Big Dipper', true],
-  ])('resolves the stored id %s', (id, kind, name, hasArticle) => {
+  ])('resolves the id %s to the %s named %s', (id, kind, name, hasArticle) => {
     expect(getSkyObject(id)).toMatchObject({ id, kind, name, hasArticle });
   });
 
@@ -76,7 +76,7 @@ describe('DEEP_SKY_OBJECTS', () => {
     expect(getSkyObject(id).viewClass).toBe(expectedClass);
   });
 
-  test('prefers the explicit class of a diffuse object', () => {
+  test('M16 has its explicit viewClass, binoculars, although its mag is 6', () => {
     expect(getSkyObject('m16')).toMatchObject({ mag: 6, viewClass: 'binoculars' });
   });
 });

@@ -133,7 +133,7 @@ describe('the deep-sky section', () => {
     expect(upFlags.lastIndexOf(true)).toBe(upFlags.indexOf(false) - 1);
   });
 
-  test('starts with the two clusters that can be seen from a town', () => {
+  test('starts with the Hyades and the Pleiades on a January evening in London', () => {
     expect(ids.slice(0, 2)).toEqual(['c41', 'm45']);
   });
 

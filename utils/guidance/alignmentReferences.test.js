@@ -27,11 +27,11 @@ test.each([
 });
 
 test.each([
-  ['the Moon near the Sun', { ...MOON, azimuthDeg: 270, altitudeDeg: 52 }, 20],
-  ['a planet in the glow of sunset', { ...VENUS, azimuthDeg: 270, altitudeDeg: 10 }, -3],
-  ['an object near the zenith', { ...MOON, altitudeDeg: 80 }, -30],
-  ['an object on the horizon', { ...MOON, altitudeDeg: 2 }, -30],
-  ['a faint star', { ...SPICA, magnitude: 2.5 }, -30],
+  ['the Moon 32° from the risen Sun', { ...MOON, azimuthDeg: 270, altitudeDeg: 52 }, 20],
+  ['Venus 13° from a Sun at −3°', { ...VENUS, azimuthDeg: 270, altitudeDeg: 10 }, -3],
+  ['the Moon at altitude 80°', { ...MOON, altitudeDeg: 80 }, -30],
+  ['the Moon at altitude 2°', { ...MOON, altitudeDeg: 2 }, -30],
+  ['a star of magnitude 2.5', { ...SPICA, magnitude: 2.5 }, -30],
 ])('omits %s', (_, object, sunAltitudeDeg) => {
   expect(selectIds([object], sunAltitudeDeg)).toEqual([]);
 });

@@ -23,7 +23,7 @@ function confirmAt(pose) {
 }
 
 describe('alignLeading', () => {
-  test('has an arrow to the reference', () => {
+  test('has an arrow of 35° to a reference 35° above the aim', () => {
     const run = openAlignment({ pose: { azimuthDeg: 350, altitudeDeg: 0 } });
     expect(run.overlay).toMatchObject({
       target: { id: 'moon' },
@@ -31,23 +31,23 @@ describe('alignLeading', () => {
     });
   });
 
-  test('repeats spoken directions', () => {
+  test('repeats the move phrase once within 9 s', () => {
     const run = openAlignment();
     run.sendSamples({ durationMs: 9000 });
     expect(run.getUtterances().slice(1)).toEqual(['alignLeading move', 'move']);
   });
 
-  test('ignores a confirmation', () => {
+  test('returns no effect for confirmAlignment', () => {
     expect(openAlignment().dispatchEvent('confirmAlignment')).toEqual([]);
   });
 
-  test('allows no hold on the target', () => {
+  test('has no playHaptic effect after 2 s on the target', () => {
     const run = openAlignment();
     run.sendSamples({ durationMs: 2000, pose: TARGET });
     expect(run.getEffects('playHaptic')).toEqual([]);
   });
 
-  test('hides the sky of a chosen time', () => {
+  test('sets isSkyHidden at a chosen time', () => {
     expect(openAlignment({ chosenTimeMs: 0 }).overlay.isSkyHidden).toBe(true);
   });
 });
@@ -64,7 +64,7 @@ describe('alignSighting', () => {
     });
   });
 
-  test('speaks no directions toward the drawn reference', () => {
+  test('speaks no move phrase in 10 s with the aim 15° off the reference', () => {
     const run = openAlignment({ pose: MOON });
     run.sendSamples({ durationMs: 10000, pose: { ...MOON, azimuthDeg: 5 } });
     expect(run.getUtterances().slice(1)).toEqual(['alignSighting']);
@@ -81,7 +81,7 @@ describe('a confirmation', () => {
   test.each([
     ['20° clockwise, across north', { azimuthDeg: 10, altitudeDeg: 35 }, -20],
     ['10° anticlockwise, 4° too high', { azimuthDeg: 340, altitudeDeg: 39 }, 10],
-  ])('%s adds the opposite azimuth', (_, pose, expectedDeg) => {
+  ])('%s, at %j, has correctionDeg %d', (_, pose, expectedDeg) => {
     expect(confirmAt(pose).getEffects('addCorrection')).toMatchObject([
       { correctionDeg: expect.closeTo(expectedDeg) },
     ]);
@@ -95,7 +95,7 @@ describe('a confirmation', () => {
       'alignMismatch',
       0,
     ],
-    ['26° aside', { azimuthDeg: 16, altitudeDeg: 35 }, 'alignLarge', 1],
+    ['26° off in azimuth', { azimuthDeg: 16, altitudeDeg: 35 }, 'alignLarge', 1],
     ['on the drawn reference', MOON, 'alignUnchanged', 1],
   ])('%s', (_, pose, expectedStep, expectedCount) => {
     test(`enters ${expectedStep} without a correction`, () => {
@@ -111,7 +111,7 @@ describe('a confirmation', () => {
     });
   });
 
-  test('is followed by directions back to the target', () => {
+  test('is followed by the phrases aligned, opening and move', () => {
     const run = confirmAt({ ...MOON, azimuthDeg: 0 });
     run.sendSample();
     expect(run.getUtterances().at(-1)).toBe('aligned opening move');
@@ -130,19 +130,19 @@ describe('a confirmation', () => {
 });
 
 describe('the reference', () => {
-  test('changes to the next on skipReference', () => {
+  test('changes from the Moon to Venus on skipReference', () => {
     const run = openAlignment();
     run.dispatchEvent('skipReference');
     expect(run.status.reference.skyObject.id).toBe('venus');
   });
 
-  test('changes when it stops being usable', () => {
+  test('changes to Venus when the Moon leaves conditions.references', () => {
     const run = openAlignment();
     run.sendSample({ references: REFERENCES.slice(1) });
     expect(run.status.reference.skyObject.id).toBe('venus');
   });
 
-  test('is reported once if there is none', () => {
+  test('is announced once as alignNoReference if conditions.references is empty', () => {
     const run = openAlignment({ references: [] });
     run.sendSamples({ durationMs: 5000 });
     expect(run.getUtterances().slice(1)).toEqual(['alignNoReference']);

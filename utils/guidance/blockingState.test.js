@@ -10,8 +10,8 @@ function createPassEvent(delayS) {
   return { timeMs: 1000 * delayS, position: createSkyPoint(PASS_START) };
 }
 
-/** Picks a satellite whose next visible pass starts in `delayS`. */
-function pickSatellite(delayS, inputs) {
+/** Starts a run for a satellite whose next visible pass starts in `delayS`. */
+function startSatelliteRun(delayS, inputs) {
   return startGuidanceRun({ skyObject: SATELLITE, nextEvent: createPassEvent(delayS), ...inputs });
 }
 
@@ -21,22 +21,22 @@ test.each([
   ['in shadow', 90, 'awaitingPass', IN_SHADOW],
   ['in shadow', 5400, 'guiding', IN_SHADOW],
   ['under 10°', 10, 'awaitingPass', TOO_LOW],
-])('a satellite picked %s, %d s before a pass, is in %s', (_, delayS, expectedState, inputs) => {
-  expect(pickSatellite(delayS, inputs).status.state).toBe(expectedState);
+])('a satellite %s, %d s before a pass, starts in %s', (_, delayS, expectedState, inputs) => {
+  expect(startSatelliteRun(delayS, inputs).status.state).toBe(expectedState);
 });
 
 test.each([
   [120, 'awaitingPass'],
   [5400, 'belowHorizon'],
 ])('centering a satellite that rises in shadow %d s before a pass keeps %s', (delayS, state) => {
-  const run = pickSatellite(delayS, BELOW_HORIZON);
+  const run = startSatelliteRun(delayS, BELOW_HORIZON);
   run.sendSamples({ durationMs: 5000, pose: PASS_START, ...IN_SHADOW });
   expect(run.status.state).toBe(state);
 });
 
 describe('awaitingPass', () => {
-  test('has an arrow to the start of the pass', () => {
-    const run = pickSatellite(120, {
+  test('has an arrow of 40° to a pass that starts 40° below the aim', () => {
+    const run = startSatelliteRun(120, {
       ...BELOW_HORIZON,
       pose: { azimuthDeg: 300, altitudeDeg: 50 },
     });
@@ -44,32 +44,32 @@ describe('awaitingPass', () => {
   });
 
   test('is announced once, without directions', () => {
-    const run = pickSatellite(120, BELOW_HORIZON);
+    const run = startSatelliteRun(120, BELOW_HORIZON);
     run.sendSamples({ durationMs: 10000, ...TOO_LOW });
     expect(run.getUtterances()).toEqual(['awaitingPass']);
   });
 
   test('ends with passStart when the pass begins', () => {
-    const run = pickSatellite(1, TOO_LOW);
+    const run = startSatelliteRun(1, TOO_LOW);
     run.sendSample({ intervalMs: 1000, ...IN_PASS });
     expect(run.getUtterances().at(-1)).toBe('passStart opening move');
   });
 
   test('ends with passStart although Align is open', () => {
-    const run = pickSatellite(1, TOO_LOW);
+    const run = startSatelliteRun(1, TOO_LOW);
     run.dispatchEvent('openAlignment');
     run.sendSample({ intervalMs: 1000, ...IN_PASS });
     expect(run.getUtterances().at(-1)).toBe('passStart opening move');
   });
 
-  test('is replaced at a chosen time by belowHorizon, with that time', () => {
-    const run = pickSatellite(120, { ...BELOW_HORIZON, chosenTimeMs: 0 });
+  test('is replaced at a chosen time by the phrases chosenTime and belowHorizon', () => {
+    const run = startSatelliteRun(120, { ...BELOW_HORIZON, chosenTimeMs: 0 });
     expect(run.getUtterances()).toEqual(['chosenTime belowHorizon']);
   });
 });
 
 test('a visible pass that ends before the hold is followed by belowHorizon', () => {
-  const run = pickSatellite(0, IN_PASS);
+  const run = startSatelliteRun(0, IN_PASS);
   run.sendSample({ ...IN_SHADOW, nextEvent: createPassEvent(5400) });
   expect(run.status.state).toBe('belowHorizon');
 });

@@ -13,8 +13,8 @@ const STATION = createSatellites(CANNED_ORBITAL_ELEMENTS).find(
 const SAMPLE_INTERVAL_MS = 250;
 
 /**
- * Picks the station at `startUtc` and keeps the phone pointed at it for 10 min, even below the
- * horizon. Returns the Finds that were saved.
+ * Starts a run for STATION at `startUtc` and aims at it for 10 min, even below the horizon. Returns
+ * the Finds that were saved.
  */
 function followStation(observer, startUtc) {
   let elapsedMs = 0;
@@ -58,6 +58,6 @@ test.each([
   expect(Math.abs(Date.parse(find.foundAt) - Date.parse(visibleUtc))).toBeLessThan(3000);
 });
 
-test('a station that rises after the pick and stays in shadow gives no Find', () => {
+test('a station that rises in shadow during the run gives no Find', () => {
   expect(followStation(LONDON, '2027-01-07T22:18:22Z')).toEqual([]);
 });

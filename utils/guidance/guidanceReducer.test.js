@@ -43,7 +43,7 @@ describe.each([
     expect(run.getUtterances()).toEqual(['opening holdStill', state]);
   });
 
-  test('is followed at once by the opening when its cause ends', () => {
+  test('is followed by the opening phrase on the first unblocked sample', () => {
     const run = startGuidanceRun(inputs);
     run.sendSample({ target: TARGET, sun: { azimuthDeg: 270, altitudeDeg: -5 } });
     expect(run.getUtterances()).toEqual([state, 'opening move']);
@@ -143,15 +143,15 @@ describe('after success, with the phone lowered', () => {
     return run;
   }
 
-  test('the arrow returns', () => {
+  test('an aim 90° from the target has an arrow of 90°', () => {
     expect(lowerPhone().overlay.arrow.roundedDistanceDeg).toBe(90);
   });
 
-  test('nothing is spoken', () => {
+  test('no utterance follows the success line within 10 s', () => {
     expect(lowerPhone().getUtterances().at(-1)).toBe('found successLine');
   });
 
-  test('resume restarts the voice', () => {
+  test('resume speaks the phrases opening and raisePhone', () => {
     const run = lowerPhone();
     run.dispatchEvent('resume');
     expect(run.getUtterances().at(-1)).toBe('opening raisePhone');
@@ -165,7 +165,7 @@ describe('after success, with the phone lowered', () => {
     expect(run.getEffects('saveFind')).toHaveLength(1);
   });
 
-  test('an aim in the Sun’s zone still gets a warning', () => {
+  test('an aim in the Sun’s zone speaks sunWarning', () => {
     const run = lowerPhone();
     const sun = { azimuthDeg: 200, altitudeDeg: 30 };
     run.sendSample({ sun, pose: { azimuthDeg: 180, altitudeDeg: 30 } });
@@ -183,19 +183,19 @@ describe.each([
   ['end', undefined],
   ['start', { skyObject: MARS }],
 ])('%s', (type, fields) => {
-  test('stops the speech of the current run', () => {
+  test('has only the effect stopSpeech', () => {
     const run = startGuidanceRun({ target: TARGET });
     expect(run.dispatchEvent(type, fields)).toEqual([{ type: 'stopSpeech' }]);
   });
 
-  test('releases the time that the current run chose', () => {
+  test('has the effect releaseTime after a chooseTime event', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.dispatchEvent('chooseTime', { chosenTimeMs: CHOSEN_TIME_MS });
     run.dispatchEvent(type, fields);
     expect(run.getEffects('releaseTime')).toMatchObject([{ chosenTimeMs: CHOSEN_TIME_MS }]);
   });
 
-  test('keeps the voice muted', () => {
+  test('keeps isVoiceOn false after mute', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.dispatchEvent('mute');
     run.dispatchEvent(type, fields);
@@ -212,12 +212,12 @@ test('start discards a hold of 980 ms', () => {
 });
 
 describe('pause', () => {
-  test('stops speech', () => {
+  test('has only the effect stopSpeech', () => {
     const run = startGuidanceRun({ target: TARGET });
     expect(run.dispatchEvent('pause')).toEqual([{ type: 'stopSpeech' }]);
   });
 
-  test('restarts the hold, although samples continue on target', () => {
+  test('resets a hold of 980 ms, although samples continue on target', () => {
     const run = startGuidanceRun({ pose: TARGET, target: TARGET });
     run.sendSamples({ durationMs: 980 });
     run.dispatchEvent('pause');

@@ -10,11 +10,11 @@ function holdOnTarget(options) {
   return run;
 }
 
-test('400 ms on target fills 0.4 of the ring', () => {
+test('400 ms on target gives holdFraction 0.4', () => {
   expect(holdOnTarget({ durationMs: 400 }).overlay.holdFraction).toBe(0.4);
 });
 
-test('an aim just outside 2° never starts the hold', () => {
+test('an aim 2.01° from the target stays in the state guiding for 5 s', () => {
   const run = holdOnTarget({ durationMs: 5000, pose: OUTSIDE_POSE });
   expect(run.status.state).toBe('guiding');
 });

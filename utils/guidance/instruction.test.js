@@ -21,7 +21,7 @@ test.each([
   ['left', 350, 20],
   ['upLeft', 350, 30],
 ])(
-  'says %s for a target at azimuth %d°, altitude %d°, at any roll',
+  'direction is %s for a target at azimuth %d°, altitude %d°, at any roll',
   (direction, azimuthDeg, altitudeDeg) => {
     for (const rollDeg of [0, 90, 180, -35]) {
       const pose = { azimuthDeg: 0, altitudeDeg: 20, rollDeg };
@@ -38,7 +38,7 @@ test.each([
   [8.1, 'medium'],
   [7.9, 'small'],
   [2.1, 'small'],
-])('a distance of %d° is %s', (altitudeDeg, size) => {
+])('a distance of %d° has the size %s', (altitudeDeg, size) => {
   expect(getInstruction({ pose: LEVEL_POSE, target: { azimuthDeg: 0, altitudeDeg } }).size).toBe(
     size
   );
@@ -49,7 +49,7 @@ test.each([
   ['move', 119, 20],
   ['turnAround', 180, 67],
   ['move', 180, 68],
-])('says %s for an azimuth difference of %d° at altitude %d°', (type, azimuthDeg, altitudeDeg) => {
+])('type is %s for a turn of %d° at altitude %d°', (type, azimuthDeg, altitudeDeg) => {
   const pose = { azimuthDeg: 0, altitudeDeg };
   expect(getInstruction({ pose, target: { azimuthDeg, altitudeDeg } }).type).toBe(type);
 });
@@ -79,7 +79,7 @@ describe('with the camera toward the ground', () => {
   });
 
   test.each([-60, -88, -92])(
-    'a pitch of %d°, facing the Sun, gives a direction in place of raisePhone',
+    'a pitch of %d°, facing the Sun, gives a direction instead of raisePhone',
     (altitudeDeg) => {
       const sun = { azimuthDeg: 60, altitudeDeg: 60 };
       expect(getInstruction({ pose: { azimuthDeg: 0, altitudeDeg }, target, sun })).toEqual({
@@ -104,7 +104,7 @@ test.each([
   }
 );
 
-test('the direction is the nearest of the eight to the arrow, by day and by night', () => {
+test('direction is within 22.5° of the arrow for any pose, target and Sun', () => {
   assert(
     property(POSE_ARBITRARY, SKY_POINT_ARBITRARY, POSE_ARBITRARY, (pose, target, sun) => {
       const { status, overlay } = startGuidanceRun({ pose, target, sun });
@@ -142,7 +142,7 @@ describe('by day, with the target behind', () => {
     target: { azimuthDeg: 150, altitudeDeg: 10 },
   };
 
-  test('names the side when a turn the other way would cross the Sun', () => {
+  test('gives a move to the right if a left turn would cross the Sun', () => {
     const sun = { azimuthDeg: 270, altitudeDeg: 20 };
     expect(getInstruction({ ...conditions, sun })).toEqual({
       type: 'move',
@@ -151,14 +151,14 @@ describe('by day, with the target behind', () => {
     });
   });
 
-  test('names the side when the phone is lowered but the eyes would cross the Sun', () => {
+  test('gives a move with the aim at −50° if a level turn would cross the Sun', () => {
     const pose = { azimuthDeg: 0, altitudeDeg: -50 };
     expect(
       getInstruction({ ...conditions, pose, sun: { azimuthDeg: 270, altitudeDeg: 10 } }).type
     ).toBe('move');
   });
 
-  test('says turnAround when the Sun is far above the turn', () => {
+  test('gives turnAround with the Sun at altitude 60°', () => {
     expect(getInstruction({ ...conditions, sun: { azimuthDeg: 270, altitudeDeg: 60 } }).type).toBe(
       'turnAround'
     );
@@ -168,7 +168,7 @@ describe('by day, with the target behind', () => {
 describe('for a target in the north that moves right at 1°/s', () => {
   const directionRateEnuPerS = { x: toRadians(1), y: 0, z: 0 };
 
-  test('the words lead the target while the arrow points at it', () => {
+  test('3° above the aim, direction is upRight while the arrow points up', () => {
     const run = startGuidanceRun({
       pose: LEVEL_POSE,
       target: { azimuthDeg: 0, altitudeDeg: 3, directionRateEnuPerS },
@@ -177,7 +177,7 @@ describe('for a target in the north that moves right at 1°/s', () => {
     expect(run.overlay.arrow.angleRad).toBeCloseTo(0);
   });
 
-  test('says holdStill when the target is about to enter the reticle', () => {
+  test('3° left of the aim, the instruction is holdStill', () => {
     const run = startGuidanceRun({
       pose: LEVEL_POSE,
       target: { azimuthDeg: 357, altitudeDeg: 0, directionRateEnuPerS },
@@ -186,7 +186,7 @@ describe('for a target in the north that moves right at 1°/s', () => {
   });
 });
 
-test('the words do not lead a satellite that a chosen time has stopped', () => {
+test('at a chosen time, a satellite 3° left of the aim gives a small move left', () => {
   const target = {
     azimuthDeg: -3,
     altitudeDeg: 0,

@@ -42,7 +42,7 @@ describe('at night', () => {
     );
   });
 
-  test('the arrow takes the shorter arc across north', () => {
+  test('from azimuth 310°, the arrow points right to a target at azimuth 50°', () => {
     const run = startGuidanceRun({
       pose: { azimuthDeg: 310, altitudeDeg: 10 },
       target: { azimuthDeg: 50, altitudeDeg: 10 },
@@ -50,7 +50,7 @@ describe('at night', () => {
     expect(getArrowAngleDeg(run)).toBeCloseTo(90);
   });
 
-  test('beyond 70° the arrow leads around the horizon instead of over the head', () => {
+  test('beyond 70° the arrow leads around the horizon instead of through the zenith', () => {
     const run = startGuidanceRun({
       pose: { azimuthDeg: 0, altitudeDeg: 50 },
       target: { azimuthDeg: 190, altitudeDeg: 50 },
@@ -58,7 +58,7 @@ describe('at night', () => {
     expect(getArrowAngleDeg(run)).toBeCloseTo(-90);
   });
 
-  test('beyond 70° the arrow leads up and around instead of through the ground', () => {
+  test('beyond 70° the arrow leads up and around instead of through the nadir', () => {
     const run = startGuidanceRun({
       pose: { azimuthDeg: 0, altitudeDeg: -50 },
       target: { azimuthDeg: 170, altitudeDeg: 10 },
@@ -82,7 +82,7 @@ describe('at night', () => {
     }
   );
 
-  test('the arrow blends smoothly from 70° to 45°', () => {
+  test('the arrow turns by less than 1° a sample as the distance falls from 75° to 40°', () => {
     const largestStepDeg = findLargestArrowStepDeg({
       target: { azimuthDeg: 170, altitudeDeg: 65 },
       getPose: (index) => ({ azimuthDeg: 0, altitudeDeg: 40 + index / 10 }),
@@ -101,7 +101,7 @@ describe('at night', () => {
   });
 
   test.each([90, -90])(
-    'the arrow is steady while the aim oscillates around altitude %d°',
+    'the arrow turns by less than 1° a sample while the aim oscillates around altitude %d°',
     (altitudeDeg) => {
       const largestStepDeg = findLargestArrowStepDeg({
         target: { azimuthDeg: 100, altitudeDeg: 10 },

@@ -6,7 +6,7 @@ function createPoseBelowTarget(distanceDeg) {
   return { azimuthDeg: 0, altitudeDeg: TARGET.altitudeDeg - distanceDeg };
 }
 
-function getSpeechTimes(run) {
+function getSpeechTimesMs(run) {
   return run.getEffects('announce').map(({ timeMs }) => timeMs);
 }
 
@@ -14,17 +14,17 @@ describe('directions', () => {
   test('follow the opening, then repeat every 3 s', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.sendSamples({ durationMs: 12000 });
-    expect(getSpeechTimes(run)).toEqual([0, 5000, 8000, 11000]);
+    expect(getSpeechTimesMs(run)).toEqual([0, 5000, 8000, 11000]);
   });
 
   test('wait 6.5 s after the opening for a 22-character name', () => {
     const skyObject = { ...PLANET, name: 'Large Magellanic Cloud' };
     const run = startGuidanceRun({ skyObject, target: TARGET });
     run.sendSamples({ durationMs: 7000 });
-    expect(getSpeechTimes(run)).toEqual([0, 6500]);
+    expect(getSpeechTimesMs(run)).toEqual([0, 6500]);
   });
 
-  test('are computed when spoken', () => {
+  test('use the latest aim: 5° above the target gives a small move down', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.sendSamples({ durationMs: 4960 });
     run.sendSample({ pose: { azimuthDeg: 0, altitudeDeg: 35 } });
@@ -32,7 +32,7 @@ describe('directions', () => {
     expect(phrases).toEqual([{ type: 'move', direction: 'down', size: 'small' }]);
   });
 
-  test('resume at once after a pause', () => {
+  test('resume immediately after a pause', () => {
     const run = startGuidanceRun({ target: TARGET });
     run.dispatchEvent('pause');
     run.dispatchEvent('unpause');
@@ -47,14 +47,14 @@ describe('mute', () => {
     return run;
   }
 
-  test('stops speech', () => {
+  test('has one stopSpeech effect', () => {
     expect(createMutedRun().getEffects('stopSpeech')).toHaveLength(1);
   });
 
-  test('stops the repeated directions', () => {
+  test('leaves no announcement in the next 10 s', () => {
     const run = createMutedRun();
     run.sendSamples({ durationMs: 10000 });
-    expect(getSpeechTimes(run)).toEqual([0]);
+    expect(getSpeechTimesMs(run)).toEqual([0]);
   });
 
   test('keeps the announcement of success, for screen readers', () => {
@@ -63,7 +63,7 @@ describe('mute', () => {
     expect(run.getUtterances().at(-1)).toBe('found successLine');
   });
 
-  test('followed by unmute repeats the opening at once', () => {
+  test('followed by unmute repeats the opening immediately', () => {
     const run = createMutedRun();
     run.dispatchEvent('unmute');
     expect(run.getUtterances()).toEqual(['opening move', 'opening move']);
@@ -102,7 +102,7 @@ describe('holdStill', () => {
     expect(run.sendSample({ pose: createPoseBelowTarget(1.9) })).toEqual([]);
   });
 
-  test('is said once while the aim oscillates at the boundary for 2.8 s', () => {
+  test('is spoken once while the aim oscillates at the boundary for 2.8 s', () => {
     expect(oscillateAtBoundary(2800).getUtterances()).toEqual(['holdStill']);
   });
 
@@ -110,7 +110,7 @@ describe('holdStill', () => {
     expect(oscillateAtBoundary(6000).getUtterances()).toEqual(['holdStill', 'move', 'move']);
   });
 
-  test('is said again once the aim moves within 1°', () => {
+  test('is spoken again once the aim moves within 1°', () => {
     const run = oscillateAtBoundary(4000);
     run.sendSample({ pose: createPoseBelowTarget(1) });
     expect(run.getUtterances()).toEqual(['holdStill', 'move', 'holdStill']);
@@ -139,13 +139,13 @@ describe('sunWarning', () => {
     expect(run.getUtterances()).toEqual(['sunWarning opening move']);
   });
 
-  test('has time to finish before the next direction', () => {
+  test('delays the next direction by 6 s', () => {
     const run = enterSolarZone();
     run.sendSamples({ durationMs: 7000 });
-    expect(getSpeechTimes(run)).toEqual([0, 500, 6500]);
+    expect(getSpeechTimesMs(run)).toEqual([0, 500, 6500]);
   });
 
-  test('is not cut off by holdStill', () => {
+  test('is not interrupted by holdStill after 500 ms', () => {
     const run = enterSolarZone();
     expect(run.sendSample({ intervalMs: 500, pose: TARGET })).toEqual([]);
   });
@@ -154,7 +154,7 @@ describe('sunWarning', () => {
     [30.5, 1],
     [40, 2],
   ])(
-    'after withdrawing to %d° and returning, has been said %d times',
+    'after withdrawing to %d° and returning, has been spoken %d times',
     (distanceDeg, expectedCount) => {
       const run = enterSolarZone();
       run.sendSample({ pose: { azimuthDeg: 90, altitudeDeg: 30 - distanceDeg } });
@@ -164,7 +164,7 @@ describe('sunWarning', () => {
   );
 });
 
-test('sunDetour is said once in a run', () => {
+test('sunDetour is spoken once in a run', () => {
   const run = startGuidanceRun({
     pose: { azimuthDeg: 100, altitudeDeg: 30 },
     target: TARGET,
@@ -174,7 +174,7 @@ test('sunDetour is said once in a run', () => {
   expect(run.getUtterances()).toEqual(['opening sunDetour move', 'move', 'move']);
 });
 
-test('screenRelative is said once in a run', () => {
+test('screenRelative is spoken once in a run', () => {
   const overheadPose = { azimuthDeg: 0, altitudeDeg: 80 };
   const run = startGuidanceRun({ pose: overheadPose, target: TARGET });
   run.sendSamples({ durationMs: 8000, pose: { azimuthDeg: 0, altitudeDeg: 60 } });
@@ -182,7 +182,7 @@ test('screenRelative is said once in a run', () => {
   expect(run.getUtterances()).toEqual(['opening screenRelative move', 'move', 'move']);
 });
 
-test('inShadow is said once for a target that is picked in the shadow', () => {
+test('inShadow is spoken once for a target that starts in Earth’s shadow', () => {
   const run = startGuidanceRun({ target: TARGET, invisibilityReason: 'inShadow' });
   run.sendSamples({ durationMs: 11000 });
   expect(run.getUtterances()).toEqual(['opening inShadow move', 'move', 'move']);

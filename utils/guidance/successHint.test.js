@@ -1,8 +1,8 @@
 import { selectSuccessHint } from './successHint';
 import { toEnuDirection } from '../math/direction';
 
-const NIGHT_DEG = -30;
-const DAY_DEG = 20;
+const NIGHT_SUN_DEG = -30;
+const DAY_SUN_DEG = 20;
 
 const MOON = { id: 'moon', kind: 'moon', magnitude: -11, illuminatedFraction: 0.8 };
 const JUPITER = { id: 'jupiter', kind: 'planet', magnitude: -2.3 };
@@ -39,37 +39,47 @@ function selectHint(target, sunAltitudeDeg, neighbors = [], figureStars = []) {
 }
 
 test.each([
-  ['brightest', 'Jupiter at night', JUPITER, NIGHT_DEG],
+  ['brightest', 'Jupiter at night', JUPITER, NIGHT_SUN_DEG],
   ['brightest', 'Jupiter in twilight', JUPITER, -4],
   ['twilight', 'Saturn in twilight', SATURN, -4],
   ['twilight', 'a galaxy in nautical twilight', ANDROMEDA, -11],
-  ['daylight', 'Jupiter by day', JUPITER, DAY_DEG],
-  ['lowOnHorizon', 'a rising planet', { ...JUPITER, altitudeDeg: 2 }, NIGHT_DEG],
-  ['faintPoint', 'a fourth-magnitude star', { kind: 'star', magnitude: 4 }, NIGHT_DEG],
-  ['needsBinoculars', 'a sixth-magnitude star', { kind: 'star', magnitude: 5.8 }, NIGHT_DEG],
-  ['needsBinoculars', 'a binocular object', { ...ANDROMEDA, viewClass: 'binoculars' }, NIGHT_DEG],
-  ['needsTelescope', 'a telescope object', { ...ANDROMEDA, viewClass: 'telescope' }, NIGHT_DEG],
-  ['daylight', 'a telescope object by day', { ...ANDROMEDA, viewClass: 'telescope' }, DAY_DEG],
+  ['daylight', 'Jupiter by day', JUPITER, DAY_SUN_DEG],
+  ['lowOnHorizon', 'a rising planet', { ...JUPITER, altitudeDeg: 2 }, NIGHT_SUN_DEG],
+  ['faintPoint', 'a fourth-magnitude star', { kind: 'star', magnitude: 4 }, NIGHT_SUN_DEG],
+  ['needsBinoculars', 'a sixth-magnitude star', { kind: 'star', magnitude: 5.8 }, NIGHT_SUN_DEG],
+  [
+    'needsBinoculars',
+    'a binocular object',
+    { ...ANDROMEDA, viewClass: 'binoculars' },
+    NIGHT_SUN_DEG,
+  ],
+  ['needsTelescope', 'a telescope object', { ...ANDROMEDA, viewClass: 'telescope' }, NIGHT_SUN_DEG],
+  ['daylight', 'a telescope object by day', { ...ANDROMEDA, viewClass: 'telescope' }, DAY_SUN_DEG],
   [
     'twilight',
     'a binocular object just before sunrise',
     { ...ANDROMEDA, viewClass: 'binoculars' },
     -1,
   ],
-  ['faintPatch', 'a naked-eye galaxy', ANDROMEDA, NIGHT_DEG],
-  ['starCluster', 'a bright open cluster', PLEIADES, NIGHT_DEG],
-  ['faintPatch', 'a faint open cluster', { ...PLEIADES, magnitude: 4.6 }, NIGHT_DEG],
-  ['darkPatch', 'a dark nebula', { kind: 'deepsky', deepSkyType: 'darkNebula' }, NIGHT_DEG],
-  ['moon', 'a gibbous Moon', MOON, NIGHT_DEG],
-  ['moonByDay', 'the Moon by day', MOON, DAY_DEG],
+  ['faintPatch', 'a naked-eye galaxy', ANDROMEDA, NIGHT_SUN_DEG],
+  ['starCluster', 'a bright open cluster', PLEIADES, NIGHT_SUN_DEG],
+  ['faintPatch', 'a faint open cluster', { ...PLEIADES, magnitude: 4.6 }, NIGHT_SUN_DEG],
+  ['darkPatch', 'a dark nebula', { kind: 'deepsky', deepSkyType: 'darkNebula' }, NIGHT_SUN_DEG],
+  ['moon', 'a gibbous Moon', MOON, NIGHT_SUN_DEG],
+  ['moonByDay', 'the Moon by day', MOON, DAY_SUN_DEG],
   ['moonCrescent', 'a crescent Moon', { ...MOON, illuminatedFraction: 0.15 }, -8],
   ['moonNew', 'a new Moon', { ...MOON, illuminatedFraction: 0.005 }, -2],
   ['movingLight', 'the sunlit station', STATION, -12],
-  ['inShadow', 'the eclipsed station', { ...STATION, isSunlit: false, magnitude: null }, NIGHT_DEG],
-  ['daylight', 'the station by day', STATION, DAY_DEG],
-  ['radiant', 'a shower’s radiant', { kind: 'radiant', magnitude: null }, NIGHT_DEG],
-  ['probe', 'a Voyager', { kind: 'probe', viewClass: null }, DAY_DEG],
-  ['galacticCenter', 'the Galactic Centre', { kind: 'marker', viewClass: null }, NIGHT_DEG],
+  [
+    'inShadow',
+    'the eclipsed station',
+    { ...STATION, isSunlit: false, magnitude: null },
+    NIGHT_SUN_DEG,
+  ],
+  ['daylight', 'the station by day', STATION, DAY_SUN_DEG],
+  ['radiant', 'a shower’s radiant', { kind: 'radiant', magnitude: null }, NIGHT_SUN_DEG],
+  ['probe', 'a Voyager', { kind: 'probe', viewClass: null }, DAY_SUN_DEG],
+  ['galacticCenter', 'the Galactic Centre', { kind: 'marker', viewClass: null }, NIGHT_SUN_DEG],
 ])('selects %s for %s', (key, _, target, sunAltitudeDeg) => {
   expect(selectHint(target, sunAltitudeDeg)).toEqual({ key });
 });
@@ -80,7 +90,7 @@ test.each([
   ['faintPatch', 'a galaxy after moonset', ANDROMEDA, { ...MOON, altitudeDeg: -10 }],
   ['starCluster', 'the Pleiades under a gibbous Moon', PLEIADES, MOON],
 ])('selects %s for %s', (key, _, target, moon) => {
-  expect(selectHint(target, NIGHT_DEG, [{ ...moon, azimuthDeg: 90 }])).toEqual({ key });
+  expect(selectHint(target, NIGHT_SUN_DEG, [{ ...moon, azimuthDeg: 90 }])).toEqual({ key });
 });
 
 test('locates Saturn from the brighter of the Moon and Jupiter', () => {
@@ -88,7 +98,7 @@ test('locates Saturn from the brighter of the Moon and Jupiter', () => {
     { ...JUPITER, azimuthDeg: 175 },
     { ...MOON, altitudeDeg: 46 },
   ];
-  expect(selectHint(SATURN, NIGHT_DEG, neighbors)).toEqual({
+  expect(selectHint(SATURN, NIGHT_SUN_DEG, neighbors)).toEqual({
     key: 'nearBrighter',
     reference: createCandidate(neighbors[1]),
     direction: 'down',
@@ -98,7 +108,7 @@ test('locates Saturn from the brighter of the Moon and Jupiter', () => {
 
 test('selects nearSimilar for a neighbor that is 0.2 magnitudes fainter', () => {
   const spica = { id: 'spica', kind: 'star', magnitude: 1, azimuthDeg: 186 };
-  expect(selectHint(SATURN, NIGHT_DEG, [spica])).toMatchObject({
+  expect(selectHint(SATURN, NIGHT_SUN_DEG, [spica])).toMatchObject({
     key: 'nearSimilar',
     direction: 'left',
   });
@@ -111,13 +121,13 @@ test.each([
   ['a new Moon', { ...MOON, illuminatedFraction: 0.01, altitudeDeg: 12 }],
   ['the target itself', { ...SATURN, altitudeDeg: 8 }],
 ])('selects brightest if the only neighbor is %s', (_, neighbor) => {
-  expect(selectHint({ ...SATURN, altitudeDeg: 8 }, NIGHT_DEG, [neighbor])).toEqual({
+  expect(selectHint({ ...SATURN, altitudeDeg: 8 }, NIGHT_SUN_DEG, [neighbor])).toEqual({
     key: 'brightest',
   });
 });
 
 describe('the reference of a faint target', () => {
-  function selectReferenceId(target, neighbors, sunAltitudeDeg = NIGHT_DEG) {
+  function selectReferenceId(target, neighbors, sunAltitudeDeg = NIGHT_SUN_DEG) {
     return selectHint(target, sunAltitudeDeg, neighbors).reference?.skyObject.id;
   }
 
@@ -129,7 +139,7 @@ describe('the reference of a faint target', () => {
     ['faintPoint', { kind: 'star', magnitude: 4 }],
   ])('is part of the hint %s', (key, target) => {
     const mirach = { ...MIRACH, altitudeDeg: 30 };
-    expect(selectHint(target, NIGHT_DEG, [mirach])).toEqual({
+    expect(selectHint(target, NIGHT_SUN_DEG, [mirach])).toEqual({
       key,
       reference: createCandidate(mirach),
       direction: 'up',
@@ -180,7 +190,7 @@ describe('the reference of a faint target', () => {
   });
 
   test('has no direction at 85° altitude', () => {
-    const hint = selectHint({ ...ANDROMEDA, altitudeDeg: 75 }, NIGHT_DEG, [
+    const hint = selectHint({ ...ANDROMEDA, altitudeDeg: 75 }, NIGHT_SUN_DEG, [
       { ...MIRACH, altitudeDeg: 85 },
     ]);
     expect(hint).toMatchObject({ direction: null, handSpan: 'oneFist' });
@@ -195,7 +205,7 @@ describe('a figure centered at 40° altitude', () => {
     [42, 'center'],
   ])('with its brightest star at %d° has the figurePart %s', (altitudeDeg, figurePart) => {
     const rigel = { ...RIGEL, altitudeDeg };
-    expect(selectHint(FIGURE, NIGHT_DEG, [], [rigel, OUTER_STAR])).toEqual({
+    expect(selectHint(FIGURE, NIGHT_SUN_DEG, [], [rigel, OUTER_STAR])).toEqual({
       key: 'brightFigure',
       reference: createCandidate(rigel),
       figurePart,
@@ -203,7 +213,7 @@ describe('a figure centered at 40° altitude', () => {
   });
 
   test('without a bright star is located from a reference', () => {
-    const hint = selectHint(FIGURE, NIGHT_DEG, [{ ...RIGEL, altitudeDeg: 55 }], [OUTER_STAR]);
+    const hint = selectHint(FIGURE, NIGHT_SUN_DEG, [{ ...RIGEL, altitudeDeg: 55 }], [OUTER_STAR]);
     expect(hint).toMatchObject({
       key: 'faintFigure',
       direction: 'down',
@@ -213,7 +223,7 @@ describe('a figure centered at 40° altitude', () => {
 
   test('with one star below the horizon selects figurePartlyUp', () => {
     const figureStars = [RIGEL, { ...OUTER_STAR, altitudeDeg: -3 }];
-    expect(selectHint(FIGURE, NIGHT_DEG, [], figureStars)).toEqual({ key: 'figurePartlyUp' });
+    expect(selectHint(FIGURE, NIGHT_SUN_DEG, [], figureStars)).toEqual({ key: 'figurePartlyUp' });
   });
 
   test('whose brightest star is magnitude 2.1 selects twilight with the Sun at −8°', () => {

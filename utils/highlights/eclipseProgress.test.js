@@ -46,18 +46,27 @@ describe('the total lunar eclipse of 2029-12-20 in London', () => {
   const reference = SearchLunarEclipse(new Date('2029-12-19'));
   const peakTimeMs = reference.peak.date.getTime();
 
+  function computeProgressAt(offsetMinutes) {
+    const timeMs = peakTimeMs + offsetMinutes * MINUTE_MS;
+    return computeEclipseProgress(findNextLunarEclipse(LONDON, timeMs), timeMs);
+  }
+
   // The reference semi-durations are 27 min (total), 107 min (partial) and 179 min (penumbral).
-  test.each([
+  describe.each([
     [-150, 'penumbral', -reference.sd_total],
     [-60, 'partial', -reference.sd_total],
     [10, 'total', reference.sd_total],
     [60, 'partial', reference.sd_penum],
     [150, 'penumbral', reference.sd_penum],
-  ])('%i min from the peak is %s', (offsetMinutes, expectedType, expectedEndOffsetMinutes) => {
-    const timeMs = peakTimeMs + offsetMinutes * MINUTE_MS;
-    const progress = computeEclipseProgress(findNextLunarEclipse(LONDON, timeMs), timeMs);
-    const endOffsetMinutes = (progress.stageEndTimeMs - peakTimeMs) / MINUTE_MS;
-    expect(progress.type).toBe(expectedType);
-    expect(Math.abs(endOffsetMinutes - expectedEndOffsetMinutes)).toBeLessThan(2);
+  ])('%i min from the peak', (offsetMinutes, expectedType, expectedEndOffsetMinutes) => {
+    test(`type is ${expectedType}`, () => {
+      expect(computeProgressAt(offsetMinutes).type).toBe(expectedType);
+    });
+
+    test('stageEndTimeMs is within 2 min of the reference contact', () => {
+      const { stageEndTimeMs } = computeProgressAt(offsetMinutes);
+      const endOffsetMinutes = (stageEndTimeMs - peakTimeMs) / MINUTE_MS;
+      expect(Math.abs(endOffsetMinutes - expectedEndOffsetMinutes)).toBeLessThan(2);
+    });
   });
 });

@@ -29,7 +29,7 @@ describe('refreshOrbitalData', () => {
     ]);
   });
 
-  test('returns a value that passes ORBITAL_DATA_STORE.schema after a JSON round trip', async () => {
+  test('returns a value whose JSON passes ORBITAL_DATA_STORE.schema', async () => {
     const orbitalData = await refreshFromSource(EMPTY_ORBITAL_DATA, cannedSource, NOW_MS);
     expect(v.parse(ORBITAL_DATA_STORE.schema, JSON.parse(JSON.stringify(orbitalData)))).toEqual(
       orbitalData
@@ -84,7 +84,7 @@ describe('isOrbitalRefreshDue', () => {
     ['2 h after status 403', { get: () => Promise.reject({ status: 403 }) }, 2 * HOUR_MS],
     ['2 h after an error sent as text', { get: async () => 'No GP data found' }, 2 * HOUR_MS],
     ['5 min after a network failure', createFailingOrbitalDataSource(), 5 * MINUTE_MS],
-  ])('becomes true %s', async (description, source, intervalMs) => {
+  ])('becomes true %s', async (_description, source, intervalMs) => {
     const orbitalData = await refreshFromSource(STORED_DATA, source, NOW_MS);
     expect(isOrbitalRefreshDue(orbitalData, NOW_MS + intervalMs - 1)).toBe(false);
     expect(isOrbitalRefreshDue(orbitalData, NOW_MS + intervalMs)).toBe(true);

@@ -33,7 +33,7 @@ test.each([
   ['different catalogue numbers', '2 25544', '2 25454'],
   ['no line 1', line1, ''],
   ['no line 2', line2, ''],
-])('skips only the record with %s', (description, original, replacement) => {
+])('skips only the record with %s', (_description, original, replacement) => {
   expect(parseNoradIds(STATIONS_TEXT.replace(original, replacement))).toEqual([
     48274, 49044, 66515,
   ]);
@@ -47,10 +47,10 @@ test.each(['', 'No GP data found', '<html>\n<body>\nForbidden\n</body>\n</html>'
 );
 
 test.each([
-  ['a complete response', STATIONS_TEXT, true],
-  ['a response truncated in a name', `${STATIONS_TEXT}ISS (ZA`, false],
-  ['a response truncated after line 1', `${STATIONS_TEXT}ISS\r\n${line1}\r\n`, false],
-  ['a response truncated in line 2', STATIONS_TEXT.trim().slice(0, -1), false],
-])('hasCompleteLastRecord detects %s', (description, text, expected) => {
+  ['a complete response', true, STATIONS_TEXT],
+  ['a response truncated in a name', false, `${STATIONS_TEXT}ISS (ZA`],
+  ['a response truncated after line 1', false, `${STATIONS_TEXT}ISS\r\n${line1}\r\n`],
+  ['a response truncated in line 2', false, STATIONS_TEXT.trim().slice(0, -1)],
+])('hasCompleteLastRecord for %s is %p', (_description, expected, text) => {
   expect(hasCompleteLastRecord(text)).toBe(expected);
 });

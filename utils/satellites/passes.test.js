@@ -63,7 +63,7 @@ describe('findVisiblePasses', () => {
     (pass) => pass.visible && pass.isSunlitAtPeak && pass.isObserverDark && !pass.isMarginal
   );
 
-  test.each(passesVisibleAtPeak)('finds the peak at $site, $peakUtc', (expected) => {
+  test.each(passesVisibleAtPeak)('matches the reference peak at $site, $peakUtc', (expected) => {
     const [pass] = findVisiblePasses(
       ISS_ELEMENT,
       toObserver(reference.sites.find(({ site }) => site === expected.site)),
@@ -104,7 +104,7 @@ describe('findVisiblePasses', () => {
 describe('findNextVisiblePass', () => {
   const firstPass = findNextVisiblePass(ISS_ELEMENT, LUXOR, WINDOW_START_MS);
 
-  test('returns the first visible pass', () => {
+  test('the first pass over Luxor starts within 5 s of 2027-01-07T15:56:11Z', () => {
     expect(computeErrorSeconds(firstPass.startTimeMs, '2027-01-07T15:56:11Z')).toBeLessThan(5);
   });
 
@@ -140,7 +140,7 @@ describe('findNextVisiblePass', () => {
     ['more than 14 days before the epoch', ISS_ELEMENT, LUXOR, '1950-01-01'],
     ['after decay', DECAYING_ELEMENT, LUXOR, '2027-01-11'],
     ['for a malformed line2', { ...ISS_ELEMENT, line2: 'corrupt' }, LUXOR, '2027-01-07'],
-  ])('returns null %s', (description, element, observer, date) => {
+  ])('returns null %s', (_description, element, observer, date) => {
     expect(findNextVisiblePass(element, observer, Date.parse(date))).toBeNull();
   });
 });
