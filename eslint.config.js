@@ -111,6 +111,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Use the clock service.' },
+        { property: 'at', message: "The benchmark's Hermes 0.12 lacks Array.prototype.at." },
       ],
     },
   },

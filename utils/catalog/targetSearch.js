@@ -20,7 +20,7 @@ const SCORE_PER_WORD = 100;
 const SUN_WORD_PATTERN = /^sun(s|rise|set)?$/;
 
 /** The last word of each shower's name, in the singular: 'aquariid' for "Eta Aquariids". */
-const SHOWER_WORDS = METEOR_SHOWERS.map(({ name }) => toQueryWords(name).at(-1).slice(0, -1));
+const SHOWER_WORDS = METEOR_SHOWERS.map(({ name }) => toQueryWords(name).pop().slice(0, -1));
 const METEOR_PHRASES = ['meteor', 'shooting star', 'falling star', ...SHOWER_WORDS];
 
 const WELL_KNOWN_IDS = new Set([...WELL_KNOWN_FIGURE_IDS, 'm31', 'm42', 'm45']);
