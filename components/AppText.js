@@ -13,12 +13,14 @@ export const MaxFontScaleContext = createContext(2);
  */
 export function AppText({ variant = 'body', tone = 'primary', className = '', ...textProps }) {
   const { isStrong, classes } = TEXT_VARIANTS[variant];
-  const isSemibold = useIsNightPalette() ? tone !== 'secondary' : isStrong;
+  const isNightPalette = useIsNightPalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const isSemibold = isNightPalette ? tone !== 'secondary' : isStrong;
   const fontClass = isSemibold ? 'font-strong' : 'font-regular';
   return (
     <Text
       className={`${fontClass} ${classes} ${TEXT_TONE_CLASSES[tone]} ${className}`}
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );

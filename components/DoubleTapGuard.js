@@ -4,7 +4,7 @@ import { View } from 'react-native';
 /** Exceeds Android's 300 ms limit between the two touches of a double tap. */
 const DEAD_ZONE_DURATION_MS = 400;
 
-/** Covers the drift of a finger, but not the centre of an adjacent 44 pt button. */
+/** ±30 pt contains the second touch, but not the centre of an adjacent 44 pt button. */
 const DEAD_ZONE_SIZE_PT = 60;
 
 const TapGuardContext = createContext(null);
@@ -40,7 +40,7 @@ export function DoubleTapGuard({ children }) {
     return true;
   }, []);
 
-  // The timer starts after the commit, so a slow render of the next screen does not consume it.
+  // `timer` starts after the commit, so that a slow render does not shorten `deadZone`'s duration.
   useEffect(() => {
     if (!deadZone) return undefined;
     const timer = setTimeout(() => {

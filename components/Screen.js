@@ -31,7 +31,7 @@ export function ScreenContent({ children }) {
     <ScrollView
       contentContainerClassName="grow gap-6 px-4 pb-6 pt-2"
       keyboardShouldPersistTaps="handled"
-      // Scroll indicators cannot be tinted for night mode.
+      // `ScrollView` has no indicator colour prop, so NIGHT_PALETTE cannot apply to it.
       showsVerticalScrollIndicator={false}
     >
       {children}

@@ -13,13 +13,14 @@ const CHEVRON_SIZE_PT = 14;
 const TITLE_SIZES = [
   { variant: 'display', characterWidthPt: 15.5 },
   { variant: 'title', characterWidthPt: 11.5 },
-  // This one may wrap, so it needs about 60% of its mean character width of 9 pt.
+  // 'heading' may wrap, so it needs about 60% of its mean character width of 9 pt.
   { variant: 'heading', characterWidthPt: 5.5 },
 ];
 
 /** Returns the largest variant that fits `widthPt`. 'display' also requires `isEmphasized`. */
-function selectVariant(title, widthPt, isEmphasized) {
-  const size = TITLE_SIZES.slice(isEmphasized ? 0 : 1).find(
+function selectTitleVariant(title, widthPt, isEmphasized) {
+  const allowedSizes = TITLE_SIZES.filter(({ variant }) => isEmphasized || variant !== 'display');
+  const size = allowedSizes.find(
     ({ characterWidthPt }) => title.length * characterWidthPt <= widthPt
   );
   return size?.variant ?? 'label';
@@ -45,7 +46,7 @@ export function SheetTitle({ overline, title, picture, titleAction, isEmphasized
           </AppText>
         )}
         <AppText
-          variant={selectVariant(title, widthPt, isEmphasized)}
+          variant={selectTitleVariant(title, widthPt, isEmphasized)}
           role="heading"
           aria-label={title}
         >

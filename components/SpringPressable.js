@@ -4,6 +4,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useTapGuard } from './DoubleTapGuard';
 
 const FEEDBACK_SPRING_CONFIG = { duration: 160, dampingRatio: 0.7 };
+const DISABLED_OPACITY = 0.45;
+const PRESSED_OPACITY_DECREASE = 0.3;
 
 /**
  * A button that scales to `pressedScale` and dims while pressed. A double tap calls `onPress` once
@@ -17,9 +19,9 @@ export function SpringPressable({
 }) {
   const acceptTap = useTapGuard();
   const pressFraction = useSharedValue(0);
-  const restOpacity = pressableProps.disabled ? 0.45 : 1;
+  const restOpacity = pressableProps.disabled ? DISABLED_OPACITY : 1;
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: restOpacity * (1 - 0.3 * pressFraction.get()),
+    opacity: restOpacity * (1 - PRESSED_OPACITY_DECREASE * pressFraction.get()),
     transform: [{ scale: 1 - (1 - pressedScale) * pressFraction.get() }],
   }));
 

@@ -7,12 +7,13 @@ import { useIsNightPalette, usePalette } from '../hooks/usePalette';
 /** A borderless `TextInput` whose colours come from `usePalette`. */
 export function ThemedTextInput({ className = '', ...inputProps }) {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   // With NIGHT_PALETTE, only the font weight distinguishes `value` from `placeholder`.
   const fontClass = useIsNightPalette() && inputProps.value ? 'font-strong' : 'font-regular';
   return (
     <TextInput
       className={`min-h-12 min-w-0 ${fontClass} text-[16px] text-primary ${className}`}
-      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      maxFontSizeMultiplier={maxFontScale}
       keyboardAppearance="dark"
       placeholderTextColor={palette.secondary}
       selectionColor={palette.accent}

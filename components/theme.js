@@ -26,14 +26,10 @@ export const TEXT_TONE_CLASSES = {
   danger: 'text-danger',
 };
 
-/** An opaque card on a screen. */
 export const CARD_CLASSES = 'rounded-card border-hairline border-line bg-surface';
 
-/** A translucent surface over the camera feed. The caller sets the border radius. */
+/** A translucent surface over `CameraFeed`. The caller adds a `rounded-*` class. */
 export const TOOLBAR_CLASSES = 'border-hairline border-line bg-toolbar';
-
-/** Distance from the safe area to controls over the camera feed. */
-export const EDGE_MARGIN_PT = 12;
 
 /** `maxFontSizeMultiplier` of text over the sky canvas. */
 export const OVERLAY_MAX_FONT_SCALE = 1.4;
@@ -43,5 +39,5 @@ export const FADE_DURATION_MS = 180;
 /** `pressedScale` of a full-width row, whose edges then move as far as a button's do at 0.96. */
 export const ROW_PRESSED_SCALE = 0.985;
 
-/** Fixed-width digits, so that a changing number does not shift the layout. */
+/** 'tabular-nums' gives every digit the same width, so that a countdown's width is constant. */
 export const TABULAR_NUMBERS_STYLE = { fontVariant: ['tabular-nums'] };

@@ -9,7 +9,7 @@ const {
   extra,
 } = require('../app.config');
 
-// Native projects are generated from the root configuration, so this one needs no plugins or icons.
+// `expo prebuild` reads only ../app.config.js, so `plugins` and `icon` are omitted.
 module.exports = {
   name,
   slug,

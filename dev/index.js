@@ -6,8 +6,8 @@ function lockPageTitle() {
   Object.defineProperty(document, 'title', { get: () => title, set() {} });
 }
 
-// Each branch is required lazily: Skia reads CanvasKit as it loads, and some real adapters throw
-// when they are evaluated in a browser.
+// `require` defers evaluation: Skia reads `globalThis.CanvasKit` on import, and some adapters in
+// services/ throw on import in a browser.
 if (Platform.OS === 'web') {
   lockPageTitle();
   globalThis.CanvasKitInit().then((CanvasKit) => {

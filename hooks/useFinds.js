@@ -6,7 +6,7 @@ import { ignoreLoggedError } from '../utils/logging/serviceErrors';
 import { FINDS_STORE, listUnsavedFinds } from '../utils/storage/finds';
 
 /**
- * Loads the Finds.
+ * Loads FINDS_STORE.
  *
  * @returns `{ finds, unsavedFinds, deleteFind(find), retryLoad(), retrySave() }`, and the store's
  *   `status`, `wasCorrupt` and `hasUnsavedChanges`.

@@ -6,7 +6,7 @@ import { useSatellites } from './useSatellites';
 import { useSettings } from './useSettings';
 import { isElementValid } from '../utils/satellites/orbit';
 
-/** Returns whether no satellite is valid at the chosen time. It renders only when that changes. */
+/** Returns whether none of `satellites` is valid at `chosenTimeMs`. Only a change renders. */
 function useIsChosenTimeOutOfRange(satellites) {
   const { subscribe, getChosenTimeMs } = useSkyTime();
   return useSyncExternalStore(subscribe, () => {

@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '../utils/math/duration';
 
 const UNLOCK_CHECK_TIMEOUT_MS = 5 * SECOND_MS;
 
-/** Includes the time that the user spends in the store's payment sheet. */
+/** `purchases.purchase` is pending for as long as the store's payment sheet is open. */
 const PURCHASE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 function checkUnlocked(purchases) {

@@ -18,7 +18,7 @@ import { ORBITAL_DATA_STORE } from '../utils/storage/orbitalData';
 
 const SatellitesContext = createContext(null);
 
-/** Loads the stored orbital data, and refreshes it when due while in the foreground. */
+/** Loads ORBITAL_DATA_STORE, and refreshes it in the foreground if `isOrbitalRefreshDue`. */
 export function SatellitesProvider({ children }) {
   const services = useServices();
   const { hasCompletedFirstRun } = useSettings();
@@ -58,9 +58,7 @@ export function useSatellites() {
   return useContext(SatellitesContext);
 }
 
-/**
- * Returns `findSkyObject(id)`, which also knows the satellites. It returns null for an unknown id.
- */
+/** Returns `findSkyObject(objectId)`: the entry of `satellites` or of the catalogue, or null. */
 export function useFindSkyObject() {
   const { satellites } = useSatellites();
   return (objectId) => satellites.find(({ id }) => id === objectId) ?? getSkyObject(objectId);

@@ -29,7 +29,10 @@ export function useStore(definition) {
   return useContext(StoreRegistryContext).getStore(definition);
 }
 
-/** Loads the store of `definition` and returns `{ value, status, wasCorrupt, store }`. */
+/**
+ * Loads the store of `definition`, and returns it with its snapshot: `{ store, value, savedValue,
+ * status, wasCorrupt, hasUnsavedChanges }`.
+ */
 export function useStoredValue(definition) {
   const store = useStore(definition);
   useEffect(() => {

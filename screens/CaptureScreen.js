@@ -16,19 +16,18 @@ import { Screen } from '../components/Screen';
 import { useCaptionDraft } from '../hooks/photos/useCaptionDraft';
 import { useCaptureSave } from '../hooks/photos/useCaptureSave';
 import { usePendingCapture } from '../hooks/photos/usePendingCapture';
-import { usePhotoLibrary } from '../hooks/photos/usePhotoLibrary';
 
 /** Above this `turnAngleDeg`, labels can be visibly offset from the objects in the still. */
 const MAX_TURN_ANGLE_DEG = 3;
 
-/** The preview of the pending capture. Every back action needs confirmation until it is saved. */
+/** Previews `usePendingCapture()`. A back action needs confirmation while `phase` is 'unsaved'. */
 export function CaptureScreen({ navigation }) {
   const { t } = useTranslation('photos');
   const capture = usePendingCapture();
   const { frameInput, takenAtMs, turnAngleDeg } = capture;
   const { viewport, deviceToEnu } = frameInput;
   const { status, picture, labels } = usePhotoPicture(capture);
-  const { capturedViewRef, phase, saveCapture } = useCaptureSave(usePhotoLibrary());
+  const { capturedViewRef, phase, saveCapture } = useCaptureSave();
   const draft = useCaptionDraft();
   const [blockedAction, setBlockedAction] = useState(null);
   const isUnsaved = phase === 'unsaved';

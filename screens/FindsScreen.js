@@ -11,7 +11,7 @@ import { Screen } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
 import { useFinds } from '../hooks/useFinds';
 
-/** The list of Finds. */
+/** The Finds route: `FindList`, or its loading, error or empty state. */
 export function FindsScreen({ navigation }) {
   const { t } = useTranslation('finds');
   const {

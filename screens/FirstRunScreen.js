@@ -26,12 +26,12 @@ export function FirstRunScreen() {
   const locationForm = useLocationForm();
   const [step, setStep] = useState('camera');
 
-  async function requestCamera() {
+  async function requestCameraPermission() {
     await requestPermissionOnce(cameraPermission);
     setStep('location');
   }
 
-  async function requestLocation() {
+  async function requestLocationPermission() {
     setStep((await requestPermissionOnce(locationPermission)) ? 'forecast' : 'manualLocation');
   }
 
@@ -44,7 +44,7 @@ export function FirstRunScreen() {
           title={t('camera.title')}
           message={t('camera.message')}
         >
-          <Button label={t('continue')} onPress={requestCamera} />
+          <Button label={t('continue')} onPress={requestCameraPermission} />
         </FirstRunStep>
       );
     case 'location':
@@ -55,7 +55,7 @@ export function FirstRunScreen() {
           title={t('location.title')}
           message={t('location.message')}
         >
-          <Button label={t('continue')} onPress={requestLocation} />
+          <Button label={t('continue')} onPress={requestLocationPermission} />
         </FirstRunStep>
       );
     case 'manualLocation':

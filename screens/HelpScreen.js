@@ -12,7 +12,7 @@ function renderNote({ title, text, url }) {
   return <ListRow key={title} title={title} subtitle={text} />;
 }
 
-/** Usage notes, limits, privacy, data credits and the link to the Licenses route. */
+/** The Help route: the `groups` and `credits` of the 'help' namespace, and a link to Licenses. */
 export function HelpScreen({ navigation }) {
   const { t } = useTranslation('help');
   const recommendApp = useRecommend();

@@ -8,7 +8,7 @@ import { StaleLocationBanner } from '../components/location/StaleLocationBanner'
 import { Screen, ScreenContent } from '../components/Screen';
 import { useObserver } from '../hooks/location/useObserver';
 
-/** The Highlights route. It uses the real time and ignores the chosen time. */
+/** The Highlights route. Its cards use `useClockTimeMs`, never `useChosenTimeMs`. */
 export function HighlightsScreen() {
   const { t } = useTranslation('highlights');
   const { observer } = useObserver();

@@ -7,7 +7,7 @@ import { FadeInView } from '../components/FadeInView';
 import { Screen, ScreenContent } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
 
-/** A check that settles within a few frames unmounts the loading message before it is visible. */
+/** A slow fade keeps the message invisible if `purchaseStatus` is 'checking' for a few frames. */
 const LOADING_FADE_DURATION_MS = 2000;
 
 /** Replaces the app until `purchaseStatus` is 'unlocked'. Its props are from `usePurchase`. */

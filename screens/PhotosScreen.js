@@ -5,13 +5,12 @@ import { LoadStatus } from '../components/LoadStatus';
 import { PhotoGrid } from '../components/photos/PhotoGrid';
 import { Screen } from '../components/Screen';
 import { StatusMessage } from '../components/StatusMessage';
-import { usePhotoLibrary } from '../hooks/photos/usePhotoLibrary';
 import { usePhotoList } from '../hooks/photos/usePhotoList';
 
-/** The saved photos. */
+/** The Photos route: `PhotoGrid`, or its loading, error or empty state. */
 export function PhotosScreen({ navigation }) {
   const { t } = useTranslation('photos');
-  const { photos, status, wasCorrupt, retryLoad } = usePhotoList(usePhotoLibrary());
+  const { photos, status, wasCorrupt, retryLoad } = usePhotoList();
   return (
     <Screen title={t('title')}>
       <LoadStatus namespace="photos" status={status} wasCorrupt={wasCorrupt} onRetry={retryLoad} />

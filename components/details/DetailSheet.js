@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { useObjectFacts } from '../../hooks/sky/useObjectFacts';
-import { useSkyTimeMs } from '../../hooks/time/useClockTimeMs';
+import { useSkyTimeMs } from '../../hooks/time/useSkyTime';
 import { formatObjectType } from '../../localization/objectText';
 import { SECOND_MS } from '../../utils/math/duration';
 import { AppText } from '../AppText';

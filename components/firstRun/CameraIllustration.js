@@ -28,7 +28,7 @@ const PLOUGH_POINTS = [
   { x: 89, y: 54 },
 ];
 
-/** Skia rounds glyph advances to whole units, so labels are laid out large and scaled down. */
+/** Skia rounds glyph advances to whole units, so text is laid out at size 100 and scaled by 0.1. */
 const LABEL_FONT_SIZE = 100;
 const LABEL_SCALE = 0.1;
 
@@ -37,7 +37,7 @@ const LABELS = [
   { text: 'Phecda', x: 80, y: 94 },
 ];
 
-/** A phone that labels the Plough, with the ring and arrow of Take me to pointing at Saturn. */
+/** Illustrates the 'camera' step: a phone with LABELS on the Plough, and an arrow to Saturn. */
 export function CameraIllustration() {
   const palette = usePalette();
   const font = useFont(FONT_FILES.Inter_600SemiBold, LABEL_FONT_SIZE);

@@ -19,7 +19,7 @@ const BAR_HEIGHTS = [52, 58, 48, 38, 28, 17, 11, 8, 8, 12];
 const MAX_CLEAR_BAR_HEIGHT = 18;
 const BAR_BASELINE_Y = 194;
 
-/** A cloud beside the Moon, above a chart of decreasing cloud cover. */
+/** Illustrates the 'forecast' step: a cloud and the Moon above a chart of BAR_HEIGHTS. */
 export function ForecastIllustration() {
   const palette = usePalette();
   return (

@@ -5,10 +5,11 @@ import { IllustrationCanvas } from './IllustrationCanvas';
 import LAND_RINGS from '../../assets/data/land-outline.json';
 import { usePalette } from '../../hooks/usePalette';
 import { toRadians } from '../../utils/math/angle';
+import { formatSvgPath } from '../location/svgPath';
 
 const EARTH_CIRCLE = { cx: 120, cy: 136, r: 62 };
 
-/** The meridian at the centre of the disc. No land ring may enclose its antipode on the equator. */
+/** Central meridian of EARTH_CIRCLE. No ring of LAND_RINGS may contain the antipode, 0° 175° W. */
 const CENTER_LON_DEG = 5;
 
 const PIN_CENTER = { x: 120, y: 91 };
@@ -21,24 +22,20 @@ const CASSIOPEIA_POINTS = [
   { x: 158, y: 17 },
 ];
 
-/** Orthographic projection to SVG coordinates. A point on the far side is moved to the limb. */
-function formatVertex([lon, lat]) {
+/** Projects orthographically onto EARTH_CIRCLE. A point on the far side is moved to the limb. */
+function projectCoordinates({ lat, lon }) {
   const lonRad = toRadians(lon - CENTER_LON_DEG);
   const east = Math.cos(toRadians(lat)) * Math.sin(lonRad);
   const north = Math.sin(toRadians(lat));
   const { cx, cy, r } = EARTH_CIRCLE;
   const scale = Math.cos(lonRad) < 0 ? r / Math.hypot(east, north) : r;
-  return `${(cx + east * scale).toFixed(1)} ${(cy - north * scale).toFixed(1)}`;
+  return { x: cx + east * scale, y: cy - north * scale };
 }
 
-function createLandPath() {
-  return LAND_RINGS.map((ring) => `M ${ring.map(formatVertex).join(' L ')}`).join(' ');
-}
-
-/** The Earth with a pin, and the stars above the pin. */
+/** Illustrates the 'location' step: the Earth with a pin, and Cassiopeia above PIN_CENTER. */
 export function LocationIllustration() {
   const palette = usePalette();
-  const landPath = useMemo(() => createLandPath(), []);
+  const landPath = useMemo(() => formatSvgPath(LAND_RINGS, projectCoordinates), []);
   return (
     <IllustrationCanvas>
       <Circle {...EARTH_CIRCLE} color={palette.surface} />

@@ -13,7 +13,7 @@ const MIN_BAR_HEIGHT_PT = 3;
 /** Hours per `HourGroup`, which has one axis label and is one accessibility element. */
 const GROUP_HOUR_COUNT = 6;
 
-/** At a larger font scale, the axis labels overlap on a 320 pt screen. */
+/** Above this `maxFontSizeMultiplier`, `AxisLabel` elements overlap on a 320 pt screen. */
 const AXIS_MAX_FONT_SCALE = 1.2;
 
 const AXIS_PERCENTAGES = [0, MAX_CLEAR_CLOUD_PCT, 100];
@@ -25,7 +25,7 @@ const BAR_CLASSES = {
 };
 const NIGHT_MARK_CLASSES = 'h-1 bg-constellation';
 
-function getCover({ cloudPct, isClear }) {
+function classifyCloudCover({ cloudPct, isClear }) {
   if (cloudPct === null) return 'missing';
   return isClear ? 'clear' : 'cloudy';
 }
@@ -39,7 +39,7 @@ function formatHourLabel(t, hour) {
     time: formatDateTime(hour.timeMs, 'time'),
     period: t(hour.isNight ? 'chart.periods.night' : 'chart.periods.day'),
     // Math.ceil keeps a `cloudPct` of 30.4 above MAX_CLEAR_CLOUD_PCT.
-    cover: t(`chart.covers.${getCover(hour)}`, { percent: Math.ceil(hour.cloudPct) }),
+    cover: t(`chart.covers.${classifyCloudCover(hour)}`, { percent: Math.ceil(hour.cloudPct) }),
   });
 }
 
@@ -74,7 +74,7 @@ function PercentAxis() {
 
 function HourColumn({ hour }) {
   const { t } = useTranslation('forecast');
-  const cover = getCover(hour);
+  const cover = classifyCloudCover(hour);
   return (
     <View className={`flex-1 ${hour.isNight ? 'bg-background' : 'bg-surface'}`}>
       <View className="h-3">{hour.isNight && <View className={NIGHT_MARK_CLASSES} />}</View>

@@ -18,7 +18,7 @@ const FADE_IN_DURATION_MS = 400;
 /**
  * Draws a globe on the UI thread whenever one of the shared values `radiusPt`, `latitudeDeg` and
  * `longitudeDeg` changes. On mount it scales and rotates the globe with ENTRANCE_TIMING, unless
- * `useIsMotionReduced` returns true.
+ * `isMotionReduced` is true.
  */
 export const GlobeCanvas = memo(function GlobeCanvas({
   globeStyle,
@@ -27,7 +27,8 @@ export const GlobeCanvas = memo(function GlobeCanvas({
   latitudeDeg,
   longitudeDeg,
 }) {
-  const remainingFraction = useSharedValue(useIsMotionReduced() ? 0 : 1);
+  const isMotionReduced = useIsMotionReduced();
+  const remainingFraction = useSharedValue(isMotionReduced ? 0 : 1);
   useEffect(() => remainingFraction.set(withTiming(0, ENTRANCE_TIMING)), [remainingFraction]);
 
   const [recorder] = useState(() => Skia.PictureRecorder());

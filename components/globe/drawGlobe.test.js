@@ -15,6 +15,8 @@ const SIZE = { width: 201, height: 201 };
 const CENTER_INDEX = 100;
 const RADIUS_PX = 40;
 
+const SATURN_RADIUS_KM = 60268;
+
 const WHITE_TEXTURE = createGridTexture([['white']]);
 const QUADRANT_TEXTURE = createGridTexture([
   ['red', 'lime'],
@@ -84,7 +86,7 @@ describe('disc', () => {
   // Polar and equatorial radii at the 1 bar level.
   test.each([
     ['jupiter', 66854, 71492],
-    ['saturn', 54364, 60268],
+    ['saturn', 54364, SATURN_RADIUS_KM],
     ['uranus', 24973, 25559],
     ['neptune', 24341, 24764],
   ])('%s has the axis ratio %d km to %d km', (planetId, polarRadiusKm, equatorialRadiusKm) => {
@@ -105,7 +107,7 @@ describe('disc', () => {
     expect(equator).toEqual(renderGlobe({ longitudeDeg: 0 })[CENTER_INDEX]);
   });
 
-  test('the disc is illuminated from the left', () => {
+  test('a white disc is bright at 0.5 radii left of the center, dark at 0.95 radii right', () => {
     const rows = renderGlobe({});
     expect(getPixel(rows, -0.5, 0).red).toBeGreaterThan(240);
     expect(getPixel(rows, 0.95, 0).red).toBeLessThan(30);
@@ -129,13 +131,13 @@ describe('rings', () => {
     expect([getHue(rows, 0, 0.6), getHue(rows, 0, -0.6)]).toEqual([upperHue, lowerHue]);
   });
 
-  test('the planet casts a shadow on the far half, opposite the light', () => {
+  test('from latitude 20°, the planet shadows only the right of the far half', () => {
     const rows = renderGlobe(OPAQUE_RINGS);
     expect(getPixel(rows, -1, 0.5).blue).toBeGreaterThan(240);
     expect(getPixel(rows, 1, 0.5).blue).toBeLessThan(30);
   });
 
-  test('the rings cast a shadow on the planet', () => {
+  test('opaque edge-on rings shadow the disc at 0.1 radii below the center', () => {
     const edgeOn = { ...OPAQUE_RINGS, latitudeDeg: 0 };
     expect(getPixel(renderGlobe({ ...edgeOn, ringImage: null }), 0, -0.1).red).toBeGreaterThan(200);
     expect(getPixel(renderGlobe(edgeOn), 0, -0.1).red).toBeLessThan(30);
@@ -144,9 +146,11 @@ describe('rings', () => {
   test('the Cassini Division is 119,900 km from the center of Saturn', () => {
     const ringImage = loadTexture('saturn-rings.png');
     const rows = renderGlobe({ planetId: 'saturn', latitudeDeg: 90, ringImage });
-    const [ringB, division, ringA] = [110000, 119900, 128000].map(
-      (distanceKm) => getPixel(rows, (-distanceKm / 60268) * 0.6, (distanceKm / 60268) * 0.8).red
-    );
+    const [ringB, division, ringA] = [110000, 119900, 128000].map((distanceKm) => {
+      const distanceRadii = distanceKm / SATURN_RADIUS_KM;
+      // The unit vector (−0.6, 0.8) points away from the planet's shadow.
+      return getPixel(rows, -0.6 * distanceRadii, 0.8 * distanceRadii).red;
+    });
     expect(division).toBeLessThan(0.75 * Math.min(ringA, ringB));
   });
 });

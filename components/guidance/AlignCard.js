@@ -9,7 +9,7 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { VoiceToggle } from './VoiceToggle';
 
-/** The steps that follow a confirmation that was not applied. */
+/** The values of `alignmentStep` after `confirmAlignment` has applied no correction. */
 const WARNING_STEPS = ['alignMismatch', ...QUESTION_STEPS];
 
 function AlignButtons({ status: { alignmentStep, isSighting, hasOtherReferences } }) {

@@ -8,7 +8,7 @@ import { ButtonRow } from '../ButtonRow';
 import { TABULAR_NUMBERS_STYLE } from '../theme';
 import { NowButton } from './NowButton';
 
-/** Says why `status.state` gives no guidance, and offers the sky at `status.nextEvent`. */
+/** The message of a blocking `status.state`, with a button that chooses `nextEvent.timeMs`. */
 export function BlockedMessage({ status }) {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();

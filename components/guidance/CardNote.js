@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-/** A small line with an icon on a guidance card. */
+/** A row of a guidance card with `icon` and `text`, both in `tone`. */
 export function CardNote({ icon, text, tone = 'secondary', variant = 'caption' }) {
   return (
     <View className="flex-row items-center gap-2">

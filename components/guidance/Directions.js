@@ -13,7 +13,7 @@ const NOTE_PROPS_BY_NOTICE = {
   screenRelative: { icon: 'phone-portrait-outline' },
 };
 
-/** Shows at most one note, because a second would make the card cover the arrow. */
+/** Renders `noticeType` or else `pass`. With both notes, the card would cover the arrow. */
 function DirectionsNote({ status }) {
   const { t } = useTranslation();
   const { noticeType, pass, invisibilityReason } = status;
@@ -25,7 +25,7 @@ function DirectionsNote({ status }) {
   return isInPass && <CardNote icon="trending-up" text={formatPassSummary(t, pass)} />;
 }
 
-/** The content of the card in the states 'guiding' and 'onTarget'. */
+/** The content of GuidanceCard in the states 'guiding' and 'onTarget'. */
 export function Directions({ status }) {
   const { t } = useTranslation('guidance');
   return (

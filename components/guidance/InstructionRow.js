@@ -7,8 +7,8 @@ import { Button } from '../Button';
 import { NowButton } from './NowButton';
 
 /**
- * A card's main text, with Align in the live sky or Now at a chosen time. Its height fits two
- * lines, so that a longer text does not resize the card.
+ * An AppText with `textProps`, followed by NowButton if `chosenTimeMs` is set, or else by the Align
+ * button unless `isDragMode`. `min-h-11` fits two lines, so a longer text does not resize the card.
  */
 export function InstructionRow({ status: { chosenTimeMs, isDragMode }, ...textProps }) {
   const { t } = useTranslation('guidance');

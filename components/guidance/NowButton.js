@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSkyTime } from '../../hooks/time/useSkyTime';
 import { Button } from '../Button';
 
-/** Returns from a chosen time to the live sky. */
+/** A button that calls `resetTime`, which sets the chosen time to null. */
 export function NowButton() {
   const { t } = useTranslation();
   const { resetTime } = useSkyTime();

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { TABULAR_NUMBERS_STYLE } from '../theme';
 import { InstructionRow } from './InstructionRow';
 
-/** The content of the card in the state 'awaitingPass'. */
+/** The content of GuidanceCard in the state 'awaitingPass'. */
 export function PassCountdown({ status }) {
   const { t } = useTranslation();
   return (

@@ -4,7 +4,7 @@ import { useGuidanceController } from '../../hooks/guidance/useGuidance';
 import { BottomSheet } from '../BottomSheet';
 import { VoiceToggle } from './VoiceToggle';
 
-/** The BottomSheet of a run to `skyObject`. Its title opens the details. Closing ends the run. */
+/** A run's BottomSheet. Its title calls `onOpenDetails(skyObject)`, and closing calls `endRun`. */
 export function RunSheet({ skyObject, overline, onOpenDetails, ...sheetProps }) {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();

@@ -9,8 +9,8 @@ import { ToolbarButton } from '../ToolbarButton';
 import { NowButton } from './NowButton';
 
 /**
- * The success card's one row of buttons. While `status.hasArrow`, one of them resumes guidance; it
- * is only an icon if `isCompact`. `onRetrySave` replaces "Not there?" unless it is null.
+ * The `footer` of SuccessCard. While `status.hasArrow`, it has a button for `resumeRun`, which is
+ * only an icon if `isCompact`. A non-null `onRetrySave` replaces the button for `openAlignment`.
  */
 export function SuccessButtons({ status, isCompact, onRetrySave, onOpenDetails }) {
   const { t } = useTranslation('guidance');
@@ -19,7 +19,7 @@ export function SuccessButtons({ status, isCompact, onRetrySave, onOpenDetails }
   const { skyObject, successLine, hasArrow } = status;
   const canAlign = successLine.isObservable && !status.isDragMode && !onRetrySave;
 
-  function openCloserLook() {
+  function openGlobeOrDetails() {
     if (skyObject.kind === 'planet') navigation.navigate('Globe', { planetId: skyObject.id });
     else onOpenDetails(skyObject);
   }
@@ -44,7 +44,7 @@ export function SuccessButtons({ status, isCompact, onRetrySave, onOpenDetails }
             variant={hasArrow ? 'secondary' : 'primary'}
             isCompact
             label={t('lookCloser')}
-            onPress={openCloserLook}
+            onPress={openGlobeOrDetails}
           />
           {hasArrow && !isCompact && (
             <Button isCompact label={t('resume')} onPress={controller.resumeRun} />

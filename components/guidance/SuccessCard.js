@@ -23,8 +23,9 @@ const REGULAR_SIZES = { pictureSizePt: 56, lineVariant: 'body', noteVariant: 'ca
 const COMPACT_SIZES = { pictureSizePt: 36, lineVariant: 'caption', noteVariant: 'footnote' };
 
 /**
- * The result of a run: the picture, the success line, one fact and the save status. While
- * `status.hasArrow` the card has less height, so it omits what the user needs least.
+ * Renders `status.successLine` with the target's picture and `saveStatus`. `status.hasArrow` lowers
+ * the height limit, so the card then omits a `saveStatus` other than 'failed' and, if `isCompact`,
+ * the picture and `successLine.fact`.
  */
 export function SuccessCard({ status, onOpenDetails }) {
   const { t } = useTranslation('guidance');

@@ -54,40 +54,41 @@ function TargetSections({ rowsBySection, renderItem }) {
   );
 }
 
-function SearchResults({ query, rows, renderItem }) {
+function SearchNotice({ query, hasResults }) {
   const { t } = useTranslation('targets');
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
-  let notice = null;
   if (isSunQuery(query)) {
-    notice = (
+    return (
       <View className="px-4 py-2">
         <Banner icon="sunny" message={t('sunNotOffered')} />
       </View>
     );
-  } else if (isMeteorQuery(query)) {
-    notice = (
+  }
+  if (isMeteorQuery(query)) {
+    return (
       <StatusMessage
         icon="sparkles-outline"
         title={t('meteorTitle')}
         message={t('meteorMessage')}
       />
     );
-  } else if (rows.length === 0) {
-    notice = (
-      <StatusMessage icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />
-    );
   }
+  if (hasResults) return null;
+  return <StatusMessage icon="search" title={t('noMatchTitle')} message={t('noMatchMessage')} />;
+}
+
+function SearchResults({ query, rows, renderItem }) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <FlatList
       {...LIST_PROPS}
       ref={listRef}
       data={rows}
       renderItem={renderItem}
-      ListHeaderComponent={notice}
+      ListHeaderComponent={<SearchNotice query={query} hasResults={rows.length > 0} />}
     />
   );
 }

@@ -27,7 +27,8 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   const { orbitalDataStatus } = useSatellites();
   const { formatEventTime } = useTimeFormat();
 
-  // A satellite's pass search can take a whole frame, so it runs in a deferred render after mount.
+  // `findNextRiseOrPass` can take a whole frame for a satellite, so `isEventDeferred` is true in
+  // its row's first render, and false from the deferred render that follows.
   const isEventDeferred = useDeferredValue(false, skyObject.kind === 'satellite');
   const needsEvent = position?.isUp === false && !isEventDeferred;
   const nextEvent = useMemo(
@@ -43,7 +44,7 @@ function useLocationText({ skyObject, position }, { observer, timeMs, realSun })
   return formatRowEvent(t, skyObject, nextEvent && formatEventTime(nextEvent.timeMs, timeMs));
 }
 
-/** One `row` of the target list. It finds its own rise or pass, so only mounted rows search. */
+/** One `row` of the target list. `findNextRiseOrPass` runs here, for mounted rows only. */
 export const TargetRow = memo(function TargetRow({ row, conditions, onSelect }) {
   const { t } = useTranslation();
   const { skyObject, position } = row;

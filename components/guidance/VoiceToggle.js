@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGuidanceController, useGuidanceField } from '../../hooks/guidance/useGuidance';
 import { ToolbarButton } from '../ToolbarButton';
 
-/** Turns the voice and the chime on or off until the app restarts. */
+/** Toggles `isVoiceOn`, which enables speech and the chime. It does not change `voiceDefault`. */
 export function VoiceToggle() {
   const { t } = useTranslation('guidance');
   const controller = useGuidanceController();

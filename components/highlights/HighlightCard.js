@@ -46,7 +46,8 @@ function CardContent({ skyObject, title, badge, lines, warning, children }) {
 /** One `card` of `findHighlights` at `timeMs`. A press calls `onOpen(card)`. */
 export function HighlightCard({ card, timeMs, onOpen }) {
   const { t } = useTranslation();
-  const { action, ...texts } = describeHighlight(t, card, { timeMs, ...useTimeFormat() });
+  const timeFormat = useTimeFormat();
+  const { action, ...texts } = describeHighlight(t, card, { timeMs, ...timeFormat });
   const heading = [texts.title, texts.badge].filter(Boolean).join(', ');
   return (
     <SpringPressable

@@ -75,7 +75,7 @@ function MissingLocationMessage() {
   );
 }
 
-/** The content of a `Screen` while `observer` is null: its `locationStatus` and the remedies. */
+/** The content of a `Screen` while `observer` is null: `locationStatus` and recovery actions. */
 export function LocationNeeded() {
   const { locationStatus } = useObserver();
   return (

@@ -7,6 +7,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 import { toGridPoint } from '../../utils/location/worldGrid';
 import { CARD_CLASSES } from '../theme';
+import { formatSvgPath } from './svgPath';
 
 const GRID_STEP_DEG = 30;
 
@@ -21,24 +22,19 @@ function listGridLines() {
   return lines;
 }
 
-/** Returns SVG path data for `polylines`, each an array of `[lon, lat]`. */
-function toSvgPath(polylines, size) {
-  const formatVertex = ([lon, lat]) => {
-    const { x, y } = toGridPoint({ lat, lon }, size);
-    return `${x.toFixed(1)} ${y.toFixed(1)}`;
-  };
-  return polylines.map((polyline) => `M ${polyline.map(formatVertex).join(' L ')}`).join(' ');
+function createMapPath(polylines, size) {
+  return formatSvgPath(polylines, (coordinates) => toGridPoint(coordinates, size));
 }
 
 function MapCanvas({ size, coordinates }) {
   const palette = usePalette();
-  const landPath = useMemo(() => toSvgPath(LAND_RINGS, size), [size]);
+  const landPath = useMemo(() => createMapPath(LAND_RINGS, size), [size]);
   const pin = coordinates && toGridPoint(coordinates, size);
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
       <Path path={landPath} color={palette.track} fillType="evenOdd" />
       <Path
-        path={toSvgPath(listGridLines(), size)}
+        path={createMapPath(listGridLines(), size)}
         color={palette.line}
         style="stroke"
         strokeWidth={0.5}

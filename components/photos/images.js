@@ -2,7 +2,7 @@ import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native
 
 import { NIGHT_COLOR_MATRIX } from '../../utils/palettes';
 
-/** A grid tile is about 160 pt wide, at up to 3 pixels per pt. */
+/** A `PhotoTile` is about 160 pt wide, at up to 3 pixels per pt. */
 export const THUMBNAIL_SIZE_PX = { width: 480, height: 480 };
 const THUMBNAIL_QUALITY_PCT = 85;
 
@@ -61,7 +61,7 @@ export function createThumbnails(photoBase64) {
   nightPaint.setColorFilter(Skia.ColorFilter.MakeMatrix(NIGHT_COLOR_MATRIX));
   const thumbnails = {
     thumbnail: encodeThumbnail(image, null, ImageFormat.JPEG),
-    // JPEG's chroma subsampling would add green and blue.
+    // The chroma subsampling of `ImageFormat.JPEG` would add green and blue.
     nightThumbnail: encodeThumbnail(image, nightPaint, ImageFormat.PNG),
   };
   image.dispose();

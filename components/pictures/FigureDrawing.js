@@ -7,10 +7,10 @@ import { computeFigureOutline } from '../../utils/catalog/figureOutline';
 const LINE_WIDTH_PT = 1;
 const DOT_DIAMETER_PT = 2.5;
 
-/** Only this many stars, the brightest, get a dot. Seven completes Orion and the Big Dipper. */
+/** Number of `starsByMagnitude` drawn as a Dot. Orion and the Big Dipper have 7 main stars. */
 const MAX_DOT_COUNT = 7;
 
-/** Returns the style of a `width` × `height` view centered on a point of the unit circle. */
+/** Returns the style of a `width` × `height` view centered on `{ x, y }` × `radiusPt`. */
 function createCenteredStyle({ x, y }, { width, height }, radiusPt) {
   return {
     position: 'absolute',
@@ -24,9 +24,9 @@ function createCenteredStyle({ x, y }, { width, height }, radiusPt) {
 
 function Segment({ start, end, radiusPt, color }) {
   const midpoint = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-  const width = radiusPt * Math.hypot(end.x - start.x, end.y - start.y);
+  const lengthPt = radiusPt * Math.hypot(end.x - start.x, end.y - start.y);
   const angleRad = Math.atan2(end.y - start.y, end.x - start.x);
-  const style = createCenteredStyle(midpoint, { width, height: LINE_WIDTH_PT }, radiusPt);
+  const style = createCenteredStyle(midpoint, { width: lengthPt, height: LINE_WIDTH_PT }, radiusPt);
   const transform = [{ rotate: `${angleRad.toFixed(3)}rad` }];
   return <View style={{ ...style, backgroundColor: color, transform }} />;
 }

@@ -6,11 +6,11 @@ import { getCameraDirection } from '../../utils/orientation/pose';
 import { Banner } from '../Banner';
 import { FadeInView } from '../FadeInView';
 
-// The hint appears below the first camera altitude and disappears above the second.
+// Hysteresis of `isVisible`: true below SHOW_ALTITUDE_DEG, and false above HIDE_ALTITUDE_DEG.
 const SHOW_ALTITUDE_DEG = -25;
 const HIDE_ALTITUDE_DEG = -15;
 
-/** A banner while the camera points at the ground. It renders only when its visibility changes. */
+/** A banner while `orientation` points at the ground. Only a change of `isVisible` renders it. */
 export function RaisePhoneHint({ orientation }) {
   const { t } = useTranslation('sky');
   const [isVisible, setIsVisible] = useState(false);

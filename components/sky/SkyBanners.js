@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useObserver } from '../../hooks/location/useObserver';
+import { useStaleLocationWarning } from '../../hooks/location/useStaleLocationWarning';
 import { useHiddenSatellitesNote } from '../../hooks/useHiddenSatellitesNote';
 import { usePermissions } from '../../hooks/usePermissions';
 import { useToast } from '../../hooks/useToast';
@@ -15,14 +14,13 @@ import { Banner } from '../Banner';
  */
 export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
   const { t } = useTranslation('sky', { keyPrefix: 'banners' });
-  const navigation = useNavigation();
   const { cameraPermission } = usePermissions();
-  const { locationStatus } = useObserver();
+  const staleLocationWarning = useStaleLocationWarning();
   const hiddenSatellitesNote = useHiddenSatellitesNote();
   const toast = useToast();
   const [dismissedIds, setDismissedIds] = useState([]);
 
-  // A toast would overlap the banners, so a spacer replaces them.
+  // ToastHost renders `toast` at the position of the banners, so a spacer replaces them.
   if (toast) return <View pointerEvents="none" className="h-11" />;
 
   const banners = [
@@ -33,12 +31,7 @@ export function SkyBanners({ sky, hasCameraFailed, maxCount, onAlign }) {
       isApplicable: sky.needsCalibration && !sky.isDragMode,
       action: { label: t('align'), onPress: onAlign },
     },
-    {
-      id: 'staleLocation',
-      icon: 'location-outline',
-      isApplicable: locationStatus === 'stale',
-      action: { label: t('setLocation'), onPress: () => navigation.navigate('Location') },
-    },
+    { id: 'staleLocation', isApplicable: staleLocationWarning !== null, ...staleLocationWarning },
     {
       id: 'cameraOff',
       icon: 'videocam-off-outline',

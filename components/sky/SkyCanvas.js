@@ -7,14 +7,14 @@ import { drawSky } from './draw/drawSky';
 import { useSkyStyle } from './useSkyStyle';
 import { getSceneAgeMs } from '../../utils/scene';
 
-/** Returns a shared value that follows `value`. */
+/** Returns a shared value that is set to `value` after each change. */
 function useSharedCopy(value) {
   const sharedValue = useSharedValue(null);
   useEffect(() => sharedValue.set(value), [sharedValue, value]);
   return sharedValue;
 }
 
-/** Returns a shared value that follows `observable` without a React render. */
+/** Returns a shared value that is set on each update of `observable`, without a React render. */
 function useSharedObservable(observable) {
   const sharedValue = useSharedValue(null);
   useEffect(() => {

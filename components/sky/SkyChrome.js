@@ -4,10 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clampValue } from '../../utils/math/scalar';
 import { MaxFontScaleContext } from '../AppText';
-import { EDGE_MARGIN_PT, FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
+import { FADE_DURATION_MS, OVERLAY_MAX_FONT_SCALE } from '../theme';
 
 /** Limits the font scale to `viewport.width / MIN_WIDTH_PT`, so that no card covers the reticle. */
 const MIN_WIDTH_PT = 300;
+
+/** Minimum distance from a control to the screen edge. */
+const EDGE_MARGIN_PT = 12;
+
+/** Added to `insets.top` and `insets.bottom`, which already include a margin. */
+const SAFE_AREA_MARGIN_PT = 4;
 
 /** Returns an `onLayout` handler that animates `insetPt` to the view's height plus `marginPt`. */
 function createInsetHandler(insetPt, marginPt) {
@@ -35,9 +41,8 @@ export function SkyChrome({
   cornerSize,
 }) {
   const insets = useSafeAreaInsets();
-  // A safe-area inset already leaves a margin.
-  const paddingTop = Math.max(insets.top + 4, EDGE_MARGIN_PT);
-  const paddingBottom = Math.max(insets.bottom + 4, EDGE_MARGIN_PT);
+  const paddingTop = Math.max(insets.top + SAFE_AREA_MARGIN_PT, EDGE_MARGIN_PT);
+  const paddingBottom = Math.max(insets.bottom + SAFE_AREA_MARGIN_PT, EDGE_MARGIN_PT);
 
   function handleCornerLayout({ nativeEvent: { layout } }) {
     cornerSize.set({ width: layout.width + EDGE_MARGIN_PT, height: layout.height });

@@ -4,7 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useTapGuard } from '../DoubleTapGuard';
 
-const MAX_TAP_DISTANCE_PT = 12;
+/** A touch that moves farther does not call `onTap`. */
+export const MAX_TAP_DISTANCE_PT = 12;
 
 /** Calls `onTap({ x, y })` and, if `isDragEnabled`, `onDrag({ deltaXPt, deltaYPt })`. */
 export function SkyGestureArea({ isDragEnabled, onTap, onDrag }) {

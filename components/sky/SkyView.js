@@ -25,7 +25,7 @@ import { GuidanceCard } from '../guidance/GuidanceCard';
 import { TimeChip } from '../time/TimeChip';
 import { TimeSheet } from '../time/TimeSheet';
 
-/** Distance from the screen center to a guidance card while there is no arrow. */
+/** Minimum distance from the screen center to GuidanceCard while `hasArrow` is false. */
 const RETICLE_CLEARANCE_PT = 32;
 const MAX_SHEET_HEIGHT_FRACTION = 0.8;
 
@@ -34,13 +34,13 @@ function getMaxBottomInsetPt({ sheet, hasArrow }, { height }) {
   return height / 2 - (hasArrow ? ARROW_CLEARANCE_PT : RETICLE_CLEARANCE_PT);
 }
 
-/** A lower count leaves space for `sheet` or for the arrow. */
+/** Returns the `maxCount` of SkyBanners that leaves space for `sheet` or for the arrow. */
 function getMaxBannerCount({ sheet, isAligning, hasRun }) {
   if (sheet || isAligning) return 0;
   return hasRun ? 1 : 2;
 }
 
-/** The camera, the drawn sky and the controls over them. One sheet is open at a time. */
+/** Stacks CameraFeed, SkyCanvas and the controls for `observer`, with at most one `sheet`. */
 export function SkyView({ observer, viewport }) {
   const sky = useSky({ observer, viewport });
   const camera = useSkyCamera(sky);

@@ -1,4 +1,4 @@
-// The Skia objects of the draw functions. They are created when settings change, never per frame.
+// The Skia objects that `drawSky` uses. `useSkyStyle` creates them on a settings change only.
 import {
   ClipOp,
   PaintStyle,

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSkyTimeMs } from '../../hooks/time/useClockTimeMs';
-import { useSkyTime } from '../../hooks/time/useSkyTime';
+import { useSkyTime, useSkyTimeMs } from '../../hooks/time/useSkyTime';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useHiddenSatellitesNote } from '../../hooks/useHiddenSatellitesNote';
 import { setCalendarDate } from '../../utils/datePicker';
@@ -39,7 +38,7 @@ export function TimeSheet({ onClose }) {
     chooseTime(newTimeMs);
   }
 
-  function returnToNow() {
+  function resetTimeAndClose() {
     resetTime();
     onClose();
   }
@@ -49,7 +48,7 @@ export function TimeSheet({ onClose }) {
       overline={t('title')}
       title={formatTime(timeMs)}
       controls={
-        <Button variant="secondary" isCompact label={t('common:now')} onPress={returnToNow} />
+        <Button variant="secondary" isCompact label={t('common:now')} onPress={resetTimeAndClose} />
       }
       onClose={onClose}
       // `footer` is outside the ScrollView, which would capture a drag with a vertical component.

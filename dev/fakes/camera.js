@@ -4,7 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 import { createFakePermission } from './permission';
 import { SKY_IMAGE_BASE64 } from './skyImage';
 
-/** Returns a camera whose preview and still are one fixed image. */
+/** Returns a camera whose preview and still are SKY_IMAGE_BASE64. */
 export function createFakeCamera(scenario) {
   const camera = {
     ...createFakePermission({
@@ -12,7 +12,7 @@ export function createFakeCamera(scenario) {
       isAnswered: scenario.skipFirstRun,
     }),
     isGainAvailable: true,
-    /** A method of the service, unlike the real one, so that a test can replace it. */
+    /** Only the fake has `camera.captureStill`, so that a test can replace the still. */
     captureStill: async () => ({ base64: SKY_IMAGE_BASE64, rotationDeg: 0 }),
     Preview({ ref, onError }) {
       const reportError = useEffectEvent(onError);

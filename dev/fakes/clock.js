@@ -1,4 +1,4 @@
-/** Returns a clock that starts at the scenario's time and runs at the normal rate. */
+/** Returns a clock that starts at `scenario.timeUtc` and advances with `performance.now()`. */
 export function createFakeClock(scenario) {
   const offsetMs = Date.parse(scenario.timeUtc) - performance.now();
   return {

@@ -8,7 +8,7 @@ import { SKY_IMAGE_BASE64 } from './skyImage';
 import { createFakeStorage } from './storage';
 import appConfig from '../../app.config';
 
-function createConstantFlag(isEnabled) {
+function createFlagSubscription(isEnabled) {
   return function subscribe(listener) {
     listener(isEnabled);
     return () => {};
@@ -20,23 +20,23 @@ function createConstantFlag(isEnabled) {
  *
  * @param textsByKey the contents of storage
  * @param onOutput receives `{ type, text }` for each output of the app: 'speech', 'announcement',
- *   'chime', 'haptic', 'share', 'gallery', 'link' and 'error'. One with a photo has its `fileUri`.
+ *   'chime', 'haptic', 'share', 'gallery', 'link' and 'error'. A photo output also has `fileUri`.
  */
 export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
   const { version, extra } = appConfig;
-  const createOutput = (type) => async (text) => onOutput({ type, text });
+  const createOutputMethod = (type) => async (text) => onOutput({ type, text });
   return {
     accessibility: {
-      subscribeToScreenReader: createConstantFlag(scenario.screenReader),
-      subscribeToReduceMotion: createConstantFlag(scenario.reduceMotion),
-      announceText: createOutput('announcement'),
+      subscribeToScreenReader: createFlagSubscription(scenario.screenReader),
+      subscribeToReduceMotion: createFlagSubscription(scenario.reduceMotion),
+      announceText: createOutputMethod('announcement'),
     },
-    audio: { playChime: createOutput('chime') },
+    audio: { playChime: createOutputMethod('chime') },
     camera: createFakeCamera(scenario),
     clock,
     config: { ...extra, version, storeUrl: extra.playStoreUrl },
     forecastSource: createFakeForecastSource(scenario, clock),
-    haptics: { playSuccess: createOutput('haptic') },
+    haptics: { playSuccess: createOutputMethod('haptic') },
     keepAwake: { async acquireLock() {}, async releaseLock() {} },
     location: createFakeLocation(scenario, clock),
     logger: {
@@ -54,12 +54,12 @@ export function createFakeServices({ scenario, clock, textsByKey, onOutput }) {
     photoStorage: createFakePhotoStorage(scenario, textsByKey),
     purchases: createFakePurchases(scenario),
     sharing: {
-      shareText: createOutput('share'),
+      shareText: createOutputMethod('share'),
       sharePhoto: async ({ fileUri, message }) =>
         onOutput({ type: 'share', text: message, fileUri }),
-      openUrl: createOutput('link'),
+      openUrl: createOutputMethod('link'),
     },
-    speech: { speakText: createOutput('speech'), async stopSpeech() {} },
+    speech: { speakText: createOutputMethod('speech'), async stopSpeech() {} },
     storage: createFakeStorage(scenario, textsByKey),
     viewCapture: { captureView: async () => SKY_IMAGE_BASE64 },
   };

@@ -1,6 +1,6 @@
 import { createFakePermission } from './permission';
 
-/** Returns a location service at the scenario's coordinates. */
+/** Returns a location service whose fix is `scenario.lat` and `scenario.lon`. */
 export function createFakeLocation(scenario, clock) {
   return {
     ...createFakePermission({

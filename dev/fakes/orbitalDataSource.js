@@ -1,11 +1,11 @@
 import { formatCannedGroup } from './cannedOrbitalData';
 
-/** Returns an orbital data source whose `get` resolves to the canned element sets. */
+/** Returns an orbital data source whose `get` resolves to `formatCannedGroup(group)`. */
 export function createCannedOrbitalDataSource() {
   return { get: async (group) => formatCannedGroup(group) };
 }
 
-/** Returns an orbital data source that rejects, as the real one does without a connection. */
+/** Returns an orbital data source whose `get` rejects with a network error. */
 export function createFailingOrbitalDataSource() {
   return {
     async get(group) {

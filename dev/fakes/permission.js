@@ -1,11 +1,11 @@
 /** Returns permission methods. With `isDenied`, the first request gives 'blocked', as on iOS. */
 export function createFakePermission({ isDenied, isAnswered }) {
-  const answer = isDenied ? 'blocked' : 'granted';
-  let status = isAnswered ? answer : 'undetermined';
+  const answeredStatus = isDenied ? 'blocked' : 'granted';
+  let status = isAnswered ? answeredStatus : 'undetermined';
   return {
     getPermission: async () => status,
     async requestPermission() {
-      status = answer;
+      status = answeredStatus;
       return status;
     },
     async openSystemSettings() {},

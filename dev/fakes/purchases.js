@@ -1,4 +1,4 @@
-/** Returns a store that is 'unlocked', 'locked' until a purchase, or 'failing'. */
+/** Returns a purchases service. `purchase()` unlocks unless `scenario.purchase` is 'failing'. */
 export function createFakePurchases(scenario) {
   let isUnlocked = scenario.purchase === 'unlocked';
   return {

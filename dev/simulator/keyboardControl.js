@@ -1,13 +1,14 @@
 import { wrapDegrees } from '../../utils/math/angle';
+import { SECOND_MS } from '../../utils/math/duration';
 import { clampValue } from '../../utils/math/scalar';
 
-const STEPS_BY_KEY = {
-  ArrowLeft: { azimuth: -1 },
-  ArrowRight: { azimuth: 1 },
-  ArrowUp: { altitude: 1 },
-  ArrowDown: { altitude: -1 },
-  KeyQ: { roll: -1 },
-  KeyE: { roll: 1 },
+const SIGNS_BY_KEY = {
+  ArrowLeft: { azimuthSign: -1 },
+  ArrowRight: { azimuthSign: 1 },
+  ArrowUp: { altitudeSign: 1 },
+  ArrowDown: { altitudeSign: -1 },
+  KeyQ: { rollSign: -1 },
+  KeyE: { rollSign: 1 },
 };
 
 const TICK_INTERVAL_MS = 16;
@@ -18,12 +19,12 @@ const ACCELERATION_DEG_PER_S2 = 70;
 const MAX_SPEED_DEG_PER_S = 50;
 
 function turnPhone(phone, key, angleDeg) {
-  const { azimuth = 0, altitude = 0, roll = 0 } = STEPS_BY_KEY[key];
+  const { azimuthSign = 0, altitudeSign = 0, rollSign = 0 } = SIGNS_BY_KEY[key];
   const pose = phone.getPose();
   phone.setPose({
-    azimuthDeg: wrapDegrees(pose.azimuthDeg + azimuth * angleDeg),
-    altitudeDeg: clampValue(pose.altitudeDeg + altitude * angleDeg, -90, 90),
-    rollDeg: pose.rollDeg + roll * angleDeg,
+    azimuthDeg: wrapDegrees(pose.azimuthDeg + azimuthSign * angleDeg),
+    altitudeDeg: clampValue(pose.altitudeDeg + altitudeSign * angleDeg, -90, 90),
+    rollDeg: pose.rollDeg + rollSign * angleDeg,
   });
 }
 
@@ -32,7 +33,7 @@ export function attachKeyboardControl(phone) {
   const pressTimesMs = new Map();
 
   window.addEventListener('keydown', (event) => {
-    if (!STEPS_BY_KEY[event.code] || event.target.matches('input, textarea')) return;
+    if (!SIGNS_BY_KEY[event.code] || event.target.matches('input, textarea')) return;
     event.preventDefault();
     if (event.repeat) return;
     pressTimesMs.set(event.code, performance.now());
@@ -43,9 +44,9 @@ export function attachKeyboardControl(phone) {
 
   setInterval(() => {
     pressTimesMs.forEach((pressTimeMs, key) => {
-      const heldS = (performance.now() - pressTimeMs) / 1000;
-      const speedDegPerS = Math.min(heldS * ACCELERATION_DEG_PER_S2, MAX_SPEED_DEG_PER_S);
-      turnPhone(phone, key, (speedDegPerS * TICK_INTERVAL_MS) / 1000);
+      const pressDurationS = (performance.now() - pressTimeMs) / SECOND_MS;
+      const speedDegPerS = Math.min(pressDurationS * ACCELERATION_DEG_PER_S2, MAX_SPEED_DEG_PER_S);
+      turnPhone(phone, key, (speedDegPerS * TICK_INTERVAL_MS) / SECOND_MS);
     });
   }, TICK_INTERVAL_MS);
 }

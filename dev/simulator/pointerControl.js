@@ -1,16 +1,14 @@
+import { MAX_TAP_DISTANCE_PT } from '../../components/sky/SkyGestureArea';
 import { i18n } from '../../localization/i18n';
 import { applyDrag } from '../../utils/orientation/dragPose';
 import { createViewport } from '../../utils/projection/viewport';
-
-/** Equals the maximum distance of the sky's tap gesture, so that a tap never turns the phone. */
-const MIN_DRAG_DISTANCE_PT = 12;
 
 /** A drag across a 390 pt screen turns by 70°, and the 2° ring is still 22 pt of drag wide. */
 const TURN_GAIN = 2;
 
 /**
- * Turns `phone` while a mouse or a finger is dragged from the sky's gesture area. It turns in the
- * direction of the drag, as with the arrow keys, so that a drag obeys the arrow and the voice.
+ * Turns `phone` during a pointer drag that starts on SkyGestureArea. It turns in the direction of
+ * the drag, as in `attachKeyboardControl`, so a drag along the arrow approaches the target.
  */
 export function attachPointerControl(phone) {
   const skyLabel = i18n.t('sky:canvasLabel');
@@ -28,7 +26,7 @@ export function attachPointerControl(phone) {
     const { focalLengthPt, startPoint, previousPoint } = drag;
     const distancePt = Math.hypot(clientX - startPoint.x, clientY - startPoint.y);
     drag.previousPoint = { x: clientX, y: clientY };
-    drag.isTurning ||= distancePt > MIN_DRAG_DISTANCE_PT;
+    drag.isTurning ||= distancePt > MAX_TAP_DISTANCE_PT;
     if (!drag.isTurning) return;
 
     // `applyDrag` takes the displacement of the sky, which is opposite to the turn.

@@ -9,10 +9,10 @@ import { createPoseMatrix } from '../../utils/orientation/pose';
 import { isInViewport, projectPoint } from '../../utils/projection/projectPoint';
 import { createViewport } from '../../utils/projection/viewport';
 
-/** A phone's preview shows no fainter star. */
+/** Limiting magnitude of a phone's camera preview. */
 const MAX_MAGNITUDE = 2.2;
 
-/** An overexposed object's diameter grows with its brightness, from MAX_MAGNITUDE. */
+/** `diameterPt` at MAX_MAGNITUDE. A brighter object is larger, as it is when overexposed. */
 const MIN_DIAMETER_PT = 8;
 const DIAMETER_PT_PER_MAGNITUDE = 4;
 

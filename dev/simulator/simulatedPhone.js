@@ -17,6 +17,7 @@ const FIELD_INTERVAL_MS = 200;
 
 const TILT_NOISE_DEG = 0.15;
 const YAW_NOISE_DEG_BY_SOURCE = { deviceMotion: 0.5, compass: 3 };
+const DISTURBED_INTENSITY_FACTOR = 2;
 
 /** Returns uniform noise whose RMS is `rmsDeg`. */
 function sampleNoiseRad(rmsDeg) {
@@ -51,7 +52,7 @@ export function createSimulatedPhone(scenario, clock) {
     });
     const timeMs = clock.getElapsedMs();
     const sample = { deviceToMagneticEnu, sensorTimeMs: timeMs, source, timeMs };
-    // The angular velocity includes the noise, because a platform integrates the same gyroscope.
+    // `angularVelocityRadPerS` includes the noise, because a phone integrates it to get the sample.
     const angularVelocityRadPerS =
       source === 'deviceMotion' && previousSample
         ? computeAngularVelocity(previousSample, sample)
@@ -63,7 +64,7 @@ export function createSimulatedPhone(scenario, clock) {
   function measureField() {
     const fieldEnu = scaleVector(
       toEnuDirection({ azimuthDeg: field.declinationDeg, altitudeDeg: -field.inclinationDeg }),
-      field.intensityMicrotesla * (scenario.compassDisturbed ? 2 : 1)
+      field.intensityMicrotesla * (scenario.compassDisturbed ? DISTURBED_INTENSITY_FACTOR : 1)
     );
     return transformVector(transposeMatrix(createPoseMatrix(truePose.getValue())), fieldEnu);
   }

@@ -7,6 +7,7 @@ import { readStoredSettings, writeStoredSettings } from '../fakes/storage';
 import { parseScenario } from '../scenario';
 import { createCanvasCapture } from './canvasCapture';
 import { attachKeyboardControl } from './keyboardControl';
+import { createOutputPanel } from './outputPanel';
 import { attachPointerControl } from './pointerControl';
 import { createSimulatedCamera } from './simulatedCamera';
 import { createSimulatedPhone } from './simulatedPhone';
@@ -14,29 +15,17 @@ import { createSimulatedPhone } from './simulatedPhone';
 const scenario = parseScenario(window.location.search);
 if (scenario.skipFirstRun) writeStoredSettings(localStorage, { hasCompletedFirstRun: true });
 if (scenario.nightMode) writeStoredSettings(localStorage, { nightMode: true });
-// The fake permissions read `skipFirstRun`, so this keeps their answers across a page reload.
+// The fake permissions read `skipFirstRun`, so their status persists across a page reload.
 scenario.skipFirstRun = readStoredSettings(localStorage)?.hasCompletedFirstRun ?? false;
 
-const outputs = [];
-
-function recordOutput({ type, text, fileUri }) {
-  outputs.push({ type, text, fileUri });
-  const item = document.createElement('li');
-  item.textContent = type === 'speech' ? `“${text}”` : `[${type}] ${text ?? ''}`;
-  document.getElementById('outputs').prepend(item);
-  if (type === 'speech') {
-    speechSynthesis.cancel();
-    speechSynthesis.speak(new SpeechSynthesisUtterance(text));
-  }
-}
-
+const outputPanel = createOutputPanel();
 const clock = createFakeClock(scenario);
 const phone = createSimulatedPhone(scenario, clock);
 const fakeServices = createFakeServices({
   scenario,
   clock,
   textsByKey: localStorage,
-  onOutput: recordOutput,
+  onOutput: outputPanel.recordOutput,
 });
 const services = {
   ...fakeServices,
@@ -49,8 +38,8 @@ attachKeyboardControl(phone);
 attachPointerControl(phone);
 globalThis.simulator = {
   setOrientation: phone.setPose,
-  getOutputs: () => outputs,
-  getSpokenPhrases: () => outputs.filter(({ type }) => type === 'speech').map(({ text }) => text),
+  getOutputs: outputPanel.getOutputs,
+  getSpokenPhrases: outputPanel.getSpokenPhrases,
 };
 
 registerRootComponent(() => <App services={services} />);

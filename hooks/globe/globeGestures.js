@@ -23,8 +23,8 @@ export function createDragGesture(
     .onEnd(({ velocityX, velocityY }) => {
       if (!hasInertia) return;
       const dragPerSecond = { deltaXPt: velocityX, deltaYPt: velocityY };
-      const velocity = computeDragRotation(dragPerSecond, radiusPt.get(), rollDeg).longitudeDeg;
-      longitudeDeg.set(withDecay({ velocity }));
+      const rotationPerSecond = computeDragRotation(dragPerSecond, radiusPt.get(), rollDeg);
+      longitudeDeg.set(withDecay({ velocity: rotationPerSecond.longitudeDeg }));
     });
 }
 

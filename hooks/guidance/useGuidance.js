@@ -18,7 +18,7 @@ import { useShowToast } from '../useToast';
 const ControllerContext = createContext(null);
 const OrientationPipelineContext = createContext(null);
 
-/** Returns what guidanceText.js needs besides the controller's status. */
+/** Returns the fields of `formatPhrase`'s context that are not in `controller.status`. */
 function useTextContext() {
   return { ...useTimeFormat(), orbitalDataStatus: useSatellites().orbitalDataStatus };
 }
@@ -38,7 +38,7 @@ function useEnvironment() {
   };
 }
 
-/** Owns the run and the Align correction, so that both outlast the Sky view. */
+/** Provides `controller` and `orientationPipeline`, which keep their state if SkyView unmounts. */
 export function GuidanceProvider({ children }) {
   const services = useServices();
   const skyTime = useSkyTime();
@@ -73,13 +73,13 @@ export function useOrientationPipeline() {
   return useContext(OrientationPipelineContext);
 }
 
-/** Returns one field of the controller's status. The caller renders only when it changes. */
+/** Returns the field `fieldName` of `controller.status`. Only its change renders the caller. */
 export function useGuidanceField(fieldName) {
   const { status } = useGuidanceController();
   return useSyncExternalStore(status.subscribe, () => status.getValue()[fieldName]);
 }
 
-/** Returns the controller's whole status, with the other fields that guidanceText.js needs. */
+/** Returns every field of `controller.status`, merged with the result of `useTextContext`. */
 export function useGuidanceStatus() {
   const { status } = useGuidanceController();
   return { ...useSyncExternalStore(status.subscribe, status.getValue), ...useTextContext() };

@@ -16,10 +16,14 @@ export function useSuccessAgeMs() {
 
   useEffect(() => {
     if (foundTimeMs === null) return undefined;
-    // After a remount the remaining duration is 0, so the animation does not repeat.
-    const duration = Math.max(foundTimeMs + FOUND_DURATION_MS - clock.getElapsedMs(), 0);
+    // After a remount `remainingMs` is 0, so the animation does not repeat.
+    const remainingMs = Math.max(foundTimeMs + FOUND_DURATION_MS - clock.getElapsedMs(), 0);
     // `drawSuccess` applies Reduce Motion itself, as a fade.
-    const options = { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+    const options = {
+      duration: remainingMs,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    };
     successAgeMs.set(withTiming(FOUND_DURATION_MS, options));
     return () => successAgeMs.set(0);
   }, [clock, foundTimeMs, successAgeMs]);

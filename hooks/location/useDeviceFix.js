@@ -18,7 +18,7 @@ function useLatestFix() {
   const { value: storedFix, store } = useStoredValue(DEVICE_FIX_STORE);
   const [currentFix, setCurrentFix] = useState(null);
 
-  // Release 1.0.0 stored unrounded coordinates.
+  // Migrates a `storedFix` from release 1.0.0, whose `lat` and `lon` are not rounded.
   useEffect(() => {
     if (storedFix && !isFixRounded(storedFix)) store.updateValue(roundFix).catch(ignoreLoggedError);
   }, [store, storedFix]);

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../useServices';
+import { usePhotoLibrary } from './usePhotoLibrary';
 import { useSharePhoto } from './useSharePhoto';
 import { useShowToast } from '../useToast';
 
@@ -12,9 +13,10 @@ import { useShowToast } from '../useToast';
  *   'unsaved', 'saving', 'stored' (while the gallery prompt or the share sheet may be open) or
  *   'finished'.
  */
-export function useCaptureSave(library) {
+export function useCaptureSave() {
   const { t } = useTranslation('photos');
   const { viewCapture, logger } = useServices();
+  const library = usePhotoLibrary();
   const showToast = useShowToast();
   const sharePhoto = useSharePhoto();
   const capturedViewRef = useRef(null);

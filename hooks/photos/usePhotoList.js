@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { PHOTOS_STORE } from '../../utils/storage/photos';
 import { useServices } from '../useServices';
 import { useStoredValue } from '../useStore';
+import { usePhotoLibrary } from './usePhotoLibrary';
 
 /**
- * Reconciles the index of `library` with its files, and returns `{ photos, status, wasCorrupt,
+ * Calls `library.reconcileIndex` on mount, and returns `{ photos, status, wasCorrupt,
  * retryLoad() }`. `status` is 'loading', 'ready' or 'readFailed'.
  */
-export function usePhotoList(library) {
+export function usePhotoList() {
+  const library = usePhotoLibrary();
   const { value: photos, wasCorrupt } = useStoredValue(PHOTOS_STORE);
   const { logger } = useServices();
   const [status, setStatus] = useState('loading');

@@ -31,7 +31,7 @@ export function useDragOrientation({ orientation, observer, viewport, isEnabled 
       publishOrientation(createPoseMatrix({ azimuthDeg, altitudeDeg: INITIAL_ALTITUDE_DEG }));
     }
     const timer = setInterval(() => {
-      // With another `source`, republishing a stopped sensor's last sample would complete a hold.
+      // Republish only the `source` 'drag'. A stopped sensor's last sample would complete a hold.
       const { deviceToEnu, source } = orientation.getValue();
       if (source === 'drag') publishOrientation(deviceToEnu);
     }, TICK_INTERVAL_MS);

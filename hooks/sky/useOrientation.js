@@ -16,14 +16,15 @@ export function useOrientation({ observer, isActive }) {
   const services = useServices();
   const pipeline = useOrientationPipeline();
   const [orientation] = useState(() => createObservable(null));
+  const [compassMonitor] = useState(createCompassMonitor);
   const [sensorSource, setSensorSource] = useState(null);
   const [needsCalibration, setNeedsCalibration] = useState(false);
 
+  // React can render once more after `setNeedsCalibration` with an unchanged value.
   const reportCalibration = useEffectEvent((isNeeded) => {
     if (isNeeded !== needsCalibration) setNeedsCalibration(isNeeded);
   });
 
-  const [compassMonitor] = useState(createCompassMonitor);
   useEffect(() => {
     if (!isActive) return undefined;
     const expectedField = computeMagneticField(observer, services.clock.getTimeMs());

@@ -13,12 +13,10 @@ import { useScene } from './useScene';
  */
 export function useSky({ observer, viewport }) {
   const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isForeground = useIsForeground();
+  const isActive = isForeground && isFocused;
   const scene = useScene({ observer, isActive });
-  const { orientation, sensorSource, needsCalibration } = useOrientation({
-    observer,
-    isActive,
-  });
+  const { orientation, sensorSource, needsCalibration } = useOrientation({ observer, isActive });
   const isDragMode = sensorSource === 'none';
   const dragSky = useDragOrientation({
     orientation,
@@ -29,7 +27,6 @@ export function useSky({ observer, viewport }) {
   useKeepAwake(isActive);
 
   return {
-    observer,
     isActive,
     scene,
     orientation,

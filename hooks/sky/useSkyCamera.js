@@ -18,6 +18,7 @@ export function useSkyCamera({ isActive, isDragMode }) {
   const isEnabled = isActive && isGranted && !isDragMode;
   const hasFailed = hasError || hasTimedOut;
 
+  // The cleanup runs on each change of `isEnabled`, so the next activation retries the camera.
   useEffect(() => {
     return function resetFailure() {
       setHasError(false);

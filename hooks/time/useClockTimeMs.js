@@ -2,7 +2,6 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { useIsForeground } from '../useIsForeground';
 import { useServices } from '../useServices';
-import { useChosenTimeMs } from './useSkyTime';
 
 /** Returns a store that reads `clock` on creation and, if `isRunning`, every `intervalMs`. */
 function createClockStore(clock, intervalMs, isRunning) {
@@ -20,7 +19,7 @@ function createClockStore(clock, intervalMs, isRunning) {
   };
 }
 
-/** Returns the real time, read every `intervalMs` in the foreground and on each return to it. */
+/** Returns `clock.getTimeMs()`, read every `intervalMs` while `isForeground` and on its change. */
 export function useClockTimeMs(intervalMs) {
   const { clock } = useServices();
   const isForeground = useIsForeground();
@@ -29,10 +28,4 @@ export function useClockTimeMs(intervalMs) {
     [clock, intervalMs, isForeground]
   );
   return useSyncExternalStore(store.subscribe, store.getTimeMs);
-}
-
-/** Returns the chosen time if one is set, otherwise the result of `useClockTimeMs`. */
-export function useSkyTimeMs(intervalMs) {
-  const clockTimeMs = useClockTimeMs(intervalMs);
-  return useChosenTimeMs() ?? clockTimeMs;
 }

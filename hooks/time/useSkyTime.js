@@ -3,6 +3,7 @@ import { createContext, useContext, useState, useSyncExternalStore } from 'react
 import { createObservable } from '../../utils/observable';
 import { clampSkyTime } from '../../utils/skyTime';
 import { useServices } from '../useServices';
+import { useClockTimeMs } from './useClockTimeMs';
 
 const SkyTimeContext = createContext(null);
 
@@ -29,8 +30,14 @@ export function useSkyTime() {
   return useContext(SkyTimeContext);
 }
 
-/** Returns the chosen time, or null in the live sky. The caller renders on every scrub step. */
+/** Returns the chosen time in epoch ms, or null. Each `chooseTime` call renders the caller. */
 export function useChosenTimeMs() {
   const { subscribe, getChosenTimeMs } = useSkyTime();
   return useSyncExternalStore(subscribe, getChosenTimeMs);
+}
+
+/** Returns `useChosenTimeMs()` unless it is null, otherwise `useClockTimeMs(intervalMs)`. */
+export function useSkyTimeMs(intervalMs) {
+  const clockTimeMs = useClockTimeMs(intervalMs);
+  return useChosenTimeMs() ?? clockTimeMs;
 }

@@ -5,12 +5,12 @@ import { SECOND_MS } from '../../utils/math/duration';
 import { useClockTimeMs } from '../time/useClockTimeMs';
 import { useSatellites } from '../useSatellites';
 
-/** A pass can last under a minute, and its card must not outlive it by much. */
+/** Maximum delay until a finished pass leaves `tonightCards`. A pass can last under 60 s. */
 const UPDATE_INTERVAL_MS = 10 * SECOND_MS;
 
 /**
- * Returns the result of `findHighlights` for the real time. The first render returns null, so that
- * the screen transition starts before the calculation.
+ * Returns the result of `findHighlights` at `useClockTimeMs`. In the first render `timeMs` and the
+ * result are null, so that the screen transition starts before the calculation.
  */
 export function useHighlights(observer) {
   const { satellites, orbitalDataStatus } = useSatellites();

@@ -1,5 +1,5 @@
 import { drawLevelLine, drawReference, drawSegments } from './drawGuideLines';
-import { CLOSE_DURATION_MS, drawSuccess } from './drawSuccess';
+import { computeCloseFraction, drawSuccess } from './drawSuccess';
 import { toDegrees } from '../../../utils/math/angle';
 import { computeSmoothstep } from '../../../utils/math/scalar';
 import { computeBoxDistancePt } from '../../../utils/projection/labelLayout';
@@ -87,11 +87,10 @@ function drawArrow(frame, { angleRad, isWarning }, { x, y, opacity, badge }) {
 export function drawGuidance(frame, overlay, layout) {
   'worklet';
   const { ringRadiusPt, targetPoint, arrow, labels } = layout;
-  // The marker fades in as the arrow fades out, and fades out as the success ring closes.
   const trailOpacity = 1 - (arrow?.opacity ?? 0);
-  const markerOpacity =
-    trailOpacity *
-    computeSmoothstep(CLOSE_DURATION_MS, 0, overlay.isFound ? frame.successAgeMs : 0);
+  // The ring of `drawSuccess` replaces the marker as `closeFraction` goes from 0 to 1.
+  const closeFraction = overlay.isFound ? computeCloseFraction(frame.successAgeMs) : 0;
+  const markerOpacity = trailOpacity * (1 - closeFraction);
   if (overlay.isFound) drawSuccess(frame, targetPoint, ringRadiusPt, frame.successAgeMs);
   drawSegments(frame, overlay.segmentsEnu);
   if (overlay.levelCenter) drawLevelLine(frame, overlay.levelCenter);

@@ -28,7 +28,7 @@ function createTestOverlay({ offsetDeg = 0, ...fields }) {
 const FOUND_OVERLAY = createTestOverlay({ offsetDeg: 0.1, isFound: true });
 const REFERENCE = { id: 'reference', name: 'Vega', directionEnu: createDirectionAbove(10) };
 
-const isAccent = ({ red, green }) => green > 150 && red < 100;
+const hasAccentColor = ({ red, green }) => green > 150 && red < 100;
 
 const FRAME_CASES = [
   ['an arrow', { overlay: createTestOverlay({ offsetDeg: 100 }) }],
@@ -48,7 +48,7 @@ test.each([
     'success under Reduce Motion',
     { overlay: FOUND_OVERLAY, successAgeMs: 100, style: { isMotionReduced: true } },
   ],
-])('an isolated UI thread draws %s as the JavaScript thread does', (_name, frame) => {
+])('drawSky as an isolated worklet draws %s with the same mean green channel', (_name, frame) => {
   expect(renderFrame({ ...frame, draw: isolateWorklet(drawSky) }).computeMeanChannel('green')).toBe(
     renderFrame(frame).computeMeanChannel('green')
   );
@@ -73,27 +73,27 @@ describe('with an overlay', () => {
     expect(listTexts({ reference: { ...REFERENCE, id: 'hip-24436' } })).not.toContain('Rigel');
   });
 
-  test('isSkyHidden gives no label', () => {
+  test('draws no label if isSkyHidden is true', () => {
     expect(listTexts({ isSkyHidden: true })).toEqual([]);
   });
 });
 
-test('the reticle has a radius of 2°', () => {
+test('draws the 2° reticle at a radius of 22 pt', () => {
   const { getPixel } = renderFrame({ overlay: createTestOverlay({ offsetDeg: 100 }) });
-  const isLit = (right) => getPixel(right, 0).red > 100;
-  expect([-3, 0, 3].map((offsetPt) => isLit(RING_RADIUS_PT + offsetPt))).toEqual([
+  const isReticleAt = (rightPt) => getPixel(rightPt, 0).red > 100;
+  expect([-3, 0, 3].map((offsetPt) => isReticleAt(RING_RADIUS_PT + offsetPt))).toEqual([
     false,
     true,
     false,
   ]);
 });
 
-test('the hold ring fills clockwise from the top', () => {
+test('holdFraction 0.4 fills the right side of the ring but not the left', () => {
   const { getPixel } = renderFrame({
     overlay: createTestOverlay({ offsetDeg: 0.1, holdFraction: 0.4 }),
   });
-  expect(isAccent(getPixel(RING_RADIUS_PT, 0))).toBe(true);
-  expect(isAccent(getPixel(-RING_RADIUS_PT, 0))).toBe(false);
+  expect(hasAccentColor(getPixel(RING_RADIUS_PT, 0))).toBe(true);
+  expect(hasAccentColor(getPixel(-RING_RADIUS_PT, 0))).toBe(false);
 });
 
 test.each([-2, -1, -0.2, 0, 0.2, 1, 2])('labels a target %d° above the reticle', (offsetDeg) => {
@@ -118,34 +118,32 @@ test('a level line 2° below the aim passes 22 pt below the screen center', () =
 
 test('an arrow at angle 0 is drawn at the top edge, with its tip upward', () => {
   const { getPixel } = renderFrame({ overlay: createTestOverlay({ offsetDeg: 100 }) });
-  const isArrowAt = (right, y) => isAccent(getPixel(right, y - HEIGHT / 2));
+  const isArrowAt = (rightPt, yPt) => hasAccentColor(getPixel(rightPt, yPt - HEIGHT / 2));
   expect([isArrowAt(0, 20), isArrowAt(12, 20), isArrowAt(12, 46)]).toEqual([true, false, true]);
 });
 
-test.each([
-  [false, true],
-  [true, false],
-])(
-  'with isMotionReduced=%s, whether the success moment moves is %s',
-  (isMotionReduced, expected) => {
-    const [earlier, later] = [600, 1200].map((successAgeMs) =>
-      renderFrame({
-        overlay: FOUND_OVERLAY,
-        successAgeMs,
-        style: { isMotionReduced },
-      }).computeMeanChannel('green')
-    );
-    expect(earlier !== later).toBe(expected);
+describe('between successAgeMs 600 and 1200', () => {
+  function computeMeanGreen(successAgeMs, isMotionReduced) {
+    const frame = renderFrame({ overlay: FOUND_OVERLAY, successAgeMs, style: { isMotionReduced } });
+    return frame.computeMeanChannel('green');
   }
-);
 
-test('the success moment keeps the screen under 3% of full brightness', () => {
+  test('the frame changes if isMotionReduced is false', () => {
+    expect(computeMeanGreen(1200, false)).not.toBe(computeMeanGreen(600, false));
+  });
+
+  test('the frame is constant if isMotionReduced is true', () => {
+    expect(computeMeanGreen(1200, true)).toBe(computeMeanGreen(600, true));
+  });
+});
+
+test('at successAgeMs 700, the mean green channel is under 3% of 255', () => {
   expect(
     renderFrame({ overlay: FOUND_OVERLAY, successAgeMs: 700 }).computeMeanChannel('green')
   ).toBeLessThan(0.03 * 255);
 });
 
-test.each(FRAME_CASES)('in night mode %s has no green or blue', (_name, frameInput) => {
+test.each(FRAME_CASES)('with NIGHT_PALETTE, %s has no green or blue', (_name, frameInput) => {
   const frame = renderFrame({
     ...frameInput,
     style: { palette: NIGHT_PALETTE },

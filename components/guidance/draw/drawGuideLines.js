@@ -2,14 +2,14 @@ import { REFERENCE_RADIUS_PT } from './layoutGuidance';
 import { toEnuDirection } from '../../../utils/math/direction';
 import { projectEnuDirection } from '../../sky/draw/primitives';
 
-/** A segment ends this far from each endpoint, which leaves a figure's stars uncovered. */
+/** Gap at both ends of a `guideLine` segment, so that it does not cover a figure's stars. */
 const SEGMENT_GAP_PT = 4;
 
-/** Azimuth between the vertices of the level line. */
+/** Azimuth span of each dash of `drawLevelLine`. */
 const LEVEL_STEP_DEG = 4;
 
-/** Half the level line's length in azimuth. A full circle would pass other bright objects. */
-const LEVEL_REACH_DEG = 34;
+/** Maximum azimuth offset from `centerDeg`. A 360° line would cross other bright objects. */
+const LEVEL_HALF_SPAN_DEG = 34;
 
 /** Draws the line from `start` to `end`, shortened by `startGapPt` and `endGapPt`. */
 function drawShortenedLine({ canvas, style }, start, end, startGapPt, endGapPt) {
@@ -45,7 +45,11 @@ export function drawSegments(frame, segmentsEnu) {
 /** Draws a dashed arc of constant `altitudeDeg` that is centered on `centerDeg`. */
 export function drawLevelLine(frame, { altitudeDeg, azimuthDeg: centerDeg }) {
   'worklet';
-  for (let offsetDeg = -LEVEL_REACH_DEG; offsetDeg < LEVEL_REACH_DEG; offsetDeg += LEVEL_STEP_DEG) {
+  for (
+    let offsetDeg = -LEVEL_HALF_SPAN_DEG;
+    offsetDeg < LEVEL_HALF_SPAN_DEG;
+    offsetDeg += LEVEL_STEP_DEG
+  ) {
     const azimuthDeg = centerDeg + offsetDeg;
     drawSegment(
       frame,

@@ -2,10 +2,10 @@ import { FOUND_DURATION_MS } from '../../../utils/guidance/guidanceReducer';
 import { clampValue, computeSmoothstep, interpolateValue } from '../../../utils/math/scalar';
 import { drawGlow, setOpacity } from '../../sky/draw/primitives';
 
-/** The full hold ring moves from the screen center to the target in this time. */
-export const CLOSE_DURATION_MS = 220;
-const FADE_IN_MS = 350;
-const FADE_OUT_MS = 900;
+/** Duration of the movement of `holdRing` from the screen center to the target. */
+const CLOSE_DURATION_MS = 220;
+const FADE_IN_DURATION_MS = 350;
+const FADE_OUT_DURATION_MS = 900;
 
 const RIPPLE_DELAYS_MS = [120, 380, 640];
 const RIPPLE_DURATION_MS = 1500;
@@ -13,6 +13,12 @@ const RIPPLE_DURATION_MS = 1500;
 /** Multiples of `ringRadiusPt`. */
 const RIPPLE_END_RADII = 7;
 const GLOW_RADII = 5;
+
+/** Returns the position of `holdRing` at `ageMs`: 0 at the screen center, 1 at the target. */
+export function computeCloseFraction(ageMs) {
+  'worklet';
+  return computeSmoothstep(0, CLOSE_DURATION_MS, ageMs);
+}
 
 function drawRipples({ canvas, style }, point, ringRadiusPt, ageMs) {
   'worklet';
@@ -40,7 +46,7 @@ function drawDimming({ canvas, style }, point, opacity) {
 
 /**
  * Draws the success moment `ageMs` after the hold completed. After FOUND_DURATION_MS only the ring
- * remains. Under Reduce Motion nothing moves, and the same elements fade.
+ * remains. With `style.isMotionReduced` there are no ripples, and only opacities change.
  */
 export function drawSuccess(frame, point, ringRadiusPt, ageMs) {
   'worklet';
@@ -48,14 +54,14 @@ export function drawSuccess(frame, point, ringRadiusPt, ageMs) {
   const { canvas, style, viewport } = frame;
   const { holdRing, successGlow } = style.paints;
   const intensity =
-    computeSmoothstep(0, FADE_IN_MS, ageMs) *
-    computeSmoothstep(FOUND_DURATION_MS, FOUND_DURATION_MS - FADE_OUT_MS, ageMs);
+    computeSmoothstep(0, FADE_IN_DURATION_MS, ageMs) *
+    computeSmoothstep(FOUND_DURATION_MS, FOUND_DURATION_MS - FADE_OUT_DURATION_MS, ageMs);
   if (intensity > 0) {
     drawDimming(frame, point, intensity);
     drawGlow(canvas, point, GLOW_RADII * ringRadiusPt, setOpacity(successGlow, intensity));
   }
 
-  const closeFraction = computeSmoothstep(0, CLOSE_DURATION_MS, ageMs);
+  const closeFraction = computeCloseFraction(ageMs);
   if (style.isMotionReduced) {
     canvas.drawCircle(
       viewport.centerX,

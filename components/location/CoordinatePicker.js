@@ -8,7 +8,7 @@ import { useTapGuard } from '../DoubleTapGuard';
 import { WorldMap } from './WorldMap';
 
 /** A `WorldMap` of `coordinates` on which a tap calls `onPick({ lat, lon })`. */
-export function WorldGrid({ coordinates, onPick }) {
+export function CoordinatePicker({ coordinates, onPick }) {
   const { t } = useTranslation('location');
   const [size, handleLayout] = useLayoutSize();
   const acceptTap = useTapGuard();
