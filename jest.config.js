@@ -18,12 +18,20 @@ const BABEL_PACKAGE_PATHS = [
 /** In Jest's sandbox, reading a global is many times slower than reading one of these bindings. */
 const INJECTED_GLOBALS = ['Array', 'Error', 'Float32Array', 'Math', 'Number', 'Object', 'Symbol'];
 
+const ESBUILD_TRANSFORMER = '<rootDir>/tests/support/esbuildTransformer.js';
+
+/** Outside the phone projects, only test files need Babel, which hoists their `jest.mock` calls. */
+const NODE_TRANSFORM = {
+  '\\.test\\.js$': 'babel-jest',
+  '\\.m?js$': [ESBUILD_TRANSFORMER, { sourcemap: true }],
+};
+
 /** Returns Jest's `transform`: Babel for the app, as for Hermes, and esbuild for most packages. */
-function createTransform(platform) {
+function createPhoneTransform(platform) {
   const esbuildPattern = `/node_modules/(?!${BABEL_PACKAGE_PATHS.join('|')}).+\\.(m?js|tsx?)$`;
   const caller = { name: 'metro', bundler: 'jest', platform };
   return {
-    [esbuildPattern]: ['<rootDir>/tests/support/esbuildTransformer.js', { platform }],
+    [esbuildPattern]: [ESBUILD_TRANSFORMER, { define: { 'process.env.EXPO_OS': `'${platform}'` } }],
     // `engine: 'hermes'` counts default parameters in a function's `length`, which would make
     // `test.each` wait for a `done` callback.
     '\\.test\\.js$': ['babel-jest', { caller }],
@@ -36,7 +44,7 @@ const unitProject = {
   displayName: 'unit',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{utils,scripts,localization}/**/*.test.js', '<rootDir>/**/*.node.test.js'],
-  transform: createTransform('ios'),
+  transform: NODE_TRANSFORM,
   // p-timeout and the d3 packages publish only ES modules.
   transformIgnorePatterns: ['/node_modules/(?!d3-|internmap|p-timeout)'],
   sandboxInjectedGlobals: INJECTED_GLOBALS,
@@ -52,7 +60,7 @@ function createPhoneProject(platform, testDirectories) {
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     testPathIgnorePatterns: ['\\.node\\.test\\.js$'],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/app/emptyModule.js' },
-    transform: createTransform(platform),
+    transform: createPhoneTransform(platform),
     transformIgnorePatterns: [
       ...expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`)
@@ -75,6 +83,7 @@ const browserProject = {
   displayName: 'browser',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/e2e/**/*.test.js'],
+  transform: NODE_TRANSFORM,
   sandboxInjectedGlobals: INJECTED_GLOBALS,
   globalSetup: '<rootDir>/e2e/support/startPreviewServer.js',
   setupFilesAfterEnv: ['<rootDir>/e2e/support/setUpBrowserTests.js'],

@@ -1,20 +1,20 @@
-// A Jest transformer for packages that need only ES module, JSX and TypeScript syntax compiled.
+// A Jest transformer for files that need only ES module, JSX and TypeScript syntax compiled.
 const path = require('node:path');
 
 const { transformSync } = require('esbuild');
 
 const LOADERS_BY_EXTENSION = { '.js': 'jsx', '.mjs': 'js', '.ts': 'ts', '.tsx': 'tsx' };
 
-/** Returns `{ code }` as CommonJS. `transformerConfig.platform` becomes `process.env.EXPO_OS`. */
+/** Returns `{ code, map }` as CommonJS. `transformerConfig` holds further esbuild options. */
 function transformSource(sourceText, sourcePath, { transformerConfig }) {
-  const { code } = transformSync(sourceText, {
+  const { code, map } = transformSync(sourceText, {
     sourcefile: sourcePath,
     loader: LOADERS_BY_EXTENSION[path.extname(sourcePath)],
     format: 'cjs',
     jsx: 'automatic',
-    define: { 'process.env.EXPO_OS': JSON.stringify(transformerConfig.platform) },
+    ...transformerConfig,
   });
-  return { code };
+  return { code, map };
 }
 
 module.exports = { process: transformSource };

@@ -18,9 +18,7 @@ function renderImage({ width, height }, draw) {
   return surface.makeImageSnapshot();
 }
 
-/**
- * Returns a planet map of equal cells, from `colorRows` that run north to south and west to east.
- */
+/** Returns a planet map of equal cells. `colorRows` run north to south, and each west to east. */
 export function createGridTexture(colorRows) {
   const cellWidth = 360 / colorRows[0].length;
   const cellHeight = 180 / colorRows.length;
@@ -42,19 +40,27 @@ export function renderBytes(size, draw) {
   return renderImage(size, draw).readPixels(0, 0, format);
 }
 
-/** Returns the result of `renderBytes` as rows of `{ red, green, blue, alpha }`. */
+/** Returns `{ x, y, red, green, blue, alpha }` for each pixel of the RGBA bytes `data`. */
+export function listPixels({ data, width }) {
+  return Array.from({ length: data.length / CHANNEL_COUNT }, (_value, index) => ({
+    x: index % width,
+    y: Math.floor(index / width),
+    red: data[CHANNEL_COUNT * index],
+    green: data[CHANNEL_COUNT * index + 1],
+    blue: data[CHANNEL_COUNT * index + 2],
+    alpha: data[CHANNEL_COUNT * index + 3],
+  }));
+}
+
+/** Returns the result of `renderBytes` as rows of the objects of `listPixels`. */
 export function renderPixels(size, draw) {
-  const bytes = renderBytes(size, draw);
+  const pixels = listPixels({ data: renderBytes(size, draw), width: size.width });
   return Array.from({ length: size.height }, (_row, y) =>
-    Array.from({ length: size.width }, (_pixel, x) => {
-      const offset = (y * size.width + x) * CHANNEL_COUNT;
-      const [red, green, blue, alpha] = bytes.slice(offset, offset + CHANNEL_COUNT);
-      return { red, green, blue, alpha };
-    })
+    pixels.slice(y * size.width, (y + 1) * size.width)
   );
 }
 
-/** Returns the length that is covered along a line of `pixels`, to a fraction of a pixel. */
+/** Returns the opaque length of a line of `pixels`: the sum of `alpha` / 255. */
 export function measureCoveragePx(pixels) {
   return pixels.reduce((sum, { alpha }) => sum + alpha / 255, 0);
 }
@@ -63,15 +69,4 @@ export function measureCoveragePx(pixels) {
 export function getDominantChannels(pixel) {
   const threshold = Math.max(pixel.red, pixel.green, pixel.blue) / 2;
   return ['red', 'green', 'blue'].filter((channel) => pixel[channel] > threshold).join('+');
-}
-
-/** Returns `{ x, y, red, green, blue }` for each pixel of the RGBA bytes `data`. */
-export function listPixels({ data, width }) {
-  return Array.from({ length: data.length / 4 }, (_value, index) => ({
-    x: index % width,
-    y: Math.floor(index / width),
-    red: data[4 * index],
-    green: data[4 * index + 1],
-    blue: data[4 * index + 2],
-  }));
 }

@@ -1,6 +1,7 @@
 import { setDeviceLocale } from '../deviceLocale';
 
 jest.mock('@shopify/react-native-skia', () => require('./skiaMock').createSkiaMock());
+jest.mock('../../../components/photos/images', () => require('./imagesMock').createImagesMock());
 jest.mock('expo-sensors', () => require('./sensors').SENSORS);
 jest.mock(
   'react-native-safe-area-context',
