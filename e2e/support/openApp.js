@@ -20,13 +20,12 @@ async function waitUntil(getValue) {
   throw new Error(`Timeout after ${TIMEOUT_MS} ms waiting for: ${getValue}`);
 }
 
-/** Runs in the page. Resolves after 6 samples at 60 Hz, in which the filter accepts a pose. */
-function waitForSamples() {
-  return new Promise((resolve) => {
-    const skipSamples = (sampleCount) =>
-      sampleCount === 0 ? resolve() : setTimeout(() => skipSamples(sampleCount - 1), 17);
-    skipSamples(6);
-  });
+/** Runs in the page. Waits for 6 samples, in which the filter accepts a pose, and then a frame. */
+async function waitForPoseFrame() {
+  for (let sampleIndex = 0; sampleIndex < 6; sampleIndex++) {
+    await new Promise((resolve) => setTimeout(resolve, 1000 / 60));
+  }
+  await new Promise((resolve) => requestAnimationFrame(resolve));
 }
 
 async function preparePage({
@@ -81,7 +80,7 @@ async function openApp(scenario = {}, device = {}) {
     waitForDrawnText: (expected) =>
       waitUntil(async () => {
         const earlier = await app.findDrawnText(expected);
-        await page.evaluate(waitForSamples);
+        await page.evaluate(waitForPoseFrame);
         const later = await app.findDrawnText(expected);
         return (
           earlier && later && Math.hypot(later.x - earlier.x, later.y - earlier.y) < 4 && later
