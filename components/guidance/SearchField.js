@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getSearchIndex } from '../../utils/catalog/searchIndex';
 import { Icon } from '../Icon';
 import { SpringPressable } from '../SpringPressable';
 import { ThemedTextInput } from '../TextField';
@@ -21,6 +22,8 @@ export function SearchField({ query, onChange }) {
         className="flex-1 px-2.5"
         value={query}
         onChangeText={onChange}
+        // Builds the index before the first keystroke, which could otherwise exceed one frame.
+        onFocus={getSearchIndex}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
