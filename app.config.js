@@ -3,7 +3,7 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'com.upyonder.app';
 
 /** `ios.buildNumber` and `android.versionCode`. Both stores require an increase for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** `npm run check:release` rejects an empty or malformed value. See docs/releasing.md. */
 const PUBLISHER_VALUES = {
