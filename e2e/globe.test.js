@@ -1,7 +1,5 @@
-const { PNG } = require('pngjs');
-
 const { openApp, waitUntil } = require('./support/openApp');
-const { expectOnlyRedPixels } = require('./support/pixels');
+const { captureNextFrame, expectOnlyRedPixels } = require('./support/pixels');
 const {
   expectReferenceOffsets,
   MOONS_TIME_UTC,
@@ -11,7 +9,7 @@ const { computeReferencePose } = require('../tests/support/skyReference');
 
 const TOUCH_STEP_COUNT = 20;
 
-/** After the fly-in, Jupiter is at least this tall on the large phone. */
+/** Minimum height of Jupiter's disc after the fly-in, in a 390 × 844 viewport. */
 const MIN_FITTED_HEIGHT_PX = 280;
 
 async function openJupiterSheet(scenarioOverrides) {
@@ -31,7 +29,7 @@ function locateGlobe(page) {
 async function measureDiscHeightPx(page) {
   const { x, y, width, height } = await locateGlobe(page).boundingBox();
   const clip = { x: x + width / 2, y: y + 1, width: 1, height: height - 2 };
-  const { data } = PNG.sync.read(await page.screenshot({ clip }));
+  const data = await captureNextFrame(page, clip);
   return data.filter((value, offset) => offset % 4 === 0 && value > 0).length;
 }
 
@@ -85,9 +83,13 @@ describe('acceptance check 6', () => {
 });
 
 describe('acceptance check 12', () => {
-  test("Jupiter's sheet and globe have no green or blue in night mode", async () => {
-    const { page, pressControl } = await openJupiterSheet({ nightMode: true, camera: 'denied' });
+  test("Jupiter's sheet has only red pixels", async () => {
+    const { page } = await openJupiterSheet({ nightMode: true, camera: 'denied' });
     await expectOnlyRedPixels(page);
+  });
+
+  test("Jupiter's globe has only red pixels", async () => {
+    const { page, pressControl } = await openJupiterSheet({ nightMode: true, camera: 'denied' });
     await pressControl('Open globe');
     await waitForDiscHeightPx(page, MIN_FITTED_HEIGHT_PX);
     await expectOnlyRedPixels(page);

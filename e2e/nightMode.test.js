@@ -2,10 +2,10 @@ import { openApp } from './support/openApp';
 import { expectOnlyRedPixels, measureMaxChannels } from './support/pixels';
 import { computeReferencePose } from '../tests/support/skyReference';
 
-/** Without the camera, every pixel is the app's own. */
+/** `camera: 'denied'` removes the preview, whose tint passes some green and blue. */
 const openNightApp = (scenario) => openApp({ nightMode: true, camera: 'denied', ...scenario });
 
-/** Presses each of `controlNames`, and checks the screen before the first press and after each. */
+/** Presses each of `controlNames`, with `expectOnlyRedPixels` first and after each press. */
 async function expectRedAfterEachPress(app, controlNames) {
   await expectOnlyRedPixels(app.page);
   for (const name of controlNames) {
@@ -33,18 +33,18 @@ describe('acceptance check 12', () => {
       {},
       ['More', 'Finds', 'Back', 'Help', 'Back', 'Settings', /Place set by hand/],
     ],
-  ])('%s: no pixel has green or blue', async (_name, scenario, controlNames) => {
+  ])('%s: every pixel is red', async (_name, scenario, controlNames) => {
     await expectRedAfterEachPress(await openNightApp(scenario), controlNames);
   });
 
-  test('the detail sheet has no green or blue', async () => {
+  test('the detail sheet has only red pixels', async () => {
     const app = await openNightApp();
     await app.tapLabel('Rigel');
     await app.readText('Light age');
     await expectOnlyRedPixels(app.page);
   });
 
-  test('the success moment and its Find have no green or blue', async () => {
+  test('the success moment and its Find have only red pixels', async () => {
     const app = await openNightApp();
     await app.pickTarget('Jupiter');
     await app.aimAt(computeReferencePose('Jupiter'));
@@ -52,7 +52,7 @@ describe('acceptance check 12', () => {
     await expectRedAfterEachPress(app, ['More', 'Finds']);
   });
 
-  test('typed text and a dialog have no green or blue', async () => {
+  test('typed text and a dialog have only red pixels', async () => {
     const app = await openNightApp({ location: 'denied' });
     await app.pressControl('Enter a place by hand');
     await app.typeText('Latitude', '12');

@@ -7,7 +7,7 @@ async function measureLabelErrorDeg(app, name, scenario) {
 }
 
 describe('acceptance check 2', () => {
-  test('with location denied, coordinates from Settings give their sky, also after a restart', async () => {
+  test('after a restart, coordinates from Settings label Canopus within 3°', async () => {
     const sydney = { timeUtc: '2027-01-07T11:00Z', lat: -33.9, lon: 151.2 };
     const app = await openApp({ ...sydney, skipFirstRun: false, location: 'denied' });
     for (const name of [
@@ -50,7 +50,7 @@ describe('acceptance check 7', () => {
     await app.page.mouse.move(x + 0.75 * width, y + height / 2, { steps: 6 });
   }
 
-  test('during a drag to +6 h the stars are in the west', async () => {
+  test('during a drag to +6 h, Betelgeuse is labelled within 3° of its position then', async () => {
     const app = await openApp();
     await dragToPlusSixHours(app);
     // A pixel of the slider is 4 minutes, so the expected position is that of the displayed time.

@@ -31,7 +31,7 @@ describe('acceptance check 3', () => {
 });
 
 describe('acceptance check 4', () => {
-  test('Venus shows its rise time and starts no guidance', async () => {
+  test('Venus below the horizon shows its rise time instead of the arrow', async () => {
     const app = await openApp();
     await app.pickTarget('Venus');
     // Astronomy Engine gives a time between 04:14 and 04:15.
@@ -51,9 +51,14 @@ test('on a 320 × 568 screen, a card with a two-line name stays 68 pt below the 
   expect(title.y - cardPaddingPt).toBeGreaterThanOrEqual(568 / 2 + 68);
 });
 
-test('the left arrow key turns the simulated phone toward Jupiter', async () => {
+test('10 presses of the left arrow key move the label of Jupiter to the right', async () => {
   const app = await openApp();
-  await app.aimAt(offsetPose(JUPITER, { azimuthDeg: 40 }));
-  await app.page.keyboard.down('ArrowLeft');
-  expect(await waitUntil(() => app.findDrawnText('Jupiter'))).toMatchObject({ text: 'Jupiter' });
+  await app.aimAt(offsetPose(JUPITER, { azimuthDeg: 12 }));
+  const before = await app.waitForDrawnText('Jupiter');
+  for (let pressIndex = 0; pressIndex < 10; pressIndex++) {
+    await app.page.keyboard.press('ArrowLeft');
+  }
+  const after = await app.waitForDrawnText('Jupiter');
+  // Each press turns by at least 0.5°, which is about 5 pt.
+  expect(after.x - before.x).toBeGreaterThan(30);
 });

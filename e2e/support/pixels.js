@@ -1,9 +1,14 @@
 const { PNG } = require('pngjs');
 
-/** Resolves to the maximum `{ red, green, blue }` (0–255) in the next frame, within any `clip`. */
-async function measureMaxChannels(page, clip) {
+/** Resolves to the RGBA bytes of the next frame of `page`, or of its optional `clip`. */
+async function captureNextFrame(page, clip) {
   await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
-  const { data } = PNG.sync.read(await page.screenshot({ clip }));
+  return PNG.sync.read(await page.screenshot({ clip })).data;
+}
+
+/** Resolves to the maximum `{ red, green, blue }` (0–255) of `captureNextFrame`. */
+async function measureMaxChannels(page, clip) {
+  const data = await captureNextFrame(page, clip);
   const maxima = { red: 0, green: 0, blue: 0 };
   for (let offset = 0; offset < data.length; offset += 4) {
     maxima.red = Math.max(maxima.red, data[offset]);
@@ -20,4 +25,4 @@ async function expectOnlyRedPixels(page) {
   expect(red).toBeGreaterThan(200);
 }
 
-module.exports = { expectOnlyRedPixels, measureMaxChannels };
+module.exports = { captureNextFrame, expectOnlyRedPixels, measureMaxChannels };

@@ -91,7 +91,7 @@ describe('acceptance check 5', () => {
 });
 
 describe('acceptance check 7', () => {
-  test('at +6 h a star has moved from the south to its position in the west', async () => {
+  test('at +6 h, Betelgeuse is labelled within 3° of its position in the west', async () => {
     const app = await openTimeSheet();
     await scrubHours(app, 6);
     expect(await measureLabelErrorDeg(app, 'Betelgeuse', '2027-01-08T04:00Z')).toBeLessThan(3);
@@ -116,7 +116,7 @@ describe('acceptance check 10', () => {
     });
   }
 
-  test('offline with orbits 20 days old, the note shows', async () => {
+  test('offline with orbits 20 days old, "Satellite data out of date" is shown', async () => {
     await launchOfflineWithOldOrbits();
     expect(screen.getByText('Satellite data out of date')).toBeOnTheScreen();
   });

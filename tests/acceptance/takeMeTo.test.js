@@ -18,8 +18,7 @@ describe('acceptance check 3', () => {
     ['right', { azimuthDeg: -30 }, 84],
     ['up', { altitudeDeg: -44 }, 0],
   ])('the arrow points %s, toward Jupiter', async (_side, offset, expectedAngleDeg) => {
-    // Along a parallel of altitude h, the great circle starts atan(sin h · tan(Δ/2)) = 6° above
-    // level.
+    // At altitude h and azimuth offset Δ, the great circle rises by atan(sin h · tan(Δ/2)) = 6°.
     const app = await launchGuidance();
     await app.aimAt(offsetPose(JUPITER, offset));
     expect(
@@ -27,7 +26,7 @@ describe('acceptance check 3', () => {
     ).toBeLessThan(4);
   });
 
-  test('the arrow carries the angular distance', async () => {
+  test('an aim 50° from Jupiter labels the arrow "50°"', async () => {
     const app = await launchGuidance();
     await app.aimAt(offsetPose(JUPITER, { altitudeDeg: 50 }));
     expect(app.findDrawnText(DISTANCE_LABEL).text).toBe('50°');

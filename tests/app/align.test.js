@@ -47,7 +47,7 @@ describe('on the Moon, with a 20° compass bias', () => {
   });
 });
 
-test('Align speaks the way to its reference', async () => {
+test('Align speaks the direction to its reference', async () => {
   const app = await launchGuidance();
   await app.pressControl('Align');
   expect(app.getOutputs('speech').at(-1)).toBe(

@@ -24,7 +24,7 @@ test('the Sun has its reference rise and set', async () => {
   expect([readFact('Rises'), readFact('Sets')]).toEqual(['07:30', '16:03']);
 });
 
-test('the Sun has a warning in place of Take me to', async () => {
+test('the Sun has a warning instead of Take me to', async () => {
   await openDetails('Sun', { timeUtc: '2027-02-01T12:00Z' });
   expect(screen.getByText(/^Never look at the Sun/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Take me to' })).toBeNull();

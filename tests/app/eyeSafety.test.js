@@ -6,7 +6,7 @@ import { computeReferencePose, offsetPose } from '../support/skyReference';
 
 const scenario = { timeUtc: '2027-01-07T10:00Z' };
 
-test('a target within 30° of the Sun gets a warning in place of the arrow', async () => {
+test('a target within 30° of the Sun shows a warning instead of the arrow', async () => {
   const app = await launchApp({ scenario });
   await app.pickTarget('Mercury');
   expect(screen.getByText(/^Mercury is too close to the Sun/)).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test('no binocular object is labelled beside the Sun', async () => {
   expect(app.findDrawnText(/^M(22|54|55|75)$/)).toBeUndefined();
 });
 
-test('Venus, 6° from a Sun that rises in 27 s, gets a warning', async () => {
+test('Venus, 6° from a Sun that rises in 27 s, shows a warning', async () => {
   const app = await launchApp({ scenario: { timeUtc: '2027-07-20T04:06:15Z' } });
   await app.pickTarget('Venus');
   expect(screen.getByText(/^Venus is too close to the Sun/)).toBeOnTheScreen();

@@ -49,20 +49,28 @@ describe('moons', () => {
     expect(notes.map(({ props }) => props.children)).toEqual(expectedNotes);
   });
 
-  test('the globe screen shows them at the chosen time, and names that time', async () => {
+  async function openGlobeAtChosenTime() {
     const app = await launchApp({ scenario: { timeUtc: '2027-02-09T01:58:00Z' } });
     await app.pressControl('Change time: Now');
     await scrubHours(app, -6);
     await app.aimAt(computeReferencePose('Jupiter', { timeUtc: MOONS_TIME_UTC }));
     await app.tapLabel('Jupiter');
     await app.pressControl('Open globe');
+  }
+
+  test('the globe screen lists the offsets for the chosen time', async () => {
+    await openGlobeAtChosenTime();
     expectReferenceOffsets(getOffsetLabels(), MOONS_TIME_UTC);
+  });
+
+  test('the globe screen displays the chosen time', async () => {
+    await openGlobeAtChosenTime();
     expect(screen.getByText(/8 Feb 2027.*19:58/)).toBeOnTheScreen();
   });
 });
 
 describe('globe', () => {
-  test('it flies in on opening', async () => {
+  test('the fly-in enlarges the diameter more than 4 times', async () => {
     const app = await openJupiterSheet();
     await app.pressControl('Open globe');
     const earlyDiameterPt = measureDiameterPt();
@@ -70,7 +78,7 @@ describe('globe', () => {
     expect(earlyDiameterPt).toBeLessThan(measureDiameterPt() / 4);
   });
 
-  test('it opens at full size under Reduce Motion', async () => {
+  test('Reduce Motion skips the fly-in', async () => {
     const app = await openJupiterSheet({ reduceMotion: true });
     await app.pressControl('Open globe');
     expect(measureDiameterPt()).toBeGreaterThan(0.8 * SCREEN_SIZE.width);
@@ -95,7 +103,7 @@ describe('globe', () => {
     }
   );
 
-  test('it stops drawing once a spin has decayed', async () => {
+  test('no picture is recorded 3 s after a fling', async () => {
     const app = await openJupiterGlobe();
     await dragGlobe(app, { translationX: 50, velocityX: 1000 });
     await app.advanceTime(3000);
@@ -105,17 +113,17 @@ describe('globe', () => {
     expect(getGlobePicture() === restingPicture).toBe(true);
   });
 
-  test('the fly-in and a drag do not render its React components', async () => {
+  test('a drag during the fly-in causes no React render', async () => {
     const app = await openJupiterSheet();
     await app.pressControl('Open globe');
-    // Every render of the viewer calls this hook.
+    // Every render of `GlobeViewer` calls `useImage`.
     skiaMock.useImage.mockClear();
     await dragGlobe(app, { translationX: 50, velocityX: 1000 });
     await app.advanceTime(FLY_IN_DURATION_MS);
     expect(skiaMock.useImage).not.toHaveBeenCalled();
   });
 
-  test('Zoom in enlarges it without a pinch', async () => {
+  test('Zoom in enlarges the diameter more than 1.5 times', async () => {
     const app = await openJupiterGlobe({ reduceMotion: true });
     const initialDiameterPt = measureDiameterPt();
     await app.pressControl('Zoom in');

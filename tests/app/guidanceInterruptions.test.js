@@ -99,7 +99,7 @@ describe('after a change from manual to device location unmounts the Sky view', 
     expect(screen.getByRole('switch', { name: 'Spoken directions' })).not.toBeChecked();
   });
 
-  test('the correction stays', async () => {
+  test('the heading correction persists', async () => {
     const app = await changeLocationAfterSuccess();
     expect(measureOffCenterDeg(app.findDrawnText('Jupiter'))).toBeLessThan(6);
   });

@@ -2,7 +2,7 @@ import { findJupiter, JUPITER, launchGuidance, OPENING } from '../support/app/gu
 
 const toggleVoice = (app) => app.pressControl('Spoken directions', 'switch');
 
-test('muting holds for the next run', async () => {
+test('muting persists in the next run', async () => {
   const app = await launchGuidance();
   await toggleVoice(app);
   await app.pressControl('Cancel');
@@ -42,7 +42,7 @@ test('turning the setting off during a run silences it', async () => {
 describe('with a screen reader', () => {
   const options = { scenario: { screenReader: true } };
 
-  test('the opening is announced in place of the voice', async () => {
+  test('the opening is announced instead of spoken', async () => {
     const app = await launchGuidance(options);
     expect(app.getOutputs('announcement')).toEqual([OPENING]);
     expect(app.getOutputs('speech')).toEqual([]);

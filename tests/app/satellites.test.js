@@ -47,21 +47,29 @@ describe('refresh', () => {
 });
 
 describe('the station', () => {
-  /** Launching and aiming take 1 s. */
+  /** `launchApp` and `aimAt` together advance the clock by 1 s. */
   const shadowScenario = {
     timeUtc: new Date(Date.parse(SHADOWED_POSITION.timeUtc) - 1000).toISOString(),
   };
 
-  test('is drawn at its reference position, with a note in shadow', async () => {
-    const app = await launchApp({ scenario: shadowScenario });
+  async function launchAimedAtStation(settings) {
+    const app = await launchApp({ scenario: shadowScenario, settings });
     await app.aimAt(SHADOWED_POSITION);
+    return app;
+  }
+
+  test('is labelled within 3° of its reference position', async () => {
+    const app = await launchAimedAtStation();
     expect(measureOffCenterDeg(app.findDrawnText('Space Station'))).toBeLessThan(3);
+  });
+
+  test('has a note in Earth’s shadow', async () => {
+    const app = await launchAimedAtStation();
     expect(app.findDrawnText('in Earth’s shadow')).toBeDefined();
   });
 
-  test('is not drawn when satellites are off', async () => {
-    const app = await launchApp({ scenario: shadowScenario, settings: { showSatellites: false } });
-    await app.aimAt(SHADOWED_POSITION);
+  test('is not drawn with showSatellites=false', async () => {
+    const app = await launchAimedAtStation({ showSatellites: false });
     expect(app.findDrawnText('Space Station')).toBeUndefined();
   });
 
@@ -77,15 +85,13 @@ describe('the station', () => {
     expect(Math.min(...stepsPt)).toBeGreaterThan(0.8 * Math.max(...stepsPt));
   });
 
-  test('has its next pass and its data age in the detail sheet', async () => {
-    const app = await launchApp({ scenario: shadowScenario });
-    await app.aimAt(SHADOWED_POSITION);
+  test.each(['Next visible pass', '4 days old'])('has "%s" in its details', async (expected) => {
+    const app = await launchAimedAtStation();
     await app.tapLabel('Space Station');
-    expect(screen.getByText('Next visible pass')).toBeOnTheScreen();
-    expect(screen.getByText('4 days old')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  test('asks for a connection if no orbits were ever fetched', async () => {
+  test('shows the connection message if no orbits were ever fetched', async () => {
     const app = await launchApp({ scenario: { orbitalData: 'failing' } });
     await app.pickTarget('Space Station');
     expect(screen.getByText('Connect once to load satellite data')).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { openPhotos } from '../support/app/photos';
 
 const FIXTURE_STORE_KEYS = Object.keys(STORED_TEXTS).filter((key) => key.startsWith('upyonder:'));
 
-/** Offline and without a fix, so that all that is displayed comes from storage. */
+/** Every source in `scenario` fails, so the app can display only STORED_TEXTS. */
 function launchOfflineApp() {
   const scenario = {
     location: 'failing',
@@ -65,7 +65,7 @@ describe.each([
   test.each(FIXTURE_STORE_KEYS)('under %s loses no Find or photo', async (key) => {
     const corruptedText = corruptText(STORED_TEXTS[key]);
     const app = await launchApp({ textsByKey: { ...STORED_TEXTS, [key]: corruptedText } });
-    // Without its settings the app asks again, before it shares anything.
+    // Unreadable settings restart the first run, which asks for `cloudSharing` again.
     if (key === 'upyonder:settings') await app.completeFirstRun();
     await app.pressControl('Tonight');
     await app.pressControl('Back');

@@ -18,7 +18,7 @@ test.each(['haptic', 'chime'])('success plays one %s', async (outputType) => {
 });
 
 describe('the success card', () => {
-  test('outlasts the 3 s of the state found', async () => {
+  test('remains after the 3 s of the state "found"', async () => {
     const app = await findJupiter();
     await app.advanceTime(4000);
     expect(screen.getByText(SUCCESS_LINE)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('after success, with the phone pointed at the ground', () => {
     expect(app.findDrawnText(DISTANCE_LABEL).text).toBe('82°');
   });
 
-  test('the line gives a compass direction in place of the aim', async () => {
+  test('the line gives a compass direction instead of the aim', async () => {
     await lowerPhone();
     expect(screen.getByText(/^The brightest light .*low in the east\.$/)).toBeOnTheScreen();
   });

@@ -23,3 +23,23 @@ test('the query "sun" shows why the Sun is not offered', async () => {
   await app.typeText('Search by name', 'sun');
   expect(screen.getByText(/won’t take you to the Sun/)).toBeOnTheScreen();
 });
+
+test('the row of Jupiter gives its direction with its viewing class', async () => {
+  await openTargetList();
+  expect(screen.getByLabelText('Jupiter. Low in the east. Naked eye')).toBeOnTheScreen();
+});
+
+test.each([
+  /^Voyager 1\. Rises at 0\d:\d\d\. Not visible$/,
+  'Voyager 2. Never rises here. Not visible',
+])('the query "voyager" lists %s', async (expectedLabel) => {
+  const app = await openTargetList();
+  await app.typeText('Search by name', 'voyager');
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('the query "(*[qqq" shows the no-match message', async () => {
+  const app = await openTargetList();
+  await app.typeText('Search by name', '(*[qqq');
+  expect(screen.getByText('Nothing by that name')).toBeOnTheScreen();
+});

@@ -92,7 +92,7 @@ describe('without DeviceMotion', () => {
     expect(isSuccessShown()).toBe(true);
   });
 
-  test('a silent sensor falls back to them with a message', async () => {
+  test('3 s without DeviceMotion events shows the fallback message', async () => {
     const app = await launchApp();
     SENSORS.DeviceMotion.isSilent = true;
     await app.advanceTime(3000);

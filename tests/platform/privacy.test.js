@@ -11,7 +11,7 @@ import { startRecordingServer } from '../support/recordingServer';
 // Jest has no native XMLHttpRequest, so axios runs as its own Node build.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
-/** Every other way that JavaScript on a phone has of reaching the network. */
+/** React Native's network APIs. The Node build of axios uses none of them. */
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 
 const usedGlobalNames = [];
@@ -56,7 +56,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 describe('using every screen', () => {
-  test('requests only the orbits, without a location, and the forecast, with a rounded one', () => {
+  test('makes 3 requests, of which only the forecast has (rounded) coordinates', () => {
     expect(server.requests.map(({ method, url }) => `${method} ${url}`).sort()).toEqual([
       'GET /forecast?lat=51.5&lon=-0.1',
       'GET /orbits?GROUP=stations&FORMAT=TLE',
@@ -64,7 +64,7 @@ describe('using every screen', () => {
     ]);
   });
 
-  test('sends no header that could identify the phone', () => {
+  test('sends no identifying header', () => {
     const headerNames = new Set(server.requests.flatMap(({ headers }) => Object.keys(headers)));
     expect([...headerNames].sort()).toEqual([
       'accept',
@@ -75,7 +75,7 @@ describe('using every screen', () => {
     ]);
   });
 
-  test('reaches the network only through the two adapters', () => {
+  test('calls none of NETWORK_GLOBALS', () => {
     expect(usedGlobalNames).toEqual([]);
   });
 });

@@ -37,6 +37,10 @@ function installFakeTimers() {
     setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 }
 
+function firePress(name, role, event) {
+  return act(async () => fireEvent.press(screen.getByRole(role, { name }), event));
+}
+
 function mockAppState() {
   const listeners = new Set();
   AppState.currentState = 'active';
@@ -88,7 +92,7 @@ export async function launchApp(options = {}) {
   let measuredRenderCount = 0;
 
   const app = {
-    /** The fakes read it on every call, so a test can change it while the app runs. */
+    /** The fakes read `scenario` on every call, so a test can change it while the app runs. */
     scenario,
     services,
     textsByKey,
@@ -118,14 +122,13 @@ export async function launchApp(options = {}) {
      * position, like a screen reader's, so it is never part of a double tap.
      */
     async pressControl(name, role = 'button') {
-      await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+      await firePress(name, role);
       await app.advanceTime(200);
     },
 
     /** Taps the control with the accessible `name` at a screen position, and advances 150 ms. */
     async tapControl(name, { pageX = 200, pageY = 700, role = 'button' } = {}) {
-      const event = { nativeEvent: { pageX, pageY } };
-      await act(async () => fireEvent.press(screen.getByRole(role, { name }), event));
+      await firePress(name, role, { nativeEvent: { pageX, pageY } });
       await app.advanceTime(150);
     },
 
@@ -150,7 +153,7 @@ export async function launchApp(options = {}) {
       await app.advanceTime(200);
     },
 
-    /** The two events are the touch and the recognition of the tap gesture with `testId`. */
+    /** Performs the tap gesture with `testId` at `x`, `y`: one event to begin, one to activate. */
     tapAt(testId, { x, y }) {
       const point = { x, y, absoluteX: x, absoluteY: y };
       return app.performGesture(testId, [point, point]);
@@ -164,8 +167,10 @@ export async function launchApp(options = {}) {
 
     /** Opens Take me to and picks the target called `name`. */
     async pickTarget(name) {
-      await app.pressControl('Take me to');
+      // Typing before time advances avoids rendering further batches of the unfiltered list.
+      await firePress('Take me to', 'button');
       await app.typeText('Search by name', name);
+      await app.advanceTime(200);
       await app.pressControl(new RegExp(`^${name}\\.`));
     },
 

@@ -1,4 +1,4 @@
-// NativeWind turns itself off under Jest, so `className` has no effect unless a test installs it.
+// NativeWind is disabled under Jest, so `className` has no effect unless a test installs it.
 import { execFileSync } from 'node:child_process';
 
 import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
