@@ -107,8 +107,8 @@ function createTargetOverlay(session, arrow, timeMs) {
   const { position, invisibilityReason, segmentsEnu, successLine } = conditions;
   const isFound = session.foundTimeMs !== null;
   const reference = isFound ? successLine.hint.reference : null;
+  // Spreading EMPTY_OVERLAY here would add about 10% to the cost of a sample on Hermes.
   return {
-    ...EMPTY_OVERLAY,
     hasReticle: !isFound,
     holdFraction: tracking?.hold?.fraction ?? 0,
     target: createTarget(skyObject, position, computeDirectionAt(position, session, timeMs)),
@@ -118,6 +118,8 @@ function createTargetOverlay(session, arrow, timeMs) {
     segmentsEnu: invisibilityReason ? [] : segmentsEnu,
     isFound,
     reference: reference ? createReference(reference) : null,
+    isSkyHidden: false,
+    levelCenter: null,
   };
 }
 
