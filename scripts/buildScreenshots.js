@@ -5,8 +5,8 @@ const { closeBrowser } = require('../e2e/support/browser');
 const { openApp } = require('../e2e/support/openApp');
 const startPreviewServer = require('../e2e/support/startPreviewServer');
 
-/** Lets fades end and the orientation filter settle. */
-const SETTLING_MS = 700;
+/** Exceeds FADE_DURATION_MS and the settling time of the orientation filter. */
+const SETTLING_MS = 1500;
 
 async function saveScreenshot({ page }, name, delayMs = SETTLING_MS) {
   await page.waitForTimeout(delayMs);
@@ -27,7 +27,7 @@ async function buildScreenshots() {
 
   await app.aimAt({ azimuthDeg: 95.9, altitudeDeg: 22.3 });
   await app.readText('You found');
-  await saveScreenshot(app, 'found', 300);
+  await saveScreenshot(app, 'found', 700);
 
   await app.pressControl('Done');
   await app.pressControl('Night mode', 'switch');
