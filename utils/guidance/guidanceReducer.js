@@ -40,7 +40,7 @@ function reduceConditions(session, { conditions, timeMs }) {
   const blockingState = session.skyObject && selectBlockingState(session, conditions);
   const hasTimeChanged = conditions.chosenTimeMs !== session.conditions.chosenTimeMs;
   const hasPassStarted =
-    session.blockingState === 'awaitingPass' && blockingState === null && !hasTimeChanged;
+    session.state === 'awaitingPass' && blockingState === null && !hasTimeChanged;
   return {
     changes: {
       conditions,
