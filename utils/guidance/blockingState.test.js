@@ -75,7 +75,7 @@ test('a visible pass that ends before the hold is followed by belowHorizon', () 
 });
 
 test('the start of a later pass keeps the result of a found satellite', () => {
-  const run = pickSatellite(0, { ...IN_PASS, pose: PASS_START });
+  const run = startSatelliteRun(0, { ...IN_PASS, pose: PASS_START });
   run.sendSamples({ durationMs: 1000 });
   run.sendSample({ ...BELOW_HORIZON, nextEvent: createPassEvent(120) });
   run.sendSample({ intervalMs: 120000, ...IN_PASS });
