@@ -1,6 +1,6 @@
 import { REFERENCE_RADIUS_PT } from './layoutGuidance';
 import { toEnuDirection } from '../../../utils/math/direction';
-import { projectEnuDirection } from '../../sky/draw/primitives';
+import { drawShortenedLine, projectEnuDirection } from '../../sky/draw/primitives';
 
 /** Gap at both ends of a `guideLine` segment, so that it does not cover a figure's stars. */
 const SEGMENT_GAP_PT = 4;
@@ -11,27 +11,13 @@ const LEVEL_STEP_DEG = 4;
 /** Maximum azimuth offset from `centerDeg`. A 360° line would cross other bright objects. */
 const LEVEL_HALF_SPAN_DEG = 34;
 
-/** Draws the line from `start` to `end`, shortened by `startGapPt` and `endGapPt`. */
-function drawShortenedLine({ canvas, style }, start, end, startGapPt, endGapPt) {
-  'worklet';
-  const lengthPt = Math.hypot(end.x - start.x, end.y - start.y);
-  if (lengthPt <= startGapPt + endGapPt) return;
-  const unitX = (end.x - start.x) / lengthPt;
-  const unitY = (end.y - start.y) / lengthPt;
-  canvas.drawLine(
-    start.x + unitX * startGapPt,
-    start.y + unitY * startGapPt,
-    end.x - unitX * endGapPt,
-    end.y - unitY * endGapPt,
-    style.paints.guideLine
-  );
-}
-
 function drawSegment(frame, startEnu, endEnu) {
   'worklet';
   const start = projectEnuDirection(frame, startEnu);
   const end = start && projectEnuDirection(frame, endEnu);
-  if (end) drawShortenedLine(frame, start, end, SEGMENT_GAP_PT, SEGMENT_GAP_PT);
+  if (!end) return;
+  const { canvas, style } = frame;
+  drawShortenedLine(canvas, start, end, SEGMENT_GAP_PT, SEGMENT_GAP_PT, style.paints.guideLine);
 }
 
 /** Draws `overlay.segmentsEnu`: a pass's track or a figure's lines. */
@@ -60,11 +46,15 @@ export function drawLevelLine(frame, { altitudeDeg, azimuthDeg: centerDeg }) {
 }
 
 /** Circles `layout.referencePoint` and joins it to the ring at `layout.targetPoint`. */
-export function drawReference(frame, { referencePoint, targetPoint, ringRadiusPt }) {
+export function drawReference(
+  { canvas, style: { paints } },
+  { referencePoint, targetPoint, ringRadiusPt }
+) {
   'worklet';
   const { x, y } = referencePoint;
-  frame.canvas.drawCircle(x, y, REFERENCE_RADIUS_PT, frame.style.paints.reticle);
+  canvas.drawCircle(x, y, REFERENCE_RADIUS_PT, paints.reticle);
   if (!targetPoint) return;
   const startGapPt = REFERENCE_RADIUS_PT + SEGMENT_GAP_PT;
-  drawShortenedLine(frame, referencePoint, targetPoint, startGapPt, ringRadiusPt + SEGMENT_GAP_PT);
+  const endGapPt = ringRadiusPt + SEGMENT_GAP_PT;
+  drawShortenedLine(canvas, referencePoint, targetPoint, startGapPt, endGapPt, paints.guideLine);
 }

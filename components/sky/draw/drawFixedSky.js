@@ -1,4 +1,4 @@
-import { drawGlow } from './primitives';
+import { drawGlow, drawShortenedLine } from './primitives';
 import { FIRST_MAGNITUDE_LIMIT, GLOW_RADII } from './starAppearance';
 import { projectSegments } from '../../../utils/projection/projectSegments';
 
@@ -8,11 +8,7 @@ const LINE_GAP_PT = 6;
 function drawSegments({ canvas, j2000ToDevice, viewport }, segments, paint) {
   'worklet';
   projectSegments(segments, j2000ToDevice, viewport).forEach(({ start, end }) => {
-    const gapFraction = LINE_GAP_PT / Math.hypot(end.x - start.x, end.y - start.y);
-    if (gapFraction >= 0.5) return;
-    const gapX = (end.x - start.x) * gapFraction;
-    const gapY = (end.y - start.y) * gapFraction;
-    canvas.drawLine(start.x + gapX, start.y + gapY, end.x - gapX, end.y - gapY, paint);
+    drawShortenedLine(canvas, start, end, LINE_GAP_PT, LINE_GAP_PT, paint);
   });
 }
 

@@ -44,3 +44,19 @@ export function drawGlow(canvas, point, radiusPt, paint) {
   canvas.drawCircle(0, 0, 1, paint);
   canvas.restore();
 }
+
+/** Draws the line from `start` to `end`, shortened by `startGapPt` and `endGapPt`. */
+export function drawShortenedLine(canvas, start, end, startGapPt, endGapPt, paint) {
+  'worklet';
+  const lengthPt = Math.hypot(end.x - start.x, end.y - start.y);
+  if (lengthPt <= startGapPt + endGapPt) return;
+  const unitX = (end.x - start.x) / lengthPt;
+  const unitY = (end.y - start.y) / lengthPt;
+  canvas.drawLine(
+    start.x + unitX * startGapPt,
+    start.y + unitY * startGapPt,
+    end.x - unitX * endGapPt,
+    end.y - unitY * endGapPt,
+    paint
+  );
+}
