@@ -1,8 +1,8 @@
 // Selects the objects on which the user can align without knowing their names.
+import { CONFUSION_RADIUS_DEG, CONTRAST_MARGIN_MAGNITUDES } from './referenceSearch';
 import { isSunHazardous, SOLAR_CLEARANCE_DEG } from './solarZone';
 import { computeLimitingMagnitude, isDaylight } from '../astronomy/skyBrightness';
 import { listBrightObjects } from '../catalog/brightObjects';
-import { computeSunPosition } from '../catalog/objectPosition';
 import { sortByKey } from '../catalog/sortByKey';
 import { computeSeparationDeg } from '../math/vector';
 
@@ -18,14 +18,8 @@ const MAX_REFERENCE_MAGNITUDE = 1.5;
 /** A camera preview shows objects to this `magnitude`, so such a target is its own reference. */
 const PREFERRED_TARGET_MAX_MAGNITUDE = 0;
 
-/** Minimum difference between the sky's limiting magnitude and a reference's `magnitude`. */
-const CONTRAST_MARGIN_MAGNITUDES = 1;
-
 /** Minimum `elongationDeg` after sunset. Below it, twilight hides an object and the Moon is new. */
 const MIN_ELONGATION_DEG = 20;
-
-/** The search radius of `hasBrighterNeighbor`. 15° covers a typical compass error. */
-const ISOLATION_RADIUS_DEG = 15;
 
 function isVisible({ skyObject, position }, sun) {
   const elongationDeg = computeSeparationDeg(position.directionEnu, sun.directionEnu);
@@ -41,7 +35,7 @@ function hasBrighterNeighbor({ directionEnu, magnitude }, candidates) {
     ({ position }) =>
       position.isUp &&
       position.magnitude < magnitude &&
-      computeSeparationDeg(position.directionEnu, directionEnu) <= ISOLATION_RADIUS_DEG
+      computeSeparationDeg(position.directionEnu, directionEnu) <= CONFUSION_RADIUS_DEG
   );
 }
 
@@ -66,7 +60,7 @@ export function selectAlignmentReferences(candidates, sun, targetId) {
 }
 
 /** Returns the result of `selectAlignmentReferences` for the Moon, planets and bright stars. */
-export function listAlignmentReferences(observer, timeMs, targetId) {
+export function listAlignmentReferences({ observer, timeMs, sun }, targetId) {
   const candidates = listBrightObjects({ observer, timeMs, maxMagnitude: MAX_REFERENCE_MAGNITUDE });
-  return selectAlignmentReferences(candidates, computeSunPosition(observer, timeMs), targetId);
+  return selectAlignmentReferences(candidates, sun, targetId);
 }

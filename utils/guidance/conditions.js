@@ -88,13 +88,14 @@ function computeTargetConditions({ skyObject, observer, realTimeMs, chosenTimeMs
  */
 export function computeConditions(input, previous) {
   const { skyObject, observer, realTimeMs, chosenTimeMs } = input;
+  const sun = computeSunPosition(observer, realTimeMs);
   return {
     ...DEFAULT_CONDITIONS,
     ...(skyObject && computeTargetConditions(input, previous)),
     realTimeMs,
     chosenTimeMs,
-    sun: computeSunPosition(observer, realTimeMs),
-    references: listAlignmentReferences(observer, realTimeMs, skyObject?.id),
+    sun,
+    references: listAlignmentReferences({ observer, timeMs: realTimeMs, sun }, skyObject?.id),
     successLine: skyObject && computeSuccessLine(input),
   };
 }

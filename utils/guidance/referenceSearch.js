@@ -11,7 +11,7 @@ import { computeSeparationDeg } from '../math/vector';
 export const NEIGHBOR_MAX_MAGNITUDE = 3;
 
 /** With a typical compass error, the user can mistake any object within 15° for `target`. */
-const CONFUSION_RADIUS_DEG = 15;
+export const CONFUSION_RADIUS_DEG = 15;
 
 /** Objects whose `magnitude` differs by less than this look equally bright. */
 const MIN_MAGNITUDE_DIFFERENCE = 0.3;
@@ -19,7 +19,7 @@ const MIN_MAGNITUDE_DIFFERENCE = 0.3;
 const MAX_SEPARATION_DEG = 20;
 
 /** Minimum difference between the sky's limiting magnitude and a reference's `magnitude`. */
-const CONTRAST_MARGIN_MAGNITUDES = 1;
+export const CONTRAST_MARGIN_MAGNITUDES = 1;
 
 /** A star within this radius of the center of an 'openCluster' looks like one of its members. */
 const CLUSTER_RADIUS_DEG = 1;
